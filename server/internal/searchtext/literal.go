@@ -1,0 +1,88 @@
+package searchtext
+
+import (
+	"regexp"
+	"strings"
+	"unicode"
+)
+
+const (
+	maxQueryTokenCount = 16
+	minNumberLength    = 7
+	// subscriberLength is the number of trailing digits that the national and international forms of a number share.
+	subscriberLength = 9
+)
+
+var (
+	numberPattern      = regexp.MustCompile(`[0-9](?:[ ().\x{a0}\p{Pd}]{0,2}[0-9]){6,14}`)
+	numberQueryPattern = regexp.MustCompile(`^[0-9+().\s\p{Z}\p{Pd}\p{Cf}]+$`)
+	// numberSuffixLengths are the forms in which people type a number: national, subscriber, local and last four.
+	numberSuffixLengths = []int{10, subscriberLength, minNumberLength, 4}
+)
+
+// BuildVector returns a tsvector literal for texts. Bind it as ?::tsvector.
+// A phone number is also indexed without punctuation, so it is found however it is typed.
+func BuildVector(texts ...string) string {
+	var literal strings.Builder
+	for _, text := range texts {
+		for _, token := range append(Tokenize(text), listNumberTokens(text)...) {
+			// Tokens contain no quote or backslash, and PostgreSQL removes duplicates.
+			literal.WriteString("'" + token + "' ")
+		}
+	}
+	return strings.TrimSpace(literal.String())
+}
+
+// BuildQuery returns a tsquery literal that requires a prefix match for every token of text, or
+// "" when text has no token. Bind it as ?::tsquery.
+func BuildQuery(text string) string {
+	tokens := Tokenize(text)
+	if len(tokens) == 0 {
+		return ""
+	}
+	terms := make([]string, min(len(tokens), maxQueryTokenCount))
+	for index := range terms {
+		terms[index] = "'" + tokens[index] + "':*"
+	}
+	query := strings.Join(terms, " & ")
+	if digits := ExtractNumberDigits(text); len(digits) >= minNumberLength {
+		query += " | '" + digits + "':*"
+	}
+	return query
+}
+
+// ExtractNumberDigits returns the digits that identify the phone number in query whatever its
+// prefix, or "" when query is not a whole or partial number.
+func ExtractNumberDigits(query string) string {
+	if !numberQueryPattern.MatchString(query) {
+		return ""
+	}
+	digits := keepDigits(query)
+	return digits[max(0, len(digits)-subscriberLength):]
+}
+
+func listNumberTokens(text string) []string {
+	if !strings.ContainsAny(text, "0123456789") {
+		return nil
+	}
+	var tokens []string
+	for _, number := range numberPattern.FindAllString(text, -1) {
+		digits := keepDigits(number)
+		tokens = append(tokens, digits)
+		for _, length := range numberSuffixLengths {
+			if length < len(digits) {
+				tokens = append(tokens, digits[len(digits)-length:])
+			}
+		}
+	}
+	return tokens
+}
+
+func keepDigits(text string) string {
+	return strings.Map(func(character rune) rune {
+		if unicode.IsDigit(character) {
+			return character
+		}
+		return -1
+	}, text)
+}
