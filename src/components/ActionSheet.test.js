@@ -1,0 +1,31 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {renderWithContext} from '../testing/renderWithContext';
+import ActionSheet from './ActionSheet';
+
+const renderSheet = onPress =>
+  renderWithContext(
+    <ActionSheet
+      isVisible
+      actions={[{label: 'Copy number', onPress}, false]}
+      onClose={jest.fn()}
+    />,
+  );
+
+test('does not run an action while the sheet is on screen', () => {
+  const onPress = jest.fn();
+  renderSheet(onPress);
+
+  fireEvent.press(screen.getByRole('button', {name: 'Copy number'}));
+
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+test('runs the chosen action once the sheet is dismissed', () => {
+  const onPress = jest.fn();
+  renderSheet(onPress);
+  fireEvent.press(screen.getByRole('button', {name: 'Copy number'}));
+
+  fireEvent(screen.getByTestId('Modal'), 'dismiss');
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+});

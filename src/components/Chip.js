@@ -1,0 +1,31 @@
+import clsx from 'clsx';
+import Pill from './Pill';
+import Touchable from './Touchable';
+
+/** A pressable Pill in a 44 pt touch target. */
+const Chip = ({
+  label,
+  isSelected,
+  tone = isSelected ? 'primary' : 'neutral',
+  icon,
+  trailingIcon,
+  dot,
+  className,
+  ...touchableProps
+}) => (
+  <Touchable
+    aria-label={label}
+    aria-selected={isSelected}
+    className={clsx('min-h-11 max-w-full justify-center', className)}
+    {...touchableProps}>
+    <Pill
+      label={label}
+      tone={tone}
+      icon={icon}
+      trailingIcon={trailingIcon}
+      dot={dot}
+    />
+  </Touchable>
+);
+
+export default Chip;

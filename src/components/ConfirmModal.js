@@ -1,0 +1,72 @@
+import {ScrollView, View} from 'react-native';
+import Modal from 'react-native-modal';
+import {useScheme} from '../hooks/useColors';
+import ThemeScope from '../theme/ThemeScope';
+import Button from './Button';
+import Typography from './Typography';
+
+const TRANSITION_MS = 150;
+
+/** A dialog with one confirming action. children, such as a field, go above the buttons. */
+const ConfirmModal = ({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  isLoading = false,
+  onConfirm,
+  onCancel,
+  children,
+}) => (
+  <Modal
+    isVisible={isVisible}
+    avoidKeyboard
+    statusBarTranslucent
+    animationIn="fadeIn"
+    animationOut="fadeOut"
+    animationInTiming={TRANSITION_MS}
+    animationOutTiming={TRANSITION_MS}
+    backdropTransitionInTiming={TRANSITION_MS}
+    backdropTransitionOutTiming={1}
+    backdropOpacity={0.55}
+    onBackButtonPress={onCancel}
+    onBackdropPress={onCancel}>
+    <ThemeScope
+      scheme={useScheme()}
+      className="max-h-[90%] w-full max-w-[340px] self-center">
+      <View
+        role="alertdialog"
+        aria-label={title}
+        className="shrink rounded-sheet border border-border bg-surface">
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="gap-3 p-5">
+          <Typography role="heading" variant="title">
+            {title}
+          </Typography>
+          {Boolean(message) && (
+            <Typography color="text-secondary">{message}</Typography>
+          )}
+          {children}
+          <View className="gap-2 pt-2">
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              isLoading={isLoading}
+              onPress={onConfirm}
+            />
+            <Button
+              label={cancelLabel}
+              variant="secondary"
+              onPress={onCancel}
+            />
+          </View>
+        </ScrollView>
+      </View>
+    </ThemeScope>
+  </Modal>
+);
+
+export default ConfirmModal;

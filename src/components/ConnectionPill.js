@@ -1,0 +1,29 @@
+import {useSession, useStore} from '../hooks/useRuntime';
+import Pill from './Pill';
+
+const selectExtensionNumber = ({user}) =>
+  user?.extensions.find(({id}) => id === user.defaultExtensionId)?.number;
+
+/** Shows the user's default extension while it can ring, and the connection state otherwise. */
+const ConnectionPill = () => {
+  const status = useStore('connection', state => state.status);
+  const extensionNumber = useSession(selectExtensionNumber);
+
+  if (status !== 'online') {
+    return (
+      <Pill
+        dot="offline"
+        label={status === 'offline' ? 'Offline' : 'Connecting'}
+      />
+    );
+  }
+  return (
+    <Pill
+      dot="available"
+      tone="primary"
+      label={extensionNumber ? `Ext. ${extensionNumber}` : 'Online'}
+    />
+  );
+};
+
+export default ConnectionPill;

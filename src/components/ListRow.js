@@ -1,0 +1,55 @@
+import clsx from 'clsx';
+import {View} from 'react-native';
+import Touchable from './Touchable';
+import Typography from './Typography';
+
+/**
+ * A person or call row. title and subtitle take text or elements. trailing is part of the
+ * row's touch target; action is a separate control beside it.
+ */
+const ListRow = ({
+  leading,
+  title,
+  titleColor = 'text',
+  subtitle,
+  trailing,
+  action,
+  className,
+  ...touchableProps
+}) => {
+  const isInteractive = Boolean(
+    touchableProps.onPress || touchableProps.onLongPress,
+  );
+  const Container = isInteractive ? Touchable : View;
+
+  return (
+    <View className={clsx('flex-row items-center', className)}>
+      <Container
+        {...(isInteractive && {feedback: 'highlight'})}
+        className={clsx(
+          'min-h-[62px] flex-1 flex-row items-center gap-3 py-2 pl-4',
+          action ? 'pr-1' : 'pr-4',
+        )}
+        {...touchableProps}>
+        {leading}
+        <View className="flex-1">
+          <Typography weight="semibold" color={titleColor} numberOfLines={1}>
+            {title}
+          </Typography>
+          {Boolean(subtitle) && (
+            <Typography
+              variant="secondary"
+              color="text-secondary"
+              numberOfLines={1}>
+              {subtitle}
+            </Typography>
+          )}
+        </View>
+        {trailing}
+      </Container>
+      {action && <View className="flex-row items-center pr-2">{action}</View>}
+    </View>
+  );
+};
+
+export default ListRow;

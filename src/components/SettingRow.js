@@ -1,0 +1,56 @@
+import {View} from 'react-native';
+import Icon from './Icon';
+import IconTile from './IconTile';
+import Touchable from './Touchable';
+import Typography from './Typography';
+
+/** A row of a Card. With onPress it shows a chevron, unless trailing replaces it. */
+const SettingRow = ({
+  icon,
+  label,
+  description,
+  value,
+  isDestructive = false,
+  trailing,
+  ...touchableProps
+}) => {
+  const isInteractive = Boolean(touchableProps.onPress);
+  const Container = isInteractive ? Touchable : View;
+  const chevron = isInteractive && (
+    <Icon name="chevron-forward" size={17} color="text-secondary" />
+  );
+
+  return (
+    <Container
+      {...(isInteractive && {feedback: 'highlight'})}
+      className="min-h-[50px] flex-row items-center gap-3 px-3.5 py-2"
+      {...touchableProps}>
+      {icon && (
+        <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />
+      )}
+      <View className="flex-1">
+        <Typography color={isDestructive ? 'danger' : 'text'}>
+          {label}
+        </Typography>
+        {Boolean(description) && (
+          <Typography variant="caption" color="text-secondary">
+            {description}
+          </Typography>
+        )}
+      </View>
+      <View className="max-w-[50%] flex-row items-center gap-1">
+        {value !== undefined && (
+          <Typography
+            color="text-secondary"
+            numberOfLines={1}
+            className="shrink">
+            {value}
+          </Typography>
+        )}
+        {trailing === undefined ? chevron : trailing}
+      </View>
+    </Container>
+  );
+};
+
+export default SettingRow;

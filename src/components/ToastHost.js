@@ -1,0 +1,56 @@
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import ThemeScope from '../theme/ThemeScope';
+import Button from './Button';
+import Icon from './Icon';
+import Typography from './Typography';
+
+const TONE_ICONS = {
+  info: {name: 'information-circle', color: 'link'},
+  success: {name: 'checkmark-circle', color: 'success'},
+  error: {name: 'alert-circle', color: 'danger'},
+};
+
+const ToastNotice = ({isVisible, message, tone, action}) => {
+  const handleActionPress = () => {
+    Toast.hide();
+    action.onPress();
+  };
+
+  return (
+    <ThemeScope scheme="dark" className="w-full px-4">
+      <View
+        role="alert"
+        aria-live="polite"
+        aria-hidden={!isVisible}
+        className="min-h-[52px] flex-row items-center gap-3 rounded-card border border-control-selected bg-control-background px-4">
+        <Icon {...TONE_ICONS[tone]} />
+        <Typography variant="secondary" weight="medium" className="flex-1 py-3">
+          {message}
+        </Typography>
+        {action && (
+          <Button
+            variant="link"
+            textVariant="secondary"
+            label={action.label}
+            onPress={handleActionPress}
+          />
+        )}
+      </View>
+    </ThemeScope>
+  );
+};
+
+const TOAST_CONFIG = {
+  notice: ({isVisible, text1, props}) => (
+    <ToastNotice isVisible={isVisible} message={text1} {...props} />
+  ),
+};
+
+/** Draws what showToast() requests. */
+const ToastHost = () => (
+  <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 56} />
+);
+
+export default ToastHost;

@@ -1,0 +1,3 @@
+const CallBar = () => null;
+
+export default CallBar;

@@ -1,0 +1,3 @@
+const CallEventSubscriber = () => null;
+
+export default CallEventSubscriber;

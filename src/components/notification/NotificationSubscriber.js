@@ -1,0 +1,3 @@
+const NotificationSubscriber = () => null;
+
+export default NotificationSubscriber;

@@ -1,0 +1,23 @@
+import {accountErrorMessages} from './account';
+import {callErrorMessages} from './call';
+import {chatErrorMessages} from './chat';
+import {contactErrorMessages} from './contact';
+
+const FALLBACK_MESSAGE = 'Something went wrong. Please try again.';
+
+const MESSAGES_BY_CODE = {
+  network_error: 'Can’t reach the server. Check your connection.',
+  server_unavailable: 'The server isn’t responding. Try again in a moment.',
+  not_found: 'That’s no longer available.',
+  forbidden: 'You don’t have permission to do that.',
+  rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+  payload_too_large: 'File too large',
+  ...accountErrorMessages,
+  ...callErrorMessages,
+  ...chatErrorMessages,
+  ...contactErrorMessages,
+};
+
+/** Maps error.code to the text that the user reads. */
+export const getErrorMessage = error =>
+  MESSAGES_BY_CODE[error?.code] ?? FALLBACK_MESSAGE;
