@@ -1,0 +1,5 @@
+import {createSessionApi} from './sessionApi';
+
+export const createAccountApis = client => ({
+  sessionApi: createSessionApi(client),
+});

@@ -1,0 +1,3 @@
+import {tokenStorage} from './tokenStorage';
+
+export const createAccountServices = () => ({tokenStorage});

@@ -1,0 +1,6 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+
+export const clipboard = {
+  copyText: text => Clipboard.setString(text),
+  readText: () => Clipboard.getString(),
+};

@@ -1,0 +1,33 @@
+import {createAccountServices} from './account';
+import {appState} from './appState';
+import {createCallServices} from './call';
+import {createChatServices} from './chat';
+import {clipboard} from './clipboard';
+import {connectivity} from './connectivity';
+import {createContactServices} from './contact';
+import {errorReporter} from './errorReporter';
+import {haptics} from './haptics';
+import {launchScreen} from './launchScreen';
+import {linking} from './linking';
+import {createNotificationServices} from './notification';
+import {permissions} from './permissions';
+import {share} from './share';
+import {createStorage} from './storage';
+
+export const createDeviceServices = () => ({
+  appState,
+  clipboard,
+  connectivity,
+  errorReporter,
+  haptics,
+  launchScreen,
+  linking,
+  permissions,
+  share,
+  storage: createStorage('ringwell'),
+  ...createAccountServices(),
+  ...createCallServices(),
+  ...createChatServices(),
+  ...createContactServices(),
+  ...createNotificationServices(),
+});
