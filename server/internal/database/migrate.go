@@ -6,13 +6,17 @@ import (
 
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
-	"gorm.io/gorm"
 
 	"ringwell/migrations"
 )
 
-// Migrate applies the pending migrations. An advisory lock serializes concurrent callers.
-func Migrate(ctx context.Context, db *gorm.DB) error {
+// Migrate applies the pending migrations to the database at url. An advisory lock serializes concurrent callers.
+func Migrate(ctx context.Context, url string) error {
+	db, err := Open(ctx, url, Options{})
+	if err != nil {
+		return err
+	}
+	defer Close(db)
 	pool, err := db.DB()
 	if err != nil {
 		return fmt.Errorf("get connection pool: %w", err)

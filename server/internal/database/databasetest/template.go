@@ -50,12 +50,7 @@ func buildTemplate(ctx context.Context, connection *pgx.Conn, serverURL, name st
 	if err != nil {
 		return err
 	}
-	db, err := database.Open(ctx, url, database.Options{})
-	if err != nil {
-		return err
-	}
-	defer database.Close(db)
-	return database.Migrate(ctx, db)
+	return database.Migrate(ctx, url)
 }
 
 // getTemplateName hashes role with the migrations, since only its owner may copy a template.

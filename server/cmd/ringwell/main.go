@@ -1,0 +1,36 @@
+// Command ringwell runs and administers the Ringwell server. Settings come from environment variables.
+package main
+
+import (
+	"context"
+	"os"
+	"os/signal"
+	"syscall"
+	// Embeds the time zones of organizations, which a minimal host may lack.
+	_ "time/tzdata"
+
+	"github.com/alecthomas/kong"
+	"github.com/caarlos0/env/v11"
+
+	"ringwell/internal/config"
+)
+
+type commandLine struct {
+	Serve   serveCommand   `cmd:"" help:"Apply pending migrations, then serve until SIGINT or SIGTERM."`
+	Migrate migrateCommand `cmd:"" help:"Apply pending database migrations."`
+}
+
+func main() {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	// After the first signal, a second one ends the process at once.
+	context.AfterFunc(ctx, stop)
+
+	command := kong.Parse(&commandLine{},
+		kong.Name("ringwell"),
+		kong.Description("The Ringwell server. Settings are environment variables; see docs/deployment.md."),
+		kong.ConfigureHelp(kong.HelpOptions{NoExpandSubcommands: true}),
+		kong.BindTo(ctx, (*context.Context)(nil)),
+		kong.BindSingletonProvider(func() (config.Config, error) { return config.Parse(env.ToMap(os.Environ())) }),
+	)
+	command.FatalIfErrorf(command.Run())
+}

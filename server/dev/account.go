@@ -1,0 +1,7 @@
+package main
+
+import "context"
+
+func (d *devServer) setUpAccount(context.Context) error {
+	return nil
+}

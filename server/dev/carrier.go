@@ -1,0 +1,7 @@
+package main
+
+import "context"
+
+func (d *devServer) setUpCarrier(context.Context) error {
+	return nil
+}

@@ -1,0 +1,7 @@
+package main
+
+import "context"
+
+func (d *devServer) setUpSMS(context.Context) error {
+	return nil
+}

@@ -1,0 +1,7 @@
+package main
+
+import "context"
+
+func (d *devServer) setUpTranscript(context.Context) error {
+	return nil
+}

@@ -1,0 +1,8 @@
+package config
+
+// SMSConfig holds the settings of the texting carrier.
+type SMSConfig struct{}
+
+func (c Config) validateSMS() error {
+	return nil
+}

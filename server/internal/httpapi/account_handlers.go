@@ -1,0 +1,4 @@
+package httpapi
+
+// AccountHandlers implements the operations of the account area.
+type AccountHandlers struct{}

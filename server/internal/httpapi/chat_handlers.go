@@ -1,0 +1,4 @@
+package httpapi
+
+// ChatHandlers implements the operations of the chat area.
+type ChatHandlers struct{}

@@ -1,0 +1,4 @@
+package httpapi
+
+// TranscriptHandlers implements the operations of the transcript area.
+type TranscriptHandlers struct{}

@@ -1,0 +1,5 @@
+package testutil
+
+import "testing"
+
+func applyAccountDefaults(testing.TB, *Setup) {}

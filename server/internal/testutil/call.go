@@ -1,0 +1,5 @@
+package testutil
+
+import "testing"
+
+func applyCallDefaults(testing.TB, *Setup) {}
