@@ -1,1 +1,11 @@
-export const createContactStores = () => ({});
+import {createBlockListStore} from './blockListStore';
+import {createColleaguesStore} from './colleaguesStore';
+import {createContactGroupsStore} from './contactGroupsStore';
+import {createContactsStore} from './contactsStore';
+
+export const createContactStores = context => ({
+  blockList: createBlockListStore(context),
+  colleagues: createColleaguesStore(context),
+  contactGroups: createContactGroupsStore(context),
+  contacts: createContactsStore(context),
+});

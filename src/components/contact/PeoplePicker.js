@@ -1,0 +1,111 @@
+import differenceBy from 'lodash/differenceBy';
+import unionBy from 'lodash/unionBy';
+import {useDeferredValue, useState} from 'react';
+import {View} from 'react-native';
+import {useRegion} from '../../hooks/useRegion';
+import {useStore} from '../../hooks/useRuntime';
+import {buildPickerSections, getPartyKey} from '../../utils/contact/pickerOptions';
+import {showToast} from '../../utils/showToast';
+import EmptyState from '../EmptyState';
+import ListState from '../ListState';
+import SearchField from '../SearchField';
+import NoResultsState from './NoResultsState';
+import PickerRow from './PickerRow';
+import SectionedList from './SectionedList';
+import SelectionChips from './SelectionChips';
+
+const NUMBER_HINT = 'Type a phone number with its area code.';
+
+const useDirectory = () => ({
+  colleagues: useStore('colleagues', state => state.activeColleagues),
+  contacts: useStore('contacts', state => state.contacts),
+  contactsById: useStore('contacts', state => state.contactsById),
+  groups: useStore('contactGroups', state => state.groups),
+  region: useRegion(),
+});
+
+const PickerEmptyState = ({sources, query}) => {
+  const hasColleagues = sources.includes('colleagues');
+  const {isLoaded, error, synchronize} = useStore(hasColleagues ? 'colleagues' : 'contacts', state => state);
+  const hint = sources.includes('numbers') ? NUMBER_HINT : undefined;
+
+  if (query.trim() !== '') {
+    return <NoResultsState query={query} message={hint} />;
+  }
+  return (
+    <ListState isLoading={!isLoaded} error={isLoaded ? null : error} onRetry={synchronize}>
+      <EmptyState
+        icon="people-outline"
+        title={hasColleagues ? 'No one else to choose' : 'No contacts to choose'}
+        message={hint ?? (hasColleagues ? 'Colleagues appear here once they have an account.' : 'Contacts appear here once you add them.')}
+      />
+    </ListState>
+  );
+};
+
+/**
+ * A search field over a list of people, which fills its parent.
+ *
+ * sources lists what can be chosen: 'colleagues' ({userId}); 'contacts', 'groups', 'numbers' and
+ * 'shortCodes' ({e164}, the last two as typed); 'wholeContacts' ({contactId}).
+ * With onPick a tap picks one party; with selection and onSelectionChange it toggles up to maxCount.
+ */
+const PeoplePicker = ({
+  sources = ['colleagues'],
+  selection,
+  onSelectionChange,
+  onPick,
+  excludedUserIds = [],
+  excludedNumbers = [],
+  maxCount = Infinity,
+  header,
+}) => {
+  const [query, setQuery] = useState('');
+  const listQuery = useDeferredValue(query);
+  const sections = buildPickerSections(useDirectory(), {sources, query: listQuery, excludedKeys: [...excludedUserIds, ...excludedNumbers]});
+  const isSelected = ({parties}) => differenceBy(parties, selection, getPartyKey).length === 0;
+
+  const removeParties = parties => onSelectionChange(differenceBy(selection, parties, getPartyKey));
+
+  const addParties = parties => {
+    const extendedSelection = unionBy(selection, parties, getPartyKey);
+    if (extendedSelection.length > maxCount) {
+      showToast(`You can choose up to ${maxCount}.`);
+      return;
+    }
+    onSelectionChange(extendedSelection);
+    setQuery('');
+  };
+
+  const handlePress = option => {
+    if (onPick) {
+      onPick(option.parties[0]);
+    } else if (isSelected(option)) {
+      removeParties(option.parties);
+    } else {
+      addParties(option.parties);
+    }
+  };
+
+  const renderRow = option => (
+    <PickerRow option={option} isSelected={onPick ? undefined : isSelected(option)} onPress={() => handlePress(option)} />
+  );
+
+  return (
+    <View className="flex-1">
+      <SearchField
+        className="mx-4 mb-1"
+        placeholder={sources.every(source => source === 'colleagues') ? 'Name or extension' : 'Name or number'}
+        value={query}
+        onChangeText={setQuery}
+      />
+      {selection?.length > 0 && <SelectionChips selection={selection} onRemove={party => removeParties([party])} />}
+      {listQuery === '' && header}
+      <SectionedList key={listQuery} sections={sections} renderRow={renderRow}>
+        <PickerEmptyState sources={sources} query={listQuery} />
+      </SectionedList>
+    </View>
+  );
+};
+
+export default PeoplePicker;
