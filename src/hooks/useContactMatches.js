@@ -18,14 +18,28 @@ export const useContactMatches = (query, limit) => {
       return [];
     }
     const colleagueMatches = colleagues
-      .filter(({extensions}) => extensions.some(extension => extension.startsWith(query)))
+      .filter(({extensions}) =>
+        extensions.some(extension => extension.startsWith(query)),
+      )
       .map(colleague => {
         const label = formatExtensions(colleague);
-        return {key: colleague.id, name: colleague.name, label, detail: label, userId: colleague.id};
+        return {
+          key: colleague.id,
+          name: colleague.name,
+          label,
+          detail: label,
+          userId: colleague.id,
+        };
       });
     const contactMatches = listNumberOptions(contacts, query)
       .slice(0, limit)
-      .map(({key, name, phone: {label, e164}}) => ({key, name, label, detail: formatPhoneNumber(e164, region), e164}));
+      .map(({key, name, phone: {label, e164}}) => ({
+        key,
+        name,
+        label,
+        detail: formatPhoneNumber(e164, region),
+        e164,
+      }));
     return [...colleagueMatches, ...contactMatches].slice(0, limit);
   }, [colleagues, contacts, region, query, limit]);
 };

@@ -4,5 +4,8 @@ import {usePartyResolver} from './usePartyResolver';
 /** Describes one colleague or number; see resolveParty. */
 export const useParty = ({userId, e164, name}) => {
   const resolveParty = usePartyResolver();
-  return useMemo(() => resolveParty({userId, e164, name}), [resolveParty, userId, e164, name]);
+  return useMemo(
+    () => resolveParty({userId, e164, name}),
+    [resolveParty, userId, e164, name],
+  );
 };

@@ -1,4 +1,5 @@
 import {useSession} from './useRuntime';
 
 /** Returns the region in which the organization's numbers are parsed and formatted. */
-export const useRegion = () => useSession(state => state.user?.organization.region);
+export const useRegion = () =>
+  useSession(state => state.user?.organization.region);

@@ -5,10 +5,18 @@ import {formatPhoneNumber} from './phoneNumber';
  * Describes a colleague ({userId}) or an outside party ({e164}) as this user knows them.
  * fallbackName, such as the carrier's caller name, applies when they are not known.
  */
-export const resolveParty = ({colleaguesById, contactsByNumber, region}, {userId, e164, name: fallbackName}) => {
+export const resolveParty = (
+  {colleaguesById, contactsByNumber, region},
+  {userId, e164, name: fallbackName},
+) => {
   if (userId) {
     const colleague = colleaguesById[userId];
-    return {name: colleague?.name ?? fallbackName ?? 'Colleague', avatarId: userId, isKnown: true, colleague};
+    return {
+      name: colleague?.name ?? fallbackName ?? 'Colleague',
+      avatarId: userId,
+      isKnown: true,
+      colleague,
+    };
   }
   const contact = contactsByNumber.get(e164);
   const formattedNumber = formatPhoneNumber(e164, region);

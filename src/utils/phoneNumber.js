@@ -27,8 +27,15 @@ const isEmergencyNumber = (digits, region) =>
 /** Returns {e164, postDialDigits} for a number that is possible with its area code, or null. */
 export const parsePhoneNumber = (input, region) => {
   const {dialed, postDialDigits} = splitPostDialDigits(input);
-  const number = parsePhoneNumberFromString(dialed, {defaultCountry: region, extract: false});
-  if (!number?.isPossible() || number.ext || !POST_DIAL_PATTERN.test(postDialDigits)) {
+  const number = parsePhoneNumberFromString(dialed, {
+    defaultCountry: region,
+    extract: false,
+  });
+  if (
+    !number?.isPossible() ||
+    number.ext ||
+    !POST_DIAL_PATTERN.test(postDialDigits)
+  ) {
     return null;
   }
   return {e164: number.number, postDialDigits};
@@ -45,7 +52,11 @@ export const classifyNumber = (input, region) => {
   }
   const parsed = parsePhoneNumber(input, region);
   return parsed
-    ? {kind: 'external', number: parsed.e164, postDialDigits: parsed.postDialDigits}
+    ? {
+        kind: 'external',
+        number: parsed.e164,
+        postDialDigits: parsed.postDialDigits,
+      }
     : {kind: 'invalid', number: dialed, postDialDigits: ''};
 };
 
@@ -67,5 +78,8 @@ export const formatPhoneNumber = (e164, region) => {
 export const formatPartialNumber = (input, region) => {
   const {dialed, postDialDigits} = splitPostDialDigits(input);
   const isUnformatted = /^\d{0,6}$|[*#]/.test(dialed);
-  return (isUnformatted ? dialed : formatIncompletePhoneNumber(dialed, region)) + postDialDigits;
+  return (
+    (isUnformatted ? dialed : formatIncompletePhoneNumber(dialed, region)) +
+    postDialDigits
+  );
 };

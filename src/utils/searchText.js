@@ -1,14 +1,29 @@
 // These rules match server/internal/searchtext, so a highlight covers what the server matched.
 
-const FOLDED_LETTERS = {ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ð: 'd', þ: 'th', ı: 'i', ς: 'σ'};
+const FOLDED_LETTERS = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ı: 'i',
+  ς: 'σ',
+};
 const FOLDED_LETTER_PATTERN = /[ßæœøłđðþıς]/g;
 // Accents and invisible characters, but not the voicing marks of kana.
 const IGNORED_PATTERN = /(?!\u3099|\u309a)[\p{Mn}\p{Cf}]/gu;
 const ASCII_PATTERN = /^[\n -~]*$/;
 // A character of a script without word spacing (Thai, Lao, Myanmar, Khmer, kana, Han, Hangul).
-const UNSPACED_PATTERN = /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3041-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
+const UNSPACED_PATTERN =
+  /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3041-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
 const RUN_PATTERN = /\p{Nd}+|[\p{L}\p{M}]+|\p{So}/gu;
-const SCRIPT_RUN_PATTERN = new RegExp(`${UNSPACED_PATTERN.source}+|[^${UNSPACED_PATTERN.source.slice(1)}+`, 'g');
+const SCRIPT_RUN_PATTERN = new RegExp(
+  `${UNSPACED_PATTERN.source}+|[^${UNSPACED_PATTERN.source.slice(1)}+`,
+  'g',
+);
 // A base character with the marks or Hangul jamo that combine with it.
 const CLUSTER_PATTERN = /[^](?:\p{M}|[\u1160-\u11ff])*/gu;
 const NUMBER_QUERY_PATTERN = /^[\d+().\s\p{Pd}\p{Cf}]+$/u;
@@ -33,7 +48,10 @@ export const foldText = text =>
 const splitWords = foldedText =>
   [...foldedText.matchAll(RUN_PATTERN)].flatMap(run =>
     UNSPACED_PATTERN.test(run[0])
-      ? [...run[0].matchAll(SCRIPT_RUN_PATTERN)].map(part => ({word: part[0], index: run.index + part.index}))
+      ? [...run[0].matchAll(SCRIPT_RUN_PATTERN)].map(part => ({
+          word: part[0],
+          index: run.index + part.index,
+        }))
       : {word: run[0], index: run.index},
   );
 
@@ -41,14 +59,20 @@ const listWords = text => splitWords(foldText(text)).map(({word}) => word);
 
 /** Returns the digits that identify the number in query whatever its prefix, or ''. */
 const extractNumberDigits = query => {
-  const digits = NUMBER_QUERY_PATTERN.test(query) ? query.replace(/\D/g, '') : '';
-  return digits.length < MIN_NUMBER_DIGIT_COUNT ? '' : digits.slice(-SUBSCRIBER_DIGIT_COUNT);
+  const digits = NUMBER_QUERY_PATTERN.test(query)
+    ? query.replace(/\D/g, '')
+    : '';
+  return digits.length < MIN_NUMBER_DIGIT_COUNT
+    ? ''
+    : digits.slice(-SUBSCRIBER_DIGIT_COUNT);
 };
 
 /** Prepares text for repeated matching by createMatcher. */
 export const createSearchKey = text => ({
   words: ` ${listWords(text).join(' ')}`,
-  numbers: (text.match(NUMBER_PATTERN) ?? []).map(number => number.replace(/\D/g, '')).join(' '),
+  numbers: (text.match(NUMBER_PATTERN) ?? [])
+    .map(number => number.replace(/\D/g, ''))
+    .join(' '),
 });
 
 /**
@@ -56,18 +80,23 @@ export const createSearchKey = text => ({
  * is part of a number in it. A blank query matches everything.
  */
 export const createMatcher = query => {
-  const needles = listWords(query).map(word => (UNSPACED_PATTERN.test(word) ? word : ` ${word}`));
+  const needles = listWords(query).map(word =>
+    UNSPACED_PATTERN.test(word) ? word : ` ${word}`,
+  );
   if (needles.length === 0) {
     return () => query.trim() === '';
   }
   const digits = extractNumberDigits(query);
   // A national prefix of 0 is absent from the stored international form.
-  const significantDigits = digits.length > 4 ? digits.replace(/^0/, '') : digits;
+  const significantDigits =
+    digits.length > 4 ? digits.replace(/^0/, '') : digits;
   return ({words, numbers}) =>
-    needles.every(needle => words.includes(needle)) || (digits !== '' && numbers.includes(significantDigits));
+    needles.every(needle => words.includes(needle)) ||
+    (digits !== '' && numbers.includes(significantDigits));
 };
 
-export const matchesQuery = (text, query) => createMatcher(query)(createSearchKey(text));
+export const matchesQuery = (text, query) =>
+  createMatcher(query)(createSearchKey(text));
 
 /** Returns the folded text, and for each of its code units the range of text that produced it. */
 const foldWithSources = text => {
@@ -76,7 +105,12 @@ const foldWithSources = text => {
   for (const {0: cluster, index} of text.matchAll(CLUSTER_PATTERN)) {
     const foldedCluster = foldText(cluster);
     folded += foldedCluster;
-    sources.push(...Array(foldedCluster.length).fill({start: index, end: index + cluster.length}));
+    sources.push(
+      ...Array(foldedCluster.length).fill({
+        start: index,
+        end: index + cluster.length,
+      }),
+    );
   }
   return {folded, sources};
 };
@@ -85,7 +119,9 @@ const findOffsets = (word, queryWord) => {
   if (!UNSPACED_PATTERN.test(queryWord)) {
     return word.startsWith(queryWord) ? [0] : [];
   }
-  return [...word.matchAll(new RegExp(queryWord, 'g'))].map(match => match.index);
+  return [...word.matchAll(new RegExp(queryWord, 'g'))].map(
+    match => match.index,
+  );
 };
 
 const findWordRanges = (text, query) => {
@@ -113,8 +149,14 @@ const findNumberRanges = (text, query) => {
     if (firstIndex < 0) {
       return [];
     }
-    const start = digits.length === SUBSCRIBER_DIGIT_COUNT ? 0 : digitMatches[firstIndex].index;
-    return {start: index + start, end: index + digitMatches[firstIndex + digits.length - 1].index + 1};
+    const start =
+      digits.length === SUBSCRIBER_DIGIT_COUNT
+        ? 0
+        : digitMatches[firstIndex].index;
+    return {
+      start: index + start,
+      end: index + digitMatches[firstIndex + digits.length - 1].index + 1,
+    };
   });
 };
 
@@ -133,7 +175,12 @@ const mergeRanges = ranges => {
 
 /** Returns the ascending, disjoint {start, end} ranges of text that query matches. */
 export const findMatchRanges = (text, query) =>
-  query.trim() === '' ? [] : mergeRanges([...findWordRanges(text, query), ...findNumberRanges(text, query)]);
+  query.trim() === ''
+    ? []
+    : mergeRanges([
+        ...findWordRanges(text, query),
+        ...findNumberRanges(text, query),
+      ]);
 
 /** Returns one line of text that starts at a word shortly before the first match of query. */
 export const createExcerpt = (text, query) => {

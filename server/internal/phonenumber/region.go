@@ -4,8 +4,10 @@ import (
 	"github.com/nyaruka/phonenumbers"
 )
 
-// crisisLineNumber is the US and Canadian crisis line, which libphonenumber does not list as an emergency number.
-const crisisLineNumber = "988"
+//go:generate go run ./emergencygen ../../../src/utils/emergencyPatterns.json
+
+// CrisisLineNumber is the US and Canadian crisis line, which libphonenumber does not list as an emergency number.
+const CrisisLineNumber = "988"
 
 // IsSupportedRegion reports whether region has a numbering plan.
 func IsSupportedRegion(region string) bool {
@@ -14,7 +16,7 @@ func IsSupportedRegion(region string) bool {
 
 // IsEmergency reports whether digits is exactly an emergency or crisis number of region.
 func IsEmergency(digits, region string) bool {
-	if digits == crisisLineNumber && (region == "US" || region == "CA") {
+	if digits == CrisisLineNumber && (region == "US" || region == "CA") {
 		return true
 	}
 	return phonenumbers.IsEmergencyNumber(digits, region)

@@ -7,10 +7,13 @@ export const createBlockListApi = client => ({
   /** @returns {Promise<Schemas['BlockEntry']>} */
   blockNumber: async number => (await client.post('/blocks', {number})).data,
 
-  blockContact: async contactId => (await client.put(`/contacts/${contactId}/block`)).data,
+  blockContact: async contactId =>
+    (await client.put(`/contacts/${contactId}/block`)).data,
 
-  deleteEntry: async entryId => (await client.delete(`/blocks/${entryId}`)).data,
+  deleteEntry: async entryId =>
+    (await client.delete(`/blocks/${entryId}`)).data,
 
   /** @returns {Promise<Schemas['BlockedAttemptPage']>} */
-  listAttempts: async cursor => (await client.get('/blocked-attempts', {params: {cursor}})).data,
+  listAttempts: async cursor =>
+    (await client.get('/blocked-attempts', {params: {cursor}})).data,
 });

@@ -5,10 +5,13 @@ export const createContactGroupsApi = client => ({
   listGroups: async () => (await client.get('/contact-groups')).data,
 
   /** @param {Schemas['CreateContactGroupRequest']} request */
-  createGroup: async request => (await client.post('/contact-groups', request)).data,
+  createGroup: async request =>
+    (await client.post('/contact-groups', request)).data,
 
   /** @param {Schemas['UpdateContactGroupRequest']} changes */
-  updateGroup: async (groupId, changes) => (await client.patch(`/contact-groups/${groupId}`, changes)).data,
+  updateGroup: async (groupId, changes) =>
+    (await client.patch(`/contact-groups/${groupId}`, changes)).data,
 
-  deleteGroup: async groupId => (await client.delete(`/contact-groups/${groupId}`)).data,
+  deleteGroup: async groupId =>
+    (await client.delete(`/contact-groups/${groupId}`)).data,
 });

@@ -1,7 +1,10 @@
 import {useStore} from '../../hooks/useRuntime';
 import {selectPresence} from '../../stores/contact/colleaguesStore';
-import {formatExtensions, getPresenceLabel} from '../../utils/contact/directory';
-import {joinDetails} from '../../utils/contact/joinDetails';
+import {
+  formatExtensions,
+  getPresenceLabel,
+} from '../../utils/contact/directory';
+import {joinDetails} from '../../utils/joinDetails';
 import Avatar from '../Avatar';
 import ListRow from '../ListRow';
 import MatchedText from './MatchedText';
@@ -12,9 +15,19 @@ const ColleagueRow = ({colleague, query, ...rowProps}) => {
 
   return (
     <ListRow
-      leading={<Avatar id={colleague.id} name={colleague.name} presence={presence} />}
+      leading={
+        <Avatar id={colleague.id} name={colleague.name} presence={presence} />
+      }
       title={<MatchedText text={colleague.name} query={query} />}
-      subtitle={<MatchedText text={joinDetails(formatExtensions(colleague), getPresenceLabel(presence))} query={query} />}
+      subtitle={
+        <MatchedText
+          text={joinDetails(
+            formatExtensions(colleague),
+            getPresenceLabel(presence),
+          )}
+          query={query}
+        />
+      }
       {...rowProps}
     />
   );

@@ -4,7 +4,10 @@ import {useDeferredValue, useState} from 'react';
 import {View} from 'react-native';
 import {useRegion} from '../../hooks/useRegion';
 import {useStore} from '../../hooks/useRuntime';
-import {buildPickerSections, getPartyKey} from '../../utils/contact/pickerOptions';
+import {
+  buildPickerSections,
+  getPartyKey,
+} from '../../utils/contact/pickerOptions';
 import {showToast} from '../../utils/showToast';
 import EmptyState from '../EmptyState';
 import ListState from '../ListState';
@@ -26,18 +29,31 @@ const useDirectory = () => ({
 
 const PickerEmptyState = ({sources, query}) => {
   const hasColleagues = sources.includes('colleagues');
-  const {isLoaded, error, synchronize} = useStore(hasColleagues ? 'colleagues' : 'contacts', state => state);
+  const {isLoaded, error, synchronize} = useStore(
+    hasColleagues ? 'colleagues' : 'contacts',
+    state => state,
+  );
   const hint = sources.includes('numbers') ? NUMBER_HINT : undefined;
 
   if (query.trim() !== '') {
     return <NoResultsState query={query} message={hint} />;
   }
   return (
-    <ListState isLoading={!isLoaded} error={isLoaded ? null : error} onRetry={synchronize}>
+    <ListState
+      isLoading={!isLoaded}
+      error={isLoaded ? null : error}
+      onRetry={synchronize}>
       <EmptyState
         icon="people-outline"
-        title={hasColleagues ? 'No one else to choose' : 'No contacts to choose'}
-        message={hint ?? (hasColleagues ? 'Colleagues appear here once they have an account.' : 'Contacts appear here once you add them.')}
+        title={
+          hasColleagues ? 'No one else to choose' : 'No contacts to choose'
+        }
+        message={
+          hint ??
+          (hasColleagues
+            ? 'Colleagues appear here once they have an account.'
+            : 'Contacts appear here once you add them.')
+        }
       />
     </ListState>
   );
@@ -62,10 +78,16 @@ const PeoplePicker = ({
 }) => {
   const [query, setQuery] = useState('');
   const listQuery = useDeferredValue(query);
-  const sections = buildPickerSections(useDirectory(), {sources, query: listQuery, excludedKeys: [...excludedUserIds, ...excludedNumbers]});
-  const isSelected = ({parties}) => differenceBy(parties, selection, getPartyKey).length === 0;
+  const sections = buildPickerSections(useDirectory(), {
+    sources,
+    query: listQuery,
+    excludedKeys: [...excludedUserIds, ...excludedNumbers],
+  });
+  const isSelected = ({parties}) =>
+    differenceBy(parties, selection, getPartyKey).length === 0;
 
-  const removeParties = parties => onSelectionChange(differenceBy(selection, parties, getPartyKey));
+  const removeParties = parties =>
+    onSelectionChange(differenceBy(selection, parties, getPartyKey));
 
   const addParties = parties => {
     const extendedSelection = unionBy(selection, parties, getPartyKey);
@@ -88,18 +110,31 @@ const PeoplePicker = ({
   };
 
   const renderRow = option => (
-    <PickerRow option={option} isSelected={onPick ? undefined : isSelected(option)} onPress={() => handlePress(option)} />
+    <PickerRow
+      option={option}
+      isSelected={onPick ? undefined : isSelected(option)}
+      onPress={() => handlePress(option)}
+    />
   );
 
   return (
     <View className="flex-1">
       <SearchField
         className="mx-4 mb-1"
-        placeholder={sources.every(source => source === 'colleagues') ? 'Name or extension' : 'Name or number'}
+        placeholder={
+          sources.every(source => source === 'colleagues')
+            ? 'Name or extension'
+            : 'Name or number'
+        }
         value={query}
         onChangeText={setQuery}
       />
-      {selection?.length > 0 && <SelectionChips selection={selection} onRemove={party => removeParties([party])} />}
+      {selection?.length > 0 && (
+        <SelectionChips
+          selection={selection}
+          onRemove={party => removeParties([party])}
+        />
+      )}
       {listQuery === '' && header}
       <SectionedList key={listQuery} sections={sections} renderRow={renderRow}>
         <PickerEmptyState sources={sources} query={listQuery} />

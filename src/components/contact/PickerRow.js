@@ -11,15 +11,29 @@ const PickerRow = ({option, isSelected, onPress}) => {
   const selectionProps = isSelected !== undefined && {
     role: 'checkbox',
     'aria-checked': isSelected,
-    trailing: <Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} size={26} color={isSelected ? 'link' : 'control-track'} />,
+    trailing: (
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        size={26}
+        color={isSelected ? 'link' : 'control-track'}
+      />
+    ),
   };
 
   if (option.colleague) {
-    return <ColleagueRow colleague={option.colleague} onPress={onPress} {...selectionProps} />;
+    return (
+      <ColleagueRow
+        colleague={option.colleague}
+        onPress={onPress}
+        {...selectionProps}
+      />
+    );
   }
   return (
     <ListRow
-      leading={<Avatar id={option.avatarId} name={option.name} icon={option.icon} />}
+      leading={
+        <Avatar id={option.avatarId} name={option.name} icon={option.icon} />
+      }
       title={option.name}
       subtitle={option.detail ?? describeContactOption(option, region)}
       onPress={onPress}

@@ -8,10 +8,15 @@ const POSITION_OPTIONS = {disabled: true};
 const flattenSections = sections =>
   sections
     .filter(({items}) => items.length > 0)
-    .flatMap(({title, items}) => (title ? [{key: `section:${title}`, sectionTitle: title}, ...items] : items));
+    .flatMap(({title, items}) =>
+      title
+        ? [{key: `section:${title}`, sectionTitle: title}, ...items]
+        : items,
+    );
 
 const getKey = item => String(item.key ?? item.id);
-const getItemType = item => (item.sectionTitle ? 'header' : (item.rowType ?? 'row'));
+const getItemType = item =>
+  item.sectionTitle ? 'header' : (item.rowType ?? 'row');
 
 /** A virtualized list of sections ({title, items}). Each item has a key or an id. Without items it shows children. */
 const SectionedList = ({sections, renderRow, children, ...listProps}) => {
@@ -25,7 +30,13 @@ const SectionedList = ({sections, renderRow, children, ...listProps}) => {
       data={rows}
       keyExtractor={getKey}
       getItemType={getItemType}
-      renderItem={({item}) => (item.sectionTitle ? <SectionHeader title={item.sectionTitle} /> : renderRow(item))}
+      renderItem={({item}) =>
+        item.sectionTitle ? (
+          <SectionHeader title={item.sectionTitle} />
+        ) : (
+          renderRow(item)
+        )
+      }
       maintainVisibleContentPosition={POSITION_OPTIONS}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

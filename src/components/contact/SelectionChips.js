@@ -11,7 +11,10 @@ const MAX_CHIP_COUNT = 50;
 const SelectionChips = ({selection, onRemove}) => {
   const resolveParty = usePartyResolver();
   const contactsById = useStore('contacts', state => state.contactsById);
-  const getName = party => (contactsById[party.contactId] ? getContactName(contactsById[party.contactId]) : resolveParty(party).name);
+  const getName = party =>
+    contactsById[party.contactId]
+      ? getContactName(contactsById[party.contactId])
+      : resolveParty(party).name;
 
   return (
     <ChipRow>

@@ -14,7 +14,9 @@ export const createBlockListStore = ({api, socket, cache, stores, onDispose}) =>
     });
 
     const unblockNumbers = async numbers => {
-      const entries = numbers.flatMap(e164 => get().entriesByNumber[e164] ?? []);
+      const entries = numbers.flatMap(
+        e164 => get().entriesByNumber[e164] ?? [],
+      );
       await Promise.all(entries.map(({id}) => api.blockList.deleteEntry(id)));
       await list.synchronize();
     };

@@ -5,7 +5,8 @@ const CURSOR_KEY = 'contacts:cursor';
 // Android cannot read a value over about 2 MB, so the contacts are spread over several keys.
 const BUCKET_COUNT = 32;
 
-const getBucket = contactId => parseInt(contactId.slice(0, 2), 16) % BUCKET_COUNT;
+const getBucket = contactId =>
+  parseInt(contactId.slice(0, 2), 16) % BUCKET_COUNT;
 const getBucketKey = bucket => `contacts:${bucket}`;
 
 /** Creates this device's copy of the contacts as the server has them. */
@@ -21,7 +22,10 @@ export const createContactReplica = cache => {
 
   /** Ignores a response that later changes have overtaken. */
   const putContact = contact => {
-    if (contact.revision > Math.max(throughRevision, contactsById.get(contact.id)?.revision ?? 0)) {
+    if (
+      contact.revision >
+      Math.max(throughRevision, contactsById.get(contact.id)?.revision ?? 0)
+    ) {
       contactsById.set(contact.id, contact);
       changedBuckets.add(getBucket(contact.id));
     }
@@ -45,8 +49,12 @@ export const createContactReplica = cache => {
       if (cursor === null) {
         return false;
       }
-      const buckets = await Promise.all(range(BUCKET_COUNT).map(bucket => cache.readItem(getBucketKey(bucket))));
-      buckets.flatMap(contacts => contacts ?? []).forEach(contact => contactsById.set(contact.id, contact));
+      const buckets = await Promise.all(
+        range(BUCKET_COUNT).map(bucket => cache.readItem(getBucketKey(bucket))),
+      );
+      buckets
+        .flatMap(contacts => contacts ?? [])
+        .forEach(contact => contactsById.set(contact.id, contact));
       throughRevision = cursor;
       return true;
     },
@@ -54,8 +62,13 @@ export const createContactReplica = cache => {
     /** Writes the cursor last, so an interrupted write only repeats some changes. */
     writeCache: async () => {
       const cursor = throughRevision;
-      const contactsByBucket = changedBuckets.size > 0 ? groupBy([...contactsById.values()], ({id}) => getBucket(id)) : {};
-      const writes = [...changedBuckets].map(bucket => cache.writeItem(getBucketKey(bucket), contactsByBucket[bucket] ?? []));
+      const contactsByBucket =
+        changedBuckets.size > 0
+          ? groupBy([...contactsById.values()], ({id}) => getBucket(id))
+          : {};
+      const writes = [...changedBuckets].map(bucket =>
+        cache.writeItem(getBucketKey(bucket), contactsByBucket[bucket] ?? []),
+      );
       changedBuckets.clear();
       await Promise.all(writes);
       await cache.writeItem(CURSOR_KEY, cursor);

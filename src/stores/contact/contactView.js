@@ -11,13 +11,20 @@ const applyWrite = (contactsById, {type, contactId, fields}, userId) => {
     contactsById[contactId] = {...contact, ...fields, isPending: true};
   } else if (type === 'create') {
     const ownerUserId = fields.scope === 'shared' ? undefined : userId;
-    contactsById[contactId] = {id: contactId, ownerUserId, sharedWithUserIds: [], ...fields, isPending: true};
+    contactsById[contactId] = {
+      id: contactId,
+      ownerUserId,
+      sharedWithUserIds: [],
+      ...fields,
+      isPending: true,
+    };
   }
 };
 
 /** Maps each number to the user's own contact, else one shared with them, else the organization's. */
 const indexByNumber = (contacts, userId) => {
-  const getPrecedence = contact => NAME_PRECEDENCE[getOwnership(contact, userId)];
+  const getPrecedence = contact =>
+    NAME_PRECEDENCE[getOwnership(contact, userId)];
   const contactsByNumber = new Map();
   for (const contact of contacts) {
     for (const {e164} of contact.phones) {
@@ -35,5 +42,9 @@ export const buildContactView = (serverContactsById, pendingWrites, userId) => {
   const contactsById = Object.fromEntries(serverContactsById);
   pendingWrites.forEach(write => applyWrite(contactsById, write, userId));
   const contacts = sortContacts(Object.values(contactsById));
-  return {contacts, contactsById, contactsByNumber: indexByNumber(contacts, userId)};
+  return {
+    contacts,
+    contactsById,
+    contactsByNumber: indexByNumber(contacts, userId),
+  };
 };

@@ -1,4 +1,4 @@
-import {createCoalescedTask} from '../chat/createCoalescedTask';
+import {createCoalescedTask} from '../createCoalescedTask';
 
 // The prefix keeps unsent writes across a forced sign-out.
 const CACHE_KEY = 'outbox:contacts';
@@ -7,14 +7,20 @@ const SESSION_REJECTED_STATUSES = [401, 402];
 export const RETRY_DELAY_MS = 10000;
 
 const isRejection = error =>
-  error.status > 0 && !error.isRetryable && !SESSION_REJECTED_STATUSES.includes(error.status);
+  error.status > 0 &&
+  !error.isRetryable &&
+  !SESSION_REJECTED_STATUSES.includes(error.status);
 
 /**
  * Creates the persisted queue of contact writes, which are sent one at a time and in order.
  * A write is {type: 'create'|'update'|'delete', contactId, fields, draft}. draft holds all the fields
  * as the user last saw them, so that a write that the server rejects can be restored.
  */
-export const createContactWriteQueue = ({api, cache, onDispose}, replica, onChange) => {
+export const createContactWriteQueue = (
+  {api, cache, onDispose},
+  replica,
+  onChange,
+) => {
   let state = {pendingWrites: [], rejectedWrites: []};
   let retryTimer;
 
@@ -26,7 +32,9 @@ export const createContactWriteQueue = ({api, cache, onDispose}, replica, onChan
 
   const sendWrite = async ({type, contactId, fields}) => {
     if (type === 'create') {
-      replica.putContact(await api.contacts.createContact({id: contactId, ...fields}));
+      replica.putContact(
+        await api.contacts.createContact({id: contactId, ...fields}),
+      );
     } else if (type === 'update') {
       replica.putContact(await api.contacts.updateContact(contactId, fields));
     } else {
@@ -35,14 +43,21 @@ export const createContactWriteQueue = ({api, cache, onDispose}, replica, onChan
     }
   };
 
-  const listOtherRejections = contactId => state.rejectedWrites.filter(write => write.contactId !== contactId);
+  const listOtherRejections = contactId =>
+    state.rejectedWrites.filter(write => write.contactId !== contactId);
 
   const recordRejection = ({contactId, draft}, {code}) => {
     if (code === 'contact_not_found') {
       replica.removeContact(contactId);
     }
     if (draft) {
-      state = {...state, rejectedWrites: [...listOtherRejections(contactId), {contactId, draft, error: {code}}]};
+      state = {
+        ...state,
+        rejectedWrites: [
+          ...listOtherRejections(contactId),
+          {contactId, draft, error: {code}},
+        ],
+      };
     }
   };
 
@@ -54,7 +69,9 @@ export const createContactWriteQueue = ({api, cache, onDispose}, replica, onChan
         await sendWrite(write);
       } catch (error) {
         if (!isRejection(error)) {
-          retryTimer = error.isRetryable ? setTimeout(() => sendWrites(), RETRY_DELAY_MS) : undefined;
+          retryTimer = error.isRetryable
+            ? setTimeout(() => sendWrites(), RETRY_DELAY_MS)
+            : undefined;
           return;
         }
         recordRejection(write, error);
@@ -73,7 +90,9 @@ export const createContactWriteQueue = ({api, cache, onDispose}, replica, onChan
       state = (await cache.readItem(CACHE_KEY)) ?? state;
     },
     /** Resolves once write is stored on the device. */
-    enqueueWrite: write => updateState({pendingWrites: [...state.pendingWrites, write]}),
-    discardRejection: contactId => updateState({rejectedWrites: listOtherRejections(contactId)}),
+    enqueueWrite: write =>
+      updateState({pendingWrites: [...state.pendingWrites, write]}),
+    discardRejection: contactId =>
+      updateState({rejectedWrites: listOtherRejections(contactId)}),
   };
 };

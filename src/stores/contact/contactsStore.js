@@ -4,7 +4,7 @@ import {createStore} from 'zustand/vanilla';
 import {ApiError} from '../../api/ApiError';
 import {FIELD_NAMES, getContactName} from '../../utils/contact/contactFields';
 import {createId} from '../../utils/createId';
-import {createCoalescedTask} from '../chat/createCoalescedTask';
+import {createCoalescedTask} from '../createCoalescedTask';
 import {createContactReplica} from './contactReplica';
 import {buildContactView} from './contactView';
 import {createContactWriteQueue} from './contactWriteQueue';
@@ -19,10 +19,16 @@ export const createContactsStore = context =>
   createStore((set, get) => {
     const {api, socket, services, cache, userId, onDispose} = context;
     const replica = createContactReplica(cache);
-    const queue = createContactWriteQueue(context, replica, () => set(buildState()));
+    const queue = createContactWriteQueue(context, replica, () =>
+      set(buildState()),
+    );
 
     const buildState = () => ({
-      ...buildContactView(replica.contactsById, queue.getState().pendingWrites, userId),
+      ...buildContactView(
+        replica.contactsById,
+        queue.getState().pendingWrites,
+        userId,
+      ),
       ...queue.getState(),
     });
 
@@ -40,7 +46,10 @@ export const createContactsStore = context =>
       try {
         await fetchChanges();
         await replica.writeCache();
-        set({...(replica.getRevision() !== initialRevision && buildState()), isLoaded: true});
+        set({
+          ...(replica.getRevision() !== initialRevision && buildState()),
+          isLoaded: true,
+        });
       } catch (error) {
         set({...buildState(), error});
       }
@@ -70,7 +79,10 @@ export const createContactsStore = context =>
       error: null,
 
       hydrate: async () => {
-        const [isLoaded] = await Promise.all([replica.readCache(), queue.readCache()]);
+        const [isLoaded] = await Promise.all([
+          replica.readCache(),
+          queue.readCache(),
+        ]);
         set({...buildState(), isLoaded});
       },
       synchronize: () => Promise.all([queue.sendWrites(), loadChanges()]),
@@ -80,7 +92,12 @@ export const createContactsStore = context =>
       /** Resolves to the new contact's id. scope is 'personal' or 'shared'. */
       createContact: async (fields, scope = 'personal') => {
         const contactId = createId();
-        await submitWrite({type: 'create', contactId, fields: {...fields, scope}, draft: fields});
+        await submitWrite({
+          type: 'create',
+          contactId,
+          fields: {...fields, scope},
+          draft: fields,
+        });
         return contactId;
       },
 
@@ -88,30 +105,55 @@ export const createContactsStore = context =>
       updateContact: async (original, changes) => {
         if (!isEmpty(changes)) {
           const draft = {...pick(original, FIELD_NAMES), ...changes};
-          await submitWrite({type: 'update', contactId: original.id, fields: changes, draft});
+          await submitWrite({
+            type: 'update',
+            contactId: original.id,
+            fields: changes,
+            draft,
+          });
         }
       },
 
       deleteContact: contactId => submitWrite({type: 'delete', contactId}),
 
       setShares: async (contactId, userIds) =>
-        storeResponse(await requestAfterWrites(() => api.contacts.setShares(contactId, userIds))),
+        storeResponse(
+          await requestAfterWrites(() =>
+            api.contacts.setShares(contactId, userIds),
+          ),
+        ),
 
-      publishContact: async contactId => storeResponse(await requestAfterWrites(() => api.contacts.publishContact(contactId))),
+      publishContact: async contactId =>
+        storeResponse(
+          await requestAfterWrites(() =>
+            api.contacts.publishContact(contactId),
+          ),
+        ),
 
       shareVCard: async contactId => {
         const name = `${getContactName(get().contactsById[contactId])}.vcf`;
-        const {content} = await requestAfterWrites(() => api.contacts.exportContact(contactId));
-        await services.share.shareTextFile({name, mimeType: 'text/vcard', content});
+        const {content} = await requestAfterWrites(() =>
+          api.contacts.exportContact(contactId),
+        );
+        await services.share.shareTextFile({
+          name,
+          mimeType: 'text/vcard',
+          content,
+        });
       },
 
       /** Imports a file of the system picker, and resolves to the server's summary. */
       importFile: async file => {
         if (file.sizeBytes > MAX_IMPORT_BYTES) {
-          throw new ApiError({code: 'import_too_large', message: `file of ${file.sizeBytes} bytes exceeds ${MAX_IMPORT_BYTES}`});
+          throw new ApiError({
+            code: 'import_too_large',
+            message: `file of ${file.sizeBytes} bytes exceeds ${MAX_IMPORT_BYTES}`,
+          });
         }
         const filePart = await services.fileSystem.createUploadPart(file);
-        const result = await requestAfterWrites(() => api.contacts.importContacts(filePart));
+        const result = await requestAfterWrites(() =>
+          api.contacts.importContacts(filePart),
+        );
         await loadChanges();
         return result;
       },

@@ -1,10 +1,16 @@
-import {createCoalescedTask} from '../chat/createCoalescedTask';
+import {createCoalescedTask} from '../createCoalescedTask';
 
 /**
  * Returns the state and actions of a short list that is cached and always fetched whole.
  * toState maps the list to the store's own fields.
  */
-export const createCachedList = ({cache, set, cacheKey, fetchList, toState}) => ({
+export const createCachedList = ({
+  cache,
+  set,
+  cacheKey,
+  fetchList,
+  toState,
+}) => ({
   ...toState([]),
   isLoaded: false,
   error: null,

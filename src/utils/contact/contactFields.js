@@ -1,12 +1,22 @@
 import {formatPhoneNumber} from '../phoneNumber';
 
-export const EMPTY_FIELDS = {firstName: '', lastName: '', company: '', phones: [], emails: [], notes: ''};
+export const EMPTY_FIELDS = {
+  firstName: '',
+  lastName: '',
+  company: '',
+  phones: [],
+  emails: [],
+  notes: '',
+};
 
 export const FIELD_NAMES = Object.keys(EMPTY_FIELDS);
 
-export const getContactName = ({firstName, lastName}) => `${firstName} ${lastName}`.trim();
+export const getContactName = ({firstName, lastName}) =>
+  `${firstName} ${lastName}`.trim();
 
-export const listNumbers = contact => [...new Set(contact.phones.map(({e164}) => e164))];
+export const listNumbers = contact => [
+  ...new Set(contact.phones.map(({e164}) => e164)),
+];
 
 /** '(202) 555-0143,204' */
 export const formatContactPhone = ({e164, postDialDigits = ''}, region) =>

@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import {createMatcher, createSearchKey, foldText} from '../searchText';
 import {getContactName, listNumbers} from './contactFields';
-import {joinDetails} from './joinDetails';
+import {joinDetails} from '../joinDetails';
 
 const NO_DEPARTMENT = 'No department';
 
@@ -32,11 +32,22 @@ const getSortKey = memoizeByRecord(contact => {
 });
 
 const getContactKey = memoizeByRecord(contact =>
-  createSearchKey([getContactName(contact), contact.company, contact.notes, ...contact.emails, ...listNumbers(contact)].join('\n')),
+  createSearchKey(
+    [
+      getContactName(contact),
+      contact.company,
+      contact.notes,
+      ...contact.emails,
+      ...listNumbers(contact),
+    ].join('\n'),
+  ),
 );
 
-const getColleagueKey = memoizeByRecord(({name, departmentName = '', email, extensions}) =>
-  createSearchKey([name, departmentName, email.split('@')[0], ...extensions].join('\n')),
+const getColleagueKey = memoizeByRecord(
+  ({name, departmentName = '', email, extensions}) =>
+    createSearchKey(
+      [name, departmentName, email.split('@')[0], ...extensions].join('\n'),
+    ),
 );
 
 const filterRecords = (records, query, getKey) => {
@@ -50,25 +61,40 @@ const filterRecords = (records, query, getKey) => {
 /** Computes the search key of contact ahead of the first query. */
 export const prepareContactSearch = getContactKey;
 
-export const filterContacts = (contacts, query) => filterRecords(contacts, query, getContactKey);
+export const filterContacts = (contacts, query) =>
+  filterRecords(contacts, query, getContactKey);
 
-export const filterColleagues = (colleagues, query) => filterRecords(colleagues, query, getColleagueKey);
+export const filterColleagues = (colleagues, query) =>
+  filterRecords(colleagues, query, getColleagueKey);
 
-export const sortContacts = contacts => sortBy(contacts, contact => getSortKey(contact).order);
+export const sortContacts = contacts =>
+  sortBy(contacts, contact => getSortKey(contact).order);
 
-export const sortByName = records => sortBy(records, ({name}) => foldText(name));
+export const sortByName = records =>
+  sortBy(records, ({name}) => foldText(name));
 
 /** Returns [{title, items}] for contacts in sorted order. */
 export const groupByInitial = contacts =>
-  Object.entries(groupBy(contacts, contact => getSortKey(contact).initial)).map(([title, items]) => ({title, items}));
+  Object.entries(groupBy(contacts, contact => getSortKey(contact).initial)).map(
+    ([title, items]) => ({title, items}),
+  );
 
 /** Returns [{title, items}] in department order. Colleagues without a department come last. */
 export const groupByDepartment = colleagues =>
-  sortBy(Object.values(groupBy(colleagues, ({departmentName = ''}) => departmentName)), [
-    items => !items[0].departmentName,
-    items => foldText(items[0].departmentName ?? ''),
-  ]).map(items => ({title: joinDetails(items[0].departmentName ?? NO_DEPARTMENT, items.length), items}));
+  sortBy(
+    Object.values(
+      groupBy(colleagues, ({departmentName = ''}) => departmentName),
+    ),
+    [
+      items => !items[0].departmentName,
+      items => foldText(items[0].departmentName ?? ''),
+    ],
+  ).map(items => ({
+    title: joinDetails(items[0].departmentName ?? NO_DEPARTMENT, items.length),
+    items,
+  }));
 
-export const formatExtensions = ({extensions}) => (extensions.length > 0 ? `Ext. ${extensions.join(', ')}` : '');
+export const formatExtensions = ({extensions}) =>
+  extensions.length > 0 ? `Ext. ${extensions.join(', ')}` : '';
 
 export const getPresenceLabel = status => PRESENCE_LABELS[status];
