@@ -13,7 +13,7 @@ const TRANSFORMED_PACKAGES = [
 module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver.js',
-  roots: ['<rootDir>/src'],
+  roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['**/*.test.js'],
   testTimeout: 30000,
   clearMocks: true,
