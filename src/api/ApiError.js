@@ -29,9 +29,7 @@ export const createResponseError = (status, body) => {
   }
   return new ApiError({
     code:
-      status === HTTP_PAYLOAD_TOO_LARGE
-        ? 'payload_too_large'
-        : 'server_unavailable',
+      status === HTTP_PAYLOAD_TOO_LARGE ? 'too_large' : 'server_unavailable',
     message: `HTTP ${status} response has no error code`,
     status,
   });
