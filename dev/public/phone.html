@@ -18,11 +18,16 @@
       }
       * {
         scrollbar-width: none;
+        /* Scroll anchoring would repeat the list’s own position correction. */
+        overflow-anchor: none;
         -webkit-font-smoothing: antialiased;
       }
       input,
       textarea {
         outline: none;
+      }
+      textarea {
+        field-sizing: content;
       }
       #launch-screen {
         position: fixed;

@@ -5,7 +5,6 @@ import {createAccountServices} from './account';
 import {createCallServices} from './call';
 import {createChatServices} from './chat';
 import {connectivity} from './connectivity';
-import {createContactServices} from './contact';
 import {createNotificationServices} from './notification';
 import {linking, permissions, share} from './systemServices';
 
@@ -29,6 +28,5 @@ export const createBrowserServices = options => ({
   ...createAccountServices(options),
   ...createCallServices(options),
   ...createChatServices(options),
-  ...createContactServices(options),
   ...createNotificationServices(options),
 });

@@ -4,7 +4,6 @@ import {createCallServices} from './call';
 import {createChatServices} from './chat';
 import {clipboard} from './clipboard';
 import {connectivity} from './connectivity';
-import {createContactServices} from './contact';
 import {errorReporter} from './errorReporter';
 import {haptics} from './haptics';
 import {launchScreen} from './launchScreen';
@@ -28,6 +27,5 @@ export const createDeviceServices = () => ({
   ...createAccountServices(),
   ...createCallServices(),
   ...createChatServices(),
-  ...createContactServices(),
   ...createNotificationServices(),
 });
