@@ -189,7 +189,7 @@ export const createExcerpt = (text, query) => {
   if (matchStart <= EXCERPT_LEAD_LENGTH) {
     return line.slice(0, EXCERPT_LENGTH);
   }
-  const wordStart = line.indexOf(' ', matchStart - EXCERPT_LEAD_LENGTH) + 1;
+  const wordStart = line.indexOf(' ', matchStart - EXCERPT_LEAD_LENGTH - 1) + 1;
   const start = wordStart > 0 ? Math.min(wordStart, matchStart) : matchStart;
   return `…${line.slice(start, start + EXCERPT_LENGTH)}`;
 };
