@@ -12,7 +12,6 @@ CREATE TABLE organizations (
     premium_rate_allowed  boolean NOT NULL DEFAULT false,
     created_at            timestamptz NOT NULL DEFAULT now()
 );
-CREATE UNIQUE INDEX organizations_name_key ON organizations (lower(name));
 
 CREATE TABLE departments (
     id              uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -31,7 +30,7 @@ CREATE TABLE users (
     password_hash        text,
     department_id        uuid REFERENCES departments ON DELETE SET NULL,
     default_extension_id uuid,
-    ringtone_id          text NOT NULL DEFAULT 'default',
+    ringtone_id          text NOT NULL DEFAULT 'marimba',
     show_in_recents      boolean NOT NULL DEFAULT true,
     is_active            boolean NOT NULL DEFAULT true,
     created_at           timestamptz NOT NULL DEFAULT now()
@@ -86,6 +85,7 @@ CREATE TABLE sessions (
     expires_at      timestamptz NOT NULL
 );
 CREATE INDEX sessions_user_id_idx ON sessions (user_id);
+CREATE INDEX sessions_push_token_idx ON sessions (push_token);
 
 -- +goose Down
 DROP TABLE sessions, company_number_routes, company_number_assignments, company_numbers,

@@ -13,11 +13,13 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"ringwell/internal/config"
+	"ringwell/internal/provisioning"
 )
 
 type commandLine struct {
 	Serve   serveCommand   `cmd:"" help:"Apply pending migrations, then serve until SIGINT or SIGTERM."`
 	Migrate migrateCommand `cmd:"" help:"Apply pending database migrations."`
+	provisioning.Commands
 }
 
 func main() {
@@ -31,6 +33,7 @@ func main() {
 		kong.ConfigureHelp(kong.HelpOptions{NoExpandSubcommands: true}),
 		kong.BindTo(ctx, (*context.Context)(nil)),
 		kong.BindSingletonProvider(func() (config.Config, error) { return config.Parse(env.ToMap(os.Environ())) }),
+		kong.BindSingletonProvider(openEnvironment),
 	)
 	command.FatalIfErrorf(command.Run())
 }

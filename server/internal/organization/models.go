@@ -16,8 +16,8 @@ const (
 	SubscriptionLapsed SubscriptionStatus = "lapsed"
 )
 
-// DefaultRingtoneID selects the app's default ringtone.
-const DefaultRingtoneID = "default"
+// DefaultRingtoneID is the ringtone of a new user.
+const DefaultRingtoneID = "marimba"
 
 // Organization is a tenant.
 type Organization struct {

@@ -62,7 +62,6 @@ func StartServer(t testing.TB, options ...Option) *Server {
 	require.NoError(t, err)
 	logger := slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn}))
 	setup := Setup{Config: settings, Options: app.Options{Clock: clock.NewFake(), Logger: logger}}
-	applyAccountDefaults(t, &setup)
 	applyCallDefaults(t, &setup)
 	return startNode(t, setup, options)
 }

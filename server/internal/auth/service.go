@@ -1,0 +1,62 @@
+package auth
+
+import (
+	"context"
+	"fmt"
+
+	"gorm.io/gorm"
+
+	"ringwell/internal/clock"
+	"ringwell/internal/events"
+	"ringwell/internal/mail"
+)
+
+// Options holds the dependencies of a Service.
+type Options struct {
+	DB        *gorm.DB
+	Bus       *events.Bus
+	Clock     clock.Clock
+	MailQueue *mail.Queue
+	// TokenKey signs the session tokens.
+	TokenKey []byte
+	// PublicURL is the server's address in password links, without a trailing slash.
+	PublicURL string
+	// IdentityProviders lists the configured single sign-on providers.
+	IdentityProviders []IdentityProvider
+}
+
+// Service signs users in, and issues, verifies and revokes their sessions.
+type Service struct {
+	db                *gorm.DB
+	bus               *events.Bus
+	clock             clock.Clock
+	mailQueue         *mail.Queue
+	hasher            *passwordHasher
+	tokenKey          []byte
+	publicURL         string
+	identityProviders []IdentityProvider
+}
+
+// NewService returns a Service.
+func NewService(options Options) *Service {
+	return &Service{
+		db:                options.DB,
+		bus:               options.Bus,
+		clock:             options.Clock,
+		mailQueue:         options.MailQueue,
+		hasher:            newPasswordHasher(),
+		tokenKey:          options.TokenKey,
+		publicURL:         options.PublicURL,
+		identityProviders: options.IdentityProviders,
+	}
+}
+
+// DeleteExpired deletes the expired codes, sessions and attempt counters.
+func (s *Service) DeleteExpired(ctx context.Context) error {
+	for _, table := range []string{"one_time_codes", "sessions", "attempt_counters"} {
+		if err := s.db.WithContext(ctx).Exec("DELETE FROM "+table+" WHERE expires_at <= ?", s.clock.Now()).Error; err != nil {
+			return fmt.Errorf("delete expired %s: %w", table, err)
+		}
+	}
+	return nil
+}

@@ -1,0 +1,40 @@
+package organization
+
+import (
+	"context"
+	"strings"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+)
+
+// UserSummary is a user with their department's name and extension numbers.
+type UserSummary struct {
+	ID             uuid.UUID
+	Name           string
+	Email          string
+	DepartmentName *string
+	// ExtensionList holds the extension numbers, separated by spaces.
+	ExtensionList string
+	IsActive      bool
+}
+
+// GetExtensionNumbers returns the user's extension numbers in numeric order.
+func (u UserSummary) GetExtensionNumbers() []string {
+	return strings.Fields(u.ExtensionList)
+}
+
+// ListUsers returns the users of organizationID by name, deactivated ones included.
+func ListUsers(ctx context.Context, db *gorm.DB, organizationID uuid.UUID) ([]UserSummary, error) {
+	return gorm.G[UserSummary](db).Raw(`
+		SELECT users.id, users.name, email, is_active, departments.name AS department_name,
+			coalesce(owned.extension_list, '') AS extension_list
+		FROM users
+		LEFT JOIN departments ON departments.id = users.department_id
+		LEFT JOIN (
+			SELECT owner_user_id, string_agg(number, ' ' ORDER BY `+extensionOrder+`) AS extension_list
+			FROM extensions WHERE organization_id = ? GROUP BY owner_user_id
+		) AS owned ON owned.owner_user_id = users.id
+		WHERE users.organization_id = ?
+		ORDER BY lower(users.name), email`, organizationID, organizationID).Find(ctx)
+}
