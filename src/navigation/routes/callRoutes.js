@@ -1,5 +1,33 @@
+import {useStore} from '../../hooks/useRuntime';
+import CallInviteScreen from '../../screens/call/CallInviteScreen';
 import CallsScreen from '../../screens/call/CallsScreen';
+import CallTransferScreen from '../../screens/call/CallTransferScreen';
+import InCallScreen from '../../screens/call/InCallScreen';
+import MobileScreen from '../../screens/call/MobileScreen';
+import NewConferenceScreen from '../../screens/call/NewConferenceScreen';
+import RingingScreen from '../../screens/call/RingingScreen';
+import RingtoneScreen from '../../screens/call/RingtoneScreen';
+import TranscriptScreen from '../../screens/call/TranscriptScreen';
 
-export const callsTab = {name: 'Calls', icon: 'call', component: CallsScreen};
+const CALL_SCREEN_OPTIONS = {animation: 'fade', gestureEnabled: false};
 
-export const callRoutes = [];
+const useMissedCount = () =>
+  useStore('callHistory', state => state.missedCount);
+
+export const callsTab = {
+  name: 'Calls',
+  icon: 'call',
+  component: CallsScreen,
+  useBadgeCount: useMissedCount,
+};
+
+export const callRoutes = [
+  {name: 'Ringing', component: RingingScreen, options: CALL_SCREEN_OPTIONS},
+  {name: 'InCall', component: InCallScreen, options: CALL_SCREEN_OPTIONS},
+  {name: 'CallTransfer', component: CallTransferScreen},
+  {name: 'CallInvite', component: CallInviteScreen},
+  {name: 'NewConference', component: NewConferenceScreen},
+  {name: 'Transcript', component: TranscriptScreen},
+  {name: 'Ringtone', component: RingtoneScreen},
+  {name: 'Mobile', component: MobileScreen},
+];

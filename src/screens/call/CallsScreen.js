@@ -1,17 +1,52 @@
+import {useState} from 'react';
+import CallHistoryList from '../../components/call/CallHistoryList';
+import Dialer from '../../components/call/Dialer';
+import ParkIndicators from '../../components/call/ParkIndicators';
 import ConnectionPill from '../../components/ConnectionPill';
-import EmptyState from '../../components/EmptyState';
+import IconButton from '../../components/IconButton';
 import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
+import SegmentedControl from '../../components/SegmentedControl';
 
-const CallsScreen = () => (
-  <ScreenContainer title="Calls" headerRight={<ConnectionPill />}>
-    <OfflineBanner />
-    <EmptyState
-      icon="call-outline"
-      title="No calls yet"
-      message="They will appear here."
-    />
-  </ScreenContainer>
-);
+const SEGMENTS = [
+  {value: 'history', label: 'History'},
+  {value: 'keypad', label: 'Keypad'},
+];
+
+const CallsScreen = ({navigation}) => {
+  const [segment, setSegment] = useState('history');
+
+  return (
+    <ScreenContainer
+      title="Calls"
+      headerRight={
+        <>
+          <ConnectionPill />
+          <IconButton
+            variant="tonal"
+            icon="people-outline"
+            label="New conference"
+            onPress={() => navigation.navigate('NewConference')}
+          />
+        </>
+      }>
+      <OfflineBanner />
+      <SegmentedControl
+        segments={SEGMENTS}
+        value={segment}
+        onChange={setSegment}
+        className="mx-4 mb-1"
+      />
+      {segment === 'keypad' ? (
+        <Dialer />
+      ) : (
+        <>
+          <ParkIndicators />
+          <CallHistoryList onOpenKeypad={() => setSegment('keypad')} />
+        </>
+      )}
+    </ScreenContainer>
+  );
+};
 
 export default CallsScreen;

@@ -1,0 +1,26 @@
+import {View} from 'react-native';
+import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
+import Typography from '../Typography';
+
+/** The centred name and detail line of the ringing and in-call screens. */
+const CallHeading = ({title, subtitle}) => (
+  <View className="max-w-full items-center gap-1">
+    <Typography
+      role="heading"
+      variant={useIsCompactHeight() ? 'title' : 'display'}
+      maxFontSizeMultiplier={1.5}
+      className="max-w-full text-center">
+      {title}
+    </Typography>
+    {Boolean(subtitle) && (
+      <Typography
+        color="text-secondary"
+        isTabular
+        className="max-w-full text-center">
+        {subtitle}
+      </Typography>
+    )}
+  </View>
+);
+
+export default CallHeading;

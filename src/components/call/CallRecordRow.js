@@ -1,0 +1,124 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {usePartyResolver} from '../../hooks/usePartyResolver';
+import {useStartCall} from '../../hooks/useStartCall';
+import {describeRecord, getCallBackTargets} from '../../utils/callParty';
+import {getRecordSummary} from '../../utils/callText';
+import {formatClockTime} from '../../utils/formatTime';
+import Avatar from '../Avatar';
+import Badge from '../Badge';
+import Icon from '../Icon';
+import IconButton from '../IconButton';
+import ListRow from '../ListRow';
+import Typography from '../Typography';
+
+const DIRECTION_NAMES = {in: 'Incoming', out: 'Outgoing', missed: 'Incoming'};
+
+const AttachmentButton = ({record, title}) => {
+  const navigation = useNavigation();
+  const {id: callId, voicemail} = record;
+
+  if (!voicemail) {
+    return (
+      <IconButton
+        icon="document-text-outline"
+        size={20}
+        label={`Transcript of call with ${title}`}
+        onPress={() => navigation.navigate('Transcript', {callId})}
+      />
+    );
+  }
+  return (
+    <View>
+      <IconButton
+        icon="recording-outline"
+        label={`${voicemail.isHeard ? 'Voicemail' : 'New voicemail'} from ${title}`}
+        onPress={() => navigation.navigate('Voicemail', {callId})}
+      />
+      {!voicemail.isHeard && (
+        <Badge
+          pointerEvents="none"
+          className="absolute right-1 top-1.5 scale-75"
+        />
+      )}
+    </View>
+  );
+};
+
+/** One call of the history. Pressing it plays its voicemail, or calls back one person. */
+const CallRecordRow = ({record, onShowActions}) => {
+  const navigation = useNavigation();
+  const startCall = useStartCall();
+  const {title, avatar} = describeRecord(record, usePartyResolver());
+  const summary = getRecordSummary(record);
+  const time = formatClockTime(record.startedAt);
+  const targets = getCallBackTargets(record);
+  const hasAttachment = Boolean(record.voicemail || record.transcriptId);
+  const isMissed =
+    record.direction === 'missed' && record.endReason !== 'declined';
+  const handleLongPress = () => onShowActions(record);
+
+  const handlePress = () => {
+    if (record.voicemail) {
+      navigation.navigate('Voicemail', {callId: record.id});
+    } else if (targets.length === 1) {
+      startCall({targets});
+    } else {
+      handleLongPress();
+    }
+  };
+
+  const timeLabel = (
+    <Typography
+      variant="caption"
+      color="text-secondary"
+      maxFontSizeMultiplier={1.3}
+      className="min-w-[54px] text-right">
+      {time}
+    </Typography>
+  );
+
+  return (
+    <ListRow
+      aria-label={[
+        title,
+        DIRECTION_NAMES[record.direction],
+        summary,
+        time,
+      ].join(', ')}
+      leading={<Avatar {...avatar} />}
+      title={title}
+      titleColor={isMissed ? 'danger' : 'text'}
+      subtitle={
+        <>
+          <View style={styles.directionIcon}>
+            <Icon
+              name={record.direction === 'out' ? 'arrow-up' : 'arrow-down'}
+              size={14}
+              color="text-secondary"
+            />
+          </View>{' '}
+          {summary}
+        </>
+      }
+      trailing={!hasAttachment && timeLabel}
+      action={
+        hasAttachment && (
+          <View className="flex-row items-center pr-2">
+            <AttachmentButton record={record} title={title} />
+            {timeLabel}
+          </View>
+        )
+      }
+      onPress={handlePress}
+      onLongPress={handleLongPress}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  directionIcon: {transform: [{translateY: 2}, {rotate: '45deg'}]},
+});
+
+export default memo(CallRecordRow);

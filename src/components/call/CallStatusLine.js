@@ -1,0 +1,43 @@
+import {useStore} from '../../hooks/useRuntime';
+import {selectCallMedia} from '../../stores/call/callMediaStore';
+import {getCallStatus} from '../../utils/callText';
+import Typography from '../Typography';
+import CallTimer from './CallTimer';
+
+/** The call's timer after prefix, and below it what the call is doing. */
+const CallStatusLine = ({call, prefix}) => {
+  const isReconnecting = useStore(
+    'callMedia',
+    state => selectCallMedia(state, call.id).isReconnecting,
+  );
+  const status = getCallStatus(call, {isReconnecting});
+  const isWaiting = isReconnecting || call.state === 'held';
+
+  return (
+    <>
+      {Boolean(call.timerStartMs) && (
+        <Typography
+          role="timer"
+          isTabular
+          {...(prefix
+            ? {color: 'text-secondary'}
+            : {variant: 'title', weight: 'medium'})}
+          className="mt-1 text-center">
+          {prefix && `${prefix} · `}
+          <CallTimer startMs={call.timerStartMs} />
+        </Typography>
+      )}
+      {status && (
+        <Typography
+          aria-live="polite"
+          weight="medium"
+          color={isWaiting ? 'warning' : 'text'}
+          className="mt-1 text-center">
+          {status}
+        </Typography>
+      )}
+    </>
+  );
+};
+
+export default CallStatusLine;

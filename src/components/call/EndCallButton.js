@@ -1,0 +1,52 @@
+import {useState} from 'react';
+import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
+import {useStores} from '../../hooks/useRuntime';
+import {
+  getOtherParticipants,
+  getOwnParticipant,
+} from '../../stores/call/callSelectors';
+import ActionSheet from '../ActionSheet';
+import RoundCallButton from './RoundCallButton';
+
+/** Hangs up. The organizer of a conference first chooses between leaving and ending it. */
+const EndCallButton = ({call}) => {
+  const {endCall, endConference} = useStores().calls.getState();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const others = getOtherParticipants(call);
+  const hasChoice =
+    call.isConference &&
+    getOwnParticipant(call)?.isOrganizer &&
+    others.length > 1 &&
+    others.some(participant => !participant.isRinging);
+
+  return (
+    <>
+      <RoundCallButton
+        isEnding
+        label="End call"
+        size={useIsCompactHeight() ? 60 : 72}
+        onPress={() => (hasChoice ? setIsSheetVisible(true) : endCall(call.id))}
+      />
+      <ActionSheet
+        isVisible={isSheetVisible}
+        actions={[
+          {
+            label: 'Leave conference',
+            description: 'A colleague who is still in it becomes the organizer',
+            icon: 'exit-outline',
+            onPress: () => endCall(call.id),
+          },
+          {
+            label: 'End for everyone',
+            icon: 'close-circle-outline',
+            isDestructive: true,
+            onPress: () => endConference(call.id),
+          },
+        ]}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+};
+
+export default EndCallButton;

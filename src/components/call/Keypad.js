@@ -1,0 +1,80 @@
+import clsx from 'clsx';
+import chunk from 'lodash/chunk';
+import {View} from 'react-native';
+import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
+import {useServices} from '../../hooks/useRuntime';
+import Touchable from '../Touchable';
+import Typography from '../Typography';
+
+const KEYS = [
+  {digit: '1'},
+  {digit: '2', letters: 'ABC'},
+  {digit: '3', letters: 'DEF'},
+  {digit: '4', letters: 'GHI'},
+  {digit: '5', letters: 'JKL'},
+  {digit: '6', letters: 'MNO'},
+  {digit: '7', letters: 'PQRS'},
+  {digit: '8', letters: 'TUV'},
+  {digit: '9', letters: 'WXYZ'},
+  {digit: '*', label: 'Star', alternate: ','},
+  {digit: '0', letters: '+', alternate: '+'},
+  {digit: '#', label: 'Pound'},
+];
+
+/** The twelve keys. With allowsAlternates, holding 0 enters + and holding * a pause. */
+const Keypad = ({allowsAlternates = false, onDigit}) => {
+  const {haptics} = useServices();
+  const isCompact = useIsCompactHeight();
+
+  const handlePress = digit => {
+    haptics.triggerFeedback('keypad');
+    onDigit(digit);
+  };
+
+  const renderKey = ({digit, letters = ' ', label = digit, alternate}) => (
+    <Touchable
+      key={digit}
+      aria-label={label}
+      onPress={() => handlePress(digit)}
+      onLongPress={
+        allowsAlternates && alternate ? () => onDigit(alternate) : undefined
+      }
+      className={clsx(
+        'flex-1 items-center justify-center bg-control-background',
+        isCompact ? 'h-[46px] rounded-card' : 'h-[68px] rounded-tile',
+      )}>
+      <Typography
+        variant={isCompact ? 'title' : 'display'}
+        weight="medium"
+        maxFontSizeMultiplier={1.1}>
+        {digit}
+      </Typography>
+      <Typography
+        variant="micro"
+        weight="semibold"
+        color="text-secondary"
+        maxFontSizeMultiplier={1.1}
+        className="tracking-widest">
+        {letters}
+      </Typography>
+    </Touchable>
+  );
+
+  return (
+    <View
+      className={clsx(
+        'w-full max-w-[318px] self-center',
+        isCompact ? 'gap-1.5' : 'gap-2.5',
+      )}>
+      {chunk(KEYS, 3).map(row => (
+        <View
+          key={row[0].digit}
+          className={clsx('flex-row', isCompact ? 'gap-1.5' : 'gap-2.5')}>
+          {row.map(renderKey)}
+        </View>
+      ))}
+    </View>
+  );
+};
+
+export default Keypad;

@@ -1,0 +1,27 @@
+import PeopleSelection from '../../components/call/PeopleSelection';
+import ScreenContainer from '../../components/ScreenContainer';
+import {useStore, useStores} from '../../hooks/useRuntime';
+
+const CallInviteScreen = ({navigation, route}) => {
+  const {callId} = route.params;
+  const {inviteParticipants} = useStores().calls.getState();
+  const call = useStore('calls', state => state.callsById[callId]);
+
+  const handleSubmit = async targets => {
+    if ((await inviteParticipants(callId, targets)) && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  };
+
+  return (
+    <ScreenContainer isCallScreen hasHeader title="Add to call">
+      <PeopleSelection
+        verb="Add"
+        parties={call?.participants.map(({party}) => party)}
+        onSubmit={handleSubmit}
+      />
+    </ScreenContainer>
+  );
+};
+
+export default CallInviteScreen;

@@ -1,0 +1,64 @@
+import {useState} from 'react';
+import ActionSheet from '../../components/ActionSheet';
+import PeoplePicker from '../../components/contact/PeoplePicker';
+import ScreenContainer from '../../components/ScreenContainer';
+import {useCallablePeople} from '../../hooks/useCallablePeople';
+import {usePartyResolver} from '../../hooks/usePartyResolver';
+import {useStore, useStores} from '../../hooks/useRuntime';
+import {describeCall, describeCallParty} from '../../utils/callParty';
+
+const TransferSheet = ({call, target, isVisible, onClose}) => {
+  const {transferCall, startConsultation} = useStores().calls.getState();
+  const resolveParty = usePartyResolver();
+  const callerName = describeCall(call, resolveParty).title;
+  const targetName = describeCallParty(target, resolveParty).name;
+
+  return (
+    <ActionSheet
+      isVisible={isVisible}
+      title={`Transfer ${callerName} to ${targetName}`}
+      actions={[
+        {
+          label: 'Transfer now',
+          description: 'The call comes back to you if nobody answers',
+          icon: 'arrow-redo-outline',
+          onPress: () => transferCall(call.id, target),
+        },
+        {
+          label: 'Ask first',
+          description: `${callerName} waits on hold while you talk`,
+          icon: 'chatbubbles-outline',
+          onPress: () => startConsultation(call.id, target),
+        },
+      ]}
+      onClose={onClose}
+    />
+  );
+};
+
+/** CallEventSubscriber closes this screen when the transfer ends the call or starts another. */
+const CallTransferScreen = ({route}) => {
+  const call = useStore('calls', state => state.callsById[route.params.callId]);
+  const pickerProps = useCallablePeople(
+    call?.participants.map(({party}) => party) ?? [],
+  );
+  const [sheet, setSheet] = useState(null);
+
+  return (
+    <ScreenContainer isCallScreen hasHeader title="Transfer to">
+      <PeoplePicker
+        {...pickerProps}
+        onPick={target => setSheet({target, isVisible: true})}
+      />
+      {call && sheet && (
+        <TransferSheet
+          {...sheet}
+          call={call}
+          onClose={() => setSheet({...sheet, isVisible: false})}
+        />
+      )}
+    </ScreenContainer>
+  );
+};
+
+export default CallTransferScreen;

@@ -1,0 +1,85 @@
+import {useState} from 'react';
+import {ScrollView, View} from 'react-native';
+import {useShallow} from 'zustand/react/shallow';
+import Button from '../../components/Button';
+import CallControls from '../../components/call/CallControls';
+import CallStage from '../../components/call/CallStage';
+import CallTopBar from '../../components/call/CallTopBar';
+import EndCallButton from '../../components/call/EndCallButton';
+import OtherCallCard from '../../components/call/OtherCallCard';
+import ToneKeypad from '../../components/call/ToneKeypad';
+import ScreenContainer from '../../components/ScreenContainer';
+import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
+import {useStore} from '../../hooks/useRuntime';
+import {
+  selectCurrentCall,
+  selectOtherCalls,
+} from '../../stores/call/callSelectors';
+
+const OngoingCall = ({call}) => {
+  const otherCalls = useStore('calls', useShallow(selectOtherCalls));
+  const isCompact = useIsCompactHeight();
+  const [isKeypadVisible, setIsKeypadVisible] = useState(false);
+
+  return (
+    <>
+      <CallTopBar call={call} />
+      <ScrollView className="flex-1" contentContainerClassName="grow">
+        {otherCalls.map(otherCall => (
+          <OtherCallCard
+            key={otherCall.id}
+            call={otherCall}
+            currentCall={call}
+          />
+        ))}
+        <View className="grow items-center px-4 pb-3">
+          {isKeypadVisible ? (
+            <ToneKeypad callId={call.id} />
+          ) : (
+            <CallStage call={call} />
+          )}
+        </View>
+      </ScrollView>
+      <View className="px-4">
+        {!isKeypadVisible && (
+          <CallControls
+            call={call}
+            onKeypadPress={() => setIsKeypadVisible(true)}
+          />
+        )}
+        <View
+          className={
+            isCompact
+              ? 'flex-row items-center py-3'
+              : 'flex-row items-center pb-2.5 pt-6'
+          }>
+          <View className="flex-1" />
+          <EndCallButton call={call} />
+          <View className="flex-1">
+            {isKeypadVisible && (
+              <Button
+                variant="link"
+                label="Hide"
+                aria-label="Hide keypad"
+                onPress={() => setIsKeypadVisible(false)}
+              />
+            )}
+          </View>
+        </View>
+      </View>
+    </>
+  );
+};
+
+/** The call is gone while the screen animates out. */
+const InCallScreen = () => {
+  const call = useStore('calls', selectCurrentCall);
+
+  return (
+    <ScreenContainer isCallScreen>
+      {call && <OngoingCall key={call.id} call={call} />}
+    </ScreenContainer>
+  );
+};
+
+export default InCallScreen;

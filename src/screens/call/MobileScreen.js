@@ -1,0 +1,189 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import SettingsNote from '../../components/call/SettingsNote';
+import Card from '../../components/Card';
+import ConfirmModal from '../../components/ConfirmModal';
+import EmptyState from '../../components/EmptyState';
+import OfflineBanner from '../../components/OfflineBanner';
+import ScreenContainer from '../../components/ScreenContainer';
+import SettingRow from '../../components/SettingRow';
+import SwitchRow from '../../components/SwitchRow';
+import TextField from '../../components/TextField';
+import Typography from '../../components/Typography';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useRegion} from '../../hooks/useRegion';
+import {useSession, useStore, useStores} from '../../hooks/useRuntime';
+import {getErrorMessage} from '../../utils/errorMessages';
+import {formatPhoneNumber} from '../../utils/phoneNumber';
+
+const NumberForm = () => {
+  const {verifyMobile} = useStores().reachability.getState();
+  const [number, setNumber] = useState('');
+  const {runAction, isPending, error} = useAsyncAction(
+    () => verifyMobile(number),
+    {onError: null},
+  );
+  const isEmpty = number.trim() === '';
+
+  return (
+    <View className="gap-4 rounded-card bg-surface p-4">
+      <TextField
+        label="Mobile number"
+        icon="phone-portrait-outline"
+        inputMode="tel"
+        autoComplete="tel"
+        maxLength={100}
+        value={number}
+        hint="We’ll call it once to check that it’s yours."
+        error={
+          error &&
+          (error.code === 'invalid_number'
+            ? 'Enter the full number with its area code.'
+            : getErrorMessage(error))
+        }
+        onChangeText={setNumber}
+        onSubmitEditing={isEmpty ? undefined : runAction}
+      />
+      <Button
+        label="Call me to verify"
+        disabled={isEmpty}
+        isLoading={isPending}
+        onPress={runAction}
+      />
+    </View>
+  );
+};
+
+const VerificationCode = ({verification: {e164, code, hasFailed}}) => {
+  const {verifyMobile, clearVerification} = useStores().reachability.getState();
+  const number = formatPhoneNumber(e164, useRegion());
+  const retry = useAsyncAction(() => verifyMobile(e164));
+
+  return (
+    <View className="gap-3 rounded-card bg-surface p-4">
+      {hasFailed ? (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          title={`${number} wasn’t verified`}
+          message="The call ended before the right code was entered."
+          className=""
+        />
+      ) : (
+        <>
+          <Typography className="text-center">
+            We’re calling {number}. Answer, and enter this code on its keypad.
+          </Typography>
+          <Typography
+            testID="verification-code"
+            variant="keypad"
+            weight="bold"
+            maxFontSizeMultiplier={1.3}
+            className="py-2 text-center tracking-[6px]">
+            {code}
+          </Typography>
+        </>
+      )}
+      <Button
+        variant={hasFailed ? 'primary' : 'secondary'}
+        label="Call again"
+        isLoading={retry.isPending}
+        onPress={retry.runAction}
+      />
+      <Button
+        variant="link"
+        label="Use another number"
+        onPress={clearVerification}
+      />
+    </View>
+  );
+};
+
+const VerifiedNumber = ({settings}) => {
+  const {updateSettings, deleteMobile} = useStores().reachability.getState();
+  const number = formatPhoneNumber(settings.mobileNumber, useRegion());
+  const [isConfirming, setIsConfirming] = useState(false);
+  const update = useAsyncAction(ringsMobile => updateSettings({ringsMobile}));
+  const removal = useAsyncAction(deleteMobile);
+
+  return (
+    <>
+      <Card>
+        <SwitchRow
+          icon="phone-portrait-outline"
+          label="Also ring my mobile"
+          description={`${number} · Verified`}
+          value={settings.ringsMobile}
+          onValueChange={update.runAction}
+        />
+        <SettingRow
+          isDestructive
+          icon="trash-outline"
+          label="Remove this number"
+          trailing={null}
+          onPress={() => setIsConfirming(true)}
+        />
+      </Card>
+      <ConfirmModal
+        isDestructive
+        isVisible={isConfirming}
+        isLoading={removal.isPending}
+        title={`Remove ${number}?`}
+        message="Your calls will ring only in Ringwell."
+        confirmLabel="Remove"
+        onConfirm={removal.runAction}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+};
+
+const MobileSettings = () => {
+  const {settings, verification} = useStore('reachability', state => state);
+
+  if (settings.mobileNumber) {
+    return <VerifiedNumber settings={settings} />;
+  }
+  return verification ? (
+    <VerificationCode verification={verification} />
+  ) : (
+    <NumberForm />
+  );
+};
+
+const MobileScreen = () => {
+  const hasOutsideCalls = useSession(
+    state => state.user?.capabilities.outsideCalls,
+  );
+
+  return (
+    <ScreenContainer
+      title="Also ring my mobile"
+      isGrouped
+      isScrollable={hasOutsideCalls}>
+      {hasOutsideCalls ? (
+        <View className="pt-2">
+          <OfflineBanner
+            message="This can be changed once you reconnect."
+            className="mb-2"
+          />
+          <MobileSettings />
+          <SettingsNote>
+            Your calls also ring this number as ordinary phone calls, even when
+            Ringwell is closed. Answer and press 1 to take one.
+          </SettingsNote>
+        </View>
+      ) : (
+        <EmptyState
+          icon="phone-portrait-outline"
+          title="Outside calls are not set up"
+          message="Ask your provider to connect a phone line. Then your calls can ring your mobile too."
+        />
+      )}
+    </ScreenContainer>
+  );
+};
+
+export default MobileScreen;

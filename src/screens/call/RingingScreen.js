@@ -1,0 +1,118 @@
+import {ScrollView, View} from 'react-native';
+import Avatar from '../../components/Avatar';
+import CallerContextCard from '../../components/call/CallerContextCard';
+import CallHeading from '../../components/call/CallHeading';
+import PulsingRings from '../../components/call/PulsingRings';
+import RoundCallButton from '../../components/call/RoundCallButton';
+import Pill from '../../components/Pill';
+import ScreenContainer from '../../components/ScreenContainer';
+import Typography from '../../components/Typography';
+import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
+import {usePartyResolver} from '../../hooks/usePartyResolver';
+import {useStore, useStores} from '../../hooks/useRuntime';
+import {
+  selectCurrentCall,
+  selectRingingCall,
+} from '../../stores/call/callSelectors';
+import {describeCall, describeCallParty} from '../../utils/callParty';
+
+const RETURN_NOTES = {
+  transfer_failed: 'Your transfer wasn’t answered',
+  park_timeout: 'Nobody picked up this parked call',
+};
+
+const getNote = (call, resolveParty) => {
+  const getName = party => describeCallParty(party, resolveParty).name;
+  if (call.returnReason) {
+    return {
+      icon: 'arrow-undo',
+      tone: 'warning',
+      label: RETURN_NOTES[call.returnReason],
+    };
+  }
+  if (call.transferredBy) {
+    return {
+      icon: 'arrow-redo',
+      label: `Transferred by ${getName(call.transferredBy)}`,
+    };
+  }
+  if (call.isConference) {
+    return {icon: 'people', label: `Invited by ${getName(call.remote)}`};
+  }
+  return call.isVideo ? {icon: 'videocam', label: 'Video call'} : null;
+};
+
+const RingingCall = ({call}) => {
+  const {acceptCall, endCall} = useStores().calls.getState();
+  const currentCall = useStore('calls', selectCurrentCall);
+  const resolveParty = usePartyResolver();
+  const isCompact = useIsCompactHeight();
+  const {title, subtitle, avatar, lineText} = describeCall(call, resolveParty);
+  const note = getNote(call, resolveParty);
+  const avatarSize = isCompact ? 72 : 120;
+
+  return (
+    <>
+      <ScrollView
+        className="flex-1"
+        contentContainerClassName={
+          isCompact ? 'items-center p-4' : 'items-center px-4 pt-8'
+        }>
+        <View className={isCompact ? 'max-w-full' : 'mb-6 max-w-full'}>
+          <Pill tone="primary" icon="business" label={lineText} />
+        </View>
+        <PulsingRings size={avatarSize}>
+          <Avatar {...avatar} size={avatarSize} />
+        </PulsingRings>
+        <CallHeading title={title} subtitle={subtitle} />
+        {note && (
+          <View className="mt-3 max-w-full">
+            <Pill {...note} />
+          </View>
+        )}
+        {call.remote.e164 && <CallerContextCard callId={call.id} />}
+      </ScrollView>
+      {currentCall?.state === 'active' && (
+        <Typography
+          variant="secondary"
+          color="text-secondary"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          className="px-4 pt-2 text-center">
+          Accepting puts {describeCall(currentCall, resolveParty).title} on hold
+        </Typography>
+      )}
+      <View
+        className={
+          isCompact
+            ? 'flex-row justify-between px-10 py-4'
+            : 'flex-row justify-between px-[52px] pb-10 pt-5'
+        }>
+        <RoundCallButton
+          isEnding
+          showsLabel
+          label="Decline"
+          onPress={() => endCall(call.id)}
+        />
+        <RoundCallButton
+          showsLabel
+          label="Accept"
+          onPress={() => acceptCall(call.id)}
+        />
+      </View>
+    </>
+  );
+};
+
+/** The call is gone while the screen animates out. */
+const RingingScreen = () => {
+  const call = useStore('calls', selectRingingCall);
+
+  return (
+    <ScreenContainer isCallScreen>
+      {call && <RingingCall call={call} />}
+    </ScreenContainer>
+  );
+};
+
+export default RingingScreen;

@@ -1,0 +1,125 @@
+import {useMemo} from 'react';
+import Button from '../../components/Button';
+import CallRecordHeader from '../../components/call/CallRecordHeader';
+import TranscriptSummary from '../../components/call/TranscriptSummary';
+import TranscriptViewer from '../../components/call/TranscriptViewer';
+import EmptyState from '../../components/EmptyState';
+import ListState from '../../components/ListState';
+import ScreenContainer from '../../components/ScreenContainer';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useCallRecord} from '../../hooks/useCallRecord';
+import {usePartyResolver} from '../../hooks/usePartyResolver';
+import {useServices} from '../../hooks/useRuntime';
+import {useTranscript} from '../../hooks/useTranscript';
+import {describeRecord} from '../../utils/callParty';
+import {
+  formatTranscriptText,
+  getTranscriptFileName,
+  nameSpeakers,
+} from '../../utils/transcriptText';
+
+const EMPTY_STATES = {
+  pending: {
+    icon: 'hourglass-outline',
+    title: 'Transcribing this call',
+    message: 'The text will appear here as soon as it’s ready.',
+  },
+  failed: {
+    icon: 'alert-circle-outline',
+    tone: 'danger',
+    title: 'Transcript unavailable',
+    message: 'This call could not be transcribed.',
+  },
+  ready: {
+    icon: 'document-text-outline',
+    title: 'Nothing to transcribe',
+    message: 'No speech was recognized in this call.',
+  },
+};
+
+const TranscriptScreen = ({route}) => {
+  const {callId, startMs} = route.params;
+  const {share} = useServices();
+  const resolveParty = usePartyResolver();
+  const {
+    record,
+    error: recordError,
+    reload: reloadRecord,
+  } = useCallRecord(callId);
+  const {
+    transcript,
+    error: transcriptError,
+    reload: reloadTranscript,
+  } = useTranscript(callId);
+  const segments = useMemo(
+    () => nameSpeakers(transcript?.segments ?? [], resolveParty),
+    [transcript, resolveParty],
+  );
+  const summarySegments = nameSpeakers(
+    transcript?.summarySegments ?? [],
+    resolveParty,
+  );
+  const isLoaded = Boolean(record && transcript);
+  const hasText = isLoaded && segments.length > 0;
+
+  const sharing = useAsyncAction(() =>
+    share.shareTextFile({
+      name: getTranscriptFileName(
+        describeRecord(record, resolveParty).title,
+        record.startedAt,
+      ),
+      mimeType: 'text/plain',
+      content: formatTranscriptText(segments),
+    }),
+  );
+
+  const handleRetry = () => {
+    reloadRecord();
+    reloadTranscript();
+  };
+
+  const header = isLoaded && (
+    <>
+      <CallRecordHeader record={record} />
+      {summarySegments.length > 0 && (
+        <TranscriptSummary segments={summarySegments} />
+      )}
+    </>
+  );
+
+  return (
+    <ScreenContainer
+      title="Transcript"
+      headerRight={
+        hasText && (
+          <Button
+            variant="link"
+            textVariant="secondary"
+            label="Share TXT"
+            onPress={sharing.runAction}
+          />
+        )
+      }>
+      <ListState
+        isLoading={!isLoaded}
+        error={isLoaded ? null : (transcriptError ?? recordError)}
+        errorTitle="Couldn’t load the transcript"
+        onRetry={handleRetry}>
+        {hasText ? (
+          <TranscriptViewer
+            header={header}
+            segments={segments}
+            startMs={startMs}
+          />
+        ) : (
+          <>
+            {header}
+            <EmptyState {...EMPTY_STATES[transcript?.status]} />
+          </>
+        )}
+      </ListState>
+    </ScreenContainer>
+  );
+};
+
+export default TranscriptScreen;

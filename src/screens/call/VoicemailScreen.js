@@ -1,0 +1,127 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {View} from 'react-native';
+import Button from '../../components/Button';
+import CallRecordHeader from '../../components/call/CallRecordHeader';
+import VoicemailTranscript from '../../components/call/VoicemailTranscript';
+import Card from '../../components/Card';
+import AudioPlayer from '../../components/chat/AudioPlayer';
+import ConfirmModal from '../../components/ConfirmModal';
+import EmptyState from '../../components/EmptyState';
+import ListState from '../../components/ListState';
+import OfflineBanner from '../../components/OfflineBanner';
+import ScreenContainer from '../../components/ScreenContainer';
+import SettingRow from '../../components/SettingRow';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useCallRecord} from '../../hooks/useCallRecord';
+import {usePartyResolver} from '../../hooks/usePartyResolver';
+import {useIsOffline, useStores} from '../../hooks/useRuntime';
+import {useStartCall} from '../../hooks/useStartCall';
+import {describeRecord, getCallBackTargets} from '../../utils/callParty';
+
+const VoicemailDetails = ({record}) => {
+  const navigation = useNavigation();
+  const startCall = useStartCall();
+  const isOffline = useIsOffline();
+  const {callHistory, playback} = useStores();
+  const {downloadVoicemail, setVoicemailHeard, deleteVoicemail} =
+    callHistory.getState();
+  const {title} = describeRecord(record, usePartyResolver());
+  const [isConfirming, setIsConfirming] = useState(false);
+  const {isHeard, durationSec} = record.voicemail;
+  const targets = getCallBackTargets(record);
+  const marking = useAsyncAction(value => setVoicemailHeard(record.id, value));
+  const deletion = useAsyncAction(async () => {
+    await deleteVoicemail(record.id);
+    navigation.goBack();
+  });
+
+  useEffect(() => () => playback.getState().stopPlayback(), [playback]);
+
+  const getUri = async () => {
+    const uri = await downloadVoicemail(record.id);
+    if (!isHeard && !isOffline) {
+      marking.runAction(true);
+    }
+    return uri;
+  };
+
+  return (
+    <>
+      <OfflineBanner className="mb-2" />
+      <Card className="mt-2">
+        <CallRecordHeader record={record} />
+        <View className="px-3.5 py-2">
+          <AudioPlayer
+            id={record.id}
+            label="voicemail"
+            getUri={getUri}
+            durationSec={durationSec}
+          />
+        </View>
+      </Card>
+      {record.transcriptId && <VoicemailTranscript callId={record.id} />}
+      {targets.length > 0 && (
+        <Button
+          icon="call"
+          label="Call back"
+          disabled={isOffline}
+          className="mt-4"
+          onPress={() => startCall({targets})}
+        />
+      )}
+      <Card className="mt-4">
+        <SettingRow
+          icon={isHeard ? 'ellipse-outline' : 'checkmark'}
+          label={isHeard ? 'Mark as new' : 'Mark as heard'}
+          trailing={null}
+          onPress={() => marking.runAction(!isHeard)}
+        />
+        <SettingRow
+          isDestructive
+          icon="trash-outline"
+          label="Delete voicemail"
+          trailing={null}
+          onPress={() => setIsConfirming(true)}
+        />
+      </Card>
+      <ConfirmModal
+        isDestructive
+        isVisible={isConfirming}
+        isLoading={deletion.isPending}
+        title={`Delete the voicemail from ${title}?`}
+        message="The recording and its transcript are deleted from all your phones."
+        confirmLabel="Delete"
+        onConfirm={deletion.runAction}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+};
+
+const VoicemailScreen = ({route}) => {
+  const {record, error, reload} = useCallRecord(route.params.callId);
+  const hasVoicemail = Boolean(record?.voicemail);
+
+  return (
+    <ScreenContainer title="Voicemail" isGrouped isScrollable={hasVoicemail}>
+      <ListState
+        isLoading={!record}
+        error={record ? null : error}
+        errorTitle="Couldn’t load the voicemail"
+        onRetry={reload}>
+        {hasVoicemail ? (
+          <VoicemailDetails record={record} />
+        ) : (
+          <EmptyState
+            icon="recording-outline"
+            title="No voicemail"
+            message="This voicemail has been deleted."
+          />
+        )}
+      </ListState>
+    </ScreenContainer>
+  );
+};
+
+export default VoicemailScreen;
