@@ -20,10 +20,11 @@ export const createUserScope = ({session, services, userId}) => {
   const getCredentials = () => (isDisposed ? null : session.getState());
   const onSessionRejected = error =>
     !isDisposed && session.getState().expireSession(error);
+  const api = createApi(createClient({getCredentials, onSessionRejected}));
   const socket = createSocket({getCredentials});
   const cache = createCache(services.storage, userId);
   const stores = createUserStores({
-    api: createApi(createClient({getCredentials, onSessionRejected})),
+    api,
     socket,
     services,
     cache,
@@ -58,6 +59,7 @@ export const createUserScope = ({session, services, userId}) => {
   socket.subscribe('socket:close', refreshUser);
 
   return {
+    api,
     stores,
 
     start: async () => {
