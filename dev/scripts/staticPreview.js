@@ -5,12 +5,13 @@ const path = require('node:path');
 const serveStatic = require('serve-static');
 const {ROOT_DIRECTORY, runCommand} = require('./runCommand');
 
+const PUBLIC_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/public');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/preview');
 
 // Metro injects the stylesheet only while it serves the bundle.
 const writePhonePage = async () => {
   const html = await fs.readFile(
-    path.join(ROOT_DIRECTORY, 'dev/public/phone.html'),
+    path.join(PUBLIC_DIRECTORY, 'phone.html'),
     'utf8',
   );
   const staticHtml = html
@@ -21,7 +22,7 @@ const writePhonePage = async () => {
 
 /** Builds a production bundle of the preview into build/preview. */
 const buildStaticPreview = async () => {
-  await fs.mkdir(OUTPUT_DIRECTORY, {recursive: true});
+  await fs.cp(PUBLIC_DIRECTORY, OUTPUT_DIRECTORY, {recursive: true});
   await runCommand(
     'expo',
     [
