@@ -1,0 +1,82 @@
+package trunk
+
+import (
+	"net/url"
+	"regexp"
+	"slices"
+	"strings"
+	"unicode"
+
+	"github.com/emiago/sipgo/sip"
+)
+
+const maxDisplayNameRunes = 64
+
+var (
+	dialablePattern = regexp.MustCompile(`^\+?[0-9]{1,20}$`)
+	// withheldUsers are what carriers put in place of a number that the caller hides.
+	withheldUsers = []string{"anonymous", "private", "restricted", "unavailable", "unknown"}
+)
+
+func isDialable(number string) bool {
+	return dialablePattern.MatchString(number)
+}
+
+// sanitizeText removes what could end a quoted string or a header line, neither of which sipgo escapes.
+func sanitizeText(text string) string {
+	runes := slices.DeleteFunc([]rune(text), func(character rune) bool {
+		return !unicode.IsPrint(character) || strings.ContainsRune(`"\<>`, character)
+	})
+	return strings.TrimSpace(string(runes[:min(len(runes), maxDisplayNameRunes)]))
+}
+
+// parseCaller prefers the identity that the carrier asserts. Both results are empty for a withheld number.
+func parseCaller(request *sip.Request) (number, name string) {
+	number, name = parseNumber(request.From().Address), request.From().DisplayName
+	if isPrivacyRequested(request) || slices.Contains(withheldUsers, strings.ToLower(number)) {
+		return "", ""
+	}
+	if header := request.GetHeader("P-Asserted-Identity"); header != nil {
+		var address sip.Uri
+		parameters := sip.NewParams()
+		firstIdentity, _, _ := strings.Cut(header.Value(), ">,")
+		if firstIdentity != header.Value() {
+			firstIdentity += ">"
+		}
+		if _, err := sip.ParseAddressValue(firstIdentity, &address, &parameters); err == nil && isDialable(parseNumber(address)) {
+			number = parseNumber(address)
+		}
+	}
+	return number, sanitizeText(name)
+}
+
+// isPrivacyRequested reads the Privacy header of RFC 3323 and RFC 3325.
+func isPrivacyRequested(request *sip.Request) bool {
+	header := request.GetHeader("Privacy")
+	if header == nil {
+		return false
+	}
+	values := strings.FieldsFunc(strings.ToLower(header.Value()), func(character rune) bool { return !unicode.IsLetter(character) })
+	return slices.Contains(values, "id") || slices.Contains(values, "user")
+}
+
+// parseCalledNumber reads the Request-URI, or To when the carrier addresses the registered contact.
+func parseCalledNumber(request *sip.Request, username string) string {
+	if number := parseNumber(request.Recipient); number != "" && number != username {
+		return number
+	}
+	return parseNumber(request.To().Address)
+}
+
+// parseNumber returns the subscriber of a sip or tel URI without its parameters.
+func parseNumber(address sip.Uri) string {
+	subscriber := address.User
+	if strings.EqualFold(address.Scheme, "tel") {
+		subscriber = address.Host
+	}
+	subscriber, _, _ = strings.Cut(subscriber, ";")
+	if unescaped, err := url.PathUnescape(subscriber); err == nil {
+		subscriber = unescaped
+	}
+	return sanitizeText(subscriber)
+}

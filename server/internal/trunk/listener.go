@@ -1,0 +1,115 @@
+package trunk
+
+import (
+	"crypto/tls"
+	"crypto/x509"
+	"errors"
+	"fmt"
+	"io"
+	"math/rand/v2"
+	"net"
+	"net/netip"
+	"os"
+	"sync"
+
+	"github.com/emiago/sipgo"
+
+	"ringwell/internal/config"
+)
+
+const (
+	transportUDP = "UDP"
+	transportTLS = "TLS"
+)
+
+// signalingListener is the socket on which the carrier reaches the trunk.
+type signalingListener interface {
+	io.Closer
+	getTransport() string
+	getAddress() net.Addr
+	serve(server *sipgo.Server) error
+	waitUntilServing()
+}
+
+func listenSignaling(settings config.Trunk) (signalingListener, error) {
+	if settings.IsEncryptionDisabled {
+		conn, err := net.ListenUDP("udp", net.UDPAddrFromAddrPort(settings.ListenAddress))
+		if err != nil {
+			return nil, fmt.Errorf("listen on SIP_LISTEN_ADDRESS: %w", err)
+		}
+		return &udpListener{PacketConn: conn, serving: make(chan struct{})}, nil
+	}
+	certificate, err := tls.LoadX509KeyPair(settings.CertificateFile, settings.KeyFile)
+	if err != nil {
+		return nil, fmt.Errorf("load SIP_TLS_CERTIFICATE_FILE and SIP_TLS_KEY_FILE: %w", err)
+	}
+	tlsConfig := &tls.Config{Certificates: []tls.Certificate{certificate}, MinVersion: tls.VersionTLS12}
+	listener, err := tls.Listen("tcp", settings.ListenAddress.String(), tlsConfig)
+	if err != nil {
+		return nil, fmt.Errorf("listen on SIP_LISTEN_ADDRESS: %w", err)
+	}
+	return tlsListener{listener}, nil
+}
+
+// createClientTLSConfig verifies every connection as carrierHost, also one to an IP address in a route.
+func createClientTLSConfig(settings config.Trunk, carrierHost string) (*tls.Config, error) {
+	tlsConfig := &tls.Config{ServerName: carrierHost, MinVersion: tls.VersionTLS12}
+	if settings.CAFile == "" {
+		return tlsConfig, nil
+	}
+	certificates, err := os.ReadFile(settings.CAFile)
+	if err != nil {
+		return nil, fmt.Errorf("read SIP_TLS_CA_FILE: %w", err)
+	}
+	tlsConfig.RootCAs = x509.NewCertPool()
+	if !tlsConfig.RootCAs.AppendCertsFromPEM(certificates) {
+		return nil, errors.New("SIP_TLS_CA_FILE holds no PEM certificate")
+	}
+	return tlsConfig, nil
+}
+
+type tlsListener struct {
+	net.Listener
+}
+
+func (l tlsListener) getTransport() string             { return transportTLS }
+func (l tlsListener) getAddress() net.Addr             { return l.Addr() }
+func (l tlsListener) serve(server *sipgo.Server) error { return server.ServeTLS(l.Listener) }
+func (l tlsListener) waitUntilServing()                {}
+
+// udpListener detects its first read, before which sipgo cannot send from the socket.
+type udpListener struct {
+	net.PacketConn
+	firstRead sync.Once
+	serving   chan struct{}
+}
+
+// ReadFrom implements net.PacketConn.
+func (l *udpListener) ReadFrom(buffer []byte) (int, net.Addr, error) {
+	l.firstRead.Do(func() { close(l.serving) })
+	return l.PacketConn.ReadFrom(buffer)
+}
+
+func (l *udpListener) getTransport() string             { return transportUDP }
+func (l *udpListener) getAddress() net.Addr             { return l.LocalAddr() }
+func (l *udpListener) serve(server *sipgo.Server) error { return server.ServeUDP(l) }
+func (l *udpListener) waitUntilServing()                { <-l.serving }
+
+// listenRTP binds an even port of the configured range, starting from a random one.
+func listenRTP(settings config.Trunk) (conn *net.UDPConn, err error) {
+	firstPort := int(settings.RTPPortMin) + int(settings.RTPPortMin)%2
+	portCount := max(1, (int(settings.RTPPortMax)-firstPort)/2+1)
+	startIndex := rand.N(portCount)
+	for attempt := range portCount {
+		port := firstPort + (startIndex+attempt)%portCount*2
+		if conn, err = net.ListenUDP("udp", &net.UDPAddr{IP: settings.ListenAddress.Addr().AsSlice(), Port: port}); err == nil {
+			return conn, nil
+		}
+	}
+	return nil, fmt.Errorf("bind an RTP port from %d to %d: %w", settings.RTPPortMin, settings.RTPPortMax, err)
+}
+
+// getAddrPort converts the address of a bound TCP or UDP socket.
+func getAddrPort(address net.Addr) netip.AddrPort {
+	return netip.MustParseAddrPort(address.String())
+}
