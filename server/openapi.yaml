@@ -237,6 +237,511 @@ paths:
             application/json:
               schema: {$ref: '#/components/schemas/ColleagueList'}
         default: {$ref: '#/components/responses/Error'}
+  /conversations:
+    get:
+      operationId: listConversations
+      tags: [chat]
+      summary: List the caller's conversations, left ones included
+      description: |
+        Pages are ordered by id, which is stable while messages arrive; the client sorts for display.
+        Direct chats and SMS threads that have no message yet are included.
+      parameters:
+        - name: afterId
+          in: query
+          description: The nextAfterId of the previous page.
+          schema: {type: string, format: uuid}
+        - name: limit
+          in: query
+          description: Defaults to 200.
+          schema: {type: integer, minimum: 1, maximum: 500}
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ConversationPage'}
+        default: {$ref: '#/components/responses/Error'}
+  /conversations/direct:
+    post:
+      operationId: openDirectConversation
+      tags: [chat]
+      summary: Get or create the direct chat with a colleague
+      description: |
+        Errors: user_not_found (404), cannot_message_self (400).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/OpenDirectConversationRequest'}
+      responses:
+        '200':
+          description: The conversation as the caller sees it.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Conversation'}
+        default: {$ref: '#/components/responses/Error'}
+  /conversations/group:
+    post:
+      operationId: createGroupConversation
+      tags: [chat]
+      summary: Create a group
+      description: |
+        Errors: user_not_found (404), title_invalid (400).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CreateGroupConversationRequest'}
+      responses:
+        '201':
+          description: The conversation as the caller sees it.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Conversation'}
+        default: {$ref: '#/components/responses/Error'}
+  /conversations/sms:
+    post:
+      operationId: openSmsConversation
+      tags: [chat]
+      summary: Get or create the SMS thread of a company number and a set of external numbers
+      description: |
+        A caller outside the number's route receives the thread's messages from their own first message onward.
+        A thread that the caller left is returned in the left state.
+        Errors: sms_not_configured (409), company_number_not_allowed (403), external_number_invalid (400).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/OpenSmsConversationRequest'}
+      responses:
+        '200':
+          description: The conversation as the caller sees it.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Conversation'}
+        default: {$ref: '#/components/responses/Error'}
+  /conversations/read-all:
+    post:
+      operationId: markAllConversationsRead
+      tags: [chat]
+      summary: Advance many read cursors and clear their markedUnread flags
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/MarkAllReadRequest'}
+      responses:
+        '200':
+          description: The memberships that changed.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MembershipList'}
+        default: {$ref: '#/components/responses/Error'}
+  /conversations/{conversationId}:
+    parameters:
+      - $ref: '#/components/parameters/ConversationId'
+    get:
+      operationId: getConversation
+      tags: [chat]
+      summary: Get one conversation
+      description: |
+        Errors: conversation_not_found (404), also for a channel that the caller never joined.
+      responses:
+        '200':
+          description: The conversation as the caller sees it.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Conversation'}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: updateConversation
+      tags: [chat]
+      summary: Rename a group or channel, or change a channel description
+      description: |
+        Errors: not_a_member (403), conversation_type_unsupported (400), title_invalid (400), channel_name_taken (409).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/UpdateConversationRequest'}
+      responses:
+        '200':
+          description: The conversation as the caller sees it.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Conversation'}
+        default: {$ref: '#/components/responses/Error'}
+  /conversations/{conversationId}/membership:
+    parameters:
+      - $ref: '#/components/parameters/ConversationId'
+    patch:
+      operationId: updateMembership
+      tags: [chat]
+      summary: Change the caller's pin, mute, unread flag or read cursor
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/UpdateMembershipRequest'}
+      responses:
+        '200':
+          description: The caller's membership.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Membership'}
+        default: {$ref: '#/components/responses/Error'}
+  /conversations/{conversationId}/join:
+    parameters:
+      - $ref: '#/components/parameters/ConversationId'
+    post:
+      operationId: joinConversation
+      tags: [chat]
+      summary: Join a channel, or rejoin a conversation that the caller left
+      description: |
+        A first join shows all history; a rejoin shows later messages only. Idempotent.
+        Errors: invitation_required (403) after a removal, group_full (409).
+      responses:
+        '200':
+          description: The conversation as the caller sees it.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Conversation'}
+        default: {$ref: '#/components/responses/Error'}
+  /conversations/{conversationId}/leave:
+    parameters:
+      - $ref: '#/components/parameters/ConversationId'
+    post:
+      operationId: leaveConversation
+      tags: [chat]
+      summary: Leave a group, channel or SMS thread
+      description: |
+        Idempotent. Errors: conversation_type_unsupported (400) for a direct chat.
+      responses:
+        '200':
+          description: The conversation as the caller sees it.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Conversation'}
+        default: {$ref: '#/components/responses/Error'}
+  /conversations/{conversationId}/members:
+    parameters:
+      - $ref: '#/components/parameters/ConversationId'
+    get:
+      operationId: listConversationMembers
+      tags: [chat]
+      summary: List the active members
+      responses:
+        '200':
+          description: The members in joining order.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ConversationMemberList'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: addConversationMembers
+      tags: [chat]
+      summary: Add colleagues to a group, channel or SMS thread
+      description: |
+        Errors: not_a_member (403), user_not_found (404), conversation_type_unsupported (400), group_full (409).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/AddConversationMembersRequest'}
+      responses:
+        '200':
+          description: The conversation as the caller sees it.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Conversation'}
+        default: {$ref: '#/components/responses/Error'}
+  /conversations/{conversationId}/members/{userId}:
+    parameters:
+      - $ref: '#/components/parameters/ConversationId'
+      - name: userId
+        in: path
+        required: true
+        schema: {type: string, format: uuid}
+    delete:
+      operationId: removeConversationMember
+      tags: [chat]
+      summary: Remove a member from a group
+      description: |
+        Any active member may remove another. Removing oneself is leaving.
+        Errors: not_a_member (403), conversation_type_unsupported (400).
+      responses:
+        '200':
+          description: The conversation as the caller sees it.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Conversation'}
+        default: {$ref: '#/components/responses/Error'}
+  /channels:
+    get:
+      operationId: listChannels
+      tags: [chat]
+      summary: List the organization's public channels by name
+      responses:
+        '200':
+          description: The directory.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ChannelList'}
+        default: {$ref: '#/components/responses/Error'}
+    post:
+      operationId: createChannel
+      tags: [chat]
+      summary: Create a public channel and join it
+      description: |
+        Errors: title_invalid (400), channel_name_taken (409).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/CreateChannelRequest'}
+      responses:
+        '201':
+          description: The conversation as the caller sees it.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Conversation'}
+        default: {$ref: '#/components/responses/Error'}
+  /files:
+    post:
+      operationId: uploadFile
+      x-streams-body: true
+      tags: [files]
+      summary: Upload a file of at most 104,857,600 bytes
+      description: |
+        The key is valid for one message of the uploader and expires after 24 hours when unused.
+        Errors: file_too_large (413), file_missing (400), upload_incomplete (400), storage_full (503).
+      parameters:
+        - name: name
+          in: query
+          description: The file name. Takes precedence over the part's filename, which HTTP clients encode differently.
+          schema: {type: string}
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file: {type: string, format: binary}
+      responses:
+        '201':
+          description: The stored file.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Attachment'}
+        default: {$ref: '#/components/responses/Error'}
+  /files/{key}:
+    get:
+      operationId: downloadFile
+      tags: [files]
+      summary: Download the attachment of a visible message, or the caller's own unsent upload
+      description: |
+        Supports Range. Anything but an image, audio or video file is served as application/octet-stream.
+        Errors: file_not_found (404), file_corrupted (500).
+      parameters:
+        - name: key
+          in: path
+          required: true
+          schema: {type: string, format: uuid}
+      responses:
+        '200':
+          description: The whole file.
+          content:
+            '*/*':
+              schema: {type: string, format: binary}
+        '206':
+          description: The requested range.
+          content:
+            '*/*':
+              schema: {type: string, format: binary}
+        default: {$ref: '#/components/responses/Error'}
+  /conversations/{conversationId}/messages:
+    parameters:
+      - $ref: '#/components/parameters/ConversationId'
+    get:
+      operationId: listMessages
+      tags: [chat]
+      summary: Get a page of visible messages in ascending order
+      description: |
+        Takes at most one position parameter; with none it returns the newest page.
+      parameters:
+        - name: beforeSequenceNumber
+          in: query
+          schema: {type: integer, format: int64, minimum: 0}
+        - name: afterSequenceNumber
+          in: query
+          schema: {type: integer, format: int64, minimum: 0}
+        - name: aroundSequenceNumber
+          in: query
+          schema: {type: integer, format: int64, minimum: 0}
+        - name: limit
+          in: query
+          description: Defaults to 50.
+          schema: {type: integer, minimum: 1, maximum: 200}
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MessagePage'}
+        default: {$ref: '#/components/responses/Error'}
+  /conversations/{conversationId}/changes:
+    parameters:
+      - $ref: '#/components/parameters/ConversationId'
+    get:
+      operationId: listMessageChanges
+      tags: [chat]
+      summary: Get the visible messages that were created or changed after a revision
+      parameters:
+        - name: afterRevision
+          in: query
+          required: true
+          schema: {type: integer, format: int64, minimum: 0}
+      responses:
+        '200':
+          description: The changes in ascending sequence order.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/MessageChanges'}
+        default: {$ref: '#/components/responses/Error'}
+  /conversations/{conversationId}/attachments:
+    parameters:
+      - $ref: '#/components/parameters/ConversationId'
+    get:
+      operationId: listAttachmentMessages
+      tags: [chat]
+      summary: List shared media, newest first
+      parameters:
+        - name: kind
+          in: query
+          schema: {$ref: '#/components/schemas/MessageKind'}
+        - name: beforeSequenceNumber
+          in: query
+          schema: {type: integer, format: int64, minimum: 0}
+        - name: limit
+          in: query
+          description: Defaults to 50.
+          schema: {type: integer, minimum: 1, maximum: 200}
+      responses:
+        '200':
+          description: Undeleted messages that have an attachment.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/AttachmentMessagePage'}
+        default: {$ref: '#/components/responses/Error'}
+  /messages:
+    post:
+      operationId: sendMessage
+      tags: [chat]
+      summary: Send a message; the same operation as the client event `message:send`
+      description: |
+        Idempotent by clientId. Errors: conversation_not_found (404), not_a_member (403),
+        message_empty, message_too_long, message_invalid, attachment_invalid, audio_too_long, comment_not_allowed,
+        comment_attachment_not_allowed (400), attachment_not_found (404, upload again), reply_target_not_found (404),
+        client_id_conflict (409). In SMS threads also sms_too_long, sms_attachment_unsupported (400),
+        sms_not_configured, mms_not_configured, sms_opted_out, sms_recipient_unreachable (409).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SendMessageRequest'}
+      responses:
+        '200':
+          description: The message.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Message'}
+        default: {$ref: '#/components/responses/Error'}
+  /messages/{messageId}:
+    parameters:
+      - $ref: '#/components/parameters/MessageId'
+    get:
+      operationId: getMessage
+      tags: [chat]
+      summary: Get one visible message
+      description: |
+        Errors: message_not_found (404).
+      responses:
+        '200':
+          description: The message.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Message'}
+        default: {$ref: '#/components/responses/Error'}
+    patch:
+      operationId: editMessage
+      tags: [chat]
+      summary: Edit the caller's own text or comment
+      description: |
+        Errors: not_message_sender (403), not_a_member (403), message_immutable (409), message_empty, message_too_long (400).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/EditMessageRequest'}
+      responses:
+        '200':
+          description: The message.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Message'}
+        default: {$ref: '#/components/responses/Error'}
+    delete:
+      operationId: deleteMessage
+      tags: [chat]
+      summary: Delete the caller's own message, leaving a tombstone
+      description: |
+        Idempotent. Errors: not_message_sender (403), not_a_member (403), message_immutable (409).
+      responses:
+        '200':
+          description: The message.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Message'}
+        default: {$ref: '#/components/responses/Error'}
+  /messages/{messageId}/reaction:
+    parameters:
+      - $ref: '#/components/parameters/MessageId'
+    put:
+      operationId: setReaction
+      tags: [chat]
+      summary: Add or remove one of the caller's reactions
+      description: |
+        Idempotent. Errors: not_a_member (403), message_immutable (409), reaction_invalid (400), too_many_reactions (409).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/SetReactionRequest'}
+      responses:
+        '200':
+          description: The message.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Message'}
+        default: {$ref: '#/components/responses/Error'}
+  /messages/{messageId}/resend:
+    parameters:
+      - $ref: '#/components/parameters/MessageId'
+    post:
+      operationId: resendText
+      tags: [chat]
+      summary: Submit a text again to its undelivered and unconfirmed recipients
+      description: |
+        Errors: not_message_sender (403), nothing_to_resend (409), and the SMS errors of sendMessage.
+      responses:
+        '200':
+          description: The message.
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/Message'}
+        default: {$ref: '#/components/responses/Error'}
 components:
   securitySchemes:
     bearerToken:
@@ -444,3 +949,503 @@ components:
         colleagues:
           type: array
           items: {$ref: '#/components/schemas/Colleague'}
+    ConversationType:
+      type: string
+      enum: [direct, group, channel, sms_group]
+    Conversation:
+      type: object
+      required: [id, type, isPublic, participantIds, memberCount, externalNumbers, optedOutNumbers, lastMessageAt, revision, membership]
+      properties:
+        id: {type: string, format: uuid}
+        type: {$ref: '#/components/schemas/ConversationType'}
+        title:
+          x-go-type-skip-optional-pointer: true
+          description: The name of a channel or of a named group.
+          type: string
+        description: {type: string, x-go-type-skip-optional-pointer: true}
+        isPublic: {type: boolean}
+        participantIds:
+          x-go-name: ParticipantIDs
+          description: The active members. Empty for a channel, whose members come from listConversationMembers.
+          type: array
+          items: {type: string, format: uuid}
+        memberCount: {type: integer}
+        companyNumber:
+          x-go-type-skip-optional-pointer: true
+          description: The E.164 number that an SMS thread sends from.
+          type: string
+        externalNumbers:
+          description: E.164 numbers. An inbound sender may also be a short code or an alphanumeric name.
+          type: array
+          items: {type: string}
+        optedOutNumbers:
+          description: The external numbers that sent STOP. Texts are refused while there is one; comments are not.
+          type: array
+          items: {type: string}
+        lastMessage: {$ref: '#/components/schemas/Message'}
+        lastMessageAt:
+          description: The time of lastMessage, or the time of joining when there is none.
+          type: string
+          format: date-time
+        revision:
+          description: The conversation's counter in the snapshot that lastMessage and unreadCount were read from.
+          type: integer
+          format: int64
+        membership: {$ref: '#/components/schemas/Membership'}
+    MembershipState:
+      type: string
+      enum: [active, left]
+    Membership:
+      type: object
+      required:
+        - conversationId
+        - userId
+        - state
+        - canRejoin
+        - pinned
+        - muted
+        - markedUnread
+        - unreadCount
+        - hasUnreadMention
+        - countedThroughRevision
+        - lastReadSequenceNumber
+        - lastReadAt
+        - visibleAfterSequenceNumber
+        - version
+      properties:
+        conversationId: {type: string, format: uuid}
+        userId: {type: string, format: uuid}
+        state: {$ref: '#/components/schemas/MembershipState'}
+        canRejoin:
+          description: True after leaving; false while active and after a removal.
+          type: boolean
+        pinned: {type: boolean}
+        muted: {type: boolean}
+        markedUnread: {type: boolean}
+        unreadCount:
+          description: Visible, undeleted, non-system messages from others above the read cursor, capped at 100.
+          type: integer
+        hasUnreadMention: {type: boolean}
+        countedThroughRevision:
+          description: unreadCount covers sequence numbers up to this value. The client adds later messages itself.
+          type: integer
+          format: int64
+        lastReadSequenceNumber: {type: integer, format: int64}
+        lastReadAt: {type: string, format: date-time}
+        visibleAfterSequenceNumber:
+          description: Only later messages are visible. When it changes, the client replaces its cached messages.
+          type: integer
+          format: int64
+        version:
+          description: Increases with each change. The client ignores a membership older than the one it has.
+          type: integer
+          format: int64
+    MembershipList:
+      description: Also the payload of the server event `membership:update`, sent to all of the user's devices.
+      type: object
+      required: [memberships]
+      properties:
+        memberships:
+          type: array
+          items: {$ref: '#/components/schemas/Membership'}
+    ConversationPage:
+      type: object
+      required: [conversations]
+      properties:
+        conversations:
+          type: array
+          items: {$ref: '#/components/schemas/Conversation'}
+        nextAfterId:
+          description: Absent on the last page.
+          type: string
+          format: uuid
+    ConversationMemberList:
+      type: object
+      required: [userIds]
+      properties:
+        userIds:
+          x-go-name: UserIDs
+          type: array
+          items: {type: string, format: uuid}
+    Channel:
+      type: object
+      required: [id, title, description, memberCount]
+      properties:
+        id: {type: string, format: uuid}
+        title: {type: string}
+        description: {type: string}
+        memberCount: {type: integer}
+        membershipState: {$ref: '#/components/schemas/MembershipState'}
+    ChannelList:
+      type: object
+      required: [channels]
+      properties:
+        channels:
+          type: array
+          items: {$ref: '#/components/schemas/Channel'}
+    OpenDirectConversationRequest:
+      type: object
+      additionalProperties: false
+      required: [userId]
+      properties:
+        userId: {type: string, format: uuid}
+    CreateGroupConversationRequest:
+      type: object
+      additionalProperties: false
+      required: [userIds]
+      properties:
+        title: {type: string, maxLength: 50, x-go-type-skip-optional-pointer: true}
+        userIds:
+          x-go-name: UserIDs
+          description: The other members. A group holds at most 250.
+          type: array
+          minItems: 1
+          maxItems: 249
+          items: {type: string, format: uuid}
+    CreateChannelRequest:
+      type: object
+      additionalProperties: false
+      required: [title]
+      properties:
+        title: {type: string, minLength: 3, maxLength: 50}
+        description: {type: string, maxLength: 250, x-go-type-skip-optional-pointer: true}
+    OpenSmsConversationRequest:
+      type: object
+      additionalProperties: false
+      required: [companyNumber, externalNumbers]
+      properties:
+        companyNumber: {type: string, maxLength: 16}
+        externalNumbers:
+          description: Numbers as typed; the server normalizes them in the organization's region.
+          type: array
+          minItems: 1
+          maxItems: 9
+          items: {type: string, maxLength: 64}
+    UpdateConversationRequest:
+      type: object
+      additionalProperties: false
+      properties:
+        title:
+          description: 3 to 50 characters for a channel. An empty title removes a group's name.
+          type: string
+          maxLength: 50
+        description: {type: string, maxLength: 250}
+    UpdateMembershipRequest:
+      type: object
+      additionalProperties: false
+      properties:
+        pinned: {type: boolean}
+        muted: {type: boolean}
+        markedUnread: {type: boolean}
+        lastReadSequenceNumber:
+          description: The cursor only increases. Sending it clears markedUnread unless that is sent too.
+          type: integer
+          format: int64
+          minimum: 0
+    AddConversationMembersRequest:
+      type: object
+      additionalProperties: false
+      required: [userIds]
+      properties:
+        userIds:
+          x-go-name: UserIDs
+          type: array
+          minItems: 1
+          maxItems: 2000
+          items: {type: string, format: uuid}
+    ReadCursor:
+      description: Also the payload of the client event `read:set`, which clears markedUnread too.
+      type: object
+      additionalProperties: false
+      required: [conversationId, sequenceNumber]
+      properties:
+        conversationId: {type: string, format: uuid}
+        sequenceNumber: {type: integer, format: int64, minimum: 0}
+    MarkAllReadRequest:
+      type: object
+      additionalProperties: false
+      properties:
+        cursors:
+          description: What the device had when the user asked. When absent, every conversation is read to its end.
+          type: array
+          maxItems: 10000
+          items: {$ref: '#/components/schemas/ReadCursor'}
+    ConversationReference:
+      description: |
+        Payload of the client event `typing`, and of the server event `conversation:update`, after which the client
+        calls getConversation: it was created or renamed, or its members or opted-out numbers changed.
+      type: object
+      additionalProperties: false
+      required: [conversationId]
+      properties:
+        conversationId: {type: string, format: uuid}
+    TypingEvent:
+      description: Payload of the server event `typing`, sent to the other active members.
+      type: object
+      required: [conversationId, userId]
+      properties:
+        conversationId: {type: string, format: uuid}
+        userId: {type: string, format: uuid}
+    ConversationRevision:
+      type: object
+      required: [conversationId, revision]
+      properties:
+        conversationId: {type: string, format: uuid}
+        revision: {type: integer, format: int64}
+    ConversationRevisionsEvent:
+      description: |
+        Payload of the server event `conversation:revisions`, sent every 30 s for recently changed conversations.
+        A client that has a lower revision, or lacks the conversation, missed an event and catches up.
+      type: object
+      required: [revisions]
+      properties:
+        revisions:
+          type: array
+          items: {$ref: '#/components/schemas/ConversationRevision'}
+    Attachment:
+      type: object
+      required: [key, name, contentType, sizeBytes]
+      properties:
+        key: {type: string, format: uuid}
+        name: {type: string}
+        contentType:
+          description: Read from the file's bytes.
+          type: string
+        sizeBytes: {type: integer, format: int64}
+        width:
+          x-go-type-skip-optional-pointer: true
+          description: Present for JPEG, PNG, GIF and WebP, the formats that a message of kind image accepts.
+          type: integer
+        height: {type: integer, x-go-type-skip-optional-pointer: true}
+    MessageKind:
+      type: string
+      enum: [text, image, file, audio, comment, system]
+    MessageStatus:
+      description: The server reports sent or failed; sending exists only in the client's outbox.
+      type: string
+      enum: [sending, sent, failed]
+    Message:
+      description: |
+        Also the payload of the server events `message:new` and `message:update`, which reach every device of every
+        active member, the sender's included. Optional arrays are absent when empty. A deleted message has no content.
+      type: object
+      required: [id, conversationId, sequenceNumber, revision, senderId, kind, sentAt, status]
+      properties:
+        id: {type: string, format: uuid}
+        conversationId: {type: string, format: uuid}
+        clientId: {type: string, format: uuid}
+        sequenceNumber: {type: integer, format: int64}
+        revision: {type: integer, format: int64}
+        senderId:
+          description: A user id, or the external number when isExternal is true.
+          type: string
+        isExternal: {type: boolean, x-go-type-skip-optional-pointer: true}
+        kind: {$ref: '#/components/schemas/MessageKind'}
+        body: {type: string, x-go-type-skip-optional-pointer: true}
+        attachmentKeys:
+          x-go-type-skip-optional-pointer: true
+          type: array
+          items: {type: string, format: uuid}
+        attachment: {$ref: '#/components/schemas/Attachment'}
+        albumId:
+          description: Shared by the images of one send, which are drawn as one grid.
+          type: string
+          format: uuid
+        durationSec: {type: integer}
+        waveform:
+          x-go-type-skip-optional-pointer: true
+          type: array
+          items: {type: integer}
+        mentionedUserIds:
+          x-go-name: MentionedUserIDs
+          x-go-type-skip-optional-pointer: true
+          type: array
+          items: {type: string, format: uuid}
+        replyToMessageId: {type: string, format: uuid}
+        replyTo: {$ref: '#/components/schemas/MessageQuote'}
+        reactions:
+          x-go-type-skip-optional-pointer: true
+          type: array
+          items: {$ref: '#/components/schemas/Reaction'}
+        systemEvent: {$ref: '#/components/schemas/SystemEvent'}
+        deliveries:
+          x-go-type-skip-optional-pointer: true
+          description: One entry per external recipient of an outbound text.
+          type: array
+          items: {$ref: '#/components/schemas/TextDelivery'}
+        sentAt: {type: string, format: date-time}
+        editedAt: {type: string, format: date-time}
+        deletedAt: {type: string, format: date-time}
+        status: {$ref: '#/components/schemas/MessageStatus'}
+    MessageQuote:
+      description: |
+        The message that a reply quotes; absent when the reader may not see it. Editing or deleting that message
+        does not change the reply's revision, so the client applies the change to the quotes it has cached.
+      type: object
+      required: [id, sequenceNumber, senderId, kind, isDeleted]
+      properties:
+        id: {type: string, format: uuid}
+        sequenceNumber: {type: integer, format: int64}
+        senderId: {type: string}
+        isExternal: {type: boolean, x-go-type-skip-optional-pointer: true}
+        kind: {$ref: '#/components/schemas/MessageKind'}
+        body:
+          x-go-type-skip-optional-pointer: true
+          description: The first 200 characters.
+          type: string
+        attachmentName: {type: string, x-go-type-skip-optional-pointer: true}
+        isDeleted: {type: boolean}
+    Reaction:
+      type: object
+      required: [emoji, userIds]
+      properties:
+        emoji: {type: string}
+        userIds:
+          x-go-name: UserIDs
+          type: array
+          items: {type: string, format: uuid}
+    SystemEventType:
+      type: string
+      enum: [created, renamed, members_added, member_removed, member_left, member_joined]
+    SystemEvent:
+      description: What the sender of a system message did. Channels record no membership changes.
+      type: object
+      required: [type]
+      properties:
+        type: {$ref: '#/components/schemas/SystemEventType'}
+        title: {type: string, x-go-type-skip-optional-pointer: true}
+        userIds:
+          x-go-name: UserIDs
+          x-go-type-skip-optional-pointer: true
+          type: array
+          items: {type: string, format: uuid}
+    TextDeliveryStatus:
+      type: string
+      enum: [queued, sent, delivered, undelivered, unconfirmed]
+    TextDelivery:
+      type: object
+      required: [e164, status]
+      properties:
+        e164: {type: string}
+        status: {$ref: '#/components/schemas/TextDeliveryStatus'}
+        reason:
+          x-go-type-skip-optional-pointer: true
+          description: |
+            Why a text is undelivered: invalid_number, unreachable, expired, rejected, opted_out, too_large or unknown.
+          type: string
+    MessagePage:
+      type: object
+      required: [messages, hasOlder, hasNewer, throughRevision]
+      properties:
+        messages:
+          type: array
+          items: {$ref: '#/components/schemas/Message'}
+        hasOlder: {type: boolean}
+        hasNewer: {type: boolean}
+        throughRevision:
+          description: The conversation's counter in the snapshot that the messages were read from.
+          type: integer
+          format: int64
+    MessageChanges:
+      type: object
+      required: [messages, isTruncated, throughRevision]
+      properties:
+        messages:
+          type: array
+          items: {$ref: '#/components/schemas/Message'}
+        isTruncated:
+          description: More than 200 messages changed. messages is empty, and the client loads the newest page instead.
+          type: boolean
+        throughRevision: {type: integer, format: int64}
+    AttachmentMessagePage:
+      type: object
+      required: [messages, hasOlder]
+      properties:
+        messages:
+          type: array
+          items: {$ref: '#/components/schemas/Message'}
+        hasOlder: {type: boolean}
+    SendMessageRequest:
+      description: |
+        Also the payload of the client event `message:send`, answered by `message:status`.
+        The frames of one socket are stored in the order in which they were sent.
+      type: object
+      additionalProperties: false
+      required: [conversationId, clientId, kind]
+      properties:
+        conversationId: {type: string, format: uuid}
+        clientId: {type: string, format: uuid}
+        kind: {$ref: '#/components/schemas/MessageKind'}
+        body:
+          x-go-type-skip-optional-pointer: true
+          description: At most 10,000 characters, or 1,600 in a text to a customer. A caption for an attachment.
+          type: string
+        attachmentKeys:
+          x-go-type-skip-optional-pointer: true
+          description: Exactly one key from uploadFile for the kinds image, file and audio; otherwise none.
+          type: array
+          items: {type: string, format: uuid}
+        albumId: {type: string, format: uuid}
+        durationSec:
+          description: Required for audio; 0 to 300.
+          type: integer
+        waveform:
+          x-go-type-skip-optional-pointer: true
+          description: For audio; at most 64 levels from 0 to 100.
+          type: array
+          items: {type: integer}
+        mentionedUserIds:
+          x-go-name: MentionedUserIDs
+          x-go-type-skip-optional-pointer: true
+          description: Ids that are not active members are dropped.
+          type: array
+          items: {type: string, format: uuid}
+        replyToMessageId: {type: string, format: uuid}
+    EditMessageRequest:
+      type: object
+      additionalProperties: false
+      required: [body]
+      properties:
+        body: {type: string}
+        mentionedUserIds:
+          x-go-name: MentionedUserIDs
+          x-go-type-skip-optional-pointer: true
+          type: array
+          items: {type: string, format: uuid}
+    SetReactionRequest:
+      type: object
+      additionalProperties: false
+      required: [emoji, isSelected]
+      properties:
+        emoji: {type: string, minLength: 1, maxLength: 16}
+        isSelected: {type: boolean}
+    MessageSendError:
+      type: object
+      required: [code, message, isRetryable]
+      properties:
+        code: {type: string}
+        message: {type: string}
+        isRetryable:
+          description: True for a fault of the server. A refused message is not resent automatically.
+          type: boolean
+    MessageStatusEvent:
+      description: Payload of the server event `message:status`, sent to the sending socket after commit or refusal.
+      type: object
+      required: [conversationId, clientId, status]
+      properties:
+        conversationId: {type: string, format: uuid}
+        clientId: {type: string, format: uuid}
+        status: {$ref: '#/components/schemas/MessageStatus'}
+        message: {$ref: '#/components/schemas/Message'}
+        error: {$ref: '#/components/schemas/MessageSendError'}
+  parameters:
+    ConversationId:
+      name: conversationId
+      in: path
+      required: true
+      schema: {type: string, format: uuid}
+    MessageId:
+      name: messageId
+      in: path
+      required: true
+      schema: {type: string, format: uuid}

@@ -13,7 +13,7 @@ CREATE TABLE conversations (
     external_numbers text[] NOT NULL DEFAULT '{}',
     -- The counter that sequence numbers and message revisions are taken from.
     revision bigint NOT NULL DEFAULT 0,
-    -- Increases when the set of active members changes.
+    -- Increases when the set of active members, or of those who muted, changes.
     roster_version bigint NOT NULL DEFAULT 0,
     member_count integer NOT NULL DEFAULT 0,
     created_at timestamptz NOT NULL,
@@ -80,14 +80,21 @@ CREATE UNIQUE INDEX messages_file_id_idx ON messages (file_id) WHERE file_id IS 
 CREATE INDEX messages_organization_sent_at_idx ON messages (organization_id, sent_at);
 CREATE INDEX messages_search_vector_idx ON messages USING gin (search_vector);
 
--- The one definition of who may see a message. Always filter it by viewer_id.
+-- The one definition of what a member may see. The planner inlines it, so a LATERAL call
+-- with ORDER BY and LIMIT is a bounded index scan.
+CREATE FUNCTION list_visible_messages(membership memberships) RETURNS SETOF messages
+LANGUAGE sql STABLE PARALLEL SAFE AS $$
+    SELECT * FROM messages
+    WHERE conversation_id = membership.conversation_id
+        AND sequence_number > membership.visible_after_sequence_number
+        AND sequence_number <= membership.visible_through_sequence_number
+        AND (hidden_from_user_ids IS NULL OR membership.user_id <> ALL (hidden_from_user_ids))
+$$;
+
+-- The same scope across conversations. Always filter it by viewer_id.
 CREATE VIEW visible_messages AS
 SELECT memberships.user_id AS viewer_id, messages.*
-FROM memberships
-JOIN messages ON messages.conversation_id = memberships.conversation_id
-    AND messages.sequence_number > memberships.visible_after_sequence_number
-    AND messages.sequence_number <= memberships.visible_through_sequence_number
-WHERE messages.hidden_from_user_ids IS NULL OR memberships.user_id <> ALL (messages.hidden_from_user_ids);
+FROM memberships, list_visible_messages(memberships) AS messages;
 
 CREATE TABLE text_opt_outs (
     organization_id uuid NOT NULL REFERENCES organizations (id),
@@ -100,4 +107,5 @@ CREATE TABLE text_opt_outs (
 -- +goose Down
 DROP TABLE text_opt_outs;
 DROP VIEW visible_messages;
+DROP FUNCTION list_visible_messages;
 DROP TABLE messages, memberships, conversations;

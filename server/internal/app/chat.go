@@ -1,11 +1,37 @@
 package app
 
+import (
+	"path/filepath"
+
+	"ringwell/internal/chat"
+	"ringwell/internal/files"
+	"ringwell/internal/httpapi"
+)
+
+// DeleteExpiredFilesJob is the name of the job that removes unattached uploads.
+const DeleteExpiredFilesJob = "delete expired files"
+
 // ChatOptions holds the outside systems of the chat area that a caller may replace.
 type ChatOptions struct{}
 
 // ChatServices holds the services of the chat area.
-type ChatServices struct{}
+type ChatServices struct {
+	Chat  *chat.Service
+	Files *files.Service
+}
 
 func (a *App) wireChat() error {
-	return nil
+	blobs, err := files.NewBlobStore(filepath.Join(a.Config.DataDirectory, "files"), a.Config.DeriveKey("files"))
+	if err != nil {
+		return err
+	}
+	a.Files = files.NewService(a.DB, blobs, a.Clock)
+	a.Chat, err = chat.NewService(chat.Dependencies{DB: a.DB, Bus: a.Bus, Clock: a.Clock, Logger: a.Logger, Files: a.Files})
+	if err != nil {
+		return err
+	}
+	a.Handlers.ChatHandlers = httpapi.ChatHandlers{Chat: a.Chat, Files: a.Files}
+	a.Handlers.ChatHandlers.RegisterFrames(a.Hub)
+	a.Hub.OnCheck(a.Chat.SendRecentRevisions)
+	return a.Jobs.Schedule(DeleteExpiredFilesJob, "@every 10m", a.Files.DeleteExpired)
 }

@@ -1,0 +1,42 @@
+package chat
+
+import (
+	"context"
+	"fmt"
+	"strings"
+
+	"ringwell/internal/apitypes"
+	"ringwell/internal/auth"
+)
+
+// CreateChannel creates a public channel with actor as its first member.
+func (s *Service) CreateChannel(ctx context.Context, actor auth.Actor, request apitypes.CreateChannelRequest) (apitypes.Conversation, error) {
+	channel := Conversation{OrganizationID: actor.OrganizationID, Type: typeChannel, Description: strings.TrimSpace(request.Description)}
+	if err := channel.setTitle(request.Title); err != nil {
+		return apitypes.Conversation{}, err
+	}
+	return s.transactAndGet(ctx, actor, func(t *transaction) error {
+		isCreated, err := t.createConversation(channel)
+		if err != nil {
+			return err
+		}
+		if !isCreated {
+			return ErrChannelNameTaken
+		}
+		return t.addFounders(actor, nil)
+	})
+}
+
+// ListChannels returns the channels of actor's organization by name.
+func (s *Service) ListChannels(ctx context.Context, actor auth.Actor) (apitypes.ChannelList, error) {
+	list := apitypes.ChannelList{Channels: []apitypes.Channel{}}
+	err := s.db.WithContext(ctx).Raw(`
+		SELECT id, title, description, member_count, state AS membership_state
+		FROM conversations LEFT JOIN memberships ON conversation_id = id AND user_id = ?
+		WHERE organization_id = ? AND type = 'channel' ORDER BY unique_key`,
+		actor.UserID, actor.OrganizationID).Scan(&list.Channels).Error
+	if err != nil {
+		return list, fmt.Errorf("list channels of organization %s: %w", actor.OrganizationID, err)
+	}
+	return list, nil
+}

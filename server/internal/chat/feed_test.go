@@ -1,0 +1,120 @@
+package chat_test
+
+import (
+	"fmt"
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"ringwell/internal/apitypes"
+	"ringwell/internal/chat"
+	"ringwell/internal/testutil"
+)
+
+func TestListMessages_ReturnsRequestedWindow(t *testing.T) {
+	team := startTeam(t)
+	conversationID := team.ben.openDirect(team.mei)
+	team.fill(conversationID, team.mei, 20)
+	for _, testCase := range []struct {
+		query              string
+		first, last        int
+		hasOlder, hasNewer bool
+	}{
+		{"limit=5", 16, 20, true, false},
+		{"limit=20", 1, 20, false, false},
+		{"limit=5&beforeSequenceNumber=16", 11, 15, true, true},
+		{"limit=5&beforeSequenceNumber=3", 1, 2, false, true},
+		{"limit=5&afterSequenceNumber=10", 11, 15, true, true},
+		{"limit=5&afterSequenceNumber=15", 16, 20, true, false},
+		{"limit=5&aroundSequenceNumber=10", 8, 12, true, true},
+	} {
+		t.Run(testCase.query, func(t *testing.T) {
+			page := team.ben.getPage(conversationID, testCase.query)
+
+			require.Equal(t, listNumberedBodies(testCase.first, testCase.last), listBodies(page.Messages))
+			require.Equal(t, testCase.hasOlder, page.HasOlder)
+			require.Equal(t, testCase.hasNewer, page.HasNewer)
+		})
+	}
+}
+
+func TestListMessages_RefusesTwoPositions(t *testing.T) {
+	team := startTeam(t)
+	path := buildConversationPath(team.ben.openDirect(team.mei), "/messages?beforeSequenceNumber=9&afterSequenceNumber=1")
+
+	team.ben.get(path).RequireError(t, http.StatusBadRequest, "invalid_request")
+}
+
+func TestListMessages_PagesBackThroughEqualTimestampsOnceEach(t *testing.T) {
+	team := startTeam(t)
+	conversationID := team.ben.openDirect(team.mei)
+	team.fill(conversationID, team.mei, 250)
+	team.mei.sendText(conversationID, "Message 251")
+
+	page := team.ben.getPage(conversationID, "")
+	bodies := listBodies(page.Messages)
+	for page.HasOlder {
+		page = team.ben.getPage(conversationID, fmt.Sprintf("beforeSequenceNumber=%d", page.Messages[0].SequenceNumber))
+		bodies = append(listBodies(page.Messages), bodies...)
+	}
+
+	require.Equal(t, listNumberedBodies(1, 251), bodies)
+}
+
+func TestListChanges_ReturnsEditsDeletionsAndNewMessages(t *testing.T) {
+	team := startTeam(t)
+	conversationID := team.ben.openDirect(team.mei)
+	edited, deleted := team.mei.sendText(conversationID, "At 9"), team.mei.sendText(conversationID, "Wrong chat")
+	cursor := team.mei.sendText(conversationID, "Unchanged").Revision
+	team.mei.editMessage(edited.ID, "At 10").RequireStatus(t, http.StatusOK)
+	team.mei.deleteMessage(deleted.ID)
+	last := team.mei.sendText(conversationID, "See you")
+
+	changes := team.ben.getChanges(conversationID, cursor)
+
+	require.Equal(t, []string{"At 10", "", "See you"}, listBodies(changes.Messages))
+	require.NotNil(t, changes.Messages[1].DeletedAt)
+	require.Equal(t, last.Revision, changes.ThroughRevision)
+}
+
+func TestListChanges_TruncatesAbove200Changes(t *testing.T) {
+	team := startTeam(t)
+	conversationID := team.ben.openDirect(team.mei)
+	team.fill(conversationID, team.mei, 201)
+
+	require.Len(t, team.ben.getChanges(conversationID, 1).Messages, 200)
+	require.True(t, team.ben.getChanges(conversationID, 0).IsTruncated)
+}
+
+func TestListChanges_TruncatesForCursorAheadOfServer(t *testing.T) {
+	team := startTeam(t)
+
+	require.True(t, team.ben.getChanges(team.ben.openDirect(team.mei), 7).IsTruncated)
+}
+
+func TestRevisionCheck_RevealsMessageWhoseEventWasLost(t *testing.T) {
+	team := startTeam(t)
+	conversationID := team.ben.openDirect(team.mei)
+	socket := team.ben.connect()
+	// The peer shares the database and not the event bus.
+	sent, err := team.StartPeer(t).Chat.SendMessage(t.Context(), team.mei.Actor, buildText(conversationID, "Lost"))
+	require.NoError(t, err)
+
+	team.Hub.RunChecks(t.Context())
+
+	event := testutil.Receive[apitypes.ConversationRevisionsEvent](t, socket, chat.FrameConversationRevisions)
+	require.Equal(t, []apitypes.ConversationRevision{{ConversationID: conversationID, Revision: sent.Revision}}, event.Revisions)
+}
+
+func TestRevisionCheck_OmitsIdleConversations(t *testing.T) {
+	team := startTeam(t)
+	team.mei.sendText(team.ben.openDirect(team.mei), "Old")
+	socket := team.ben.connect()
+	team.FakeClock.Advance(2 * time.Minute)
+
+	team.Hub.RunChecks(t.Context())
+
+	require.Empty(t, socket.Drain(t, chat.FrameConversationRevisions))
+}
