@@ -227,7 +227,9 @@ func TestSendAttachment_RetryReturnsFirstMessage(t *testing.T) {
 	team := startTeam(t)
 	request := buildAttachmentMessage(team.ben.openDirect(team.mei), apitypes.MessageKindImage, team.ben.upload("photo.png", encodePNG(t)))
 
-	require.Equal(t, team.ben.send(request).ID, team.ben.send(request).ID)
+	first := team.ben.send(request)
+
+	require.Equal(t, first, team.ben.send(request))
 }
 
 func TestSendAudio_KeepsDurationAndWaveform(t *testing.T) {

@@ -102,7 +102,7 @@ func TestRevisionCheck_RevealsMessageWhoseEventWasLost(t *testing.T) {
 	sent, err := team.StartPeer(t).Chat.SendMessage(t.Context(), team.mei.Actor, buildText(conversationID, "Lost"))
 	require.NoError(t, err)
 
-	team.Hub.RunChecks(t.Context())
+	require.NoError(t, team.Hub.RunChecks(t.Context()))
 
 	event := testutil.Receive[apitypes.ConversationRevisionsEvent](t, socket, chat.FrameConversationRevisions)
 	require.Equal(t, []apitypes.ConversationRevision{{ConversationID: conversationID, Revision: sent.Revision}}, event.Revisions)
@@ -114,7 +114,7 @@ func TestRevisionCheck_OmitsIdleConversations(t *testing.T) {
 	socket := team.ben.connect()
 	team.FakeClock.Advance(2 * time.Minute)
 
-	team.Hub.RunChecks(t.Context())
+	require.NoError(t, team.Hub.RunChecks(t.Context()))
 
 	require.Empty(t, socket.Drain(t, chat.FrameConversationRevisions))
 }
