@@ -1,20 +1,16 @@
-import {useState} from 'react';
 import {View} from 'react-native';
+import ServerAddressCard from '../../components/account/ServerAddressCard';
+import SignInCard from '../../components/account/SignInCard';
 import Button from '../../components/Button';
 import Logo from '../../components/Logo';
 import ScreenContainer from '../../components/ScreenContainer';
-import TextField from '../../components/TextField';
+import Touchable from '../../components/Touchable';
 import Typography from '../../components/Typography';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useSession} from '../../hooks/useRuntime';
+import {formatServerUrl} from '../../utils/account/serverUrl';
 
-const SignInScreen = () => {
-  const signIn = useSession(state => state.signIn);
-  const [email, setEmail] = useState('');
-  const [password, setPassword] = useState('');
-  const {runAction: handleSubmit, isPending} = useAsyncAction(() =>
-    signIn({email, password}),
-  );
+const SignInScreen = ({navigation}) => {
+  const serverUrl = useSession(state => state.serverUrl);
 
   return (
     <ScreenContainer hasHeader={false} isGrouped isScrollable>
@@ -23,28 +19,38 @@ const SignInScreen = () => {
         <Typography role="heading" variant="display" className="mt-4">
           Ringwell
         </Typography>
-        <Typography color="text-secondary" className="mt-1.5">
+        <Typography color="text-secondary" className="mt-1.5 text-center">
           Your office line, wherever you work
         </Typography>
       </View>
-      <View className="gap-3 rounded-card bg-surface p-5">
-        <TextField
-          isLabelHidden
-          label="Email"
-          icon="mail-outline"
-          value={email}
-          onChangeText={setEmail}
-        />
-        <TextField
-          isLabelHidden
-          isPassword
-          label="Password"
-          icon="lock-closed-outline"
-          value={password}
-          onChangeText={setPassword}
-        />
-        <Button label="Sign in" isLoading={isPending} onPress={handleSubmit} />
-      </View>
+      {serverUrl ? (
+        <>
+          <SignInCard />
+          <Button
+            variant="link"
+            icon="qr-code-outline"
+            label="Scan QR"
+            className="mt-3 self-center"
+            onPress={() => navigation.navigate('ScanQr')}
+          />
+          <Touchable
+            aria-label={`Change server, now ${formatServerUrl(serverUrl)}`}
+            className="mt-auto min-h-11 justify-end"
+            onPress={() => navigation.navigate('ServerAddress')}>
+            <Typography
+              variant="caption"
+              color="text-secondary"
+              className="text-center">
+              Server: {formatServerUrl(serverUrl)} ·{' '}
+              <Typography variant="caption" weight="semibold" color="link">
+                Change
+              </Typography>
+            </Typography>
+          </Touchable>
+        </>
+      ) : (
+        <ServerAddressCard submitLabel="Continue" />
+      )}
     </ScreenContainer>
   );
 };

@@ -1,0 +1,27 @@
+import {View} from 'react-native';
+import {useSession} from '../../hooks/useRuntime';
+import {joinDetails} from '../../utils/joinDetails';
+import Avatar from '../Avatar';
+import PresencePill from '../call/PresencePill';
+import Typography from '../Typography';
+
+const ProfileCard = () => {
+  const user = useSession(state => state.user);
+
+  return (
+    <View className="flex-row items-center gap-3 rounded-card bg-surface p-3.5">
+      <Avatar id={user.id} name={user.name} size={52} />
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1.5">
+        <View className="shrink">
+          <Typography weight="semibold">{user.name}</Typography>
+          <Typography variant="secondary" color="text-secondary">
+            {joinDetails(user.departmentName, user.organization.name)}
+          </Typography>
+        </View>
+        <PresencePill />
+      </View>
+    </View>
+  );
+};
+
+export default ProfileCard;
