@@ -34,11 +34,11 @@ func (d *devServer) setUpAccount(ctx context.Context) error {
 	return d.setUpLogins()
 }
 
-// setUpLogins provisions the organization in the --logins file unless it exists, and serves its users.
+// setUpLogins provisions the organization in the --logins file unless it exists, and serves the file.
 func (d *devServer) setUpLogins() error {
 	description := organizationDescription{Users: []userDescription{}}
 	d.routes.GET("/dev/logins", func(c *echo.Context) error {
-		return c.JSON(http.StatusOK, map[string][]userDescription{"users": description.Users})
+		return c.JSON(http.StatusOK, description)
 	})
 	if d.flags.Logins == "" {
 		return nil
