@@ -1,1 +1,15 @@
-export const createChatServices = () => ({});
+import {createAudioPlayer} from './audioPlayer';
+import {createAudioRecorder} from './audioRecorder';
+import {createFilePicker} from './filePicker';
+import {createFileSystem} from './fileSystem';
+import {createImagePicker} from './imagePicker';
+
+export const createChatServices = () => ({
+  audioPlayer: createAudioPlayer(),
+  audioRecorder: createAudioRecorder(),
+  filePicker: createFilePicker(),
+  fileSystem: createFileSystem(),
+  // The browser keeps no image after the page closes.
+  imageCache: {clear: async () => {}},
+  imagePicker: createImagePicker(),
+});

@@ -1,1 +1,15 @@
-export const createChatServices = () => ({});
+import {createAudioPlayer} from './audioPlayer';
+import {createAudioRecorder} from './audioRecorder';
+import {createFilePicker} from './filePicker';
+import {createFileSystem} from './fileSystem';
+import {createImageCache} from './imageCache';
+import {createImagePicker} from './imagePicker';
+
+export const createChatServices = () => ({
+  audioPlayer: createAudioPlayer(),
+  audioRecorder: createAudioRecorder(),
+  filePicker: createFilePicker(),
+  fileSystem: createFileSystem(),
+  imageCache: createImageCache(),
+  imagePicker: createImagePicker(),
+});

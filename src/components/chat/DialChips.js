@@ -1,0 +1,29 @@
+import {View} from 'react-native';
+import {useViewer} from '../../hooks/chat/useViewer';
+import {useStartCall} from '../../hooks/useStartCall';
+import Chip from '../Chip';
+import ChipRow from '../ChipRow';
+
+/** A dial button for each external participant of an SMS thread. */
+const DialChips = ({numbers}) => {
+  const startCall = useStartCall();
+  const {getName} = useViewer();
+
+  return (
+    <View className="py-0.5">
+      <ChipRow>
+        {numbers.map(e164 => (
+          <Chip
+            key={e164}
+            icon="call"
+            label={getName({e164})}
+            aria-label={`Call ${getName({e164})}`}
+            onPress={() => startCall({number: e164})}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+};
+
+export default DialChips;

@@ -1,0 +1,68 @@
+import {View} from 'react-native';
+import {useViewer} from '../../hooks/chat/useViewer';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useStore} from '../../hooks/useRuntime';
+import {isActiveMember} from '../../stores/chat/conversationSelectors';
+import {
+  CONVERSATION_NOUNS,
+  listOtherUserIds,
+} from '../../utils/chat/describeChat';
+import {getErrorMessage} from '../../utils/errorMessages';
+import Button from '../Button';
+import Typography from '../Typography';
+import Composer from './composer/Composer';
+
+const ReadOnlyNotice = ({message, children}) => (
+  <View className="gap-3 border-t border-border px-4 py-3">
+    <Typography
+      variant="secondary"
+      color="text-secondary"
+      className="text-center">
+      {message}
+    </Typography>
+    {children}
+  </View>
+);
+
+/** The composer, or the reason why the user cannot write. */
+const ThreadFooter = ({conversation}) => {
+  const {id, type, membership} = conversation;
+  const [otherUserId] = listOtherUserIds(conversation, useViewer().userId);
+  const isDeactivated = useStore(
+    'colleagues',
+    state =>
+      type === 'direct' &&
+      state.colleaguesById[otherUserId]?.isActive === false,
+  );
+  const joinConversation = useStore(
+    'conversations',
+    state => state.joinConversation,
+  );
+  const {runAction: rejoin, isPending} = useAsyncAction(() =>
+    joinConversation(id),
+  );
+
+  if (isDeactivated) {
+    return (
+      <ReadOnlyNotice
+        message={getErrorMessage({code: 'recipient_deactivated'})}
+      />
+    );
+  }
+  if (isActiveMember(conversation)) {
+    return <Composer conversation={conversation} />;
+  }
+  if (!membership.canRejoin) {
+    return (
+      <ReadOnlyNotice message="You were removed from this group. Ask a member to add you again." />
+    );
+  }
+  return (
+    <ReadOnlyNotice
+      message={`You left this ${CONVERSATION_NOUNS[type]}. If you rejoin, you’ll only see new messages.`}>
+      <Button label="Rejoin" isLoading={isPending} onPress={rejoin} />
+    </ReadOnlyNotice>
+  );
+};
+
+export default ThreadFooter;

@@ -1,0 +1,136 @@
+import clsx from 'clsx';
+import {useEffect, useRef, useState} from 'react';
+import {View} from 'react-native';
+import {useComposer} from '../../../hooks/chat/useComposer';
+import {useStore} from '../../../hooks/useRuntime';
+import {insertMention} from '../../../utils/chat/mentions';
+import IconButton from '../../IconButton';
+import Input from '../../Input';
+import Typography from '../../Typography';
+import AttachButton from './AttachButton';
+import DraftContext from './DraftContext';
+import ImageTray from './ImageTray';
+import MentionSuggestions from './MentionSuggestions';
+import RecordButton from './RecordButton';
+import RecordingIndicator from './RecordingIndicator';
+import RecordingPreview from './RecordingPreview';
+import SmsModeSwitch from './SmsModeSwitch';
+import TextingNotice from './TextingNotice';
+
+const getInputLabel = ({isComment, isText}) => {
+  if (isComment) {
+    return 'Internal comment';
+  }
+  return isText ? 'Text message' : 'Message';
+};
+
+const LengthCounter = ({counter}) =>
+  counter && (
+    <Typography
+      variant="caption"
+      color={counter.isOverLimit ? 'danger' : 'text-secondary'}
+      isTabular
+      className="-mt-1 px-[68px] pb-1 text-right">
+      {counter.label}
+    </Typography>
+  );
+
+const Composer = ({conversation}) => {
+  const {id, type} = conversation;
+  const composer = useComposer(conversation);
+  const {draft, text, rules, pickers} = composer;
+  const isRecording = useStore(
+    'recording',
+    state => state.conversationId === id,
+  );
+  const preview = useStore('recording', state => state.previewsById[id]);
+  const inputRef = useRef(null);
+  const [cursorIndex, setCursorIndex] = useState(Infinity);
+  const subjectId = draft.edit?.messageId ?? draft.replyTo?.id;
+  const hasImages = pickers.images.length > 0;
+  const showsRecordButton =
+    isRecording || (rules.canRecord && !text && !hasImages && !draft.edit);
+
+  useEffect(() => {
+    if (subjectId) {
+      inputRef.current?.focus();
+    }
+  }, [subjectId]);
+
+  const handleMention = name => {
+    composer.changeText(insertMention(text, cursorIndex, name));
+    setCursorIndex(Infinity);
+    inputRef.current.focus();
+  };
+
+  if (preview) {
+    return (
+      <View className="border-t border-border">
+        <DraftContext conversationId={id} draft={draft} />
+        <RecordingPreview conversationId={id} preview={preview} />
+      </View>
+    );
+  }
+  return (
+    <View className="border-t border-border">
+      {rules.canMention && (
+        <MentionSuggestions
+          text={text}
+          cursorIndex={cursorIndex}
+          candidates={composer.mentionCandidates}
+          onSelect={handleMention}
+        />
+      )}
+      <TextingNotice conversation={conversation} rules={rules} />
+      <DraftContext conversationId={id} draft={draft} />
+      {hasImages && (
+        <ImageTray images={pickers.images} onRemove={pickers.removeImage} />
+      )}
+      {type === 'sms_group' && !draft.edit && (
+        <SmsModeSwitch
+          isComment={rules.isComment}
+          onChange={composer.setCommentMode}
+        />
+      )}
+      <View className="flex-row items-end gap-1.5 px-2.5 py-2">
+        <View className="flex-1 flex-row items-end gap-1.5">
+          {!draft.edit && <AttachButton rules={rules} pickers={pickers} />}
+          <Input
+            ref={inputRef}
+            multiline
+            aria-label={getInputLabel(rules)}
+            placeholder={
+              rules.isComment
+                ? 'Only your team will see this'
+                : getInputLabel(rules)
+            }
+            value={text}
+            onChangeText={composer.changeText}
+            onSelectionChange={({nativeEvent}) =>
+              setCursorIndex(nativeEvent.selection.end)
+            }
+            className={clsx(
+              'max-h-32 min-h-11 flex-1 rounded-[22px] px-3.5 py-[11px] leading-[22px]',
+              rules.isComment ? 'bg-warning-soft' : 'bg-control-background',
+            )}
+          />
+          {isRecording && <RecordingIndicator />}
+        </View>
+        {showsRecordButton ? (
+          <RecordButton conversationId={id} isRecording={isRecording} />
+        ) : (
+          <IconButton
+            variant={rules.isComment ? 'comment' : 'primary'}
+            icon={draft.edit ? 'checkmark' : 'arrow-up'}
+            label={draft.edit ? 'Save edit' : 'Send'}
+            disabled={!composer.canSubmit}
+            onPress={() => composer.submit()}
+          />
+        )}
+      </View>
+      <LengthCounter counter={composer.counter} />
+    </View>
+  );
+};
+
+export default Composer;

@@ -1,0 +1,69 @@
+import {useRef, useState} from 'react';
+import {useServices, useStores} from '../../../hooks/useRuntime';
+import {selectHasCall} from '../../../stores/call/callSelectors';
+import {showErrorToast, showToast} from '../../../utils/showToast';
+import IconButton from '../../IconButton';
+import PermissionModal from '../../PermissionModal';
+
+// A finger may drift this far from the button without ending the recording.
+const PRESS_RETENTION_OFFSET = 160;
+
+/** Records while it is held. A screen reader starts and stops it by an action. */
+const RecordButton = ({conversationId, isRecording}) => {
+  const {recording, calls} = useStores();
+  const {permissions, haptics} = useServices();
+  const [isRefused, setIsRefused] = useState(false);
+  const isHeldRef = useRef(false);
+
+  const startRecording = async () => {
+    if (selectHasCall(calls.getState())) {
+      showToast('You can record after your call.');
+      return;
+    }
+    isHeldRef.current = true;
+    const isGranted = await permissions.requestPermission('microphone');
+    setIsRefused(!isGranted);
+    // Answering the system's permission dialog releases the button.
+    if (isGranted && isHeldRef.current) {
+      haptics.triggerFeedback('impact');
+      await recording.getState().startRecording(conversationId);
+    }
+  };
+
+  const finishRecording = async () => {
+    isHeldRef.current = false;
+    const wasTooShort = await recording.getState().finishRecording();
+    if (wasTooShort) {
+      showToast('Hold the button to record, then let go.');
+    }
+  };
+
+  const handlePressIn = () => startRecording().catch(showErrorToast);
+  const handlePressOut = () => finishRecording().catch(showErrorToast);
+
+  return (
+    <>
+      <IconButton
+        variant={isRecording ? 'primary' : 'tonal'}
+        icon={isRecording ? 'mic' : 'mic-outline'}
+        label="Hold to record a voice message"
+        pressRetentionOffset={PRESS_RETENTION_OFFSET}
+        customActions={[
+          isRecording
+            ? {label: 'Stop recording', onPress: handlePressOut}
+            : {label: 'Start recording', onPress: handlePressIn},
+        ]}
+        onPressIn={handlePressIn}
+        onPressOut={handlePressOut}
+      />
+      <PermissionModal
+        isVisible={isRefused}
+        title="Allow the microphone"
+        message="Ringwell needs the microphone to record voice messages."
+        onClose={() => setIsRefused(false)}
+      />
+    </>
+  );
+};
+
+export default RecordButton;

@@ -1,0 +1,164 @@
+import clsx from 'clsx';
+import {useState} from 'react';
+import {View} from 'react-native';
+import {useShareAttachment} from '../../../hooks/chat/useShareAttachment';
+import {useViewer} from '../../../hooks/chat/useViewer';
+import {useServices, useStores} from '../../../hooks/useRuntime';
+import {describeDelivery} from '../../../utils/chat/deliveries';
+import {describeContent, getSenderName} from '../../../utils/chat/describeChat';
+import {getMessagePermissions, toQuote} from '../../../utils/chat/messages';
+import {formatDayAndTime} from '../../../utils/formatTime';
+import {showErrorToast, showToast} from '../../../utils/showToast';
+import ActionSheet from '../../ActionSheet';
+import ConfirmModal from '../../ConfirmModal';
+import Touchable from '../../Touchable';
+import Typography from '../../Typography';
+import {useThreadContext} from './ThreadContext';
+
+const REACTION_EMOJIS = ['👍', '❤️', '😂', '🎉', '👀', '✅'];
+
+const ReactionPicker = ({message, selectAction}) => {
+  const {messages} = useStores();
+  const {userId} = useViewer();
+
+  const renderButton = emoji => {
+    const isSelected = Boolean(
+      message.reactions?.some(
+        other => other.emoji === emoji && other.userIds.includes(userId),
+      ),
+    );
+    const toggleReaction = () =>
+      messages
+        .getState()
+        .setReaction(message.id, {emoji, isSelected: !isSelected})
+        .catch(showErrorToast);
+    return (
+      <Touchable
+        key={emoji}
+        aria-label={`React with ${emoji}`}
+        aria-selected={isSelected}
+        onPress={() => selectAction({onPress: toggleReaction})}
+        className={clsx(
+          'h-11 w-11 items-center justify-center rounded-full border bg-control-background',
+          isSelected ? 'border-link' : 'border-transparent',
+        )}>
+        <Typography variant="title" allowFontScaling={false}>
+          {emoji}
+        </Typography>
+      </Touchable>
+    );
+  };
+
+  return (
+    <View className="flex-row justify-between px-5 pb-2 pt-1">
+      {REACTION_EMOJIS.map(renderButton)}
+    </View>
+  );
+};
+
+const DeliveryList = ({deliveries = []}) => {
+  const {getName} = useViewer();
+  return deliveries.map(delivery => (
+    <Typography
+      key={delivery.e164}
+      variant="caption"
+      color="text-secondary"
+      className="px-5 pb-2">
+      {getName({e164: delivery.e164})} · {describeDelivery(delivery)}
+    </Typography>
+  ));
+};
+
+/** The long-press actions of a message. */
+const MessageSheet = ({message, isVisible, onClose}) => {
+  const {id, conversationId, clientId, body, attachment} = message;
+  const stores = useStores();
+  const {clipboard} = useServices();
+  const viewer = useViewer();
+  const {isActive} = useThreadContext();
+  const {runAction: shareAttachment} = useShareAttachment();
+  const [isDeleting, setIsDeleting] = useState(false);
+  const {isQueued, canRespond, canEdit, canDelete} = getMessagePermissions(
+    message,
+    viewer.userId,
+    isActive,
+  );
+  const {startReply, startEdit} = stores.drafts.getState();
+  const {retryEntry, discardEntries} = stores.outbox.getState();
+
+  const handleCopy = () => {
+    clipboard.copyText(body);
+    showToast('Copied', {tone: 'success'});
+  };
+
+  const handleDelete = () => {
+    setIsDeleting(false);
+    if (isQueued) {
+      discardEntries([clientId]);
+    } else {
+      stores.messages.getState().deleteMessage(id).catch(showErrorToast);
+    }
+  };
+
+  const actions = [
+    message.status === 'failed' && {
+      label: 'Retry',
+      icon: 'refresh-outline',
+      onPress: () => retryEntry(clientId),
+    },
+    canRespond && {
+      label: 'Reply',
+      icon: 'arrow-undo-outline',
+      onPress: () => startReply(conversationId, toQuote(message)),
+    },
+    Boolean(body) && {label: 'Copy', icon: 'copy-outline', onPress: handleCopy},
+    attachment?.key && {
+      label: 'Share or save',
+      icon: 'share-outline',
+      onPress: () => shareAttachment(attachment),
+    },
+    canEdit && {
+      label: 'Edit',
+      icon: 'pencil-outline',
+      onPress: () => startEdit(conversationId, message),
+    },
+    canDelete && {
+      label: 'Delete',
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: () => setIsDeleting(true),
+    },
+  ];
+
+  const renderHeader = selectAction => (
+    <>
+      <DeliveryList deliveries={message.deliveries} />
+      {canRespond && (
+        <ReactionPicker message={message} selectAction={selectAction} />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <ActionSheet
+        isVisible={isVisible}
+        title={`${getSenderName(message, viewer)} · ${formatDayAndTime(message.sentAt)}`}
+        actions={actions}
+        renderHeader={renderHeader}
+        onClose={onClose}
+      />
+      <ConfirmModal
+        isVisible={isDeleting}
+        isDestructive
+        title="Delete this message?"
+        message={`“${describeContent(message)}” ${isQueued ? 'won’t be sent.' : 'will be removed for everyone in this chat.'}`}
+        confirmLabel="Delete"
+        onConfirm={handleDelete}
+        onCancel={() => setIsDeleting(false)}
+      />
+    </>
+  );
+};
+
+export default MessageSheet;

@@ -1,0 +1,153 @@
+import sumBy from 'lodash/sumBy';
+import {View} from 'react-native';
+import {useViewer} from '../../../hooks/chat/useViewer';
+import {useAsyncAction} from '../../../hooks/useAsyncAction';
+import {useStore} from '../../../hooks/useRuntime';
+import {
+  isResendable,
+  summarizeDeliveries,
+} from '../../../utils/chat/deliveries';
+import {getErrorMessage} from '../../../utils/errorMessages';
+import {formatClockTime} from '../../../utils/formatTime';
+import Icon from '../../Icon';
+import Touchable from '../../Touchable';
+import Typography from '../../Typography';
+
+// Extends one line of caption text to a 44 pt touch target.
+const HIT_SLOP = 14;
+
+const StatusLine = ({text, isFailure = false, trailingIcon, action}) => {
+  const color = isFailure ? 'danger' : 'text-secondary';
+  return (
+    <View
+      testID="message-status"
+      className="max-w-full flex-row items-center gap-1 px-1.5 pt-1">
+      {isFailure && <Icon name="alert-circle" size={13} color={color} />}
+      <Typography
+        variant="caption"
+        color={color}
+        isTabular={Boolean(action)}
+        className="shrink">
+        {action ? `${text} ·` : text}
+      </Typography>
+      {trailingIcon && (
+        <View accessible role="img" aria-label={trailingIcon.label}>
+          <Icon name={trailingIcon.name} size={13} color={color} />
+        </View>
+      )}
+      {action && (
+        <Touchable hitSlop={HIT_SLOP} onPress={() => action.onPress()}>
+          <Typography
+            variant="caption"
+            weight="bold"
+            color={isFailure ? 'danger' : 'link'}>
+            {action.label}
+          </Typography>
+        </Touchable>
+      )}
+    </View>
+  );
+};
+
+const FailedStatus = ({message: {clientId, error}}) => {
+  const retryEntry = useStore('outbox', state => state.retryEntry);
+  const hasReason = error && error.code !== 'server_unavailable';
+  return (
+    <StatusLine
+      isFailure
+      text={
+        hasReason
+          ? `Not sent: ${getErrorMessage(error).replace(/\.$/, '')}`
+          : 'Not sent'
+      }
+      action={{label: 'Retry', onPress: () => retryEntry(clientId)}}
+    />
+  );
+};
+
+const UploadStatus = ({messages}) => {
+  const discardEntries = useStore('outbox', state => state.discardEntries);
+  const percent = useStore('outbox', ({uploadProgressById}) => {
+    const sum = sumBy(messages, ({status, clientId}) =>
+      status === 'sent' ? 1 : (uploadProgressById[clientId] ?? 0),
+    );
+    return Math.floor((sum / messages.length) * 100);
+  });
+  return (
+    <StatusLine
+      text={`Uploading ${percent}%`}
+      action={{
+        label: 'Cancel',
+        onPress: () => discardEntries(messages.map(({clientId}) => clientId)),
+      }}
+    />
+  );
+};
+
+const DeliveryStatus = ({messages, isOwn, isVisible}) => {
+  const {getName} = useViewer();
+  const resendText = useStore('messages', state => state.resendText);
+  const {label, isFailure} = summarizeDeliveries(
+    messages.flatMap(({deliveries}) => deliveries),
+    e164 => getName({e164}),
+  );
+  const {runAction: resend} = useAsyncAction(async () => {
+    for (const message of messages.filter(({deliveries}) =>
+      deliveries.some(isResendable),
+    )) {
+      await resendText(message.id);
+    }
+  });
+
+  if (isFailure) {
+    return (
+      <StatusLine
+        isFailure
+        text={label}
+        action={isOwn && {label: 'Resend', onPress: resend}}
+      />
+    );
+  }
+  return (
+    isVisible && (
+      <StatusLine
+        text={
+          isOwn ? `${formatClockTime(messages[0].sentAt)} · ${label}` : label
+        }
+      />
+    )
+  );
+};
+
+/** The line under a bubble. A failure always shows; the rest ends a group. */
+const MessageStatus = ({row: {messages, endsGroup}, isOwn, showsTime}) => {
+  const [message] = messages;
+  const failedMessage = messages.findLast(({status}) => status === 'failed');
+
+  if (failedMessage) {
+    return <FailedStatus message={failedMessage} />;
+  }
+  if (messages.some(({status}) => status === 'sending')) {
+    return message.attachment ? (
+      <UploadStatus messages={messages} />
+    ) : (
+      endsGroup && <StatusLine text="Sending…" />
+    );
+  }
+  if (message.deliveries) {
+    return (
+      <DeliveryStatus messages={messages} isOwn={isOwn} isVisible={endsGroup} />
+    );
+  }
+  return (
+    endsGroup &&
+    showsTime && (
+      <StatusLine
+        text={formatClockTime(message.sentAt)}
+        trailingIcon={isOwn && {name: 'checkmark', label: 'Sent'}}
+      />
+    )
+  );
+};
+
+export default MessageStatus;

@@ -1,0 +1,46 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMemberIds} from '../../../hooks/chat/useMemberIds';
+import {isActiveMember} from '../../../stores/chat/conversationSelectors';
+import Card from '../../Card';
+import SectionHeader from '../../SectionHeader';
+import SettingRow from '../../SettingRow';
+import MemberRow from './MemberRow';
+
+const MAX_SHOWN_MEMBER_COUNT = 8;
+
+/** The first members, with the way to the rest and to adding more. */
+const Members = ({conversation}) => {
+  const {id: conversationId, type, memberCount} = conversation;
+  const navigation = useNavigation();
+  const shownIds = useMemberIds(conversation).slice(0, MAX_SHOWN_MEMBER_COUNT);
+  const isSms = type === 'sms_group';
+
+  return (
+    <>
+      <SectionHeader
+        title={`${isSms ? 'Teammates' : 'Members'} · ${memberCount}`}
+      />
+      <Card>
+        {type !== 'direct' && isActiveMember(conversation) && (
+          <SettingRow
+            icon="person-add-outline"
+            label={isSms ? 'Add teammates' : 'Add people'}
+            onPress={() => navigation.navigate('AddMembers', {conversationId})}
+          />
+        )}
+        {shownIds.map(userId => (
+          <MemberRow key={userId} conversation={conversation} userId={userId} />
+        ))}
+        {memberCount > shownIds.length && (
+          <SettingRow
+            icon="people-outline"
+            label="Show all"
+            onPress={() => navigation.navigate('Members', {conversationId})}
+          />
+        )}
+      </Card>
+    </>
+  );
+};
+
+export default Members;

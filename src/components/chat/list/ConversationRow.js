@@ -1,0 +1,129 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+import {useConversationPreview} from '../../../hooks/chat/useConversationPreview';
+import {useViewer} from '../../../hooks/chat/useViewer';
+import {useStores} from '../../../hooks/useRuntime';
+import {
+  isActiveMember,
+  isUnread,
+} from '../../../stores/chat/conversationSelectors';
+import {getConversationTitle} from '../../../utils/chat/describeChat';
+import {formatListTime} from '../../../utils/formatTime';
+import Badge from '../../Badge';
+import Icon from '../../Icon';
+import Touchable from '../../Touchable';
+import Typography from '../../Typography';
+import ConversationAvatar from '../ConversationAvatar';
+import {getMembershipToggles} from './membershipMenu';
+import SwipeActions from './SwipeActions';
+
+const TYPE_LABELS = {
+  direct: null,
+  group: 'group',
+  channel: 'channel',
+  sms_group: 'SMS',
+};
+
+const describeState = conversation => {
+  const {pinned, muted, unreadCount} = conversation.membership;
+  return [
+    TYPE_LABELS[conversation.type],
+    isUnread(conversation) &&
+      (unreadCount ? `${unreadCount} unread` : 'unread'),
+    pinned && 'pinned',
+    muted && 'muted',
+  ];
+};
+
+const StateIcons = ({conversation}) => {
+  const {pinned, muted, hasUnreadMention, unreadCount} =
+    conversation.membership;
+  return (
+    <>
+      {muted && (
+        <Icon name="notifications-off" size={14} color="text-secondary" />
+      )}
+      {pinned && <Icon name="pin" size={15} color="text-secondary" />}
+      {hasUnreadMention && <Icon name="at" size={18} color="link" />}
+      {isUnread(conversation) && (
+        <Badge testID="unread-badge" count={unreadCount} />
+      )}
+    </>
+  );
+};
+
+const ConversationRow = ({conversation, onPress, onLongPress}) => {
+  const stores = useStores();
+  const title = getConversationTitle(conversation, useViewer());
+  const preview = useConversationPreview(conversation);
+  const time = formatListTime(conversation.lastMessageAt);
+  const hasUnread = isUnread(conversation);
+  const isActive = isActiveMember(conversation);
+  const toggles = getMembershipToggles(conversation, stores.conversations);
+  const label = [
+    title,
+    ...describeState(conversation),
+    preview.alert,
+    preview.text,
+    time,
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <SwipeActions
+      itemId={conversation.id}
+      isEnabled={isActive}
+      leftAction={toggles.read}
+      rightAction={toggles.pin}>
+      {isSwiping => (
+        <Touchable
+          testID="conversation-row"
+          feedback="highlight"
+          aria-label={label}
+          customActions={isActive ? [toggles.read, toggles.pin] : []}
+          onPress={() => isSwiping() || onPress(conversation.id)}
+          onLongPress={() => isSwiping() || onLongPress(conversation.id)}
+          className="min-h-[72px] flex-row items-center gap-3 px-4 py-2">
+          <ConversationAvatar conversation={conversation} />
+          <View className="flex-1 gap-0.5">
+            <View className="flex-row items-center gap-2">
+              <Typography
+                weight="semibold"
+                numberOfLines={1}
+                className="flex-1">
+                {title}
+              </Typography>
+              <Typography
+                variant="caption"
+                weight={hasUnread ? 'semibold' : 'regular'}
+                color={hasUnread ? 'link' : 'text-secondary'}>
+                {time}
+              </Typography>
+            </View>
+            <View className="flex-row items-center gap-1.5">
+              {preview.isComment && (
+                <Icon name="lock-closed" size={12} color="warning" />
+              )}
+              <Typography
+                variant="secondary"
+                color={hasUnread ? 'text' : 'text-secondary'}
+                numberOfLines={1}
+                className="flex-1">
+                {preview.alert && (
+                  <Typography variant="secondary" color="danger">
+                    {preview.alert}:{' '}
+                  </Typography>
+                )}
+                {preview.text}
+              </Typography>
+              <StateIcons conversation={conversation} />
+            </View>
+          </View>
+        </Touchable>
+      )}
+    </SwipeActions>
+  );
+};
+
+export default memo(ConversationRow);

@@ -1,0 +1,73 @@
+import {selectDraft} from '../../stores/chat/draftsStore';
+import {describeLength, getComposerRules} from '../../utils/chat/composerRules';
+import {findMentionedUserIds} from '../../utils/chat/mentions';
+import {showErrorToast} from '../../utils/showToast';
+import {useAsyncAction} from '../useAsyncAction';
+import {useSession, useStore, useStores} from '../useRuntime';
+import {useAttachmentPickers} from './useAttachmentPickers';
+import {useMentionCandidates} from './useMentionCandidates';
+
+const NO_CAPABILITIES = {sms: false, mms: false};
+
+/** The draft of a conversation, what may be done with it, and the actions on it. */
+export const useComposer = conversation => {
+  const {id} = conversation;
+  const {drafts, typing} = useStores();
+  const draft = useStore('drafts', selectDraft(id));
+  const capabilities = useSession(
+    state => state.user?.capabilities ?? NO_CAPABILITIES,
+  );
+  const pickers = useAttachmentPickers(id);
+  const mentionCandidates = useMentionCandidates(conversation);
+  const {text, isComment} = draft.edit ?? draft;
+  const rules = getComposerRules(conversation, isComment, capabilities);
+  const counter = describeLength(text, rules);
+  const hasImages = pickers.images.length > 0 && !draft.edit;
+
+  const {runAction: submit, isPending} = useAsyncAction(async () => {
+    if (hasImages) {
+      await pickers.sendImages();
+    }
+    await drafts
+      .getState()
+      .submitDraft(
+        id,
+        rules.canMention ? findMentionedUserIds(text, mentionCandidates) : [],
+      );
+  });
+
+  const changeText = newText => {
+    drafts.getState().setText(id, newText);
+    if (newText && !draft.edit) {
+      typing.getState().reportTyping(id);
+    }
+  };
+
+  const setCommentMode = isOn => {
+    if (isOn && hasImages) {
+      showErrorToast({code: 'comment_attachment_not_allowed'});
+    } else {
+      drafts.getState().setCommentMode(id, isOn);
+    }
+  };
+
+  // Replying to a comment switches the mode while photos may be waiting.
+  const isRefused = Boolean(
+    rules.restriction ||
+    counter?.isOverLimit ||
+    (hasImages && rules.attachmentRestriction),
+  );
+
+  return {
+    draft,
+    text,
+    rules,
+    counter,
+    pickers,
+    mentionCandidates,
+    canSubmit: (hasImages || text.trim() !== '') && !isRefused && !isPending,
+    submit,
+    changeText,
+    setCommentMode,
+  };
+};

@@ -1,0 +1,43 @@
+import Button from '../../components/Button';
+import ChatNameFields from '../../components/chat/ChatNameFields';
+import DiscardChangesModal from '../../components/DiscardChangesModal';
+import OfflineBanner from '../../components/OfflineBanner';
+import ScreenContainer from '../../components/ScreenContainer';
+import Typography from '../../components/Typography';
+import {useChatNameForm} from '../../hooks/chat/useChatNameForm';
+import {useStore} from '../../hooks/useRuntime';
+
+const NewChannelScreen = ({navigation}) => {
+  const createChannel = useStore('conversations', state => state.createChannel);
+  const form = useChatNameForm({
+    isChannel: true,
+    initialValues: {title: '', description: ''},
+    onSave: async values =>
+      navigation.replace('Thread', {
+        conversationId: await createChannel(values),
+      }),
+  });
+
+  return (
+    <ScreenContainer isScrollable title="New channel">
+      <OfflineBanner
+        message="You can create a channel once you reconnect."
+        className="mb-2"
+      />
+      <Typography variant="secondary" color="text-secondary">
+        Anyone in your company can find this channel, join it and read its
+        history.
+      </Typography>
+      <ChatNameFields {...form} />
+      <Button
+        label="Create channel"
+        isLoading={form.isPending}
+        className="mt-2"
+        onPress={form.onSubmit}
+      />
+      <DiscardChangesModal hasChanges={form.hasChanges && !form.isPending} />
+    </ScreenContainer>
+  );
+};
+
+export default NewChannelScreen;

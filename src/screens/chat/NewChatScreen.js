@@ -1,0 +1,29 @@
+import PeoplePicker from '../../components/contact/PeoplePicker';
+import OfflineBanner from '../../components/OfflineBanner';
+import ScreenContainer from '../../components/ScreenContainer';
+import {useViewer} from '../../hooks/chat/useViewer';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useStore} from '../../hooks/useRuntime';
+
+const NewChatScreen = ({navigation}) => {
+  const viewer = useViewer();
+  const openDirectChat = useStore(
+    'conversations',
+    state => state.openDirectChat,
+  );
+
+  const {runAction} = useAsyncAction(async ({userId}) =>
+    navigation.replace('Thread', {
+      conversationId: await openDirectChat(userId),
+    }),
+  );
+
+  return (
+    <ScreenContainer title="New chat">
+      <OfflineBanner message="You can open existing chats, but not start new ones." />
+      <PeoplePicker excludedUserIds={[viewer.userId]} onPick={runAction} />
+    </ScreenContainer>
+  );
+};
+
+export default NewChatScreen;

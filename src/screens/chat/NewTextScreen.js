@@ -1,0 +1,84 @@
+import {useState} from 'react';
+import CompanyNumberPicker from '../../components/chat/CompanyNumberPicker';
+import SubmitBar from '../../components/chat/SubmitBar';
+import PeoplePicker from '../../components/contact/PeoplePicker';
+import EmptyState from '../../components/EmptyState';
+import OfflineBanner from '../../components/OfflineBanner';
+import ScreenContainer from '../../components/ScreenContainer';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useSession, useStore} from '../../hooks/useRuntime';
+import {MAX_SMS_RECIPIENT_COUNT} from '../../utils/chat/limits';
+
+const RECIPIENT_SOURCES = ['contacts', 'groups', 'numbers'];
+
+const RecipientForm = ({companyNumbers, initialNumbers = [], onOpened}) => {
+  const openSmsThread = useStore('conversations', state => state.openSmsThread);
+  const [companyNumber, setCompanyNumber] = useState(companyNumbers[0].e164);
+  const [selection, setSelection] = useState(
+    initialNumbers.map(e164 => ({e164})),
+  );
+
+  const {runAction, isPending} = useAsyncAction(async () =>
+    onOpened(
+      await openSmsThread({
+        companyNumber,
+        externalNumbers: selection.map(({e164}) => e164),
+      }),
+    ),
+  );
+
+  return (
+    <>
+      <OfflineBanner message="You can start a new text once you reconnect." />
+      <CompanyNumberPicker
+        companyNumbers={companyNumbers}
+        value={companyNumber}
+        onChange={setCompanyNumber}
+      />
+      <PeoplePicker
+        sources={RECIPIENT_SOURCES}
+        selection={selection}
+        maxCount={MAX_SMS_RECIPIENT_COUNT}
+        onSelectionChange={setSelection}
+      />
+      <SubmitBar
+        label="Write message"
+        disabled={selection.length === 0}
+        isLoading={isPending}
+        onPress={runAction}
+      />
+    </>
+  );
+};
+
+const NewTextScreen = ({navigation, route}) => {
+  const isConfigured = useSession(state => state.user?.capabilities.sms);
+  const companyNumbers = useSession(state => state.user?.companyNumbers);
+
+  return (
+    <ScreenContainer title="New text">
+      {isConfigured && companyNumbers.length > 0 ? (
+        <RecipientForm
+          companyNumbers={companyNumbers}
+          initialNumbers={route.params?.numbers}
+          onOpened={conversationId =>
+            navigation.replace('Thread', {conversationId})
+          }
+        />
+      ) : (
+        <EmptyState
+          icon="chatbox-outline"
+          tone="warning"
+          title="Texting isn’t set up"
+          message={
+            isConfigured
+              ? 'Ask your phone provider to give you a company number to text from.'
+              : 'Ask your phone provider to turn on texting for your company.'
+          }
+        />
+      )}
+    </ScreenContainer>
+  );
+};
+
+export default NewTextScreen;

@@ -1,0 +1,76 @@
+import {useEffect} from 'react';
+import DialChips from '../../components/chat/DialChips';
+import MessageFeed from '../../components/chat/feed/MessageFeed';
+import ThreadCallButtons from '../../components/chat/ThreadCallButtons';
+import ThreadFooter from '../../components/chat/ThreadFooter';
+import ThreadTitle from '../../components/chat/ThreadTitle';
+import ListState from '../../components/ListState';
+import OfflineBanner from '../../components/OfflineBanner';
+import ScreenContainer from '../../components/ScreenContainer';
+import {useConversation} from '../../hooks/chat/useConversation';
+import {useReadTracking} from '../../hooks/chat/useReadTracking';
+import {useStore} from '../../hooks/useRuntime';
+import {isActiveMember} from '../../stores/chat/conversationSelectors';
+
+/** A notification or a search result can name a conversation that is not cached. */
+const UncachedThread = ({conversationId}) => {
+  const refreshConversation = useStore(
+    'conversations',
+    state => state.refreshConversation,
+  );
+  const error = useStore(
+    'conversations',
+    state => state.errorsById[conversationId],
+  );
+
+  useEffect(() => {
+    refreshConversation(conversationId);
+  }, [conversationId, refreshConversation]);
+
+  return (
+    <ScreenContainer>
+      <ListState
+        isLoading
+        error={error}
+        errorTitle="Couldn’t open this chat"
+        onRetry={() => refreshConversation(conversationId)}
+      />
+    </ScreenContainer>
+  );
+};
+
+const Thread = ({conversation, target}) => {
+  const isSms = conversation.type === 'sms_group';
+  const canCall =
+    !isSms && isActiveMember(conversation) && conversation.memberCount > 1;
+  useReadTracking(conversation);
+
+  return (
+    <ScreenContainer
+      headerContent={<ThreadTitle conversation={conversation} />}
+      headerRight={
+        canCall && <ThreadCallButtons conversation={conversation} />
+      }>
+      <OfflineBanner
+        message="Calls are unavailable, and messages can’t be sent yet."
+        className="mx-3 mt-2"
+      />
+      {isSms && <DialChips numbers={conversation.externalNumbers} />}
+      <MessageFeed conversation={conversation} target={target} />
+      <ThreadFooter conversation={conversation} />
+    </ScreenContainer>
+  );
+};
+
+const ThreadScreen = ({route: {params}}) => {
+  const {conversationId, ...target} = params;
+  const conversation = useConversation(conversationId);
+
+  return conversation ? (
+    <Thread key={conversationId} conversation={conversation} target={target} />
+  ) : (
+    <UncachedThread conversationId={conversationId} />
+  );
+};
+
+export default ThreadScreen;

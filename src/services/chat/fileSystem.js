@@ -1,0 +1,96 @@
+import {
+  CachesDirectoryPath,
+  DocumentDirectoryPath,
+  copyFile,
+  downloadFile,
+  exists,
+  mkdir,
+  moveFile,
+  readFile,
+  stopDownload,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+import {toByteArray} from 'base64-js';
+import {toFilePath, toFileUri, toSafeFileName} from './filePaths';
+
+/**
+ * @typedef {object} LocalFile
+ * @property {string} uri
+ * @property {string} name
+ * @property {string} mimeType
+ * @property {number} sizeBytes
+ */
+
+const OUTBOX_DIRECTORY = `${DocumentDirectoryPath}/outbox`;
+const CACHE_DIRECTORY = `${CachesDirectoryPath}/files`;
+const PROGRESS_INTERVAL_MS = 200;
+const HTTP_OK = 200;
+
+const deletePath = async path => {
+  if (await exists(path)) {
+    await unlink(path);
+  }
+};
+
+const createCachePath = async (cacheKey, name) => {
+  const directory = `${CACHE_DIRECTORY}/${cacheKey}`;
+  await mkdir(directory);
+  return `${directory}/${toSafeFileName(name)}`;
+};
+
+const downloadToPath = async ({url, token, path, signal, onProgress}) => {
+  const {jobId, promise} = downloadFile({
+    fromUrl: url,
+    toFile: path,
+    headers: {Authorization: `Bearer ${token}`},
+    cacheable: false,
+    progressInterval: PROGRESS_INTERVAL_MS,
+    progress: ({bytesWritten, contentLength}) =>
+      onProgress?.(bytesWritten / contentLength),
+  });
+  signal?.addEventListener('abort', () => stopDownload(jobId));
+  const {statusCode} = await promise;
+  if (statusCode !== HTTP_OK) {
+    throw new Error(`Download of ${url} failed with status ${statusCode}`);
+  }
+};
+
+export const createFileSystem = () => ({
+  readBytes: async uri =>
+    toByteArray(await readFile(toFilePath(uri), 'base64')),
+
+  /** Resolves to a local URI. An interrupted download is never cached. */
+  downloadFile: async ({cacheKey, name, ...request}) => {
+    const path = await createCachePath(cacheKey, name);
+    if (!(await exists(path))) {
+      const partialPath = `${CACHE_DIRECTORY}/${cacheKey}.partial`;
+      await downloadToPath({...request, path: partialPath});
+      await moveFile(partialPath, path);
+    }
+    return toFileUri(path);
+  },
+
+  /** @param {LocalFile} file */
+  createUploadPart: async ({uri, name, mimeType}) => ({
+    uri,
+    name,
+    type: mimeType,
+  }),
+
+  /** Copies `uri` to storage that the system does not purge. */
+  saveOutboxFile: async (key, uri) => {
+    await mkdir(OUTBOX_DIRECTORY, {NSURLIsExcludedFromBackupKey: true});
+    await copyFile(toFilePath(uri), `${OUTBOX_DIRECTORY}/${key}`);
+  },
+
+  /** The URI is not stored, because iOS moves the container on an update. */
+  getOutboxFileUri: async key => toFileUri(`${OUTBOX_DIRECTORY}/${key}`),
+
+  deleteOutboxFile: key => deletePath(`${OUTBOX_DIRECTORY}/${key}`),
+
+  deleteFile: uri => deletePath(toFilePath(uri)),
+
+  deleteCachedFiles: () => deletePath(CACHE_DIRECTORY),
+
+  deleteOutboxFiles: () => deletePath(OUTBOX_DIRECTORY),
+});

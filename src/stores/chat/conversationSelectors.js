@@ -1,0 +1,52 @@
+export const isActiveMember = ({membership}) => membership.state === 'active';
+
+export const isUnread = conversation =>
+  isActiveMember(conversation) &&
+  (conversation.membership.unreadCount > 0 ||
+    conversation.membership.markedUnread);
+
+/** Pinned first, then by last activity. */
+export const compareConversations = (a, b) =>
+  b.membership.pinned - a.membership.pinned ||
+  Date.parse(b.lastMessageAt) - Date.parse(a.lastMessageAt);
+
+const countBadgeMessages = conversation => {
+  const {muted, hasUnreadMention, unreadCount} = conversation.membership;
+  const isCounted = isUnread(conversation) && (!muted || hasUnreadMention);
+  return isCounted ? Math.max(unreadCount, 1) : 0;
+};
+
+/** The badge of the tab and the app. A muted chat counts only with a mention. */
+export const selectUnreadTotal = ({conversationsById}) =>
+  Object.values(conversationsById).reduce(
+    (total, conversation) => total + countBadgeMessages(conversation),
+    0,
+  );
+
+const MATCHERS_BY_FILTER = {
+  all: isActiveMember,
+  unread: isUnread,
+  sms: conversation =>
+    isActiveMember(conversation) && conversation.type === 'sms_group',
+  channels: conversation =>
+    isActiveMember(conversation) && conversation.type === 'channel',
+  left: conversation => !isActiveMember(conversation),
+};
+
+/** Opening a direct chat or SMS thread creates it; that alone lists nothing. */
+const isStarted = ({type, lastMessage, membership}) =>
+  Boolean(lastMessage) ||
+  type === 'group' ||
+  type === 'channel' ||
+  membership.state === 'left' ||
+  membership.visibleAfterSequenceNumber > 0;
+
+/** `unsentIds` names the conversations that have a draft or a queued message. */
+export const listConversations = (conversationsById, filter, unsentIds) =>
+  Object.values(conversationsById)
+    .filter(MATCHERS_BY_FILTER[filter])
+    .filter(
+      conversation =>
+        isStarted(conversation) || unsentIds.includes(conversation.id),
+    )
+    .sort(compareConversations);

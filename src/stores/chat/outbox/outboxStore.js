@@ -1,0 +1,151 @@
+import {createStore} from 'zustand/vanilla';
+import {createId} from '../../../utils/createId';
+import {createEntryTable} from './outboxEntries';
+import {SEND_TIMEOUT_MS, createOutboxSender} from './outboxSender';
+
+const createEntry = (conversationId, fields) => ({
+  clientId: createId(),
+  conversationId,
+  status: 'sending',
+  queuedAtMs: Date.now(),
+  createdAt: new Date().toISOString(),
+  isSaved: false,
+  ...fields,
+});
+
+const isRejected = entry => entry.error?.isRetryable === false;
+
+/** Holds each outgoing message until the server has confirmed it. */
+export const createOutboxStore = context => {
+  const {socket, services, stores, userId} = context;
+  const store = createStore(() => ({entries: {}, uploadProgressById: {}}));
+  const table = createEntryTable(context, store);
+  const sender = createOutboxSender(context, store, table);
+
+  const enqueueEntries = async entries => {
+    entries.forEach(entry => sender.startTimeout(entry));
+    await table.putEntries(entries);
+    table.updateEntries(entries, {isSaved: true});
+    sender.sendNext(entries[0].conversationId);
+  };
+
+  const withStoredFile = async entry => {
+    const uri = await services.fileSystem.getOutboxFileUri(entry.clientId);
+    return {...entry, file: {...entry.file, uri}};
+  };
+
+  const storeFile = async entry => {
+    await services.fileSystem.saveOutboxFile(entry.clientId, entry.file.uri);
+    await services.fileSystem.deleteFile(entry.file.uri);
+    return withStoredFile(entry);
+  };
+
+  const removeEntry = entry => {
+    table.deleteEntry(entry.clientId);
+    sender.stopSending(entry);
+    if (entry.file) {
+      services.fileSystem
+        .deleteOutboxFile(entry.clientId)
+        .catch(services.errorReporter.reportError);
+    }
+  };
+
+  const removeEntries = clientIds => {
+    const entries = clientIds.map(table.getEntry).filter(Boolean);
+    entries.forEach(removeEntry);
+    entries.forEach(entry => sender.sendNext(entry.conversationId));
+  };
+
+  const restoreEntry = async cached => {
+    const isExpired = Date.now() - cached.queuedAtMs >= SEND_TIMEOUT_MS;
+    const entry = {
+      ...cached,
+      status: isExpired ? 'failed' : cached.status,
+      isSaved: true,
+    };
+    return entry.file ? withStoredFile(entry) : entry;
+  };
+
+  socket.subscribe('message:status', event => {
+    if (event.status === 'sent') {
+      stores.messages.getState().receiveMessage(event.message);
+    } else {
+      sender.handleRefusal(event);
+    }
+  });
+
+  store.setState({
+    hydrate: async () => {
+      const cachedEntries = await table.readCachedEntries();
+      const entries = await Promise.all(cachedEntries.map(restoreEntry));
+      table.putEntries(entries);
+      for (const entry of entries.filter(({status}) => status === 'sending')) {
+        const elapsedMs = Math.max(0, Date.now() - entry.queuedAtMs);
+        sender.startTimeout(entry, SEND_TIMEOUT_MS - elapsedMs);
+      }
+    },
+
+    synchronize: sender.resendAll,
+
+    eraseFiles: ({keepOutbox}) =>
+      keepOutbox ? undefined : services.fileSystem.deleteOutboxFiles(),
+
+    /** Queues a text or an internal comment, and returns its client id. */
+    sendText: (conversationId, body, options = {}) => {
+      const {isComment = false, replyTo, mentionedUserIds} = options;
+      const entry = createEntry(conversationId, {
+        content: {kind: isComment ? 'comment' : 'text', body, mentionedUserIds},
+        replyTo,
+      });
+      enqueueEntries([entry]);
+      return entry.clientId;
+    },
+
+    /**
+     * Queues one message per LocalFile, in order, and takes over the files.
+     * `content` is `{kind}`, plus `durationSec` and `waveform` for audio.
+     */
+    sendFiles: async (conversationId, files, content, replyTo) => {
+      const albumId = files.length > 1 ? createId() : undefined;
+      const entries = files.map((file, index) =>
+        createEntry(conversationId, {
+          content: {...content, albumId},
+          file,
+          replyTo: index === 0 ? replyTo : undefined,
+        }),
+      );
+      await enqueueEntries(await Promise.all(entries.map(storeFile)));
+    },
+
+    /** Resends the entry, after its failed predecessors that were not rejected. */
+    retryEntry: clientId => {
+      const entry = table.getEntry(clientId);
+      const queue = table.listEntries();
+      const entries = queue
+        .slice(0, queue.indexOf(entry))
+        .filter(other => other.conversationId === entry.conversationId)
+        .filter(other => other.status === 'failed' && !isRejected(other))
+        .concat(entry);
+      table.updateEntries(entries, {
+        status: 'sending',
+        error: undefined,
+        queuedAtMs: Date.now(),
+      });
+      entries.forEach(other => sender.startTimeout(other));
+      sender.sendNext(entry.conversationId);
+    },
+
+    /** Cancels the uploads of `clientIds` and forgets them. */
+    discardEntries: removeEntries,
+
+    /** Removes the entries that `messages` show to be stored. */
+    confirmMessages: messages =>
+      removeEntries(
+        messages
+          .filter(message => message.senderId === userId)
+          .map(message => message.clientId),
+      ),
+  });
+
+  return store;
+};

@@ -1,0 +1,51 @@
+/** From the status that most needs the sender's attention to the least. */
+const STATUS_PRIORITY = [
+  'undelivered',
+  'unconfirmed',
+  'queued',
+  'sent',
+  'delivered',
+];
+
+const STATUS_LABELS = {
+  queued: 'Waiting for carrier',
+  sent: 'Sent',
+  delivered: 'Delivered',
+  undelivered: 'Not delivered',
+  unconfirmed: 'Delivery unconfirmed',
+};
+
+const REASON_LABELS = {
+  invalid_number: 'this number can’t receive texts',
+  unreachable: 'the phone couldn’t be reached',
+  expired: 'the phone was off for too long',
+  rejected: 'the carrier refused it',
+  opted_out: 'they replied STOP',
+  too_large: 'the picture is too large',
+};
+
+export const describeDelivery = ({status, reason}) =>
+  REASON_LABELS[reason]
+    ? `${STATUS_LABELS[status]}: ${REASON_LABELS[reason]}`
+    : STATUS_LABELS[status];
+
+export const isResendable = ({status}) =>
+  status === 'undelivered' || status === 'unconfirmed';
+
+/**
+ * Sums up the recipients of one text as `{label, isFailure}`.
+ * `getName(e164)` names those affected when others received it.
+ */
+export const summarizeDeliveries = (deliveries, getName) => {
+  const status = STATUS_PRIORITY.find(candidate =>
+    deliveries.some(delivery => delivery.status === candidate),
+  );
+  const affected = deliveries.filter(delivery => delivery.status === status);
+  const isFailure = isResendable(affected[0]);
+  const label = describeDelivery(affected[0]);
+  if (!isFailure || affected.length === deliveries.length) {
+    return {label, isFailure};
+  }
+  const names = new Set(affected.map(({e164}) => getName(e164)));
+  return {label: `${[...names].join(', ')} · ${label}`, isFailure};
+};

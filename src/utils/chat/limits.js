@@ -1,0 +1,12 @@
+export const MAX_MESSAGE_LENGTH = 10000;
+export const MAX_SMS_LENGTH = 1600;
+export const MAX_SMS_RECIPIENT_COUNT = 9;
+export const MAX_IMAGES_PER_SEND = 10;
+export const MAX_IMAGE_EDGE_PX = 2048;
+export const IMAGE_QUALITY = 0.8;
+export const MAX_FILE_SIZE_BYTES = 104857600;
+export const MAX_RECORDING_MS = 5 * 60 * 1000;
+export const MIN_CHANNEL_NAME_LENGTH = 3;
+export const MAX_CHAT_NAME_LENGTH = 50;
+export const MAX_DESCRIPTION_LENGTH = 250;
+export const MAX_GROUP_SIZE = 250;
