@@ -1,0 +1,125 @@
+jest.mock('react-native-webrtc', () => ({
+  RTCAudioSession: {
+    audioSessionDidActivate: jest.fn(),
+    audioSessionDidDeactivate: jest.fn(),
+  },
+}));
+
+const NATIVE_METHODS = [
+  'addListener',
+  'removeListeners',
+  'setup',
+  'displayIncomingCall',
+  'answerIncomingCall',
+  'setCurrentCallActive',
+  'setMutedCall',
+  'reportEndCallWithUUID',
+];
+
+const CALL = {
+  callId: 'call-1',
+  handle: '+15551230000',
+  name: 'Dana Reed',
+  hasVideo: false,
+};
+const PREFERENCES = {ringtoneId: 'chime', showInRecents: false};
+
+/** Loads the adapter over callkeep's real JavaScript, which reads the platform when it loads. */
+const loadAdapter = platform => {
+  jest.resetModules();
+  const {NativeModules, Platform} = require('react-native');
+  const nativeModule = Object.fromEntries(
+    NATIVE_METHODS.map(name => [name, jest.fn()]),
+  );
+  const incomingCallAlert = {
+    show: jest.fn(),
+    hide: jest.fn(),
+    subscribe: () => jest.fn(),
+  };
+  Platform.OS = platform;
+  NativeModules.RNCallKeep = nativeModule;
+  return {
+    nativeModule,
+    incomingCallAlert,
+    systemCalls: require('./systemCalls').createSystemCalls({
+      incomingCallAlert,
+    }),
+    emitEvent: require('react-native-callkeep').emit,
+    audioSession: require('react-native-webrtc').RTCAudioSession,
+  };
+};
+
+test.each(['ios', 'android'])(
+  'passes the recents setting to callkeep on %s',
+  async platform => {
+    const {systemCalls, nativeModule} = loadAdapter(platform);
+
+    await systemCalls.configure(PREFERENCES);
+
+    expect(nativeModule.setup.mock.lastCall[0].includesCallsInRecents).toBe(
+      false,
+    );
+  },
+);
+
+test('gives CallKit the file of the chosen ringtone', async () => {
+  const {systemCalls, nativeModule} = loadAdapter('ios');
+
+  await systemCalls.configure(PREFERENCES);
+
+  expect(nativeModule.setup.mock.lastCall[0].ringtoneSound).toBe(
+    'ringtone_chime.wav',
+  );
+});
+
+test.each([
+  ['android', [[{...CALL, ringtoneId: 'chime'}]]],
+  ['ios', []],
+])(
+  'shows its own alert only where the system has none: %s',
+  async (platform, expectedCalls) => {
+    const {systemCalls, incomingCallAlert} = loadAdapter(platform);
+    await systemCalls.configure(PREFERENCES);
+
+    await systemCalls.reportIncoming(CALL);
+
+    expect(incomingCallAlert.show.mock.calls).toEqual(expectedCalls);
+  },
+);
+
+test('hides the alert of a call that ends', async () => {
+  const {systemCalls, incomingCallAlert} = loadAdapter('android');
+
+  await systemCalls.reportEnded('call-1', 'missed');
+
+  expect(incomingCallAlert.hide).toHaveBeenCalledWith('call-1');
+});
+
+test('does not report a mute to Android, which would undo it at the next route change', () => {
+  const {systemCalls, nativeModule} = loadAdapter('android');
+
+  systemCalls.reportMuted('call-1', true);
+
+  expect(nativeModule.setMutedCall).not.toHaveBeenCalled();
+});
+
+test('relays an answer on the system’s screen', () => {
+  const {systemCalls, emitEvent} = loadAdapter('ios');
+  const onAnswer = jest.fn();
+  const unsubscribe = systemCalls.subscribe({onAnswer});
+
+  emitEvent('RNCallKeepPerformAnswerCallAction', {callUUID: 'call-1'});
+  unsubscribe();
+
+  expect(onAnswer).toHaveBeenCalledWith('call-1');
+});
+
+test('hands CallKit’s audio session to WebRTC', () => {
+  const {systemCalls, emitEvent, audioSession} = loadAdapter('ios');
+  const unsubscribe = systemCalls.subscribe({});
+
+  emitEvent('RNCallKeepDidActivateAudioSession');
+  unsubscribe();
+
+  expect(audioSession.audioSessionDidActivate).toHaveBeenCalledTimes(1);
+});
