@@ -7,7 +7,6 @@ import {
   CONVERSATION_NOUNS,
   listOtherUserIds,
 } from '../../utils/chat/describeChat';
-import {getErrorMessage} from '../../utils/errorMessages';
 import Button from '../Button';
 import Typography from '../Typography';
 import Composer from './composer/Composer';
@@ -45,7 +44,7 @@ const ThreadFooter = ({conversation}) => {
   if (isDeactivated) {
     return (
       <ReadOnlyNotice
-        message={getErrorMessage({code: 'recipient_deactivated'})}
+        message="This colleague’s account is no longer active."
       />
     );
   }

@@ -20,7 +20,6 @@ export const chatErrorMessages = {
   not_a_member: 'You’re no longer in this chat.',
   not_message_sender: 'Only the sender can do that.',
   nothing_to_resend: 'This text has already been delivered.',
-  recipient_deactivated: 'This colleague’s account is no longer active.',
   reply_target_not_found: 'The message you replied to is no longer available.',
   sms_attachment_unsupported: 'Only pictures can be attached to a text.',
   sms_not_configured: 'Texting isn’t set up for your company.',

@@ -1,0 +1,168 @@
+import mapValues from 'lodash/mapValues';
+import {ApiError} from '../../../api/ApiError';
+import {
+  TEST_USER,
+  createMemoryStorage,
+  createTestContext,
+} from '../../../testing/createTestContext';
+import {buildFeedRows, toPendingMessage} from '../../../utils/chat/feedRows';
+import {createChatStores} from '..';
+import {CONVERSATION_ID, createFakeChatServer} from './createFakeChatServer';
+
+/** Runs every promise callback that is ready. Requires fake timers. */
+export const flushPromises = () => jest.advanceTimersByTimeAsync(0);
+
+const createFakeDeviceServices = storage => ({
+  storage,
+  fileSystem: {
+    createUploadPart: async file => file,
+    saveOutboxFile: jest.fn(async () => {}),
+    getOutboxFileUri: async key => `file:///outbox/${key}`,
+    deleteOutboxFile: jest.fn(async () => {}),
+    deleteOutboxFiles: jest.fn(async () => {}),
+    deleteFile: jest.fn(async () => {}),
+    downloadFile: jest.fn(async () => 'file:///cache/download'),
+  },
+  audioRecorder: {
+    start: jest.fn(async () => {}),
+    stop: jest.fn(async () => ({
+      uri: 'file:///recording.m4a',
+      name: 'Voice message.m4a',
+    })),
+  },
+  audioPlayer: {
+    play: jest.fn(async () => {}),
+    pause: jest.fn(async () => {}),
+    resume: jest.fn(async () => {}),
+    stop: jest.fn(async () => {}),
+  },
+});
+
+/**
+ * The chat stores of one phone, connected to a fake server. While `isDelayed`,
+ * frames and responses wait in `inFlight` as `{kind, deliver, lose}`. Each
+ * upload waits in `uploads` until the test resolves or rejects it.
+ */
+export const createTestPhone = async ({
+  conversationFields,
+  isOnline = true,
+} = {}) => {
+  const storage = createMemoryStorage();
+  const phone = {isDelayed: false, inFlight: [], uploads: []};
+
+  const transmit = packet =>
+    phone.isDelayed
+      ? phone.inFlight.push(packet)
+      : Promise.resolve().then(packet.deliver);
+
+  const publishEvent = (type, data) => {
+    const {socket} = phone.context;
+    if (socket.isOpen) {
+      transmit({
+        kind: 'event',
+        deliver: () => socket.isOpen && socket.receiveFrame(type, data),
+      });
+    }
+  };
+
+  phone.server = createFakeChatServer({
+    userId: TEST_USER.id,
+    publish: publishEvent,
+    fields: conversationFields,
+  });
+
+  const createRequest = operation =>
+    jest.fn(
+      (...parameters) =>
+        new Promise((resolve, reject) => {
+          const lose = () => reject(new ApiError({code: 'network_error'}));
+          if (!phone.context.socket.isOpen) {
+            lose();
+            return;
+          }
+          const response = operation(...parameters);
+          transmit({kind: 'response', deliver: () => resolve(response), lose});
+        }),
+    );
+
+  const createApi = () => ({
+    ...mapValues(phone.server.operations, operations =>
+      mapValues(operations, createRequest),
+    ),
+    channels: {},
+    files: {
+      uploadFile: request =>
+        new Promise((resolve, reject) =>
+          phone.uploads.push({...request, resolve, reject}),
+        ),
+    },
+  });
+
+  const runOnStores = actionName =>
+    Object.values(phone.stores).map(store => store.getState()[actionName]?.());
+
+  /** Starts the app offline, with what an earlier run has stored. */
+  phone.launch = async () => {
+    phone.context?.dispose();
+    const context = createTestContext({
+      api: createApi(),
+      services: createFakeDeviceServices(storage),
+      isOnline: false,
+    });
+    const {send} = context.socket;
+    context.socket.send = (type, data) => {
+      const isSent = send(type, data);
+      if (isSent) {
+        transmit({
+          kind: 'frame',
+          deliver: () => phone.server.handleFrame(type, data),
+        });
+      }
+      return isSent;
+    };
+    phone.context = context;
+    phone.stores = Object.assign(context.stores, createChatStores(context));
+    await Promise.all(runOnStores('hydrate'));
+    await flushPromises();
+  };
+
+  phone.connect = async () => {
+    phone.context.socket.isOpen = true;
+    runOnStores('synchronize');
+    await flushPromises();
+  };
+
+  /** Loses everything that is in flight. */
+  phone.disconnect = () => {
+    phone.context.socket.isOpen = false;
+    phone.inFlight.splice(0).forEach(packet => packet.lose?.());
+  };
+
+  phone.getConversation = () =>
+    phone.stores.conversations.getState().conversationsById[CONVERSATION_ID];
+
+  phone.getThread = () =>
+    phone.stores.messages.getState().threadsById[CONVERSATION_ID];
+
+  phone.listEntries = () =>
+    Object.values(phone.stores.outbox.getState().entries);
+
+  /** The bubbles of the thread screen, as `{body, status}`. */
+  phone.listBubbles = () =>
+    buildFeedRows(
+      phone.getThread(),
+      phone.listEntries().map(entry => toPendingMessage(entry, TEST_USER.id)),
+    )
+      .flatMap(row => row.messages)
+      .map(({body, status}) => ({body, status}));
+
+  phone.listSentFrames = type =>
+    phone.context.socket.sentFrames.filter(frame => frame.type === type);
+
+  await phone.launch();
+  await phone.connect();
+  if (!isOnline) {
+    phone.disconnect();
+  }
+  return phone;
+};
