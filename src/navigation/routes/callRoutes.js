@@ -8,6 +8,8 @@ import NewConferenceScreen from '../../screens/call/NewConferenceScreen';
 import RingingScreen from '../../screens/call/RingingScreen';
 import RingtoneScreen from '../../screens/call/RingtoneScreen';
 import TranscriptScreen from '../../screens/call/TranscriptScreen';
+import VoicemailScreen from '../../screens/call/VoicemailScreen';
+import VoicemailSettingsScreen from '../../screens/call/VoicemailSettingsScreen';
 
 const CALL_SCREEN_OPTIONS = {animation: 'fade', gestureEnabled: false};
 
@@ -28,6 +30,8 @@ export const callRoutes = [
   {name: 'CallInvite', component: CallInviteScreen},
   {name: 'NewConference', component: NewConferenceScreen},
   {name: 'Transcript', component: TranscriptScreen},
+  {name: 'Voicemail', component: VoicemailScreen},
   {name: 'Ringtone', component: RingtoneScreen},
+  {name: 'VoicemailSettings', component: VoicemailSettingsScreen},
   {name: 'Mobile', component: MobileScreen},
 ];
