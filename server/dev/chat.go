@@ -25,6 +25,7 @@ type fillRequest struct {
 
 func (d *devServer) setUpChat(context.Context) error {
 	d.routes.POST("/dev/conversations/:conversationId/messages", d.fillConversation)
+	d.routes.POST("/dev/organizations/:organizationId/sessions", d.signInEveryUser)
 	return nil
 }
 
