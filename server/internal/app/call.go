@@ -1,11 +1,98 @@
 package app
 
-// CallOptions holds the outside systems of the call area that a caller may replace.
-type CallOptions struct{}
+import (
+	"context"
+	"fmt"
+	"path/filepath"
+
+	"github.com/google/uuid"
+
+	"ringwell/internal/auth"
+	"ringwell/internal/call"
+	"ringwell/internal/call/pbx"
+	"ringwell/internal/files"
+	"ringwell/internal/httpapi"
+	"ringwell/internal/presence"
+	"ringwell/internal/reachability"
+	"ringwell/internal/realtime"
+	"ringwell/internal/telephony"
+	"ringwell/internal/voicemail"
+)
+
+// CallOptions holds what a caller may replace in the call area.
+type CallOptions struct {
+	// GetCallTimeouts returns the timeouts of an organization. Nil selects pbx.GetDefaultTimeouts.
+	GetCallTimeouts func(organizationID uuid.UUID) pbx.Timeouts
+}
 
 // CallServices holds the services of the call area.
-type CallServices struct{}
+type CallServices struct {
+	Calls        *call.Service
+	CallHistory  *call.History
+	Presence     *presence.Service
+	Reachability *reachability.Service
+	Voicemail    *voicemail.Service
+}
 
 func (a *App) wireCall() error {
+	if err := a.createCallServices(); err != nil {
+		return err
+	}
+	a.Handlers.CallHandlers = httpapi.CallHandlers{
+		Calls: a.Calls, CallHistory: a.CallHistory, Presence: a.Presence, Reachability: a.Reachability, Voicemail: a.Voicemail,
+	}
+	a.Capabilities.OutsideCalls = a.Config.Trunk.IsConfigured()
+	realtime.HandleFrame(a.Hub, "call:answer", a.Calls.ApplyAnswer)
+	realtime.HandleFrame(a.Hub, "call:reconnect", a.Calls.Reconnect)
+	realtime.HandleFrame(a.Hub, "call:sync", func(ctx context.Context, actor auth.Actor, _ struct{}) error {
+		return a.Calls.Synchronize(ctx, actor)
+	})
+	if err := a.Jobs.Schedule("expire do-not-disturb", "@every 15s", a.Reachability.ExpireDoNotDisturb); err != nil {
+		return err
+	}
+	a.wirePresence()
+	return a.wireTelephony()
+}
+
+func (a *App) createCallServices() error {
+	blobs, err := files.NewBlobStore(filepath.Join(a.Config.DataDirectory, "voicemail"), a.Config.DeriveKey("voicemail"))
+	if err != nil {
+		return fmt.Errorf("open voicemail store: %w", err)
+	}
+	a.Calls = call.NewService(call.Options{
+		DB: a.DB, Bus: a.Bus, Clock: a.Clock, HasTrunk: a.Config.Trunk.IsConfigured(), GetTimeouts: a.Options.GetCallTimeouts,
+	})
+	a.CallHistory = call.NewHistory(a.DB, a.Bus)
+	a.Presence = presence.NewService(a.DB, a.Bus, a.Clock)
+	a.Reachability = reachability.NewService(a.DB, a.Bus, a.Clock, a.Calls)
+	a.Voicemail = voicemail.NewService(voicemail.Options{
+		DB: a.DB, Bus: a.Bus, Blobs: blobs, History: a.CallHistory, Reachability: a.Reachability, Mail: a.MailQueue,
+	})
 	return nil
+}
+
+func (a *App) wirePresence() {
+	a.Presence.OnChange = a.Jobs.AddWorker("flush presence", presence.FlushInterval, a.Presence.Flush)
+	a.Hub.OnConnect(func(_ context.Context, actor auth.Actor) { a.Presence.AddSocket(actor.UserID) })
+	a.Hub.OnDisconnect(func(_ context.Context, actor auth.Actor) { a.Presence.RemoveSocket(actor.UserID) })
+	reachability.DoNotDisturbChanged.Subscribe(a.Bus, a.Presence.Refresh)
+	a.OnShutdown(a.Presence.Close)
+}
+
+func (a *App) wireTelephony() error {
+	runtime, err := telephony.Start(context.Background(), telephony.Options{
+		Settings:     a.Config.CallConfig,
+		Logger:       a.Logger,
+		Clock:        a.Clock,
+		Bus:          a.Bus,
+		Calls:        a.Calls,
+		History:      a.CallHistory,
+		Presence:     a.Presence,
+		Reachability: a.Reachability,
+		Voicemail:    a.Voicemail,
+	})
+	if err == nil {
+		a.OnShutdown(runtime.Close)
+	}
+	return err
 }

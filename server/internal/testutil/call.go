@@ -1,5 +1,11 @@
 package testutil
 
-import "testing"
+import (
+	"testing"
 
-func applyCallDefaults(testing.TB, *Setup) {}
+	"ringwell/internal/media/mediatest"
+)
+
+func applyCallDefaults(_ testing.TB, setup *Setup) {
+	setup.Config.Media = mediatest.NewSettings()
+}

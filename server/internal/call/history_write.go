@@ -1,0 +1,96 @@
+package call
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"ringwell/internal/apitypes"
+	"ringwell/internal/call/pbx"
+	"ringwell/internal/events"
+	"ringwell/internal/optional"
+)
+
+// MissedCalls announces, on the node that stored it, each missed call that its user did not decline.
+const MissedCalls = events.Topic[MissedCall]("call.missed")
+
+// MissedCall identifies a missed call and its caller.
+type MissedCall struct {
+	OrganizationID uuid.UUID
+	UserID         uuid.UUID
+	CallID         uuid.UUID
+	// RemoteUserID is nil for an outside caller.
+	RemoteUserID *uuid.UUID
+	RemoteNumber string
+	RemoteName   string
+}
+
+// NewMissedCall returns the MissedCall of record.
+func NewMissedCall(record pbx.Record) MissedCall {
+	return MissedCall{
+		OrganizationID: record.OrganizationID,
+		UserID:         record.User.UserID,
+		CallID:         record.CallID,
+		RemoteUserID:   optional.OmitZero(record.Remote.UserID),
+		RemoteNumber:   record.Remote.Number,
+		RemoteName:     record.Remote.Name,
+	}
+}
+
+// Save stores record, and announces it if the call has ended. It is idempotent.
+func (h *History) Save(ctx context.Context, record pbx.Record) error {
+	if err := h.upsertRecord(ctx, record); err != nil {
+		return fmt.Errorf("save call %s: %w", record.CallID, err)
+	}
+	if record.State != apitypes.CallStateEnded {
+		return nil
+	}
+	if err := h.AnnounceRecord(ctx, record.User.UserID, record.CallID); err != nil {
+		return err
+	}
+	if record.Direction == apitypes.CallDirectionMissed && !record.WasDeclined() {
+		MissedCalls.PublishLocally(h.bus, NewMissedCall(record))
+	}
+	return nil
+}
+
+// upsertRecord never replaces the row of another user, since apps choose call ids.
+func (h *History) upsertRecord(ctx context.Context, record pbx.Record) error {
+	replaceOwnRow := clause.OnConflict{
+		Columns:   []clause.Column{{Name: "id"}},
+		Where:     clause.Where{Exprs: []clause.Expression{gorm.Expr("calls.user_id = excluded.user_id")}},
+		UpdateAll: true,
+	}
+	return h.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		result := tx.Clauses(replaceOwnRow).Create(new(newCallRow(record)))
+		if result.Error != nil || result.RowsAffected == 0 || len(record.Peers) == 0 {
+			return result.Error
+		}
+		return tx.Clauses(clause.OnConflict{DoNothing: true}).Create(new(newParticipantRows(record))).Error
+	})
+}
+
+// Discard deletes the row of a call that was answered by someone else.
+func (h *History) Discard(ctx context.Context, record pbx.Record) error {
+	if _, err := gorm.G[callRow](h.db).Where("id = ?", record.CallID).Delete(ctx); err != nil {
+		return fmt.Errorf("discard call %s: %w", record.CallID, err)
+	}
+	return nil
+}
+
+// EndStaleCalls ends the rows that a crashed server left in progress. Their duration is unknown and stays 0.
+// Only the node that is about to run the state machine may call it.
+func (h *History) EndStaleCalls(ctx context.Context) error {
+	err := gorm.G[callRow](h.db).Exec(ctx, `
+		UPDATE calls SET
+			direction = CASE WHEN direction = 'in' AND state = 'ringing' THEN 'missed' ELSE direction END,
+			state = 'ended', end_reason = ?, ended_at = coalesce(answered_at, started_at)
+		WHERE state <> 'ended'`, apitypes.CallEndReasonServerRestart)
+	if err != nil {
+		return fmt.Errorf("end stale calls: %w", err)
+	}
+	return nil
+}

@@ -1,0 +1,111 @@
+package pbx
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+
+	"ringwell/internal/apitypes"
+)
+
+// Maximum lengths of recordings.
+const (
+	MaxVoicemailDuration = 3 * time.Minute
+	MaxGreetingDuration  = time.Minute
+)
+
+// promptTimeout ends a call whose prompt never finishes. It exceeds MaxGreetingDuration.
+const promptTimeout = 2 * time.Minute
+
+// recording is the state of a bridge whose only leg leaves a voicemail or records a greeting.
+type recording struct {
+	purpose     apitypes.CallPurpose
+	speaker     Party
+	prompt      Prompt
+	maxDuration time.Duration
+	// stop is nil until the prompt has finished.
+	stop  func() []byte
+	timer timer
+}
+
+// RecordGreeting starts a call in which the actor speaks a greeting after the prompt. Hanging up saves it.
+func (m *Machine) RecordGreeting(call NewCall) (apitypes.CallSnapshot, error) {
+	return m.runNewCallCommand(call, func() (*leg, error) {
+		l := m.addDeviceLeg(newBridge(call.Organization), call)
+		l.isCaller = true
+		l.remote = l.party
+		m.prepareRecording(l, &recording{
+			purpose: apitypes.CallPurposeGreeting, prompt: PromptRecordGreeting, maxDuration: MaxGreetingDuration,
+		})
+		m.media.PlayPrompt(l.id, PromptRecordGreeting)
+		return l, nil
+	})
+}
+
+// startVoicemail answers the only leg of b for the users who missed it. A ring group has the default greeting.
+func (m *Machine) startVoicemail(b *bridge) {
+	caller := b.legs[0]
+	m.prepareRecording(caller, &recording{
+		purpose: apitypes.CallPurposeVoicemail, prompt: PromptVoicemailGreeting, maxDuration: MaxVoicemailDuration,
+	})
+	if len(b.missedRecords) == 1 {
+		m.media.PlayGreeting(caller.id, b.missedRecords[0].User.UserID)
+	} else {
+		m.media.PlayPrompt(caller.id, PromptVoicemailGreeting)
+	}
+}
+
+func (m *Machine) prepareRecording(speaker *leg, prepared *recording) {
+	prepared.speaker = speaker.party
+	speaker.bridge.recording = prepared
+	m.markAnswered(speaker)
+	m.markChanged(speaker.bridge)
+	m.startRecordingTimer(speaker.bridge, promptTimeout, apitypes.CallEndReasonConnectionLost)
+}
+
+func (m *Machine) startRecordingTimer(b *bridge, timeout time.Duration, reason apitypes.CallEndReason) {
+	m.startTimer(&b.recording.timer, timeout, func() { m.closeBridge(b, reason) })
+}
+
+// HandlePromptFinished continues the dialog in which prompt was played to legID.
+func (m *Machine) HandlePromptFinished(legID uuid.UUID, prompt Prompt) {
+	m.updateLeg(legID, func(l *leg) {
+		pending := l.bridge.recording
+		switch {
+		case pending != nil && pending.prompt == prompt && pending.stop == nil:
+			pending.stop = m.media.StartRecording(l.id)
+			m.startRecordingTimer(l.bridge, pending.maxDuration, apitypes.CallEndReasonDurationLimit)
+		case l.challenge != nil && l.challenge.prompt == prompt:
+			m.media.PlayPrompt(l.id, prompt)
+		case prompt == PromptGoodbye:
+			m.disconnectLeg(l, apitypes.CallEndReasonHungUp)
+		}
+	})
+}
+
+// stopRecording returns the encoded recording of b, or nil if none has started.
+func (b *bridge) stopRecording() []byte {
+	if b.recording == nil {
+		return nil
+	}
+	b.recording.timer.stop()
+	if b.recording.stop == nil {
+		return nil
+	}
+	return b.recording.stop()
+}
+
+// saveGreeting keeps the previous greeting when the recording was interrupted.
+func (m *Machine) saveGreeting(b *bridge, encodedRecording []byte, reason apitypes.CallEndReason) {
+	isComplete := reason == apitypes.CallEndReasonRemoteHungUp || reason == apitypes.CallEndReasonDurationLimit
+	if b.getPurpose() == apitypes.CallPurposeGreeting && encodedRecording != nil && isComplete {
+		m.observer.SaveGreeting(b.recording.speaker.UserID, encodedRecording)
+	}
+}
+
+func (m *Machine) reportUnanswered(b *bridge, encodedRecording []byte) {
+	if len(b.missedRecords) > 0 {
+		m.observer.ReportUnanswered(Unanswered{Records: b.missedRecords, Recording: encodedRecording})
+		b.missedRecords = nil
+	}
+}

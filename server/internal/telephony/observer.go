@@ -1,0 +1,82 @@
+package telephony
+
+import (
+	"bytes"
+	"context"
+	"sync"
+
+	"github.com/google/uuid"
+
+	"ringwell/internal/audio"
+	"ringwell/internal/call/pbx"
+	"ringwell/internal/media"
+)
+
+// observer implements pbx.Observer. Recordings have a queue of their own, so that decoding one delays no history row.
+type observer struct {
+	options        Options
+	historyTasks   *taskQueue
+	recordingTasks *taskQueue
+}
+
+func newObserver(ctx context.Context, options Options, _ *media.Engine) *observer {
+	return &observer{
+		options:        options,
+		historyTasks:   newTaskQueue(ctx, options.Logger),
+		recordingTasks: newTaskQueue(ctx, options.Logger),
+	}
+}
+
+func (o *observer) close(ctx context.Context) error {
+	o.historyTasks.close(ctx)
+	o.recordingTasks.close(ctx)
+	return nil
+}
+
+func (o *observer) SaveRecord(record pbx.Record) {
+	o.historyTasks.enqueue(func(ctx context.Context) error { return o.options.History.Save(ctx, record) })
+}
+
+func (o *observer) DiscardRecord(record pbx.Record) {
+	o.historyTasks.enqueue(func(ctx context.Context) error { return o.options.History.Discard(ctx, record) })
+}
+
+// ReportUnanswered passes through historyTasks first, because a voicemail refers to its stored call.
+func (o *observer) ReportUnanswered(unanswered pbx.Unanswered) {
+	getMessage := sync.OnceValue(func() audio.Clip { return o.decodeRecording(unanswered.Recording) })
+	o.historyTasks.enqueue(func(context.Context) error {
+		for _, record := range unanswered.Records {
+			o.recordingTasks.enqueue(func(ctx context.Context) error {
+				return o.options.Voicemail.ConcludeMissedCall(ctx, record, getMessage())
+			})
+		}
+		return nil
+	})
+}
+
+func (o *observer) SaveGreeting(userID uuid.UUID, recording []byte) {
+	o.recordingTasks.enqueue(func(ctx context.Context) error {
+		return o.options.Voicemail.SaveGreeting(ctx, userID, o.decodeRecording(recording))
+	})
+}
+
+func (o *observer) ReportVerification(verification pbx.Verification, isVerified bool) {
+	o.historyTasks.enqueue(func(ctx context.Context) error {
+		return o.options.Reachability.CompleteVerification(ctx, verification, isVerified)
+	})
+}
+
+func (o *observer) SetOnCall(userID uuid.UUID, isOnCall bool) {
+	o.options.Presence.SetOnCall(userID, isOnCall)
+}
+
+func (o *observer) UpdateTranscription(uuid.UUID, uuid.UUID, []pbx.Speaker) {}
+
+// decodeRecording returns an empty clip for a damaged recording, so that the missed call is still reported.
+func (o *observer) decodeRecording(recording []byte) audio.Clip {
+	clip, err := media.DecodeRecording(bytes.NewReader(recording))
+	if err != nil {
+		o.options.Logger.Error("decode recording", "byte_count", len(recording), "error", err)
+	}
+	return clip
+}

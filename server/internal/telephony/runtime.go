@@ -1,0 +1,86 @@
+// Package telephony runs the call state machine and connects it to the media engine, the SIP trunk and storage.
+package telephony
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+
+	"ringwell/internal/call"
+	"ringwell/internal/call/pbx"
+	"ringwell/internal/clock"
+	"ringwell/internal/config"
+	"ringwell/internal/events"
+	"ringwell/internal/media"
+	"ringwell/internal/presence"
+	"ringwell/internal/reachability"
+	"ringwell/internal/voicemail"
+)
+
+// Options holds the dependencies of a Runtime.
+type Options struct {
+	Settings     config.CallConfig
+	Logger       *slog.Logger
+	Clock        clock.Clock
+	Bus          *events.Bus
+	Calls        *call.Service
+	History      *call.History
+	Presence     *presence.Service
+	Reachability *reachability.Service
+	Voicemail    *voicemail.Service
+}
+
+// Runtime runs every call of a deployment. Only one may run at a time.
+type Runtime struct {
+	machine     *pbx.Machine
+	media       *mediaAdapter
+	trunk       *trunkAdapter
+	observer    *observer
+	stopServing func()
+}
+
+// Start ends the calls that an earlier Runtime left behind, binds the media and SIP ports, and serves the
+// call commands of every node.
+func Start(ctx context.Context, options Options) (*Runtime, error) {
+	if err := options.History.EndStaleCalls(ctx); err != nil {
+		return nil, err
+	}
+	r := &Runtime{media: &mediaAdapter{options: options}, trunk: &trunkAdapter{options: options}, stopServing: func() {}}
+	engine, err := media.NewEngine(media.Options{Settings: options.Settings.Media, Logger: options.Logger, OnEvent: r.media.handleEvent})
+	if err != nil {
+		return nil, fmt.Errorf("start media engine: %w", err)
+	}
+	r.observer = newObserver(ctx, options, engine)
+	r.machine = pbx.NewMachine(pbx.Options{
+		Clock:            options.Clock,
+		Bus:              options.Bus,
+		Media:            r.media,
+		Trunk:            r.trunk,
+		Observer:         r.observer,
+		MaxOutboundCalls: options.Settings.MaxOutboundCalls,
+	})
+	r.media.engine, r.media.machine = engine, r.machine
+	if err := r.acceptCalls(ctx); err != nil {
+		return nil, errors.Join(err, r.Close(ctx))
+	}
+	return r, nil
+}
+
+func (r *Runtime) acceptCalls(ctx context.Context) error {
+	if err := r.trunk.start(ctx, r.machine, r.media.engine); err != nil {
+		return fmt.Errorf("start SIP trunk: %w", err)
+	}
+	stopServing, err := call.ServeCommands(r.media.options.Bus, r.machine)
+	if err == nil {
+		r.stopServing = stopServing
+	}
+	return err
+}
+
+// Close ends every call, releases the ports, and stores the pending history and voicemail until ctx ends.
+func (r *Runtime) Close(ctx context.Context) error {
+	r.stopServing()
+	r.machine.Close()
+	return errors.Join(r.trunk.close(), r.observer.close(ctx), r.media.close())
+}
