@@ -29,7 +29,7 @@ CREATE INDEX transcript_segments_transcript_id_idx ON transcript_segments (trans
 CREATE INDEX transcript_segments_search_vector_idx ON transcript_segments USING gin (search_vector);
 
 -- One speaker's audio over a period in which the same parties were present. The row is the transcription
--- job, and is deleted with its audio once the job ends.
+-- job, and is deleted with the encrypted blob of the same id once the job ends.
 CREATE TABLE transcript_recordings (
     id              uuid PRIMARY KEY,
     organization_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
@@ -37,8 +37,6 @@ CREATE TABLE transcript_recordings (
     speaker_number  text NOT NULL,
     started_at      timestamptz NOT NULL,
     format          text NOT NULL CHECK (format IN ('frames', 'wav')),
-    -- NULL while the period lasts, and for ever if the server crashed during it.
-    encrypted_audio bytea,
     attempt_count   integer NOT NULL DEFAULT 0,
     next_attempt_at timestamptz NOT NULL
 );

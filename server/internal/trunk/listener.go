@@ -2,19 +2,18 @@ package trunk
 
 import (
 	"crypto/tls"
-	"crypto/x509"
-	"errors"
 	"fmt"
 	"io"
 	"math/rand/v2"
 	"net"
 	"net/netip"
-	"os"
 	"sync"
 
 	"github.com/emiago/sipgo"
 
+	"ringwell/internal/clock"
 	"ringwell/internal/config"
+	"ringwell/internal/tlsconfig"
 )
 
 const (
@@ -39,33 +38,15 @@ func listenSignaling(settings config.Trunk) (signalingListener, error) {
 		}
 		return &udpListener{PacketConn: conn, serving: make(chan struct{})}, nil
 	}
-	certificate, err := tls.LoadX509KeyPair(settings.CertificateFile, settings.KeyFile)
+	tlsConfig, err := tlsconfig.NewServer(settings.CertificateFile, settings.KeyFile, clock.System{})
 	if err != nil {
 		return nil, fmt.Errorf("load SIP_TLS_CERTIFICATE_FILE and SIP_TLS_KEY_FILE: %w", err)
 	}
-	tlsConfig := &tls.Config{Certificates: []tls.Certificate{certificate}, MinVersion: tls.VersionTLS12}
 	listener, err := tls.Listen("tcp", settings.ListenAddress.String(), tlsConfig)
 	if err != nil {
 		return nil, fmt.Errorf("listen on SIP_LISTEN_ADDRESS: %w", err)
 	}
 	return tlsListener{listener}, nil
-}
-
-// createClientTLSConfig verifies every connection as carrierHost, also one to an IP address in a route.
-func createClientTLSConfig(settings config.Trunk, carrierHost string) (*tls.Config, error) {
-	tlsConfig := &tls.Config{ServerName: carrierHost, MinVersion: tls.VersionTLS12}
-	if settings.CAFile == "" {
-		return tlsConfig, nil
-	}
-	certificates, err := os.ReadFile(settings.CAFile)
-	if err != nil {
-		return nil, fmt.Errorf("read SIP_TLS_CA_FILE: %w", err)
-	}
-	tlsConfig.RootCAs = x509.NewCertPool()
-	if !tlsConfig.RootCAs.AppendCertsFromPEM(certificates) {
-		return nil, errors.New("SIP_TLS_CA_FILE holds no PEM certificate")
-	}
-	return tlsConfig, nil
 }
 
 type tlsListener struct {

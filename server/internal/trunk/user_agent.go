@@ -14,6 +14,7 @@ import (
 	"github.com/emiago/sipgo/sip"
 
 	"ringwell/internal/config"
+	"ringwell/internal/tlsconfig"
 )
 
 // userAgent is the SIP stack: its socket, transactions and addresses.
@@ -38,9 +39,10 @@ func newUserAgent(settings config.Trunk, logger *slog.Logger) (*userAgent, error
 	if err != nil {
 		return nil, fmt.Errorf("parse SIP_ADDRESS: %w", err)
 	}
-	clientTLS, err := createClientTLSConfig(settings, carrierHost)
+	// Every connection is verified as carrierHost, also one to an IP address in a route.
+	clientTLS, err := tlsconfig.NewClient(carrierHost, settings.CAFile)
 	if err != nil {
-		return nil, err
+		return nil, fmt.Errorf("load SIP_TLS_CA_FILE: %w", err)
 	}
 	listener, err := listenSignaling(settings)
 	if err != nil {

@@ -1,0 +1,123 @@
+package transcript
+
+import (
+	"bytes"
+	"context"
+	"errors"
+	"fmt"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"ringwell/internal/apitypes"
+	"ringwell/internal/database"
+)
+
+const (
+	// maxPeriodDuration bounds the audio that is held in memory, and so what a crash can lose.
+	maxPeriodDuration = 5 * time.Minute
+	// abandonedPeriodDelay is when the worker gives up on audio that was never stored.
+	abandonedPeriodDelay = maxPeriodDuration + time.Minute
+)
+
+// period is a stretch of a call during which the same parties were present.
+type period struct {
+	organizationID uuid.UUID
+	startedAt      time.Time
+	// listeners each receive what all speakers said.
+	listeners []listener
+	speakers  []*speaker
+}
+
+type listener struct {
+	callID, userID uuid.UUID
+}
+
+type speaker struct {
+	recordingID uuid.UUID
+	userID      uuid.UUID
+	number      string
+	format      audioFormat
+	audio       *bytes.Buffer
+}
+
+// registerPeriod makes the listeners' transcripts pending, and adds jobs that are not yet due. It is idempotent.
+func (s *Service) registerPeriod(ctx context.Context, period *period) error {
+	transcripts, recordings := period.createTranscripts(), period.createRecordings()
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		reopenReady := clause.OnConflict{
+			Columns:   []clause.Column{{Name: "call_id"}},
+			Where:     clause.Where{Exprs: []clause.Expression{gorm.Expr("transcripts.status = ?", apitypes.TranscriptStatusReady)}},
+			DoUpdates: clause.AssignmentColumns([]string{"status"}),
+		}
+		if err := tx.Clauses(reopenReady).Create(&transcripts).Error; err != nil {
+			return fmt.Errorf("create transcripts: %w", err)
+		}
+		if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&recordings).Error; err != nil {
+			return fmt.Errorf("create recordings: %w", err)
+		}
+		return tx.Exec(`
+			INSERT INTO transcript_recording_targets (recording_id, transcript_id)
+			SELECT recording_id, transcripts.id FROM unnest(?::uuid[]) AS recording_id, transcripts
+			WHERE transcripts.call_id = ANY(?) AND transcripts.status = ?
+			ON CONFLICT DO NOTHING`, period.listRecordingIDs(), period.listCallIDs(), apitypes.TranscriptStatusPending).Error
+	})
+}
+
+// submitPeriod stores the audio of a period that has ended, and makes its jobs due.
+func (s *Service) submitPeriod(ctx context.Context, period *period) error {
+	// The rows come first, so that no blob exists without a job that deletes it.
+	if err := s.registerPeriod(ctx, period); err != nil {
+		return err
+	}
+	var errs []error
+	for _, speaker := range period.speakers {
+		// A job whose audio could not be stored still becomes due, and fails its transcripts.
+		_, err := s.blobs.Write(speaker.recordingID, speaker.audio)
+		errs = append(errs, err)
+	}
+	_, err := gorm.G[recording](s.db).Where("id = ANY(?)", period.listRecordingIDs()).Update(ctx, "next_attempt_at", s.clock.Now())
+	s.wakeWorker()
+	return errors.Join(append(errs, err)...)
+}
+
+// createTranscripts returns them in order of call id, the order in which every transaction locks transcripts.
+func (p *period) createTranscripts() []Transcript {
+	var transcripts []Transcript
+	for _, listener := range p.listeners {
+		transcripts = append(transcripts, Transcript{
+			ID: uuid.New(), OrganizationID: p.organizationID, CallID: listener.callID, UserID: listener.userID,
+			Status: apitypes.TranscriptStatusPending, StartedAt: p.startedAt,
+		})
+	}
+	slices.SortFunc(transcripts, func(a, b Transcript) int { return bytes.Compare(a.CallID[:], b.CallID[:]) })
+	return transcripts
+}
+
+func (p *period) createRecordings() []recording {
+	var recordings []recording
+	for _, speaker := range p.speakers {
+		recordings = append(recordings, recording{
+			ID: speaker.recordingID, OrganizationID: p.organizationID, SpeakerUserID: getOptionalID(speaker.userID), SpeakerNumber: speaker.number,
+			StartedAt: p.startedAt, Format: speaker.format, NextAttemptAt: p.startedAt.Add(abandonedPeriodDelay),
+		})
+	}
+	return recordings
+}
+
+func (p *period) listRecordingIDs() (ids database.Array[uuid.UUID]) {
+	for _, speaker := range p.speakers {
+		ids = append(ids, speaker.recordingID)
+	}
+	return ids
+}
+
+func (p *period) listCallIDs() (ids database.Array[uuid.UUID]) {
+	for _, listener := range p.listeners {
+		ids = append(ids, listener.callID)
+	}
+	return ids
+}
