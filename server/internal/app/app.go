@@ -27,8 +27,6 @@ type Options struct {
 
 	AccountOptions
 	ContactOptions
-	ChatOptions
-	SMSOptions
 	TranscriptOptions
 	CallOptions
 	NotificationOptions

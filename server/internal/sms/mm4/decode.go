@@ -2,7 +2,6 @@ package mm4
 
 import (
 	"cmp"
-	"errors"
 	"fmt"
 	"io"
 	"regexp"
@@ -15,6 +14,7 @@ import (
 
 const (
 	maxPartCount = 50
+	maxTextBytes = 64 << 10
 	// layoutContentType is the slide layout that phones add. It holds no content of its own.
 	layoutContentType = "application/smil"
 )
@@ -31,6 +31,9 @@ func Decode(reader io.Reader) (Message, error) {
 	decoded := decodeHeader(entity.Header)
 	if decoded.Type == "" || decoded.MessageID == "" {
 		return Message{}, fmt.Errorf("%s and %s are required", headerMessageType, headerMessageID)
+	}
+	if len(decoded.To) > maxRecipientCount {
+		return Message{}, fmt.Errorf("header has more than %d recipients", maxRecipientCount)
 	}
 	if decoded.Type != ForwardRequest {
 		return decoded, nil
@@ -88,11 +91,14 @@ func (m *Message) addPart(part *message.Entity) error {
 	}
 	content, err := io.ReadAll(part.Body)
 	if err != nil {
-		return errors.Join(errors.New("content is truncated or wrongly encoded"), err)
+		return fmt.Errorf("read content: %w", err)
 	}
 	if contentType == "text/plain" {
 		text := strings.ReplaceAll(cleanText(string(content)), "\r\n", "\n")
 		m.Text = strings.Trim(m.Text+"\n"+text, "\n")
+		if len(m.Text) > maxTextBytes {
+			return fmt.Errorf("text exceeds %d bytes", maxTextBytes)
+		}
 		return nil
 	}
 	name := cmp.Or(getDispositionFileName(part.Header), parameters["name"], part.Header.Get("Content-Location"), "attachment")

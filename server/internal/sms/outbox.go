@@ -1,0 +1,164 @@
+package sms
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"ringwell/internal/chat"
+	"ringwell/internal/database"
+	"ringwell/internal/jobs"
+	"ringwell/internal/sms/smpp"
+)
+
+type protocol string
+
+const (
+	protocolSMPP protocol = "smpp"
+	protocolMM4  protocol = "mm4"
+)
+
+const (
+	// claimDuration exceeds the time of one exchange with the carrier. Each segment renews the claim.
+	claimDuration = 90 * time.Second
+	// queueTimeout is how long a text waits for the carrier before it is reported as expired.
+	queueTimeout = 24 * time.Hour
+)
+
+var retryBackoff = jobs.Backoff{Initial: 2 * time.Second, Max: time.Minute}
+
+var errClaimLost = errors.New("another worker has claimed the submission")
+
+type submission struct {
+	ID                int64
+	OrganizationID    uuid.UUID
+	MessageID         uuid.UUID
+	Protocol          protocol
+	CompanyNumber     string
+	Recipients        database.Array[string]
+	Participants      database.Array[string]
+	Body              string
+	FileID            *uuid.UUID
+	SegmentCount      int
+	CarrierMessageIDs database.Array[string] `gorm:"column:carrier_message_ids"`
+	IsSubmitting      bool
+	AttemptCount      int
+	NextAttemptAt     *time.Time
+	CreatedAt         time.Time
+}
+
+func (submission) TableName() string {
+	return "text_submissions"
+}
+
+// EnqueueText implements chat.TextCarrier. Without MM4, each member of a group gets a separate SMS.
+func (s *Service) EnqueueText(ctx context.Context, tx *gorm.DB, text chat.OutboundText) error {
+	thread, err := gorm.G[chat.Conversation](tx).Select("external_numbers").Where("id = ?", text.ConversationID).Take(ctx)
+	if err != nil {
+		return fmt.Errorf("load conversation %s: %w", text.ConversationID, err)
+	}
+	row := submission{
+		OrganizationID: text.OrganizationID, MessageID: text.MessageID, CompanyNumber: text.CompanyNumber,
+		Recipients: text.Recipients, Participants: thread.ExternalNumbers, Body: text.Body, FileID: text.FileID,
+		NextAttemptAt: new(s.Clock.Now()),
+	}
+	if s.SupportsMMS() && (text.FileID != nil || len(row.Participants) > 1) {
+		row.Protocol, row.SegmentCount, row.CarrierMessageIDs = protocolMM4, 1, []string{uuid.NewString()}
+		return gorm.G[submission](tx).Create(ctx, &row)
+	}
+	segments, err := smpp.SplitText(text.Body, 0)
+	if err != nil {
+		return err
+	}
+	rows := make([]submission, len(text.Recipients))
+	for index, recipient := range text.Recipients {
+		row.Protocol, row.SegmentCount, row.Recipients = protocolSMPP, len(segments), []string{recipient}
+		rows[index] = row
+	}
+	return gorm.G[submission](tx).CreateInBatches(ctx, &rows, len(rows))
+}
+
+// submitDue claims the due rows that scope selects, oldest first, and passes each to submit. A row waits
+// for every earlier one to the same recipient, which keeps their order across retries and nodes.
+func (s *Service) submitDue(
+	ctx context.Context, canSubmit func() bool, scope func(*gorm.DB) *gorm.DB, submit func(context.Context, *submission) error,
+) error {
+	for ctx.Err() == nil && canSubmit() {
+		// Shutdown does not interrupt a claimed row, whose outcome would then be unknown.
+		rowContext := context.WithoutCancel(ctx)
+		row, err := jobs.ClaimNext[submission](rowContext, s.DB, s.Clock.Now(), claimDuration, scope, selectFirstPerRecipient)
+		if err != nil || row == nil {
+			return err
+		}
+		switch {
+		case row.IsSubmitting:
+			err = s.finish(rowContext, row, outcomeUnconfirmed)
+		case s.Clock.Now().Sub(row.CreatedAt) >= queueTimeout && !row.isAcceptedBySMSC():
+			err = s.finish(rowContext, row, newFailure(reasonExpired))
+		default:
+			err = submit(rowContext, row)
+		}
+		if err != nil {
+			return fmt.Errorf("submit text %d: %w", row.ID, err)
+		}
+	}
+	return nil
+}
+
+func (row *submission) isAcceptedBySMSC() bool {
+	return row.Protocol == protocolSMPP && len(row.CarrierMessageIDs) == row.SegmentCount
+}
+
+func selectFirstPerRecipient(query *gorm.DB) *gorm.DB {
+	return query.Order("id").Where(`NOT EXISTS (
+		SELECT FROM text_submissions earlier
+		WHERE earlier.next_attempt_at IS NOT NULL AND earlier.id < text_submissions.id
+			AND earlier.company_number = text_submissions.company_number AND earlier.protocol = text_submissions.protocol
+			AND earlier.recipients && text_submissions.recipients)`)
+}
+
+func selectProtocol(selected protocol) func(*gorm.DB) *gorm.DB {
+	return func(query *gorm.DB) *gorm.DB { return query.Where("protocol = ?", selected) }
+}
+
+// finishStaleSubmissions reports interrupted and expired rows, also while the link is down.
+func (s *Service) finishStaleSubmissions(ctx context.Context) error {
+	selectStale := func(query *gorm.DB) *gorm.DB {
+		return query.Where("is_submitting OR created_at <= ?", s.Clock.Now().Add(-queueTimeout))
+	}
+	return s.submitDue(ctx, func() bool { return true }, selectStale, func(ctx context.Context, row *submission) error {
+		return s.finish(ctx, row, outcomeSent)
+	})
+}
+
+// markSubmitting commits the intent to write a segment. A row that is claimed with this mark is never sent again.
+func (s *Service) markSubmitting(ctx context.Context, row *submission) error {
+	row.IsSubmitting, row.NextAttemptAt = true, new(s.Clock.Now().Add(claimDuration))
+	return saveProgress(ctx, s.DB, row)
+}
+
+// postpone releases a row whose current segment the carrier certainly does not have.
+func (s *Service) postpone(ctx context.Context, row *submission, delay time.Duration) error {
+	row.IsSubmitting, row.NextAttemptAt = false, new(s.Clock.Now().Add(delay))
+	return saveProgress(ctx, s.DB, row)
+}
+
+// finish ends the attempts of row. fallback is the outcome of the recipients that have no receipt yet.
+func (s *Service) finish(ctx context.Context, row *submission, fallback outcome) error {
+	row.IsSubmitting, row.NextAttemptAt, row.Body = false, nil, ""
+	return s.reportOutcomes(ctx, row, fallback, func(tx *gorm.DB) error { return saveProgress(ctx, tx, row) })
+}
+
+// saveProgress fails if the claim has expired and another worker has taken row.
+func saveProgress(ctx context.Context, db *gorm.DB, row *submission) error {
+	rowCount, err := gorm.G[submission](db).Where("id = ? AND attempt_count = ?", row.ID, row.AttemptCount).
+		Select("body", "carrier_message_ids", "is_submitting", "next_attempt_at").Updates(ctx, *row)
+	if err == nil && rowCount == 0 {
+		return errClaimLost
+	}
+	return err
+}
