@@ -7,16 +7,17 @@ const NO_RANGES = [];
 
 export const formatSegmentTime = startMs => formatTimer(startMs / 1000, 2);
 
-/** Adds `speakerName`, the reader's own name for each segment's speaker. */
-export const nameSpeakers = (segments, resolveParty) =>
-  segments.map(segment => ({
-    ...segment,
-    speakerName: resolveParty({
-      userId: segment.speakerUserId,
-      e164: segment.speakerNumber,
-      name: segment.speakerUserId && segment.speaker,
-    }).name,
-  }));
+/** Adds `speakerName`: the name under which the reader sees that speaker in record, the call's history row. */
+export const nameSpeakers = (segments, record, resolveParty) => {
+  const parties = [record.remote, ...record.participants];
+  const getName = ({speakerUserId: userId, speakerNumber: e164, speaker}) =>
+    resolveParty(
+      userId
+        ? {userId, name: speaker}
+        : (parties.find(party => e164 && party.e164 === e164) ?? {e164}),
+    ).name;
+  return segments.map(segment => ({...segment, speakerName: getName(segment)}));
+};
 
 const toSingleLine = text => text.replace(/\s+/g, ' ').trim();
 

@@ -13,10 +13,7 @@ const CallHeading = ({title, subtitle}) => (
       {title}
     </Typography>
     {Boolean(subtitle) && (
-      <Typography
-        color="text-secondary"
-        isTabular
-        className="max-w-full text-center">
+      <Typography color="text-secondary" className="max-w-full text-center">
         {subtitle}
       </Typography>
     )}

@@ -39,7 +39,7 @@ const AttachmentButton = ({record, title}) => {
       {!voicemail.isHeard && (
         <Badge
           pointerEvents="none"
-          className="absolute right-1 top-1.5 scale-75"
+          className="absolute right-1.5 top-1 scale-[0.65]"
         />
       )}
     </View>

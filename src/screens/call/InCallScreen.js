@@ -40,7 +40,7 @@ const OngoingCall = ({call}) => {
           )}
         </View>
       </ScrollView>
-      <View className="px-4">
+      <View className="px-4 pt-2">
         {!isKeypadVisible && (
           <CallControls
             call={call}

@@ -51,16 +51,17 @@ const TranscriptScreen = ({route}) => {
     error: transcriptError,
     reload: reloadTranscript,
   } = useTranscript(callId);
-  const segments = useMemo(
-    () => nameSpeakers(transcript?.segments ?? [], resolveParty),
-    [transcript, resolveParty],
-  );
-  const summarySegments = nameSpeakers(
-    transcript?.summarySegments ?? [],
-    resolveParty,
-  );
   const isLoaded = Boolean(record && transcript);
-  const hasText = isLoaded && segments.length > 0;
+  const [segments, summarySegments] = useMemo(
+    () =>
+      isLoaded
+        ? [transcript.segments, transcript.summarySegments].map(list =>
+            nameSpeakers(list, record, resolveParty),
+          )
+        : [[], []],
+    [isLoaded, transcript, record, resolveParty],
+  );
+  const hasText = segments.length > 0;
 
   const sharing = useAsyncAction(() =>
     share.shareTextFile({
