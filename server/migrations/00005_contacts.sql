@@ -27,7 +27,8 @@ CREATE TABLE contacts (
 );
 CREATE INDEX contacts_owner_revision_index ON contacts (organization_id, owner_user_id, revision);
 CREATE INDEX contacts_shared_revision_index ON contacts (organization_id, revision) WHERE scope = 'shared';
-CREATE INDEX contacts_phones_index ON contacts USING gin (phones jsonb_path_ops);
+-- Without a pending list, a caller name lookup stays fast right after an import.
+CREATE INDEX contacts_phones_index ON contacts USING gin (phones jsonb_path_ops) WITH (fastupdate = off);
 CREATE INDEX contacts_search_index ON contacts USING gin (search_vector);
 
 -- A revoked share stays, so the recipient's devices learn that the contact is gone.

@@ -1,11 +1,23 @@
 package app
 
+import (
+	"ringwell/internal/blocklist"
+	"ringwell/internal/contacts"
+	"ringwell/internal/httpapi"
+)
+
 // ContactOptions holds the outside systems of the contact area that a caller may replace.
 type ContactOptions struct{}
 
 // ContactServices holds the services of the contact area.
-type ContactServices struct{}
+type ContactServices struct {
+	Blocks   *blocklist.Service
+	Contacts *contacts.Service
+}
 
 func (a *App) wireContact() error {
+	a.Blocks = blocklist.NewService(a.DB, a.Bus, a.Clock)
+	a.Contacts = contacts.NewService(a.DB, a.Bus, a.Clock, a.Blocks)
+	a.Handlers.ContactHandlers = httpapi.ContactHandlers{Blocks: a.Blocks, Contacts: a.Contacts}
 	return nil
 }

@@ -2,6 +2,7 @@ package searchtext
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 	"unicode"
 )
@@ -49,6 +50,18 @@ func BuildQuery(text string) string {
 		query += " | '" + digits + "':*"
 	}
 	return query
+}
+
+// MatchesQuery reports whether every token of query is a prefix of a token of text.
+// It is BuildQuery for short texts that have no stored vector.
+func MatchesQuery(text, query string) bool {
+	tokens := Tokenize(text)
+	for _, prefix := range Tokenize(query) {
+		if !slices.ContainsFunc(tokens, func(token string) bool { return strings.HasPrefix(token, prefix) }) {
+			return false
+		}
+	}
+	return true
 }
 
 // ExtractNumberDigits returns the digits that identify the phone number in query whatever its
