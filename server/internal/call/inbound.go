@@ -3,6 +3,7 @@ package call
 import (
 	"context"
 	"errors"
+	"fmt"
 	"slices"
 	"strings"
 	"unicode"
@@ -17,6 +18,8 @@ import (
 	"ringwell/internal/phonenumber"
 )
 
+const maxCarrierTextLength = 100
+
 // InboundRequest is a call as the carrier presents it.
 type InboundRequest struct {
 	LegID uuid.UUID
@@ -30,32 +33,41 @@ type InboundRequest struct {
 // belongs to an organization with an active plan, and ErrNoRecipient if its route is empty or every member
 // blocks the caller.
 func (s *Service) RouteInbound(ctx context.Context, request InboundRequest) (pbx.InboundCall, error) {
-	companyNumber, directory, err := s.findCalledNumber(ctx, request.To)
+	companyNumber, err := s.findCalledNumber(ctx, sanitizeCarrierText(request.To))
 	if err != nil {
 		return pbx.InboundCall{}, err
 	}
+	directory, err := s.loadDirectory(ctx, companyNumber.OrganizationID)
+	if err != nil {
+		return pbx.InboundCall{}, err
+	}
+	if directory.organization.SubscriptionStatus != organization.SubscriptionActive {
+		return pbx.InboundCall{}, ErrUnknownCompanyNumber.WithMessagef("the organization of %s has no active plan", companyNumber.E164)
+	}
 	caller := pbx.Party{
-		Name:   removeControlCharacters(request.FromName),
-		Number: phonenumber.NormalizeInbound(removeControlCharacters(request.From), directory.organization.Region),
+		Name:   sanitizeCarrierText(request.FromName),
+		Number: phonenumber.NormalizeInbound(sanitizeCarrierText(request.From), directory.organization.Region),
 	}
 	recipients, err := s.listRouteRecipients(ctx, directory, companyNumber, caller)
 	return pbx.InboundCall{LegID: request.LegID, Organization: directory.settings, Caller: caller, Recipients: recipients}, err
 }
 
-// findCalledNumber accepts E.164 with or without the plus sign, which many carriers omit.
-func (s *Service) findCalledNumber(ctx context.Context, to string) (organization.CompanyNumber, *directory, error) {
-	companyNumber, err := organization.FindCompanyNumber(ctx, s.db, "+"+strings.TrimPrefix(removeControlCharacters(to), "+"))
-	if errors.Is(err, apperror.ErrNotFound) {
-		return companyNumber, nil, ErrUnknownCompanyNumber
+// findCalledNumber accepts the forms that carriers use: E.164 with or without the plus sign, or national.
+func (s *Service) findCalledNumber(ctx context.Context, to string) (organization.CompanyNumber, error) {
+	var regions []string
+	if err := s.db.WithContext(ctx).Model(&organization.Organization{}).Distinct().Order("region").Pluck("region", &regions).Error; err != nil {
+		return organization.CompanyNumber{}, fmt.Errorf("list regions: %w", err)
 	}
-	if err != nil {
-		return companyNumber, nil, err
+	candidates := []string{"+" + strings.TrimPrefix(to, "+")}
+	for _, region := range regions {
+		candidates = append(candidates, phonenumber.NormalizeInbound(to, region))
 	}
-	directory, err := s.loadDirectory(ctx, companyNumber.OrganizationID)
-	if err == nil && directory.organization.SubscriptionStatus != organization.SubscriptionActive {
-		err = ErrUnknownCompanyNumber.WithMessagef("the organization of %s has no active plan", companyNumber.E164)
+	for _, e164 := range candidates {
+		if companyNumber, err := organization.FindCompanyNumber(ctx, s.db, e164); !errors.Is(err, apperror.ErrNotFound) {
+			return companyNumber, err
+		}
 	}
-	return companyNumber, directory, err
+	return organization.CompanyNumber{}, ErrUnknownCompanyNumber
 }
 
 func (s *Service) listRouteRecipients(
@@ -107,12 +119,8 @@ func (s *Service) checkNotBlocked(ctx context.Context, caller pbx.Party, destina
 	return err
 }
 
-// removeControlCharacters also replaces invalid UTF-8. PostgreSQL would refuse either in the history row.
-func removeControlCharacters(text string) string {
-	return strings.Map(func(character rune) rune {
-		if unicode.IsControl(character) {
-			return -1
-		}
-		return character
-	}, text)
+// sanitizeCarrierText returns text as short, valid UTF-8 without control characters, so that it can be stored.
+func sanitizeCarrierText(text string) string {
+	characters := slices.DeleteFunc([]rune(text), unicode.IsControl)
+	return string(characters[:min(len(characters), maxCarrierTextLength)])
 }
