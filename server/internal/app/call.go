@@ -66,7 +66,7 @@ func (a *App) createCallServices() error {
 	a.Presence = presence.NewService(a.DB, a.Bus, a.Clock)
 	a.Reachability = reachability.NewService(a.DB, a.Bus, a.Clock, a.Calls)
 	a.Voicemail = voicemail.NewService(voicemail.Options{
-		DB: a.DB, Bus: a.Bus, Blobs: blobs, History: a.CallHistory, Reachability: a.Reachability, Mail: a.MailQueue,
+		DB: a.DB, Bus: a.Bus, Blobs: blobs, History: a.CallHistory, Reachability: a.Reachability, Mail: a.MailQueue, Transcripts: a.Transcripts,
 	})
 	return nil
 }
@@ -90,6 +90,7 @@ func (a *App) wireTelephony() error {
 		Presence:     a.Presence,
 		Reachability: a.Reachability,
 		Voicemail:    a.Voicemail,
+		Transcripts:  a.Transcripts,
 	})
 	if err == nil {
 		a.OnShutdown(runtime.Close)

@@ -10,27 +10,30 @@ import (
 	"ringwell/internal/audio"
 	"ringwell/internal/call/pbx"
 	"ringwell/internal/media"
+	"ringwell/internal/transcript"
 )
 
 // observer implements pbx.Observer. Recordings have a queue of their own, so that decoding one delays no history row.
 type observer struct {
 	options        Options
+	recorder       *transcript.Recorder
 	historyTasks   *taskQueue
 	recordingTasks *taskQueue
 }
 
-func newObserver(ctx context.Context, options Options, _ *media.Engine) *observer {
+func newObserver(ctx context.Context, options Options, engine *media.Engine) *observer {
 	return &observer{
 		options:        options,
+		recorder:       options.Transcripts.NewRecorder(engine),
 		historyTasks:   newTaskQueue(ctx, options.Logger),
 		recordingTasks: newTaskQueue(ctx, options.Logger),
 	}
 }
 
-func (o *observer) close(ctx context.Context) error {
+func (o *observer) close(ctx context.Context) {
 	o.historyTasks.close(ctx)
 	o.recordingTasks.close(ctx)
-	return nil
+	o.recorder.Close()
 }
 
 func (o *observer) SaveRecord(record pbx.Record) {
@@ -70,7 +73,13 @@ func (o *observer) SetOnCall(userID uuid.UUID, isOnCall bool) {
 	o.options.Presence.SetOnCall(userID, isOnCall)
 }
 
-func (o *observer) UpdateTranscription(uuid.UUID, uuid.UUID, []pbx.Speaker) {}
+func (o *observer) UpdateTranscription(organizationID, bridgeID uuid.UUID, speakers []pbx.Speaker) {
+	participants := make([]transcript.Participant, len(speakers))
+	for index, speaker := range speakers {
+		participants[index] = transcript.Participant{LegID: speaker.LegID, UserID: speaker.Party.UserID, Number: speaker.Party.Number}
+	}
+	o.recorder.UpdateBridge(organizationID, bridgeID, participants)
+}
 
 // decodeRecording returns an empty clip for a damaged recording, so that the missed call is still reported.
 func (o *observer) decodeRecording(recording []byte) audio.Clip {

@@ -15,6 +15,7 @@ import (
 	"ringwell/internal/media"
 	"ringwell/internal/presence"
 	"ringwell/internal/reachability"
+	"ringwell/internal/transcript"
 	"ringwell/internal/voicemail"
 )
 
@@ -29,6 +30,7 @@ type Options struct {
 	Presence     *presence.Service
 	Reachability *reachability.Service
 	Voicemail    *voicemail.Service
+	Transcripts  *transcript.Service
 }
 
 // Runtime runs every call of a deployment. Only one may run at a time.
@@ -82,5 +84,7 @@ func (r *Runtime) acceptCalls(ctx context.Context) error {
 func (r *Runtime) Close(ctx context.Context) error {
 	r.stopServing()
 	r.machine.Close()
-	return errors.Join(r.trunk.close(), r.observer.close(ctx), r.media.close())
+	trunkErr := r.trunk.close()
+	r.observer.close(ctx)
+	return errors.Join(trunkErr, r.media.close())
 }

@@ -11,6 +11,8 @@ import (
 	"ringwell/internal/call"
 	"ringwell/internal/call/pbx"
 	"ringwell/internal/events"
+	"ringwell/internal/organization"
+	"ringwell/internal/transcript"
 )
 
 // Received announces, on the node that stored it, each missed call on which a voicemail was left.
@@ -47,9 +49,27 @@ func (s *Service) deposit(ctx context.Context, record pbx.Record, message audio.
 	if err != nil {
 		return fmt.Errorf("store voicemail of call %s: %w", record.CallID, err)
 	}
+	if err := s.submitTranscript(ctx, record, message); err != nil {
+		return err
+	}
 	if err := s.history.AnnounceRecord(ctx, record.User.UserID, record.CallID); err != nil {
 		return err
 	}
 	Received.PublishLocally(s.bus, call.NewMissedCall(record))
 	return nil
+}
+
+func (s *Service) submitTranscript(ctx context.Context, record pbx.Record, message audio.Clip) error {
+	owner, err := organization.GetOrganization(ctx, s.db, record.OrganizationID)
+	if err != nil || !owner.TranscriptionEnabled {
+		return err
+	}
+	return s.transcripts.SubmitVoicemail(ctx, transcript.Voicemail{
+		OrganizationID: record.OrganizationID,
+		CallID:         record.CallID,
+		UserID:         record.User.UserID,
+		CallerUserID:   record.Remote.UserID,
+		CallerNumber:   record.Remote.Number,
+		Clip:           message,
+	})
 }

@@ -18,6 +18,7 @@ import (
 	"ringwell/internal/files"
 	"ringwell/internal/mail"
 	"ringwell/internal/reachability"
+	"ringwell/internal/transcript"
 )
 
 // minDuration discards the recording of a caller who hangs up at the tone.
@@ -31,6 +32,7 @@ type Options struct {
 	History      *call.History
 	Reachability *reachability.Service
 	Mail         *mail.Queue
+	Transcripts  *transcript.Service
 }
 
 // Service stores and serves voicemail and greetings. Their audio is WAV in encrypted blobs.
@@ -41,6 +43,7 @@ type Service struct {
 	history      *call.History
 	reachability *reachability.Service
 	mail         *mail.Queue
+	transcripts  *transcript.Service
 }
 
 // NewService returns a Service.
@@ -52,6 +55,7 @@ func NewService(options Options) *Service {
 		history:      options.History,
 		reachability: options.Reachability,
 		mail:         options.Mail,
+		transcripts:  options.Transcripts,
 	}
 }
 
@@ -82,7 +86,10 @@ func (s *Service) SetHeard(ctx context.Context, userID, callID uuid.UUID, isHear
 // Delete removes a voicemail and its transcript. The missed call stays in the history.
 func (s *Service) Delete(ctx context.Context, userID, callID uuid.UUID) error {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		return requireRow(selectVoicemail(tx, userID, callID).Delete(ctx))
+		if err := requireRow(selectVoicemail(tx, userID, callID).Delete(ctx)); err != nil {
+			return err
+		}
+		return s.transcripts.DeleteVoicemailTranscript(ctx, tx, callID)
 	})
 	if err != nil {
 		return mapVoicemailError(err, callID)

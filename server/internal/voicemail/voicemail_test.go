@@ -26,141 +26,141 @@ const greetingToneHz = 2100
 
 // storeMissedCall gives Ben a call from the customer that ended with reason, and message as its voicemail.
 func storeMissedCall(t *testing.T, f *calltest.Fixture, reason apitypes.CallEndReason, message audio.Clip) (callID uuid.UUID) {
-t.Helper()
-record := pbx.Record{
-CallID: uuid.New(),
-OrganizationID: f.Organization.ID,
-User: pbx.Party{UserID: f.Ben.User.ID},
-Remote: pbx.Party{Number: calltest.CustomerNumber},
-Direction: apitypes.CallDirectionMissed,
-State: apitypes.CallStateEnded,
-EndReason: reason,
-StartedAt: time.Date(2027, time.January, 11, 14, 5, 0, 0, time.UTC),
-}
-require.NoError(t, f.Server.CallHistory.Save(t.Context(), record))
-require.NoError(t, f.Server.Voicemail.ConcludeMissedCall(t.Context(), record, message))
-return record.CallID
+	t.Helper()
+	record := pbx.Record{
+		CallID:         uuid.New(),
+		OrganizationID: f.Organization.ID,
+		User:           pbx.Party{UserID: f.Ben.User.ID},
+		Remote:         pbx.Party{Number: calltest.CustomerNumber},
+		Direction:      apitypes.CallDirectionMissed,
+		State:          apitypes.CallStateEnded,
+		EndReason:      reason,
+		StartedAt:      time.Date(2027, time.January, 11, 14, 5, 0, 0, time.UTC),
+	}
+	require.NoError(t, f.Server.CallHistory.Save(t.Context(), record))
+	require.NoError(t, f.Server.Voicemail.ConcludeMissedCall(t.Context(), record, message))
+	return record.CallID
 }
 
 func storeVoicemail(t *testing.T, f *calltest.Fixture) (callID uuid.UUID) {
-t.Helper()
-return storeMissedCall(t, f, apitypes.CallEndReasonNoAnswer, audio.GenerateTone(3*time.Second, calltest.CustomerToneHz))
+	t.Helper()
+	return storeMissedCall(t, f, apitypes.CallEndReasonNoAnswer, audio.GenerateTone(3*time.Second, calltest.CustomerToneHz))
 }
 
 func saveShortGreeting(t *testing.T, f *calltest.Fixture) {
-t.Helper()
-require.NoError(t, f.Server.Voicemail.SaveGreeting(t.Context(), f.Ben.User.ID, audio.GenerateTone(1500*time.Millisecond, greetingToneHz)))
+	t.Helper()
+	require.NoError(t, f.Server.Voicemail.SaveGreeting(t.Context(), f.Ben.User.ID, audio.GenerateTone(1500*time.Millisecond, greetingToneHz)))
 }
 
 // speakAfterTone waits for the end of the prompt, then for two seconds' worth of the phone's audio to be sent.
 func speakAfterTone(t *testing.T, f *calltest.Fixture, phone *mediatest.Phone, maxDuration time.Duration, toneHz float64) {
-t.Helper()
-testutil.WaitUntil(t, "the recording starts", func() bool { return f.Server.FakeClock.HasTimer(maxDuration) })
-phone.Speak(audio.GenerateTone(2*time.Second, toneHz))
-testutil.WaitUntil(t, "the phone has spoken", func() bool { return !phone.IsSpeaking() })
+	t.Helper()
+	testutil.WaitUntil(t, "the recording starts", func() bool { return f.Server.FakeClock.HasTimer(maxDuration) })
+	phone.Speak(audio.GenerateTone(2*time.Second, toneHz))
+	testutil.WaitUntil(t, "the phone has spoken", func() bool { return !phone.IsSpeaking() })
 }
 
 // downloadFrequencies returns the tones in the last half second of the audio at path.
 func downloadFrequencies(t *testing.T, device *calltest.Device, path string) []int {
-t.Helper()
-response := device.Get(t, path)
-response.RequireStatus(t, http.StatusOK)
-clip, err := audio.DecodeWAV(response.Body)
-require.NoError(t, err)
-return audiotest.DetectFrequencies(clip[len(clip)-audio.CountSamples(500*time.Millisecond):])
+	t.Helper()
+	response := device.Get(t, path)
+	response.RequireStatus(t, http.StatusOK)
+	clip, err := audio.DecodeWAV(response.Body)
+	require.NoError(t, err)
+	return audiotest.DetectFrequencies(clip[len(clip)-audio.CountSamples(500*time.Millisecond):])
 }
 
 func TestVoicemail_RecordsTheCallerAfterThePersonalGreeting(t *testing.T) {
-f := calltest.Start(t)
-saveShortGreeting(t, f)
-f.Ben.EnableDoNotDisturb(t)
-callID := f.Mei.StartCall(t, f.Ben.ToTarget())
-missedCallID := f.Ben.WaitForHistory(t).Call.ID
-phone := f.Mei.ConnectMedia(t)
-mediatest.WaitForFrequencies(t, phone, greetingToneHz)
+	f := calltest.Start(t)
+	saveShortGreeting(t, f)
+	f.Ben.EnableDoNotDisturb(t)
+	callID := f.Mei.StartCall(t, f.Ben.ToTarget())
+	missedCallID := f.Ben.WaitForHistory(t).Call.ID
+	phone := f.Mei.ConnectMedia(t)
+	mediatest.WaitForFrequencies(t, phone, greetingToneHz)
 
-speakAfterTone(t, f, phone, pbx.MaxVoicemailDuration, calltest.MeiToneHz)
-f.Mei.End(t, callID)
+	speakAfterTone(t, f, phone, pbx.MaxVoicemailDuration, calltest.MeiToneHz)
+	f.Mei.End(t, callID)
 
-require.NotNil(t, f.Ben.WaitForHistory(t).Call.Voicemail)
-assert.Contains(t, downloadFrequencies(t, f.Ben, calltest.GetPath(missedCallID, "/voicemail")), calltest.MeiToneHz)
+	require.NotNil(t, f.Ben.WaitForHistory(t).Call.Voicemail)
+	assert.Contains(t, downloadFrequencies(t, f.Ben, calltest.GetPath(missedCallID, "/voicemail")), calltest.MeiToneHz)
 }
 
 func TestVoicemail_AppearsUnheardInTheHistory(t *testing.T) {
-f := calltest.Start(t)
+	f := calltest.Start(t)
 
-storeVoicemail(t, f)
+	storeVoicemail(t, f)
 
-assert.Equal(t, &apitypes.CallVoicemail{DurationSec: 3}, f.Ben.ListHistory(t).Calls[0].Voicemail)
+	assert.Equal(t, &apitypes.CallVoicemail{DurationSec: 3}, f.Ben.ListHistory(t).Calls[0].Voicemail)
 }
 
 func TestVoicemail_DiscardsAHangUpAtTheTone(t *testing.T) {
-f := calltest.Start(t)
+	f := calltest.Start(t)
 
-storeMissedCall(t, f, apitypes.CallEndReasonNoAnswer, audio.Silence(300*time.Millisecond))
+	storeMissedCall(t, f, apitypes.CallEndReasonNoAnswer, audio.Silence(300*time.Millisecond))
 
-assert.Nil(t, f.Ben.ListHistory(t).Calls[0].Voicemail)
+	assert.Nil(t, f.Ben.ListHistory(t).Calls[0].Voicemail)
 }
 
 func TestVoicemail_IsEncryptedAtRest(t *testing.T) {
-f := calltest.Start(t)
-callID := storeVoicemail(t, f)
+	f := calltest.Start(t)
+	callID := storeVoicemail(t, f)
 
-paths, err := filepath.Glob(filepath.Join(f.Server.Config.DataDirectory, "voicemail", "*", callID.String()))
-require.NoError(t, err)
-require.Len(t, paths, 1)
-stored, err := os.ReadFile(paths[0])
+	paths, err := filepath.Glob(filepath.Join(f.Server.Config.DataDirectory, "voicemail", "*", callID.String()))
+	require.NoError(t, err)
+	require.Len(t, paths, 1)
+	stored, err := os.ReadFile(paths[0])
 
-require.NoError(t, err)
-assert.NotContains(t, string(stored), "WAVEfmt")
+	require.NoError(t, err)
+	assert.NotContains(t, string(stored), "WAVEfmt")
 }
 
 func TestVoicemail_IsHiddenFromAColleague(t *testing.T) {
-f := calltest.Start(t)
-path := calltest.GetPath(storeVoicemail(t, f), "/voicemail")
+	f := calltest.Start(t)
+	path := calltest.GetPath(storeVoicemail(t, f), "/voicemail")
 
-f.Mei.Get(t, path).RequireError(t, http.StatusNotFound, "not_found")
-f.Mei.Do(t, http.MethodPatch, path, apitypes.UpdateVoicemailRequest{IsHeard: true}).RequireError(t, http.StatusNotFound, "not_found")
-f.Mei.Do(t, http.MethodDelete, path, nil).RequireError(t, http.StatusNotFound, "not_found")
+	f.Mei.Get(t, path).RequireError(t, http.StatusNotFound, "not_found")
+	f.Mei.Do(t, http.MethodPatch, path, apitypes.UpdateVoicemailRequest{IsHeard: true}).RequireError(t, http.StatusNotFound, "not_found")
+	f.Mei.Do(t, http.MethodDelete, path, nil).RequireError(t, http.StatusNotFound, "not_found")
 }
 
 func TestUpdateVoicemail_AnnouncesTheHeardState(t *testing.T) {
-f := calltest.Start(t)
-path := calltest.GetPath(storeVoicemail(t, f), "/voicemail")
-f.Ben.Socket.Drain(t, call.FrameHistory)
+	f := calltest.Start(t)
+	path := calltest.GetPath(storeVoicemail(t, f), "/voicemail")
+	f.Ben.Socket.Drain(t, call.FrameHistory)
 
-f.Ben.Do(t, http.MethodPatch, path, apitypes.UpdateVoicemailRequest{IsHeard: true}).RequireStatus(t, http.StatusNoContent)
+	f.Ben.Do(t, http.MethodPatch, path, apitypes.UpdateVoicemailRequest{IsHeard: true}).RequireStatus(t, http.StatusNoContent)
 
-assert.True(t, f.Ben.WaitForHistory(t).Call.Voicemail.IsHeard)
+	assert.True(t, f.Ben.WaitForHistory(t).Call.Voicemail.IsHeard)
 }
 
 func TestDeleteVoicemail_KeepsTheMissedCall(t *testing.T) {
-f := calltest.Start(t)
-path := calltest.GetPath(storeVoicemail(t, f), "/voicemail")
+	f := calltest.Start(t)
+	path := calltest.GetPath(storeVoicemail(t, f), "/voicemail")
 
-f.Ben.Do(t, http.MethodDelete, path, nil).RequireStatus(t, http.StatusNoContent)
+	f.Ben.Do(t, http.MethodDelete, path, nil).RequireStatus(t, http.StatusNoContent)
 
-f.Ben.Get(t, path).RequireError(t, http.StatusNotFound, "not_found")
-assert.Len(t, f.Ben.ListHistory(t).Calls, 1)
+	f.Ben.Get(t, path).RequireError(t, http.StatusNotFound, "not_found")
+	assert.Len(t, f.Ben.ListHistory(t).Calls, 1)
 }
 
 func TestRecordGreeting_StoresWhatTheUserSays(t *testing.T) {
-f := calltest.Start(t)
-callID := uuid.New()
-f.Ben.Post(t, "/me/greeting", apitypes.NewCallRequest{ID: callID}).RequireStatus(t, http.StatusCreated)
+	f := calltest.Start(t)
+	callID := uuid.New()
+	f.Ben.Post(t, "/me/greeting", apitypes.NewCallRequest{ID: callID}).RequireStatus(t, http.StatusCreated)
 
-speakAfterTone(t, f, f.Ben.ConnectMedia(t), pbx.MaxGreetingDuration, calltest.BenToneHz)
-f.Ben.End(t, callID)
+	speakAfterTone(t, f, f.Ben.ConnectMedia(t), pbx.MaxGreetingDuration, calltest.BenToneHz)
+	f.Ben.End(t, callID)
 
-require.NotNil(t, testutil.Receive[apitypes.Reachability](t, f.Ben.Socket, reachability.FrameUpdate).GreetingDurationSec)
-assert.Contains(t, downloadFrequencies(t, f.Ben, "/me/greeting"), calltest.BenToneHz)
+	require.NotNil(t, testutil.Receive[apitypes.Reachability](t, f.Ben.Socket, reachability.FrameUpdate).GreetingDurationSec)
+	assert.Contains(t, downloadFrequencies(t, f.Ben, "/me/greeting"), calltest.BenToneHz)
 }
 
 func TestDeleteGreeting_ReturnsToTheDefault(t *testing.T) {
-f := calltest.Start(t)
-saveShortGreeting(t, f)
+	f := calltest.Start(t)
+	saveShortGreeting(t, f)
 
-f.Ben.Do(t, http.MethodDelete, "/me/greeting", nil).RequireStatus(t, http.StatusNoContent)
+	f.Ben.Do(t, http.MethodDelete, "/me/greeting", nil).RequireStatus(t, http.StatusNoContent)
 
-f.Ben.Get(t, "/me/greeting").RequireError(t, http.StatusNotFound, "no_greeting")
+	f.Ben.Get(t, "/me/greeting").RequireError(t, http.StatusNotFound, "no_greeting")
 }
