@@ -136,7 +136,10 @@ const PeoplePicker = ({
         />
       )}
       {listQuery === '' && header}
-      <SectionedList key={listQuery} sections={sections} renderRow={renderRow}>
+      <SectionedList
+        resetKey={listQuery}
+        sections={sections}
+        renderRow={renderRow}>
         <PickerEmptyState sources={sources} query={listQuery} />
       </SectionedList>
     </View>

@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useMemo} from 'react';
+import {useEffect, useMemo, useRef} from 'react';
 import SectionHeader from '../SectionHeader';
 
 // A filtered list must start at its first match, not stay on the row that was visible.
@@ -18,15 +18,30 @@ const getKey = item => String(item.key ?? item.id);
 const getItemType = item =>
   item.sectionTitle ? 'header' : (item.rowType ?? 'row');
 
-/** A virtualized list of sections ({title, items}). Each item has a key or an id. Without items it shows children. */
-const SectionedList = ({sections, renderRow, children, ...listProps}) => {
+/**
+ * A virtualized list of sections ({title, items}); each item has a key or an id. Without items
+ * it shows children. It returns to the top when resetKey changes.
+ */
+const SectionedList = ({
+  sections,
+  resetKey,
+  renderRow,
+  children,
+  ...listProps
+}) => {
+  const listRef = useRef(null);
   const rows = useMemo(() => flattenSections(sections), [sections]);
 
-  if (rows.length === 0) {
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [resetKey]);
+
+  if (rows.length === 0 && children) {
     return children;
   }
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       keyExtractor={getKey}
       getItemType={getItemType}

@@ -29,3 +29,31 @@ export const getOwnership = (contact, userId) => {
   }
   return contact.ownerUserId === userId ? 'own' : 'received';
 };
+
+export const getDialString = ({e164, postDialDigits = ''}) =>
+  e164 + postDialDigits;
+
+/** Returns the members of group that the user can still see, in the order of contacts. */
+export const listGroupContacts = (group, contacts) => {
+  const memberIds = new Set(group.contactIds);
+  return contacts.filter(({id}) => memberIds.has(id));
+};
+
+/** Says who can see contact. getName maps a user id to a name. */
+export const describeSharing = (
+  {ownerUserId, sharedWithUserIds},
+  ownership,
+  getName,
+) => {
+  if (ownership !== 'own') {
+    return ownership === 'received'
+      ? `From ${getName(ownerUserId)}`
+      : 'Shared with everyone';
+  }
+  if (sharedWithUserIds.length > 1) {
+    return `Shared with ${sharedWithUserIds.length} colleagues`;
+  }
+  return sharedWithUserIds.length === 1
+    ? `Shared with ${getName(sharedWithUserIds[0])}`
+    : 'Only you';
+};

@@ -1,0 +1,10 @@
+import {showToast} from '../../utils/showToast';
+import {useServices} from '../useRuntime';
+
+export const useCopyText = () => {
+  const {clipboard} = useServices();
+  return text => {
+    clipboard.copyText(text);
+    showToast('Copied');
+  };
+};

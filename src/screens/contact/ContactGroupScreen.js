@@ -1,0 +1,116 @@
+import {useState} from 'react';
+import Avatar from '../../components/Avatar';
+import ConfirmModal from '../../components/ConfirmModal';
+import ContactRow from '../../components/contact/ContactRow';
+import ProfileHeading from '../../components/contact/ProfileHeading';
+import SectionedList from '../../components/contact/SectionedList';
+import UnavailableScreen from '../../components/contact/UnavailableScreen';
+import OfflineBanner from '../../components/OfflineBanner';
+import ScreenContainer from '../../components/ScreenContainer';
+import Typography from '../../components/Typography';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useIsOffline, useStore} from '../../hooks/useRuntime';
+import {MAX_SMS_RECIPIENT_COUNT} from '../../utils/chat/limits';
+import {listGroupContacts} from '../../utils/contact/contactFields';
+import {listGroupNumbers} from '../../utils/contact/pickerOptions';
+import {formatCount} from '../../utils/formatCount';
+import {showToast} from '../../utils/showToast';
+
+const ContactGroupScreen = ({navigation, route}) => {
+  const {groupId} = route.params;
+  const group = useStore('contactGroups', state =>
+    state.groups.find(({id}) => id === groupId),
+  );
+  const deleteGroup = useStore('contactGroups', state => state.deleteGroup);
+  const {contacts, contactsById} = useStore('contacts', state => state);
+  const isOffline = useIsOffline();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const deletion = useAsyncAction(async () => {
+    await deleteGroup(groupId).finally(() => setIsConfirming(false));
+    navigation.goBack();
+  });
+
+  if (!group) {
+    return (
+      <UnavailableScreen
+        title="Group deleted"
+        message="Its contacts are still in your lists."
+      />
+    );
+  }
+  const members = listGroupContacts(group, contacts);
+  const numbers = listGroupNumbers(group, contactsById);
+
+  const handleMessage = () =>
+    numbers.length > MAX_SMS_RECIPIENT_COUNT
+      ? showToast(
+          `A group text can go to up to ${MAX_SMS_RECIPIENT_COUNT} numbers. This group has ${numbers.length}.`,
+        )
+      : navigation.navigate('NewText', {numbers});
+
+  const heading = (
+    <ProfileHeading
+      isOnPlainBackground
+      avatar={<Avatar id={groupId} icon="people" size={80} />}
+      name={group.name}
+      description={formatCount(members.length, 'contact')}
+      actions={[
+        {
+          icon: 'chatbox',
+          label: 'Message',
+          disabled: numbers.length === 0,
+          onPress: handleMessage,
+        },
+        {
+          icon: 'create',
+          label: 'Edit',
+          disabled: isOffline,
+          onPress: () => navigation.navigate('ContactGroupEditor', {groupId}),
+        },
+        {
+          icon: 'trash',
+          label: 'Delete',
+          disabled: isOffline,
+          onPress: () => setIsConfirming(true),
+        },
+      ]}
+    />
+  );
+
+  return (
+    <ScreenContainer>
+      <OfflineBanner message="Changing a group needs a connection." />
+      <SectionedList
+        sections={[{title: 'Contacts', items: members}]}
+        renderRow={contact => (
+          <ContactRow
+            contact={contact}
+            onPress={() =>
+              navigation.navigate('ContactProfile', {contactId: contact.id})
+            }
+          />
+        )}
+        ListHeaderComponent={heading}
+        ListEmptyComponent={
+          <Typography
+            color="text-secondary"
+            className="px-10 py-10 text-center">
+            No one is in this group yet. Choose Edit to add contacts.
+          </Typography>
+        }
+      />
+      <ConfirmModal
+        isDestructive
+        isVisible={isConfirming}
+        title={`Delete ${group.name}?`}
+        message="The contacts in it won’t be deleted."
+        confirmLabel="Delete group"
+        isLoading={deletion.isPending}
+        onConfirm={deletion.runAction}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </ScreenContainer>
+  );
+};
+
+export default ContactGroupScreen;
