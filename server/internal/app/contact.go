@@ -2,8 +2,10 @@ package app
 
 import (
 	"ringwell/internal/blocklist"
+	"ringwell/internal/call"
 	"ringwell/internal/contacts"
 	"ringwell/internal/httpapi"
+	"ringwell/internal/search"
 )
 
 // ContactOptions holds the outside systems of the contact area that a caller may replace.
@@ -18,6 +20,7 @@ type ContactServices struct {
 func (a *App) wireContact() error {
 	a.Blocks = blocklist.NewService(a.DB, a.Bus, a.Clock)
 	a.Contacts = contacts.NewService(a.DB, a.Bus, a.Clock, a.Blocks)
-	a.Handlers.ContactHandlers = httpapi.ContactHandlers{Blocks: a.Blocks, Contacts: a.Contacts}
+	searches := search.NewService(a.DB, a.Contacts, call.NewHistory(a.DB, a.Bus))
+	a.Handlers.ContactHandlers = httpapi.ContactHandlers{Blocks: a.Blocks, Contacts: a.Contacts, Searches: searches}
 	return nil
 }

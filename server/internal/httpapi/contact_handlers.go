@@ -7,12 +7,14 @@ import (
 	"ringwell/internal/apperror"
 	"ringwell/internal/blocklist"
 	"ringwell/internal/contacts"
+	"ringwell/internal/search"
 )
 
 // ContactHandlers implements the operations of the contact area.
 type ContactHandlers struct {
 	Blocks   *blocklist.Service
 	Contacts *contacts.Service
+	Searches *search.Service
 }
 
 // ListContactChanges implements GET /contacts.

@@ -1,4 +1,4 @@
-import {useOpenDirectChat} from '../../hooks/chat/useOpenDirectChat';
+import {useOpenDirectChat} from '../../hooks/useOpenDirectChat';
 import {useWriteEmail} from '../../hooks/contact/useWriteEmail';
 import {useIsOffline, useSession, useStore} from '../../hooks/useRuntime';
 import {useStartCall} from '../../hooks/useStartCall';

@@ -11,6 +11,7 @@ import SettingRow from '../../components/SettingRow';
 import Typography from '../../components/Typography';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useIsOffline, useServices, useStore} from '../../hooks/useRuntime';
+import {MAX_IMPORT_BYTES} from '../../stores/contact/contactsStore';
 import {getErrorMessage} from '../../utils/errorMessages';
 
 const ImportInstructions = () => (
@@ -52,7 +53,7 @@ const ContactImportScreen = ({navigation}) => {
   const [result, setResult] = useState(null);
   const {runAction, isPending, error} = useAsyncAction(
     async () => {
-      const file = await filePicker.pickFile();
+      const file = await filePicker.pickFile({maxSizeBytes: MAX_IMPORT_BYTES});
       if (file) {
         setResult(await importFile(file));
       }

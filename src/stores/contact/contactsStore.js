@@ -9,7 +9,7 @@ import {createContactReplica} from './contactReplica';
 import {buildContactView} from './contactView';
 import {createContactWriteQueue} from './contactWriteQueue';
 
-const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
+export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
 
 /**
  * Every contact that the user can see. Creating, editing and deleting apply at once and are sent
