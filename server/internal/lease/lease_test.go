@@ -17,6 +17,7 @@ import (
 
 type contender struct {
 	isHolding        atomic.Bool
+	isOnStandby      atomic.Bool
 	acquisitionCount atomic.Int32
 	stop             func()
 }
@@ -25,8 +26,11 @@ func startContender(t *testing.T, databaseURL string) *contender {
 	ctx, cancel := context.WithCancel(t.Context())
 	var running sync.WaitGroup
 	node := &contender{stop: func() { cancel(); running.Wait() }}
+	contested := lease.Lease{
+		DatabaseURL: databaseURL, Name: "test", Logger: slog.New(slog.DiscardHandler), OnStandby: func() { node.isOnStandby.Store(true) },
+	}
 	running.Go(func() {
-		lease.Lease{DatabaseURL: databaseURL, Name: "test", Logger: slog.New(slog.DiscardHandler)}.Run(ctx, func(ctx context.Context) error {
+		contested.Run(ctx, func(ctx context.Context) error {
 			node.acquisitionCount.Add(1)
 			node.isHolding.Store(true)
 			defer node.isHolding.Store(false)
@@ -38,24 +42,21 @@ func startContender(t *testing.T, databaseURL string) *contender {
 	return node
 }
 
-func countSessions(t *testing.T, databaseURL, query string) (sessionCount int) {
+func terminateSessions(t *testing.T, databaseURL string) {
 	connection, err := pgx.Connect(t.Context(), databaseURL)
 	require.NoError(t, err)
-	require.NoError(t, connection.QueryRow(t.Context(), query).Scan(&sessionCount))
+	_, err = connection.Exec(t.Context(),
+		"SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()")
+	require.NoError(t, err)
 	require.NoError(t, connection.Close(t.Context()))
-	return sessionCount
 }
-
-const otherSessions = "FROM pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()"
 
 func TestRun_PassesTheLeaseOnOnlyWhenItsHolderStops(t *testing.T) {
 	databaseURL := databasetest.CreateURL(t)
 	first := startContender(t, databaseURL)
 	testutil.WaitUntil(t, "the first node holds the lease", first.isHolding.Load)
 	second := startContender(t, databaseURL)
-	testutil.WaitUntil(t, "the second node has asked for the lease", func() bool {
-		return countSessions(t, databaseURL, "SELECT count(*) "+otherSessions+" AND state = 'idle' AND query NOT LIKE '%set_config%' AND query <> ''") == 2
-	})
+	testutil.WaitUntil(t, "the second node is on standby", second.isOnStandby.Load)
 	require.False(t, second.isHolding.Load())
 
 	first.stop()
@@ -68,7 +69,7 @@ func TestRun_RestartsTheTaskAfterLosingTheConnection(t *testing.T) {
 	node := startContender(t, databaseURL)
 	testutil.WaitUntil(t, "the node holds the lease", node.isHolding.Load)
 
-	countSessions(t, databaseURL, "SELECT count(pg_terminate_backend(pid)) "+otherSessions)
+	terminateSessions(t, databaseURL)
 
 	testutil.WaitUntil(t, "the task runs again", func() bool { return node.acquisitionCount.Load() == 2 })
 }

@@ -135,10 +135,15 @@ func getConcatenation(header pdu.UDH, parameters map[pdu.Tag]pdu.Field) (referen
 }
 
 func getContent(message pdu.ShortMessage, parameters map[pdu.Tag]pdu.Field) ([]byte, error) {
-	if payload, ok := parameters[pdu.TagMessagePayload]; ok {
-		return payload.Data, nil
+	payload, hasPayload := parameters[pdu.TagMessagePayload]
+	if !hasPayload {
+		return message.GetMessageData()
 	}
-	return message.GetMessageData()
+	// gosmpp reads a TLV length above 32,767 as negative, and then returns no data and no error.
+	if len(payload.Data) == 0 {
+		return nil, errors.New("message_payload is empty or has an invalid length")
+	}
+	return payload.Data, nil
 }
 
 func getCarrierMessageID(parameters map[pdu.Tag]pdu.Field) string {
