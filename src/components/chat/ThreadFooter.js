@@ -43,9 +43,7 @@ const ThreadFooter = ({conversation}) => {
 
   if (isDeactivated) {
     return (
-      <ReadOnlyNotice
-        message="This colleague’s account is no longer active."
-      />
+      <ReadOnlyNotice message="This colleague’s account is no longer active." />
     );
   }
   if (isActiveMember(conversation)) {

@@ -1,6 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
-import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {View} from 'react-native';
+import {useFeedScroll} from '../../../hooks/chat/useFeedScroll';
 import {useStore, useStores} from '../../../hooks/useRuntime';
 import Button from '../../Button';
 import IconButton from '../../IconButton';
@@ -8,31 +9,29 @@ import Spinner from '../../Spinner';
 import MessageRow from './MessageRow';
 
 const HIGHLIGHT_DURATION_MS = 3000;
-const JUMP_BUTTON_DISTANCE = 400;
 const PAGING_THRESHOLD_SCREENS = 1.5;
+const POSITIONING = {startRenderingFromBottom: true};
 const INITIAL_SCROLL_PARAMS = {viewOffset: -120};
 
 const getKey = ({key}) => key;
 const getItemType = ({messages}) => messages[0].kind;
 
-/** Its height never changes, because that would move the messages below it. */
-const PagingIndicator = ({conversationId, hasMore, onRetry}) => {
+const PagingIndicator = ({conversationId, onRetry}) => {
   const hasFailed = useStore('messages', state =>
     Boolean(state.loadErrorsById[conversationId]),
   );
-  const content = hasFailed ? (
-    <Button
-      variant="link"
-      textVariant="secondary"
-      label="Load more messages"
-      onPress={onRetry}
-    />
-  ) : (
-    <Spinner />
-  );
   return (
-    <View className="h-11 items-center justify-center">
-      {hasMore && content}
+    <View className="my-2 min-h-11 min-w-11 items-center justify-center self-center rounded-full border border-border bg-surface px-2">
+      {hasFailed ? (
+        <Button
+          variant="link"
+          textVariant="secondary"
+          label="Load more messages"
+          onPress={onRetry}
+        />
+      ) : (
+        <Spinner />
+      )}
     </View>
   );
 };
@@ -77,10 +76,10 @@ const MessageList = ({
   onJumpToLatest,
 }) => {
   const {messages} = useStores();
-  const listRef = useRef(null);
   const [initialIndex] = useState(start.index);
   const highlightKey = useHighlightKey(start.highlightKey);
-  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+  const {isAtStart, isFarFromEnd, followEnd, onLayout, listProps} =
+    useFeedScroll({startsAtEnd: initialIndex === undefined, hasNewer});
 
   const loadOlder = useCallback(
     () => messages.getState().loadOlder(conversationId),
@@ -91,31 +90,10 @@ const MessageList = ({
     [messages, conversationId],
   );
   const showLatest = useCallback(
-    () =>
-      hasNewer || isFarFromEnd
-        ? onJumpToLatest()
-        : listRef.current.scrollToEnd(),
-    [hasNewer, isFarFromEnd, onJumpToLatest],
+    () => (hasNewer || isFarFromEnd ? onJumpToLatest() : followEnd()),
+    [hasNewer, isFarFromEnd, onJumpToLatest, followEnd],
   );
   useQueueListener(conversationId, showLatest);
-
-  const handleScroll = useCallback(
-    ({nativeEvent: {contentSize, contentOffset, layoutMeasurement}}) => {
-      setIsFarFromEnd(
-        contentSize.height - contentOffset.y - layoutMeasurement.height >
-          JUMP_BUTTON_DISTANCE,
-      );
-    },
-    [],
-  );
-
-  const positioning = useMemo(
-    () => ({
-      startRenderingFromBottom: true,
-      autoscrollToBottomThreshold: hasNewer ? undefined : 0.15,
-    }),
-    [hasNewer],
-  );
 
   const renderItem = useCallback(
     ({item}) => (
@@ -129,9 +107,9 @@ const MessageList = ({
   );
 
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={onLayout}>
       <FlashList
-        ref={listRef}
+        {...listProps}
         testID="message-list"
         data={rows}
         keyExtractor={getKey}
@@ -141,26 +119,17 @@ const MessageList = ({
         initialScrollIndexParams={
           initialIndex === undefined ? undefined : INITIAL_SCROLL_PARAMS
         }
-        maintainVisibleContentPosition={positioning}
+        maintainVisibleContentPosition={POSITIONING}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
-        onScroll={handleScroll}
         onStartReached={hasOlder ? loadOlder : undefined}
         onStartReachedThreshold={PAGING_THRESHOLD_SCREENS}
         onEndReached={hasNewer ? loadNewer : undefined}
         onEndReachedThreshold={PAGING_THRESHOLD_SCREENS}
-        ListHeaderComponent={
-          <PagingIndicator
-            conversationId={conversationId}
-            hasMore={hasOlder}
-            onRetry={loadOlder}
-          />
-        }
         ListFooterComponent={
           hasNewer ? (
             <PagingIndicator
               conversationId={conversationId}
-              hasMore
               onRetry={loadNewer}
             />
           ) : (
@@ -168,6 +137,15 @@ const MessageList = ({
           )
         }
       />
+      {/* As a list header it would shift the rows when the page arrives. */}
+      {hasOlder && isAtStart && (
+        <View className="absolute top-0 self-center">
+          <PagingIndicator
+            conversationId={conversationId}
+            onRetry={loadOlder}
+          />
+        </View>
+      )}
       {(isFarFromEnd || hasNewer) && (
         <View className="absolute bottom-3 right-3 rounded-full border border-border bg-surface">
           <IconButton

@@ -1,3 +1,4 @@
+import {Buffer} from 'node:buffer';
 import {CACHE_WRITE_DELAY_MS} from '../createThrottledWriter';
 import {CONVERSATION_ID} from '../testing/createFakeChatServer';
 import {createTestPhone, flushPromises} from '../testing/createTestPhone';
@@ -160,9 +161,9 @@ test('keeps the cache of very long messages below 2 MB', async () => {
 
   await relaunchOffline(phone);
 
-  expect(
-    new TextEncoder().encode(JSON.stringify(phone.getThread())).length,
-  ).toBeLessThan(2000000);
+  expect(Buffer.byteLength(JSON.stringify(phone.getThread()))).toBeLessThan(
+    2000000,
+  );
 });
 
 test('replaces the cached messages after a rejoin', async () => {
