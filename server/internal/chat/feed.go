@@ -1,6 +1,7 @@
 package chat
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"slices"
@@ -19,6 +20,8 @@ const (
 
 	oldestFirst = "sequence_number"
 	newestFirst = "sequence_number DESC"
+	// revisionOrder is the order of messages_changed_idx. Any other order makes the planner scan the whole conversation.
+	revisionOrder = "revision"
 )
 
 // feed reads one member's view of a conversation as of throughRevision.
@@ -79,7 +82,7 @@ func (s *Service) ListMessageChanges(
 	if afterRevision == view.throughRevision {
 		return changes, nil
 	}
-	changed, hasMoreChanged, err := view.listRows(oldestFirst, maxChangeCount,
+	changed, hasMoreChanged, err := view.listRows(revisionOrder, maxChangeCount,
 		"sequence_number <= ? AND revision > ? AND revision > sequence_number", afterRevision, afterRevision)
 	if err != nil {
 		return changes, err
@@ -91,6 +94,7 @@ func (s *Service) ListMessageChanges(
 	// A cursor ahead of the counter means that the database was restored from a backup.
 	changes.IsTruncated = hasMoreChanged || hasMoreCreated || afterRevision > view.throughRevision
 	if !changes.IsTruncated {
+		slices.SortFunc(changed, func(first, second *message) int { return cmp.Compare(first.SequenceNumber, second.SequenceNumber) })
 		changes.Messages, err = presentMessages(view.db, actor.UserID, append(changed, created...))
 	}
 	return changes, err
