@@ -53,6 +53,7 @@ const VoicemailSettingsScreen = () => {
         {hasGreeting && (
           <View className="px-3.5 py-2">
             <AudioPlayer
+              label="greeting"
               id={greetingCacheKey}
               getUri={downloadGreeting}
               durationSec={settings.greetingDurationSec}

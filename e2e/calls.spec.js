@@ -1,0 +1,484 @@
+const {
+  acceptCall,
+  dialNumber,
+  expectNoCallScreen,
+  getButton,
+  getSwitch,
+  openHistory,
+  openTonePhones,
+  placeCustomerCall,
+  readSystemCallLog,
+  setCallTimeouts,
+  waitForCustomerCall,
+} = require('./support/callActions');
+const {expectToHear, TONES_HZ} = require('./support/callAudio');
+const {
+  expect,
+  openTab,
+  refusePermission,
+  setAirplaneMode,
+  test,
+} = require('./support/fixtures');
+const {enlargeText, SMALL_VIEWPORT} = require('./support/largeText');
+const {
+  createOrganization,
+  getServerUrl,
+  requestServer,
+} = require('./support/serverApi');
+
+const DANA = {e164: '+15551230000', tone: 'dana', callerName: 'Dana Reed'};
+const LUIS = {e164: '+14155550134', tone: 'luis', callerName: 'Luis Ortega'};
+const PARK_SLOT_COUNT = 10;
+
+/** The main line rings Rosa. Opens the phones of the first phoneCount of Rosa, Ben and Mei. */
+const openOffice = async (openPhone, phoneCount) => {
+  const organization = await createOrganization({
+    companyNumbers: [{label: 'Main line', extensions: ['100']}],
+  });
+  const [rosa, ben, mei] = await openTonePhones(
+    openPhone,
+    organization.users.slice(0, phoneCount),
+  );
+  return {organization, rosa, ben, mei};
+};
+
+/** Rosa is talking to Dana. */
+const openCustomerCall = async (openPhone, phoneCount = 1) => {
+  const office = await openOffice(openPhone, phoneCount);
+  const dana = await placeCustomerCall(office.organization, DANA);
+  await acceptCall(office.rosa);
+  await expectToHear(office.rosa, ['dana']);
+  return {...office, dana};
+};
+
+/** Rosa is talking to Ben. */
+const openColleagueCall = async (openPhone, phoneCount = 2) => {
+  const office = await openOffice(openPhone, phoneCount);
+  await dialNumber(office.rosa, '201');
+  await acceptCall(office.ben);
+  await expectToHear(office.rosa, ['ben']);
+  return office;
+};
+
+const transferToBen = async (page, actionName) => {
+  await getButton(page, 'Transfer').click();
+  await getButton(page, /^Ben Okafor/).click();
+  await getButton(page, new RegExp(`^${actionName}`)).click();
+};
+
+const readRingtone = page =>
+  page.evaluate(() => {
+    const {src, paused, currentTime} =
+      window.ringwell.services.ringtonePlayer.audioElement;
+    return {src, isPlaying: !paused && currentTime > 0};
+  });
+
+const countDecodedFrames = (page, name) =>
+  page
+    .getByRole('img', {name: `Video of ${name}`})
+    .locator('video')
+    .evaluate(video => video.getVideoPlaybackQuality().totalVideoFrames);
+
+test.describe('outside calls', () => {
+  test('a dialed customer sees the company’s number, and hears the caller and their keys', async ({
+    openPhone,
+  }) => {
+    const {organization, rosa} = await openOffice(openPhone, 1);
+
+    await dialNumber(rosa, '5551230000');
+    const dana = await waitForCustomerCall(organization, DANA.e164);
+    await dana.sendCommand('answer', {toneHz: TONES_HZ.dana});
+
+    await expectToHear(rosa, ['dana']);
+    await dana.expectToHear(['rosa']);
+    await getButton(rosa, 'Keypad').click();
+    await getButton(rosa, '4').click();
+    await getButton(rosa, 'Pound').click();
+    await expect
+      .poll(dana.readCall)
+      .toMatchObject({callerName: 'Northwind', receivedDigits: '4#'});
+  });
+
+  test('a busy line says so', async ({openPhone}) => {
+    const {organization, rosa} = await openOffice(openPhone, 1);
+    await dialNumber(rosa, '5551230000');
+
+    await (
+      await waitForCustomerCall(organization, DANA.e164)
+    ).sendCommand('hangup', {reason: 'busy'});
+
+    await expect(rosa.getByText('The line is busy')).toBeVisible();
+  });
+
+  test('an emergency number opens the phone’s dialer, also offline', async ({
+    openPhone,
+  }) => {
+    const {rosa} = await openOffice(openPhone, 1);
+    await setAirplaneMode(rosa, true);
+
+    await dialNumber(rosa, '911');
+
+    await expect
+      .poll(() =>
+        rosa.evaluate(() => window.ringwell.services.linking.openedUrls),
+      )
+      .toEqual(['tel:911']);
+  });
+
+  test('acceptance 6: a blocked number does not ring or notify', async ({
+    openPhone,
+  }) => {
+    const {organization, rosa} = await openOffice(openPhone, 1);
+    const blockedCaller = {e164: '+15559870000'};
+    const firstCall = await placeCustomerCall(organization, blockedCaller);
+    await acceptCall(rosa);
+    await firstCall.sendCommand('hangup');
+    await openHistory(rosa);
+    await getButton(rosa, /^\(555\) 987-0000, Incoming/).click({delay: 700});
+    await getButton(rosa, 'Block').click();
+    await rosa
+      .getByRole('alertdialog')
+      .getByRole('button', {name: 'Block'})
+      .click();
+    await expect(rosa.getByText('(555) 987-0000 blocked')).toBeVisible();
+    await openTab(rosa, 'Chats');
+
+    await (
+      await placeCustomerCall(organization, blockedCaller)
+    ).expectState('ended');
+    // A later call proves that every event about the blocked one has arrived.
+    await placeCustomerCall(organization, DANA);
+    await expect(rosa.getByRole('heading', {name: 'Dana Reed'})).toBeVisible();
+
+    const {reportedCalls} = await readSystemCallLog(rosa);
+    expect(reportedCalls.map(call => call.handle)).toEqual([
+      blockedCaller.e164,
+      DANA.e164,
+    ]);
+    const history = await requestServer('GET', '/calls', {
+      user: organization.users[0],
+    });
+    expect(history).toMatchObject({
+      calls: [{direction: 'in'}],
+      unseenMissedCount: 0,
+    });
+  });
+
+  test('the preview’s customer phone calls in and hears the answer', async ({
+    openPhone,
+  }) => {
+    const {organization, rosa} = await openOffice(openPhone, 1);
+    const customer = await rosa.context().newPage();
+    const query = new URLSearchParams({
+      server: getServerUrl(),
+      company: organization.companyNumbers[0].e164,
+    });
+    await customer.goto(
+      `${process.env.E2E_PREVIEW_URL}/customer-phone.html?${query}`,
+    );
+
+    await getButton(customer, 'Call the company').click();
+    await acceptCall(rosa);
+
+    await expectToHear(customer, ['rosa']);
+    await getButton(customer, 'Hang up').click();
+    await expectNoCallScreen(rosa);
+  });
+});
+
+test('acceptance 12: with the recents toggle off, a call is absent from system recents', async ({
+  openPhone,
+}) => {
+  const {organization, rosa} = await openOffice(openPhone, 1);
+  await setCallTimeouts(organization, {ringMs: 500});
+  const makeCall = async extension => {
+    await dialNumber(rosa, extension);
+    await expect(rosa.getByText('Leaving a voicemail')).toBeVisible();
+    await getButton(rosa, 'End call').click();
+  };
+  await makeCall('201');
+
+  await openTab(rosa, 'Settings');
+  await getSwitch(rosa, 'Show calls in system recents').click();
+  await expect(
+    getSwitch(rosa, 'Show calls in system recents'),
+  ).not.toBeChecked();
+  await makeCall('202');
+
+  expect(await readSystemCallLog(rosa)).toMatchObject({
+    settings: {showInRecents: false},
+    recents: [{name: 'Ben Okafor'}],
+  });
+});
+
+test('the chosen ringtone plays for the next call', async ({openPhone}) => {
+  const {organization, rosa} = await openOffice(openPhone, 1);
+  await openTab(rosa, 'Settings');
+  await getButton(rosa, /^Ringtone/).click();
+  await rosa.getByRole('radio', {name: 'Chime'}).click();
+  await expect(rosa.getByRole('radio', {name: 'Chime'})).toBeChecked();
+  await getButton(rosa, 'Back').click();
+
+  await placeCustomerCall(organization, DANA);
+
+  await expect(getButton(rosa, 'Accept')).toBeVisible();
+  await expect
+    .poll(() => readRingtone(rosa))
+    .toEqual({src: expect.stringContaining('ringtone_chime'), isPlaying: true});
+});
+
+test.describe('hold', () => {
+  test('a held colleague hears music and no tone, until resumed', async ({
+    openPhone,
+  }) => {
+    const {rosa, ben} = await openColleagueCall(openPhone);
+
+    await getSwitch(rosa, 'Hold').click();
+    await expectToHear(ben, ['music']);
+    await expectToHear(rosa, []);
+
+    await getSwitch(rosa, 'Hold').click();
+    await expectToHear(ben, ['rosa']);
+  });
+
+  test('a muted call is still muted after a second call', async ({
+    openPhone,
+  }) => {
+    const {organization, rosa, dana} = await openCustomerCall(openPhone);
+    await getSwitch(rosa, 'Mute').click();
+    const luis = await placeCustomerCall(organization, LUIS);
+    await acceptCall(rosa);
+    await expectToHear(rosa, ['luis']);
+    await luis.expectToHear(['rosa']);
+
+    await getButton(rosa, 'End call').click();
+    await expect(rosa.getByRole('heading', {name: 'Dana Reed'})).toBeVisible();
+    await getSwitch(rosa, 'Hold').click();
+
+    await expectToHear(rosa, ['dana']);
+    await expect(getSwitch(rosa, 'Mute')).toBeChecked();
+    await dana.expectToHear([]);
+  });
+});
+
+test.describe('transfer', () => {
+  test('a blind transfer connects the customer to the colleague', async ({
+    openPhone,
+  }) => {
+    const {rosa, ben, dana} = await openCustomerCall(openPhone, 2);
+
+    await transferToBen(rosa, 'Transfer now');
+    await expect(ben.getByText('Transferred by Rosa Alvarez')).toBeVisible();
+    await acceptCall(ben);
+
+    await expectToHear(ben, ['dana']);
+    await dana.expectToHear(['ben']);
+    await expectNoCallScreen(rosa);
+  });
+
+  test('an attended transfer keeps the consultation from the customer', async ({
+    openPhone,
+  }) => {
+    const {rosa, ben, dana} = await openCustomerCall(openPhone, 2);
+    await transferToBen(rosa, 'Ask first');
+    await acceptCall(ben);
+    await expectToHear(ben, ['rosa']);
+    await dana.expectToHear([]);
+
+    await getButton(rosa, 'Complete transfer').click();
+
+    await expectToHear(ben, ['dana']);
+    await expect(ben.getByRole('heading', {name: 'Dana Reed'})).toBeVisible();
+    await expectNoCallScreen(rosa);
+  });
+
+  test('a transfer completed while the colleague rings returns when they decline', async ({
+    openPhone,
+  }) => {
+    const {rosa, ben} = await openCustomerCall(openPhone, 2);
+    await transferToBen(rosa, 'Ask first');
+    await getButton(rosa, 'Complete transfer').click();
+    await expect(ben.getByText('Transferred by Rosa Alvarez')).toBeVisible();
+
+    await getButton(ben, 'Decline').click();
+
+    await expect(rosa.getByText('Your transfer wasn’t answered')).toBeVisible();
+    await acceptCall(rosa);
+    await expectToHear(rosa, ['dana']);
+    await expectNoCallScreen(ben);
+  });
+});
+
+test.describe('park', () => {
+  test('a colleague picks up a parked call from its indicator', async ({
+    openPhone,
+  }) => {
+    const {rosa, ben, dana} = await openCustomerCall(openPhone, 2);
+
+    await getButton(rosa, 'Park').click();
+    await expect(rosa.getByText('Parked in slot 1')).toBeVisible();
+    await dana.expectToHear([]);
+    await getButton(ben, 'Pick up Dana Reed from slot 1').click();
+
+    await expectToHear(ben, ['dana']);
+    await dana.expectToHear(['ben']);
+    await expect(getButton(rosa, /^Pick up/)).toHaveCount(0);
+  });
+
+  test('a parked call rings the parker back', async ({openPhone}) => {
+    const {organization, rosa} = await openOffice(openPhone, 1);
+    await setCallTimeouts(organization, {parkMs: 500});
+    await placeCustomerCall(organization, DANA);
+    await acceptCall(rosa);
+
+    await getButton(rosa, 'Park').click();
+
+    await expect(
+      rosa.getByText('Nobody picked up this parked call'),
+    ).toBeVisible();
+  });
+
+  test('with ten calls parked, an eleventh gets "No free park slot" and goes on', async ({
+    openPhone,
+  }) => {
+    const {organization, rosa} = await openOffice(openPhone, 1);
+    for (let slot = 1; slot <= PARK_SLOT_COUNT; slot++) {
+      await placeCustomerCall(organization, {e164: `+1415555${1000 + slot}`});
+      await acceptCall(rosa);
+      await getButton(rosa, 'Park').click();
+      await expect(getButton(rosa, /^Pick up/)).toHaveCount(slot);
+    }
+    await placeCustomerCall(organization, DANA);
+    await acceptCall(rosa);
+
+    await getButton(rosa, 'Park').click();
+
+    await expect(rosa.getByText('No free park slot')).toBeVisible();
+    await expectToHear(rosa, ['dana']);
+  });
+});
+
+test('acceptance 7: the organizer removes one of three, whose call ends, and the list shows 2', async ({
+  openPhone,
+}) => {
+  const {rosa, ben, mei} = await openColleagueCall(openPhone, 3);
+  await getButton(rosa, 'Add').click();
+  await rosa.getByRole('checkbox', {name: /^Mei Tanaka/}).click();
+  await getButton(rosa, 'Add 1 person').click();
+  await acceptCall(mei);
+  await expectToHear(mei, ['rosa', 'ben']);
+  await expect(getButton(ben, /^Remove/)).toHaveCount(0);
+
+  await getButton(rosa, 'Remove Mei Tanaka').click();
+  await getButton(rosa, 'Remove').click();
+
+  await expectNoCallScreen(mei);
+  await expect(rosa.getByRole('listitem')).toHaveCount(2);
+  await expectToHear(mei, []);
+  await expectToHear(ben, ['rosa']);
+});
+
+test.describe('video', () => {
+  test('turned on mid-call, frames are decoded on both sides', async ({
+    openPhone,
+  }) => {
+    const {rosa, ben} = await openColleagueCall(openPhone);
+
+    await getSwitch(rosa, 'Video').click();
+    await getSwitch(ben, 'Video').click();
+
+    await expect
+      .poll(() => countDecodedFrames(ben, 'Rosa Alvarez'))
+      .toBeGreaterThan(10);
+    await expect
+      .poll(() => countDecodedFrames(rosa, 'Ben Okafor'))
+      .toBeGreaterThan(10);
+    await getSwitch(rosa, 'Video').click();
+    await expect(
+      ben.getByRole('img', {name: 'Video of Rosa Alvarez'}),
+    ).toHaveCount(0);
+  });
+
+  test('a refused camera leaves the audio working', async ({openPhone}) => {
+    const {rosa, ben} = await openColleagueCall(openPhone);
+    await refusePermission(rosa, 'camera');
+
+    await getSwitch(rosa, 'Video').click();
+
+    await expect(
+      rosa.getByRole('alertdialog', {name: 'Allow the camera'}),
+    ).toBeVisible();
+    await expectToHear(ben, ['rosa']);
+  });
+});
+
+test.describe('recovery', () => {
+  test('a call keeps its audio through a change of network', async ({
+    openPhone,
+  }) => {
+    const {rosa, ben} = await openColleagueCall(openPhone);
+
+    await setAirplaneMode(ben, true);
+    await setAirplaneMode(ben, false);
+
+    await expectToHear(ben, ['rosa']);
+    await expectToHear(rosa, ['ben']);
+  });
+
+  test('a call comes back after the app is relaunched', async ({openPhone}) => {
+    const {rosa, ben} = await openColleagueCall(openPhone);
+
+    await ben.reload();
+
+    await expect(getButton(ben, 'End call')).toBeVisible();
+    await expectToHear(ben, ['rosa']);
+    await expectToHear(rosa, ['ben']);
+  });
+
+  test('a call whose other side stays away ends with a reason', async ({
+    openPhone,
+  }) => {
+    const {organization, rosa, ben} = await openOffice(openPhone, 2);
+    await setCallTimeouts(organization, {reconnectMs: 5000});
+    await dialNumber(rosa, '201');
+    await acceptCall(ben);
+    await expectToHear(rosa, ['ben']);
+
+    await ben.close();
+
+    await expect(
+      rosa.getByText('the other person lost their connection'),
+    ).toBeVisible();
+  });
+});
+
+test('a minimized call goes on, and its bar leads back to it', async ({
+  openPhone,
+}) => {
+  const {rosa} = await openCustomerCall(openPhone);
+
+  await getButton(rosa, 'Minimize call').click();
+  await openTab(rosa, 'Calls');
+  await expectToHear(rosa, ['dana']);
+  await getButton(rosa, 'Return to call, Dana Reed').click();
+
+  await expect(getButton(rosa, 'End call')).toBeVisible();
+});
+
+test('Accept, Park and End are reachable at 200% text and 320 pt with a long name', async ({
+  openPhone,
+}) => {
+  const {organization, rosa} = await openOffice(openPhone, 1);
+  await rosa.setViewportSize(SMALL_VIEWPORT);
+  await enlargeText(rosa);
+
+  await placeCustomerCall(organization, {
+    ...DANA,
+    callerName: 'Maximiliane Featherstonehaugh-Ortega',
+  });
+
+  await expect(getButton(rosa, 'Accept')).toBeInViewport({ratio: 1});
+  await acceptCall(rosa);
+  await expect(getButton(rosa, 'Park')).toBeInViewport({ratio: 1});
+  await expect(getButton(rosa, 'End call')).toBeInViewport({ratio: 1});
+});
