@@ -3,7 +3,6 @@ package main
 import (
 	"context"
 	"net/http"
-	"net/netip"
 	"net/url"
 	"os"
 
@@ -83,19 +82,11 @@ func (d *devServer) start(ctx context.Context) (err error) {
 func allowLoopbackOrigins() echo.MiddlewareFunc {
 	return middleware.CORSWithConfig(middleware.CORSConfig{
 		UnsafeAllowOriginFunc: func(_ *echo.Context, origin string) (string, bool, error) {
-			return origin, isLoopbackOrigin(origin), nil
+			parsed, err := url.Parse(origin)
+			return origin, err == nil && config.IsLoopbackHost(parsed.Hostname()), nil
 		},
 		AllowMethods:  []string{http.MethodGet, http.MethodPost, http.MethodPut, http.MethodPatch, http.MethodDelete},
 		ExposeHeaders: []string{"*"},
 		MaxAge:        preflightMaxAgeSeconds,
 	})
-}
-
-func isLoopbackOrigin(origin string) bool {
-	parsed, err := url.Parse(origin)
-	if err != nil {
-		return false
-	}
-	address, err := netip.ParseAddr(parsed.Hostname())
-	return parsed.Hostname() == "localhost" || (err == nil && address.IsLoopback())
 }

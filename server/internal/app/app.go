@@ -6,6 +6,7 @@ import (
 	"cmp"
 	"context"
 	"log/slog"
+	"net"
 	"net/http"
 
 	"github.com/labstack/echo/v5"
@@ -17,6 +18,7 @@ import (
 	"ringwell/internal/events"
 	"ringwell/internal/httpapi"
 	"ringwell/internal/jobs"
+	"ringwell/internal/metrics"
 	"ringwell/internal/realtime"
 )
 
@@ -42,6 +44,9 @@ type App struct {
 	Bus     *events.Bus
 	Hub     *realtime.Hub
 	Jobs    *jobs.Runner
+	Metrics *metrics.Registry
+	// MetricsAddress is nil unless METRICS_ADDRESS is set.
+	MetricsAddress net.Addr
 	// Handlers is filled by the wire functions.
 	Handlers httpapi.Handlers
 	// Echo takes the routes outside the contract, which need no token.
@@ -59,6 +64,8 @@ type App struct {
 
 	backgroundTasks []func(context.Context)
 	shutdownHooks   []func(context.Context) error
+	// closers release the connections that the background tasks use.
+	closers []func()
 }
 
 // New connects to the migrated database and wires every area. The caller must then call Serve.
@@ -76,7 +83,7 @@ func New(ctx context.Context, settings config.Config, options Options) (*App, er
 	}
 	if err := a.wire(); err != nil {
 		a.stopAreas(ctx)
-		database.Close(a.DB)
+		a.closeConnections()
 		return nil, err
 	}
 	return a, nil

@@ -26,7 +26,7 @@ const (
 // shutdown hooks, closes the sockets, stops the background tasks and closes the database.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	uncancelled := context.WithoutCancel(ctx)
-	defer database.Close(a.DB)
+	defer a.closeConnections()
 	stopBackgroundTasks := a.startBackgroundTasks(uncancelled)
 	defer stopBackgroundTasks()
 	defer a.Hub.Close()
@@ -81,4 +81,11 @@ func (a *App) stopAreas(ctx context.Context) {
 			a.Logger.Error("shutdown hook failed", "error", err)
 		}
 	}
+}
+
+func (a *App) closeConnections() {
+	for _, closeConnection := range a.closers {
+		closeConnection()
+	}
+	database.Close(a.DB)
 }

@@ -41,6 +41,8 @@ func (a *App) wireSMS() error {
 	a.SMS = sms.NewService(dependencies)
 	a.Chat.SetTextCarrier(a.SMS)
 	a.Capabilities.Sms, a.Capabilities.Mms = true, a.SMS.SupportsMMS()
+	a.Metrics.AddFlag("smpp_bound", "Whether this node is bound to the SMSC.", a.SMS.IsBound)
+	a.addCountGauge("queued_texts", "Texts of all nodes that wait for the carrier.", a.SMS.CountQueued)
 	a.addOutboxWorker(SubmitSMSJob, a.SMS.SubmitSMS)
 	a.RunInBackground(func(ctx context.Context) {
 		lease.Lease{DatabaseURL: a.Config.DatabaseURL, Name: "smpp", Logger: a.Logger}.Run(ctx, a.SMS.RunSMPPLink)

@@ -7,11 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
-	"net/netip"
 	"net/url"
-	"strings"
-
-	"github.com/caarlos0/env/v11"
 )
 
 const minSecretKeyLength = 32
@@ -28,27 +24,17 @@ type Config struct {
 	TLSCertificateFile string `env:"TLS_CERTIFICATE_FILE"`
 	TLSKeyFile         string `env:"TLS_KEY_FILE"`
 	// TrustedProxies are the networks of the reverse proxies that terminate TLS and set X-Forwarded-For.
-	TrustedProxies []netip.Prefix `env:"TRUSTED_PROXIES"`
-	DataDirectory  string         `env:"DATA_DIRECTORY" envDefault:"/var/lib/ringwell"`
-	LogLevel       slog.Level     `env:"LOG_LEVEL"      envDefault:"info"`
+	TrustedProxies Networks   `env:"TRUSTED_PROXIES"`
+	DataDirectory  string     `env:"DATA_DIRECTORY" envDefault:"/var/lib/ringwell"`
+	LogLevel       slog.Level `env:"LOG_LEVEL"      envDefault:"info"`
+	// MetricsAddress is where Prometheus scrapes this node, or empty for no listener.
+	MetricsAddress string `env:"METRICS_ADDRESS"`
 
+	NATSConfig
 	AccountConfig
 	CallConfig
 	TranscriptConfig
 	SMSConfig
-}
-
-// Parse reads a Config from environment, which maps variable names to values.
-func Parse(environment map[string]string) (Config, error) {
-	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
-	if err != nil {
-		return Config{}, fmt.Errorf("read settings: %w", err)
-	}
-	if config.DatabasePoolSize < 2 {
-		return Config{}, fmt.Errorf("DATABASE_POOL_SIZE is %d, and must be at least 2", config.DatabasePoolSize)
-	}
-	config.PublicURL = strings.TrimRight(config.PublicURL, "/")
-	return config, nil
 }
 
 // Validate returns every reason why the server must not serve production traffic with c.

@@ -3,7 +3,6 @@ package config
 import (
 	"errors"
 	"fmt"
-	"net/netip"
 	"time"
 
 	"ringwell/internal/phonenumber"
@@ -22,17 +21,17 @@ type SMSConfig struct {
 	SMPPSegmentsPerSecond float64       `env:"SMPP_SEGMENTS_PER_SECOND" envDefault:"10"`
 	SMPPResponseTimeout   time.Duration `env:"SMPP_RESPONSE_TIMEOUT"    envDefault:"30s"`
 
-	MM4RelayAddress    string         `env:"MM4_RELAY_ADDRESS"`
-	MM4CarrierDomain   string         `env:"MM4_CARRIER_DOMAIN"`
-	MM4Domain          string         `env:"MM4_DOMAIN"`
-	MM4Username        string         `env:"MM4_USERNAME"`
-	MM4Password        string         `env:"MM4_PASSWORD"`
-	MM4ListenAddress   string         `env:"MM4_LISTEN_ADDRESS" envDefault:":2525"`
-	MM4CarrierNetworks []netip.Prefix `env:"MM4_CARRIER_NETWORKS"`
-	MM4UsesTLS         bool           `env:"MM4_TLS"            envDefault:"true"`
-	MM4CertificateFile string         `env:"MM4_TLS_CERTIFICATE_FILE,expand" envDefault:"${TLS_CERTIFICATE_FILE}"`
-	MM4KeyFile         string         `env:"MM4_TLS_KEY_FILE,expand"         envDefault:"${TLS_KEY_FILE}"`
-	MM4MaxPictureBytes int64          `env:"MM4_MAX_PICTURE_BYTES"           envDefault:"550000"`
+	MM4RelayAddress    string   `env:"MM4_RELAY_ADDRESS"`
+	MM4CarrierDomain   string   `env:"MM4_CARRIER_DOMAIN"`
+	MM4Domain          string   `env:"MM4_DOMAIN"`
+	MM4Username        string   `env:"MM4_USERNAME"`
+	MM4Password        string   `env:"MM4_PASSWORD"`
+	MM4ListenAddress   string   `env:"MM4_LISTEN_ADDRESS" envDefault:":2525"`
+	MM4CarrierNetworks Networks `env:"MM4_CARRIER_NETWORKS"`
+	MM4UsesTLS         bool     `env:"MM4_TLS"            envDefault:"true"`
+	MM4CertificateFile string   `env:"MM4_TLS_CERTIFICATE_FILE,expand" envDefault:"${TLS_CERTIFICATE_FILE}"`
+	MM4KeyFile         string   `env:"MM4_TLS_KEY_FILE,expand"         envDefault:"${TLS_KEY_FILE}"`
+	MM4MaxPictureBytes int64    `env:"MM4_MAX_PICTURE_BYTES"           envDefault:"550000"`
 }
 
 // maxSMPPResponseTimeout keeps one exchange well inside the claim of its outbox row.

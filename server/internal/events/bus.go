@@ -37,12 +37,7 @@ type subscription struct {
 
 // NewBus returns a Bus that delivers within this process only.
 func NewBus() *Bus {
-	return NewClusterBus(nil, slog.Default())
-}
-
-// NewClusterBus returns a Bus that also exchanges events with other nodes through transport.
-func NewClusterBus(transport Transport, logger *slog.Logger) *Bus {
-	return &Bus{logger: logger, transport: transport, subscriptions: map[string][]*subscription{}}
+	return &Bus{logger: slog.Default(), subscriptions: map[string][]*subscription{}}
 }
 
 // addSubscription never modifies a slice that getSubscriptions has returned.

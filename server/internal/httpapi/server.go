@@ -33,12 +33,12 @@ type Authenticator interface {
 
 // NewEcho returns a router with the error mapping and no routes.
 // X-Forwarded-For is honoured only on connections from trustedProxies.
-func NewEcho(logger *slog.Logger, trustedProxies []netip.Prefix) *echo.Echo {
+func NewEcho(logger *slog.Logger, trustedProxies []netip.Prefix, observe RequestObserver) *echo.Echo {
 	router := echo.New()
 	router.Logger = logger
 	router.HTTPErrorHandler = HandleError
 	router.IPExtractor = newIPExtractor(trustedProxies)
-	router.Use(middleware.Recover(), setDefaultHeaders)
+	router.Use(observeRequests(observe), middleware.Recover(), setDefaultHeaders)
 	return router
 }
 

@@ -19,6 +19,7 @@ type Func func(ctx context.Context) error
 // Add every job before calling Run.
 type Runner struct {
 	logger     *slog.Logger
+	observe    func(name string, err error)
 	scheduler  *cron.Cron
 	jobsByName map[string]*job
 }
@@ -30,9 +31,9 @@ type job struct {
 	wakeups chan struct{}
 }
 
-// NewRunner returns a Runner with no jobs.
-func NewRunner(logger *slog.Logger) *Runner {
-	return &Runner{logger: logger, scheduler: cron.New(cron.WithLocation(time.UTC)), jobsByName: map[string]*job{}}
+// NewRunner returns a Runner with no jobs. observe receives the result of each scheduled or woken run.
+func NewRunner(logger *slog.Logger, observe func(name string, err error)) *Runner {
+	return &Runner{logger: logger, observe: observe, scheduler: cron.New(cron.WithLocation(time.UTC)), jobsByName: map[string]*job{}}
 }
 
 // Schedule runs a job at the times of a cron expression such as "@every 1m" or "@hourly".
@@ -87,7 +88,9 @@ func (r *Runner) serveWakeups(ctx context.Context, scheduled *job) {
 		case <-ctx.Done():
 			return
 		case <-scheduled.wakeups:
-			if err := scheduled.runOnce(ctx); err != nil && ctx.Err() == nil {
+			err := scheduled.runOnce(ctx)
+			r.observe(scheduled.name, err)
+			if err != nil && ctx.Err() == nil {
 				r.logger.Error("job failed", "job", scheduled.name, "error", err)
 			}
 		}

@@ -27,8 +27,6 @@ type Lease struct {
 	DatabaseURL string
 	Name        string
 	Logger      *slog.Logger
-	// OnStandby, if set, is called each time another node is found to hold the lease.
-	OnStandby func()
 }
 
 // Run calls task whenever this node acquires the lease, until ctx ends. The context of task ends when
@@ -77,9 +75,6 @@ func (l Lease) acquire(ctx context.Context, connection *pgx.Conn) error {
 		err := connection.QueryRow(ctx, "SELECT pg_try_advisory_lock(hashtextextended($1, 0))", l.Name).Scan(&isAcquired)
 		if err != nil || isAcquired {
 			return err
-		}
-		if l.OnStandby != nil {
-			l.OnStandby()
 		}
 		if err := clock.Sleep(ctx, clock.System{}, retryInterval); err != nil {
 			return err

@@ -17,7 +17,6 @@ import (
 
 type contender struct {
 	isHolding        atomic.Bool
-	isOnStandby      atomic.Bool
 	acquisitionCount atomic.Int32
 	stop             func()
 }
@@ -26,11 +25,8 @@ func startContender(t *testing.T, databaseURL string) *contender {
 	ctx, cancel := context.WithCancel(t.Context())
 	var running sync.WaitGroup
 	node := &contender{stop: func() { cancel(); running.Wait() }}
-	contested := lease.Lease{
-		DatabaseURL: databaseURL, Name: "test", Logger: slog.New(slog.DiscardHandler), OnStandby: func() { node.isOnStandby.Store(true) },
-	}
 	running.Go(func() {
-		contested.Run(ctx, func(ctx context.Context) error {
+		lease.Lease{DatabaseURL: databaseURL, Name: "test", Logger: slog.New(slog.DiscardHandler)}.Run(ctx, func(ctx context.Context) error {
 			node.acquisitionCount.Add(1)
 			node.isHolding.Store(true)
 			defer node.isHolding.Store(false)
@@ -42,21 +38,24 @@ func startContender(t *testing.T, databaseURL string) *contender {
 	return node
 }
 
-func terminateSessions(t *testing.T, databaseURL string) {
+func countSessions(t *testing.T, databaseURL, query string) (sessionCount int) {
 	connection, err := pgx.Connect(t.Context(), databaseURL)
 	require.NoError(t, err)
-	_, err = connection.Exec(t.Context(),
-		"SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()")
-	require.NoError(t, err)
+	require.NoError(t, connection.QueryRow(t.Context(), query).Scan(&sessionCount))
 	require.NoError(t, connection.Close(t.Context()))
+	return sessionCount
 }
+
+const otherSessions = "FROM pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()"
 
 func TestRun_PassesTheLeaseOnOnlyWhenItsHolderStops(t *testing.T) {
 	databaseURL := databasetest.CreateURL(t)
 	first := startContender(t, databaseURL)
 	testutil.WaitUntil(t, "the first node holds the lease", first.isHolding.Load)
 	second := startContender(t, databaseURL)
-	testutil.WaitUntil(t, "the second node is on standby", second.isOnStandby.Load)
+	testutil.WaitUntil(t, "the second node has asked for the lease", func() bool {
+		return countSessions(t, databaseURL, "SELECT count(*) "+otherSessions+" AND state = 'idle' AND query NOT LIKE '%set_config%' AND query <> ''") == 2
+	})
 	require.False(t, second.isHolding.Load())
 
 	first.stop()
@@ -69,7 +68,7 @@ func TestRun_RestartsTheTaskAfterLosingTheConnection(t *testing.T) {
 	node := startContender(t, databaseURL)
 	testutil.WaitUntil(t, "the node holds the lease", node.isHolding.Load)
 
-	terminateSessions(t, databaseURL)
+	countSessions(t, databaseURL, "SELECT count(pg_terminate_backend(pid)) "+otherSessions)
 
 	testutil.WaitUntil(t, "the task runs again", func() bool { return node.acquisitionCount.Load() == 2 })
 }

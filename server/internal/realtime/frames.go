@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"io"
 	"runtime/debug"
+	"time"
 
 	"github.com/gorilla/websocket"
 
@@ -107,6 +108,7 @@ func (h *Hub) dispatchFrame(ctx context.Context, socket *Socket, encoded []byte)
 	if !ok {
 		return errUnknownFrameType.WithMessagef("frame type %.64q has no handler", frame.Type)
 	}
+	defer func(start time.Time) { h.observeFrame(frame.Type, time.Since(start)) }(time.Now())
 	return handler(ctx, socket, frame.Data)
 }
 

@@ -7,6 +7,7 @@ import (
 	"maps"
 	"slices"
 	"sync"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
@@ -24,6 +25,7 @@ const (
 // Hub holds the sockets of this node. Register handlers and hooks before it serves.
 type Hub struct {
 	logger          *slog.Logger
+	observeFrame    func(frameType string, duration time.Duration)
 	frameHandlers   map[string]frameHandler
 	connectHooks    []func(context.Context, auth.Actor)
 	disconnectHooks []func(context.Context, auth.Actor)
@@ -37,15 +39,18 @@ type Hub struct {
 }
 
 // NewHub returns a Hub that writes the deliveries of bus to its sockets.
-func NewHub(bus *events.Bus, logger *slog.Logger) *Hub {
+// observeFrame receives the time that each frame handler took.
+func NewHub(bus *events.Bus, logger *slog.Logger, observeFrame func(frameType string, duration time.Duration)) *Hub {
 	hub := &Hub{
 		logger:                logger,
+		observeFrame:          observeFrame,
 		frameHandlers:         map[string]frameHandler{},
 		socketsByUser:         socketIndex{},
 		socketsByOrganization: socketIndex{},
 	}
 	events.Deliveries.Subscribe(bus, hub.Deliver)
 	events.SessionsEnded.Subscribe(bus, hub.closeSessions)
+	events.Interrupted.Subscribe(bus, func(struct{}) { hub.RequestResync(hub.ListUserIDs()) })
 	return hub
 }
 

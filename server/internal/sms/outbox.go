@@ -82,6 +82,11 @@ func (s *Service) EnqueueText(ctx context.Context, tx *gorm.DB, text chat.Outbou
 	return gorm.G[submission](tx).CreateInBatches(ctx, &rows, len(rows))
 }
 
+// CountQueued returns the number of unfinished rows in the outbox.
+func (s *Service) CountQueued(ctx context.Context) (int64, error) {
+	return gorm.G[submission](s.DB).Where("next_attempt_at IS NOT NULL").Count(ctx, "*")
+}
+
 // submitDue claims the due rows that scope selects, oldest first, and passes each to submit. A row waits
 // for every earlier one to the same recipient, which keeps their order across retries and nodes.
 func (s *Service) submitDue(

@@ -4,6 +4,7 @@ package testutil
 
 import (
 	"context"
+	"crypto/rand"
 	"log/slog"
 	"net"
 	"sync"
@@ -57,7 +58,7 @@ func StartServer(t testing.TB, options ...Option) *Server {
 		"DATABASE_URL":       databasetest.CreateURL(t),
 		"DATABASE_POOL_SIZE": "6",
 		"DATA_DIRECTORY":     t.TempDir(),
-		"SECRET_KEY":         "ringwell-test-key-that-is-not-a-secret",
+		"SECRET_KEY":         rand.Text() + rand.Text(),
 	})
 	require.NoError(t, err)
 	logger := slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn}))
