@@ -20,8 +20,6 @@ const (
 
 	oldestFirst = "sequence_number"
 	newestFirst = "sequence_number DESC"
-	// revisionOrder is the order of messages_changed_idx. Any other order makes the planner scan the whole conversation.
-	revisionOrder = "revision"
 )
 
 // feed reads one member's view of a conversation as of throughRevision.
@@ -82,8 +80,7 @@ func (s *Service) ListMessageChanges(
 	if afterRevision == view.throughRevision {
 		return changes, nil
 	}
-	changed, hasMoreChanged, err := view.listRows(revisionOrder, maxChangeCount,
-		"sequence_number <= ? AND revision > ? AND revision > sequence_number", afterRevision, afterRevision)
+	changed, hasMoreChanged, err := view.listChangedRows(afterRevision)
 	if err != nil {
 		return changes, err
 	}
@@ -94,7 +91,6 @@ func (s *Service) ListMessageChanges(
 	// A cursor ahead of the counter means that the database was restored from a backup.
 	changes.IsTruncated = hasMoreChanged || hasMoreCreated || afterRevision > view.throughRevision
 	if !changes.IsTruncated {
-		slices.SortFunc(changed, func(first, second *message) int { return cmp.Compare(first.SequenceNumber, second.SequenceNumber) })
 		changes.Messages, err = presentMessages(view.db, actor.UserID, append(changed, created...))
 	}
 	return changes, err
@@ -138,6 +134,25 @@ func (f feed) listRows(order string, limit int, condition string, arguments ...a
 		return nil, false, fmt.Errorf("list messages of conversation %s: %w", f.conversationID, err)
 	}
 	return rows[:min(len(rows), limit)], len(rows) > limit, nil
+}
+
+// listChangedRows returns the visible rows that existed at afterRevision and changed later, oldest first.
+// It finds their ids in a query of its own: given the visible range too, the planner scans the whole conversation.
+func (f feed) listChangedRows(afterRevision int64) (rows []*message, hasMore bool, err error) {
+	var changedIDs []uuid.UUID
+	err = f.db.Model(&message{}).Limit(maxChangeCount+1).
+		Where("conversation_id = ? AND revision > ? AND revision > sequence_number", f.conversationID, afterRevision).
+		Pluck("id", &changedIDs).Error
+	if err != nil {
+		return nil, false, fmt.Errorf("list changed messages of conversation %s: %w", f.conversationID, err)
+	}
+	if len(changedIDs) > maxChangeCount {
+		return nil, true, nil
+	}
+	rows, err = listVisibleMessages(f.db, f.userID, changedIDs)
+	rows = slices.DeleteFunc(rows, func(row *message) bool { return row.SequenceNumber > afterRevision })
+	slices.SortFunc(rows, func(first, second *message) int { return cmp.Compare(first.SequenceNumber, second.SequenceNumber) })
+	return rows, false, err
 }
 
 // pageWindow is olderCount messages up to and including the sequence number boundary, and newerCount above it.
