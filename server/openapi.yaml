@@ -919,7 +919,7 @@ paths:
       operationId: importContacts
       summary: Import personal contacts from a vCard or CSV file
       description: >-
-        At most 20 MiB and 50,000 rows. Errors: import_too_large, import_too_many_rows, import_format_unknown, import_encoding_unsupported.
+        At most 20 MiB and 50,000 rows. Errors: import_too_large, import_too_many_rows, import_format_unknown.
       x-streams-body: true
       requestBody:
         required: true

@@ -12,7 +12,7 @@ import (
 	"ringwell/internal/spreadsheet"
 )
 
-// The errors of Read and of an Entry.
+// Read returns ErrUnknownFormat. The other errors belong to an Entry.
 var (
 	ErrUnknownFormat = errors.New("file is neither a vCard nor a CSV file with known column names")
 	ErrEncoding      = errors.New("text is not UTF-8 and declares no known character set")
@@ -50,7 +50,7 @@ type Entry struct {
 func Read(content []byte) (iter.Seq[Entry], error) {
 	text, err := spreadsheet.DecodeByteOrderMark(content)
 	if err != nil {
-		return nil, fmt.Errorf("%w: %w", ErrEncoding, err)
+		return nil, fmt.Errorf("%w: %w", ErrUnknownFormat, err)
 	}
 	if cardStartPattern.Match(text) {
 		return readVCards(string(text)), nil
@@ -69,7 +69,7 @@ var labelKeywords = []struct{ keyword, label string }{
 	{"primary", "Main"},
 	{"work", "Work"},
 	{"business", "Work"},
-	{"geschäftlich", "Work"},
+	{"gesch", "Work"},
 	{"dienstlich", "Work"},
 	{"home", "Home"},
 	{"privat", "Home"},

@@ -102,6 +102,24 @@ func TestRead_SplitsSeveralValuesOfOneCell(t *testing.T) {
 	require.Equal(t, []contactfile.Phone{{Label: "Work", Number: "111"}, {Label: "Work", Number: "222"}}, card.Phones)
 }
 
+func TestRead_FailsOnlyTheRowsThatWouldImportAnotherEncoding(t *testing.T) {
+	entries := readEntries(t, "Name,City\nZo\xeb,Paris\nLuis,M\xe1laga")
+
+	require.Equal(t, []error{contactfile.ErrEncoding, nil}, []error{entries[0].Err, entries[1].Err})
+}
+
+func TestRead_PutsTheMobileNumberBeforeTheFax(t *testing.T) {
+	card := readCard(t, "Name,Business Fax,Mobile Phone\nDana,111,222")
+
+	require.Equal(t, []contactfile.Phone{{Label: "Mobile", Number: "222"}, {Label: "Fax", Number: "111"}}, card.Phones)
+}
+
+func TestRead_RemovesSpreadsheetNotationFromNumbers(t *testing.T) {
+	card := readCard(t, "Name,Phone 1,Phone 2\nDana,'+12025550143,2025550199.0")
+
+	require.Equal(t, []string{"+12025550143", "2025550199"}, []string{card.Phones[0].Number, card.Phones[1].Number})
+}
+
 func TestRead_RejectsOtherFiles(t *testing.T) {
 	for _, content := range []string{"", "Invoice,Amount\n1,2", "Phone\n202-555-0143"} {
 		_, err := contactfile.Read([]byte(content))

@@ -1,12 +1,13 @@
 package contactfile
 
 import (
-	"errors"
+	"bytes"
 	"fmt"
 	"iter"
 	"regexp"
 	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"ringwell/internal/spreadsheet"
 )
@@ -24,11 +25,13 @@ var (
 	notesColumns      = []string{"notes", "note", "notizen"}
 	textColumns       = slices.Concat(firstNameColumns, middleNameColumns, lastNameColumns, fullNameColumns, companyColumns, notesColumns)
 
-	emailColumnPattern = regexp.MustCompile(`^(primary|secondary|primäre|sekundäre)?email\d*(address|adresse|value)?\d*$`)
+	emailColumnPattern = regexp.MustCompile(`^(primary|secondary|primä?re|sekundä?re)?email\d*(address|adresse|value)?\d*$`)
 	// phoneColumnPattern excludes "Phonetic First Name" and "Phone 1 - Label".
 	phoneColumnPattern = regexp.MustCompile(
-		`(phone|fax|pager|mobile|cell)(number|nummer)?\d*(value)?$|^(callback|telefon.*|mobiltel.*|tel|tel(privat|dienstlich)|fax(privat|geschäftlich))$`)
+		`(phone|fax|pager|mobile|cell)(number|nummer)?\d*(value)?$|^(callback|telefon.*|mobiltel.*|tel|tel(privat|dienstlich)|fax(privat|geschä?ftlich))$`)
 )
+
+var labelOrder = []string{"Mobile", "Main", "Work", "Home", defaultLabel, "Pager", "Fax"}
 
 func isKnownColumn(name string) bool {
 	return slices.Contains(textColumns, name) || emailColumnPattern.MatchString(name) || phoneColumnPattern.MatchString(name)
@@ -49,10 +52,8 @@ type csvLayout struct {
 }
 
 func readCSV(content []byte) (iter.Seq[Entry], error) {
-	table, err := spreadsheet.Open(content, isKnownColumn)
-	if errors.Is(err, spreadsheet.ErrEncoding) {
-		return nil, fmt.Errorf("%w: %w", ErrEncoding, err)
-	}
+	// Bytes that are not UTF-8 fail only the rows that would import them.
+	table, err := spreadsheet.Open(bytes.ToValidUTF8(content, []byte(string(utf8.RuneError))), isKnownColumn)
 	if err != nil {
 		return nil, fmt.Errorf("%w: %w", ErrUnknownFormat, err)
 	}
@@ -64,7 +65,8 @@ func readCSV(content []byte) (iter.Seq[Entry], error) {
 		for row, err := range table.Rows() {
 			entry := Entry{LineNumber: row.LineNumber, Err: ErrMalformed}
 			if err == nil {
-				entry.Card, entry.Err = layout.readCard(row.Cells), nil
+				entry.Card = layout.readCard(row.Cells)
+				entry.Err = checkEncoding(entry.Card)
 			}
 			if !yield(entry) {
 				return
@@ -93,7 +95,19 @@ func findLayout(columns []string) csvLayout {
 			layout.phones = append(layout.phones, phoneColumn{index, findIndex(prefix+"type", prefix+"label"), findLabel(column)})
 		}
 	}
+	// The first number is the one that the app dials, and Outlook lists the assistant's and the fax first.
+	slices.SortStableFunc(layout.phones, func(a, b phoneColumn) int {
+		return slices.Index(labelOrder, a.label) - slices.Index(labelOrder, b.label)
+	})
 	return layout
+}
+
+func checkEncoding(card Card) error {
+	texts := append([]string{card.FirstName, card.LastName, card.Company, card.Notes}, card.Emails...)
+	if strings.ContainsRune(strings.Join(texts, ""), utf8.RuneError) {
+		return ErrEncoding
+	}
+	return nil
 }
 
 func (l csvLayout) readCard(cells []string) Card {
@@ -116,8 +130,9 @@ func (l csvLayout) readCard(cells []string) Card {
 			label = column.label
 		}
 		for _, number := range splitValues(cells[column.index]) {
-			// Spreadsheets keep a leading plus sign as text behind an apostrophe.
-			card.Phones = append(card.Phones, Phone{Label: label, Number: strings.TrimPrefix(number, "'")})
+			// Spreadsheets put an apostrophe before a plus sign, or save the digits as a decimal number.
+			number = strings.TrimSuffix(strings.TrimPrefix(number, "'"), ".0")
+			card.Phones = append(card.Phones, Phone{Label: label, Number: number})
 		}
 	}
 	return card

@@ -2,7 +2,6 @@ package contacts
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"io"
 
@@ -28,7 +27,6 @@ var (
 	ErrImportTooLarge    = apperror.New(apperror.KindTooLarge, "import_too_large", "file exceeds the limit of 20 MiB")
 	ErrImportTooManyRows = apperror.New(apperror.KindTooLarge, "import_too_many_rows", "file exceeds the limit of 50,000 rows")
 	ErrImportFormat      = apperror.New(apperror.KindInvalid, "import_format_unknown", "file is neither a vCard nor a CSV file with known column names")
-	ErrImportEncoding    = apperror.New(apperror.KindInvalid, "import_encoding_unsupported", "file is not UTF-8; save it as CSV UTF-8")
 )
 
 // Import adds the entries of a vCard or CSV file to actor's personal contacts. An entry that cannot be
@@ -69,9 +67,6 @@ func readEntries(file io.Reader) ([]contactfile.Entry, error) {
 		return nil, ErrImportTooLarge
 	}
 	sequence, err := contactfile.Read(content)
-	if errors.Is(err, contactfile.ErrEncoding) {
-		return nil, ErrImportEncoding
-	}
 	if err != nil {
 		return nil, ErrImportFormat
 	}

@@ -122,10 +122,9 @@ func TestImport_RefusesAWholeFileWithTheCause(t *testing.T) {
 		content string
 		status  int
 	}{
-		"import_too_large":            {strings.Repeat("a", contacts.MaxImportBytes+1), http.StatusRequestEntityTooLarge},
-		"import_too_many_rows":        {"Name\n" + strings.Repeat("a\n", contacts.MaxImportRowCount+1), http.StatusRequestEntityTooLarge},
-		"import_format_unknown":       {"Invoice,Amount\n1,2", http.StatusBadRequest},
-		"import_encoding_unsupported": {"Name\nZo\xeb", http.StatusBadRequest},
+		"import_too_large":      {strings.Repeat("a", contacts.MaxImportBytes+1), http.StatusRequestEntityTooLarge},
+		"import_too_many_rows":  {"Name\n" + strings.Repeat("a\n", contacts.MaxImportRowCount+1), http.StatusRequestEntityTooLarge},
+		"import_format_unknown": {"Invoice,Amount\n1,2", http.StatusBadRequest},
 	} {
 		t.Run(code, func(t *testing.T) {
 			uploadFile(t, f.Ben, testCase.content).RequireError(t, testCase.status, code)

@@ -5,7 +5,8 @@ const REASON_TEXTS = {
   duplicate: 'Already in your contacts',
   empty: 'No name, number or email',
   malformed: 'This entry is damaged',
-  encoding: 'Unknown text encoding; export it as UTF-8',
+  encoding:
+    'Its accented letters use an older encoding. Save the file as UTF-8 and import it again.',
   invalid_number: 'A number can’t be dialed, so it’s in Notes',
   invalid_email: 'An email isn’t valid, so it’s in Notes',
   truncated: 'Very long text was shortened',

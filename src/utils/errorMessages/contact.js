@@ -10,6 +10,4 @@ export const contactErrorMessages = {
     'This file has more than 50,000 contacts. Split it and import each part.',
   import_format_unknown:
     'This isn’t a contacts file. Choose a vCard (.vcf), or a CSV file whose first row names columns such as First Name and Phone.',
-  import_encoding_unsupported:
-    'This file uses an older text encoding. Open it in a spreadsheet, save it as “CSV UTF-8” and try again.',
 };
