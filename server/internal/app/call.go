@@ -12,6 +12,7 @@ import (
 	"ringwell/internal/call/pbx"
 	"ringwell/internal/files"
 	"ringwell/internal/httpapi"
+	"ringwell/internal/lease"
 	"ringwell/internal/presence"
 	"ringwell/internal/reachability"
 	"ringwell/internal/realtime"
@@ -32,6 +33,7 @@ type CallServices struct {
 	Presence     *presence.Service
 	Reachability *reachability.Service
 	Voicemail    *voicemail.Service
+	Telephony    *telephony.Supervisor
 }
 
 func (a *App) wireCall() error {
@@ -79,8 +81,19 @@ func (a *App) wirePresence() {
 	a.OnShutdown(a.Presence.Close)
 }
 
-func (a *App) wireTelephony() error {
-	runtime, err := telephony.Start(context.Background(), telephony.Options{
+func (a *App) wireTelephony() (err error) {
+	if a.Telephony, err = a.startTelephony(context.Background()); err != nil {
+		return err
+	}
+	a.OnShutdown(a.Telephony.Close)
+	// A call needs no socket, and its socket may be on another node, so the hub's own check is not enough.
+	return a.Jobs.Schedule("check call sessions", "@every "+realtime.CheckInterval.String(), func(ctx context.Context) error {
+		return a.closeEndedSessions(ctx, a.Telephony.ListActors())
+	})
+}
+
+func (a *App) startTelephony(ctx context.Context) (*telephony.Supervisor, error) {
+	options := telephony.Options{
 		Settings:     a.Config.CallConfig,
 		Logger:       a.Logger,
 		Clock:        a.Clock,
@@ -91,9 +104,9 @@ func (a *App) wireTelephony() error {
 		Reachability: a.Reachability,
 		Voicemail:    a.Voicemail,
 		Transcripts:  a.Transcripts,
-	})
-	if err == nil {
-		a.OnShutdown(runtime.Close)
 	}
-	return err
+	if a.Config.NATSURL == "" {
+		return telephony.StartAlone(ctx, options)
+	}
+	return telephony.StartWithLease(ctx, options, lease.Lease{DatabaseURL: a.Config.DatabaseURL, Name: "telephony", Logger: a.Logger}), nil
 }

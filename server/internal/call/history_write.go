@@ -12,6 +12,7 @@ import (
 	"ringwell/internal/call/pbx"
 	"ringwell/internal/events"
 	"ringwell/internal/optional"
+	"ringwell/internal/organization"
 )
 
 // MissedCalls announces, on the node that stored it, each missed call that its user did not decline.
@@ -81,8 +82,9 @@ func (h *History) Discard(ctx context.Context, record pbx.Record) error {
 	return nil
 }
 
-// EndStaleCalls ends the rows that a crashed server left in progress. Their duration is unknown and stays 0.
-// Only the node that is about to run the state machine may call it.
+// EndStaleCalls ends the rows that a crashed node left in progress, whose duration is unknown, and tells the
+// devices on the surviving nodes that no call or park slot remains. Only the node that is about to run the
+// state machine may call it.
 func (h *History) EndStaleCalls(ctx context.Context) error {
 	err := gorm.G[callRow](h.db).Exec(ctx, `
 		UPDATE calls SET
@@ -91,6 +93,13 @@ func (h *History) EndStaleCalls(ctx context.Context) error {
 		WHERE state <> 'ended'`, apitypes.CallEndReasonServerRestart)
 	if err != nil {
 		return fmt.Errorf("end stale calls: %w", err)
+	}
+	var organizationIDs []uuid.UUID
+	if err := h.db.WithContext(ctx).Model(&organization.Organization{}).Pluck("id", &organizationIDs).Error; err != nil {
+		return fmt.Errorf("list organizations: %w", err)
+	}
+	for _, organizationID := range organizationIDs {
+		h.bus.SendToOrganization(organizationID, pbx.FrameList, apitypes.CallList{Calls: []apitypes.CallSnapshot{}, ParkSlots: []apitypes.ParkSlot{}})
 	}
 	return nil
 }

@@ -10,6 +10,7 @@ import (
 	"ringwell/internal/apitypes"
 	"ringwell/internal/call/pbx"
 	"ringwell/internal/media/mediatest"
+	"ringwell/internal/organization"
 	"ringwell/internal/testutil"
 	"ringwell/internal/testutil/calltest"
 )
@@ -75,4 +76,17 @@ func TestRemoveParticipant_SilencesThatPartyForTheOthers(t *testing.T) {
 
 	mediatest.WaitForFrequencies(t, rosaPhone, calltest.BenToneHz)
 	mediatest.WaitForFrequencies(t, meiPhone)
+}
+
+func TestCall_EndsWhenADeactivatedUserHasNoSocket(t *testing.T) {
+	f := calltest.Start(t)
+	callID := f.Mei.StartCall(t, f.Ben.ToTarget())
+	f.Ben.Answer(t)
+	f.Ben.Socket.Close()
+	require.NoError(t, organization.SetUserActive(t.Context(), f.Server.DB, f.Ben.User.User, false))
+
+	require.NoError(t, f.Server.Jobs.RunNow(t.Context(), "check call sessions"))
+
+	ended := f.Mei.WaitForState(t, callID, apitypes.CallStateEnded)
+	assert.Equal(t, new(apitypes.CallEndReasonRemoteHungUp), ended.EndReason)
 }

@@ -42,9 +42,9 @@ type Runtime struct {
 	stopServing func()
 }
 
-// Start ends the calls that an earlier Runtime left behind, binds the media and SIP ports, and serves the
-// call commands of every node.
-func Start(ctx context.Context, options Options) (*Runtime, error) {
+// startRuntime ends the calls that an earlier Runtime left behind, binds the media and SIP ports, and serves
+// the call commands of every node.
+func startRuntime(ctx context.Context, options Options) (*Runtime, error) {
 	if err := options.History.EndStaleCalls(ctx); err != nil {
 		return nil, err
 	}
@@ -64,7 +64,7 @@ func Start(ctx context.Context, options Options) (*Runtime, error) {
 	})
 	r.media.engine, r.media.machine = engine, r.machine
 	if err := r.acceptCalls(ctx); err != nil {
-		return nil, errors.Join(err, r.Close(ctx))
+		return nil, errors.Join(err, r.close(ctx))
 	}
 	return r, nil
 }
@@ -80,8 +80,8 @@ func (r *Runtime) acceptCalls(ctx context.Context) error {
 	return err
 }
 
-// Close ends every call, releases the ports, and stores the pending history and voicemail until ctx ends.
-func (r *Runtime) Close(ctx context.Context) error {
+// close ends every call, releases the ports, and stores the pending history and voicemail until ctx ends.
+func (r *Runtime) close(ctx context.Context) error {
 	r.stopServing()
 	r.machine.Close()
 	trunkErr := r.trunk.close()

@@ -123,7 +123,7 @@ func (m *Machine) HandleVideoSlotsChanged(legID uuid.UUID, slots []apitypes.Call
 // updateDeviceLeg is updateLeg for events that concern only a leg with a WebRTC connection.
 func (m *Machine) updateDeviceLeg(legID uuid.UUID, transition func(*leg)) {
 	m.updateLeg(legID, func(l *leg) {
-		if !l.isTrunk && l.hasJoined() {
+		if l.hasDevice() {
 			transition(l)
 		}
 	})

@@ -83,7 +83,7 @@ func (m *Machine) emitAnsweredElsewhere(l *leg, sessionID uuid.UUID) {
 }
 
 func (m *Machine) emitMediaState(l *leg) {
-	if l.isTrunk || l.isInvited {
+	if !l.hasDevice() {
 		return
 	}
 	state := l.buildMediaState()

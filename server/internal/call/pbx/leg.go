@@ -64,6 +64,11 @@ func (l *leg) isRinging() bool   { return l.isInvited && !l.isSilenced() }
 func (l *leg) isMobile() bool    { return l.isTrunk && l.party.IsColleague() }
 func (l *leg) isOutbound() bool  { return l.isTrunk && !l.isCaller }
 
+// hasDevice reports whether the leg is connected to an app.
+func (l *leg) hasDevice() bool {
+	return !l.isTrunk && l.hasJoined()
+}
+
 // isListed reports whether the leg appears among the participants of its call.
 func (l *leg) isListed() bool {
 	return l.hasJoined() || (l.isRinging() && !l.isMobile())

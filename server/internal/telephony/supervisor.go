@@ -1,0 +1,82 @@
+package telephony
+
+import (
+	"context"
+	"sync"
+	"sync/atomic"
+	"time"
+
+	"ringwell/internal/auth"
+	"ringwell/internal/lease"
+)
+
+// closeTimeout is how long a Runtime that stops may spend on storing its last results.
+const closeTimeout = 5 * time.Second
+
+// Supervisor owns the Runtime of this node, if it has one.
+type Supervisor struct {
+	runtime atomic.Pointer[Runtime]
+	cancel  context.CancelFunc
+	tasks   sync.WaitGroup
+}
+
+// StartAlone starts the Runtime of a deployment with one node, where calls survive a database outage.
+func StartAlone(ctx context.Context, options Options) (*Supervisor, error) {
+	runtime, err := startRuntime(ctx, options)
+	if err != nil {
+		return nil, err
+	}
+	s := &Supervisor{cancel: func() {}}
+	s.runtime.Store(runtime)
+	return s, nil
+}
+
+// StartWithLease runs a Runtime whenever this node holds telephonyLease. Losing the lease ends the calls.
+func StartWithLease(ctx context.Context, options Options, telephonyLease lease.Lease) *Supervisor {
+	ctx, cancel := context.WithCancel(ctx)
+	s := &Supervisor{cancel: cancel}
+	s.tasks.Go(func() {
+		telephonyLease.Run(ctx, func(leaseContext context.Context) error { return s.runUntilDone(leaseContext, options) })
+	})
+	return s
+}
+
+// IsRunning reports whether this node runs the calls.
+func (s *Supervisor) IsRunning() bool {
+	return s.runtime.Load() != nil
+}
+
+// ListActors returns the devices that are connected to a call on this node.
+func (s *Supervisor) ListActors() []auth.Actor {
+	if runtime := s.runtime.Load(); runtime != nil {
+		return runtime.machine.ListActors()
+	}
+	return nil
+}
+
+// Close ends the calls of this node and gives up the lease.
+func (s *Supervisor) Close(ctx context.Context) error {
+	s.cancel()
+	s.tasks.Wait()
+	return s.closeRuntime(ctx)
+}
+
+func (s *Supervisor) runUntilDone(ctx context.Context, options Options) error {
+	runtime, err := startRuntime(ctx, options)
+	if err != nil {
+		return err
+	}
+	s.runtime.Store(runtime)
+	<-ctx.Done()
+	return s.closeRuntime(context.WithoutCancel(ctx))
+}
+
+func (s *Supervisor) closeRuntime(ctx context.Context) error {
+	runtime := s.runtime.Swap(nil)
+	if runtime == nil {
+		return nil
+	}
+	ctx, cancel := context.WithTimeout(ctx, closeTimeout)
+	defer cancel()
+	return runtime.close(ctx)
+}
