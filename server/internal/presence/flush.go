@@ -21,10 +21,15 @@ const NodeTimeout = 3 * FlushInterval
 type uuidArray = database.Array[uuid.UUID]
 
 // Flush renews this node, removes the nodes that have died, stores the local changes and announces them.
-// Calls must not overlap. Changes that fail are kept for the next call.
+// Changes that fail are kept for the next call.
 func (s *Service) Flush(ctx context.Context) error {
 	if err := s.flushLimiter.Wait(ctx); err != nil {
 		return fmt.Errorf("wait to flush presence: %w", err)
+	}
+	s.flushMutex.Lock()
+	defer s.flushMutex.Unlock()
+	if s.isClosed {
+		return nil
 	}
 	if err := s.renewNode(ctx); err != nil {
 		return err
@@ -35,8 +40,11 @@ func (s *Service) Flush(ctx context.Context) error {
 	return s.flushChanges(ctx)
 }
 
-// Close removes this node, and announces the users who are offline as a result.
+// Close removes this node for good, and announces the users who are offline as a result.
 func (s *Service) Close(ctx context.Context) error {
+	s.flushMutex.Lock()
+	defer s.flushMutex.Unlock()
+	s.isClosed = true
 	if err := s.removeNodes(ctx, "id = ?", s.nodeID); err != nil {
 		return err
 	}

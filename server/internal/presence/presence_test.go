@@ -138,6 +138,16 @@ func TestFlush_RestoresTheUsersOfANodeThatWasPresumedDead(t *testing.T) {
 	assert.Len(t, c.flushAndList(t), 1)
 }
 
+func TestClose_RemovesTheUsersOfTheNodeForGood(t *testing.T) {
+	c := createCluster(t, 1)
+	c.second.AddSocket(c.Users[0].ID)
+	c.flushAndList(t)
+
+	require.NoError(t, c.second.Close(t.Context()))
+
+	assert.Empty(t, c.flushAndList(t))
+}
+
 func TestFlush_AsksForAReloadAfterAMassReconnect(t *testing.T) {
 	c := createCluster(t, presence.MaxChangesPerFrame+1)
 	for _, user := range c.Users {

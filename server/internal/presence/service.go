@@ -5,6 +5,7 @@ package presence
 import (
 	"context"
 	"fmt"
+	"sync"
 
 	"github.com/google/uuid"
 	"golang.org/x/time/rate"
@@ -37,6 +38,9 @@ type Service struct {
 	nodeID       uuid.UUID
 	flushLimiter *rate.Limiter
 	local        *localState
+	// flushMutex orders Flush and Close, and guards isClosed.
+	flushMutex sync.Mutex
+	isClosed   bool
 	// OnChange is called whenever Flush has new work. Set it before the first change; it must not block.
 	OnChange func()
 }

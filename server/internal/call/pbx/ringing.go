@@ -106,7 +106,7 @@ func (m *Machine) joinBridge(l *leg) {
 		m.endCompetingInvitations(l)
 		b.transferor = nil
 		m.releaseParkSlot(b)
-		m.reportUnanswered(b, nil)
+		m.retractMissedCalls(b)
 	}
 	for _, joined := range b.listJoinedLegs() {
 		m.markAnswered(joined)
@@ -124,6 +124,15 @@ func (m *Machine) endCompetingInvitations(winner *leg) {
 			m.endLeg(l, apitypes.CallEndReasonAnsweredElsewhere)
 		}
 	}
+}
+
+// retractMissedCalls corrects the rows of ring group members who declined before a colleague answered.
+func (m *Machine) retractMissedCalls(b *bridge) {
+	for _, record := range b.missedRecords {
+		record.Direction = apitypes.CallDirectionIn
+		m.observer.SaveRecord(record)
+	}
+	b.missedRecords = nil
 }
 
 func (m *Machine) markAnswered(l *leg) {

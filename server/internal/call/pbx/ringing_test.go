@@ -180,6 +180,17 @@ func TestRingGroup_LogsNoMissedCallForTheOthers(t *testing.T) {
 	assert.Empty(t, f.rosa.listRecords())
 }
 
+func TestRingGroup_LogsNoMissedCallForAMemberWhoDeclined(t *testing.T) {
+	f := newFixture(t)
+	f.receiveCall(danaNumber, f.ben.toDestination(), f.mei.toDestination())
+	f.ben.decline()
+
+	f.mei.answer()
+
+	require.Len(t, f.ben.listRecords(), 1)
+	assert.Equal(t, apitypes.CallDirectionIn, f.ben.listRecords()[0].Direction)
+}
+
 func TestRingGroup_KeepsRingingAfterOneDecline(t *testing.T) {
 	f := newFixture(t)
 	danaLegID := f.receiveCall(danaNumber, f.ben.toDestination(), f.mei.toDestination())
