@@ -1817,7 +1817,7 @@ components:
         endReason: {$ref: '#/components/schemas/CallEndReason'}
     CallList:
       description: >-
-        Payload of `call:list`, the reply to the app's `call:sync`, which has no data. A call of the app that is not listed has ended. Outstanding offers are sent again after it.
+        Payload of `call:list`, the reply to the app's `call:sync`, which has no data. A call of the app that is not listed has ended. Outstanding offers are sent again after it. A node that takes over the calls sends an empty list unasked.
       type: object
       required: [calls, parkSlots]
       properties:

@@ -106,7 +106,7 @@ func (a *App) startTelephony(ctx context.Context) (*telephony.Supervisor, error)
 		Transcripts:  a.Transcripts,
 	}
 	if a.Config.NATSURL == "" {
-		return telephony.StartAlone(ctx, options)
+		return telephony.StartWithoutLease(ctx, options)
 	}
 	return telephony.StartWithLease(ctx, options, lease.Lease{DatabaseURL: a.Config.DatabaseURL, Name: "telephony", Logger: a.Logger}), nil
 }

@@ -56,6 +56,16 @@ func TestInbound_DropsABlockedCallerWithoutRingOrHistory(t *testing.T) {
 	assert.Empty(t, f.Rosa.ListHistory(t).Calls)
 }
 
+func TestRouteInbound_LogsABlockedCall(t *testing.T) {
+	f := calltest.Start(t)
+	blockCustomer(t, f.Ben)
+
+	_, err := routeCustomerCall(t, f, f.AddRoutedNumber(t, f.Ben))
+
+	require.ErrorIs(t, err, call.ErrNoRecipient)
+	assert.Contains(t, string(f.Ben.Get(t, "/blocked-attempts").Body), calltest.CustomerNumber)
+}
+
 func TestRouteInbound_StillRingsTheColleaguesOfABlockingUser(t *testing.T) {
 	f := calltest.Start(t)
 	blockCustomer(t, f.Ben)

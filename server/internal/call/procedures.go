@@ -45,25 +45,25 @@ func (p voidProcedure[Command]) run(ctx context.Context, bus *events.Bus, comman
 // ServeCommands directs the commands of every node to machine until stop is called.
 func ServeCommands(bus *events.Bus, machine *pbx.Machine) (stop func(), err error) {
 	r := &registry{bus: bus}
-	register(r, startProcedure, machine.Start)
-	register(r, answerProcedure, machine.Answer)
-	register(r, controlsProcedure, machine.UpdateControls)
-	register(r, retrieveProcedure, machine.Retrieve)
-	register(r, inviteProcedure, machine.Invite)
-	register(r, mergeProcedure, machine.Merge)
-	register(r, greetingProcedure, machine.RecordGreeting)
-	register(r, parkProcedure, machine.Park)
-	register(r, remotePartyProcedure, machine.GetRemoteParty)
-	registerVoid(r, endProcedure, machine.End)
-	registerVoid(r, digitsProcedure, machine.SendDigits)
-	registerVoid(r, blindTransferProcedure, machine.TransferBlind)
-	registerVoid(r, attendedTransferProcedure, machine.TransferAttended)
-	registerVoid(r, removeProcedure, machine.RemoveParticipant)
-	registerVoid(r, endConferenceProcedure, machine.EndConference)
-	registerVoid(r, verificationProcedure, machine.VerifyMobile)
-	registerVoid(r, synchronizeProcedure, machine.Synchronize)
-	registerVoid(r, sdpAnswerProcedure, machine.ApplyAnswer)
-	registerVoid(r, reconnectProcedure, machine.Reconnect)
+	registerHandler(r, startProcedure, machine.Start)
+	registerHandler(r, answerProcedure, machine.Answer)
+	registerHandler(r, controlsProcedure, machine.UpdateControls)
+	registerHandler(r, retrieveProcedure, machine.Retrieve)
+	registerHandler(r, inviteProcedure, machine.Invite)
+	registerHandler(r, mergeProcedure, machine.Merge)
+	registerHandler(r, greetingProcedure, machine.RecordGreeting)
+	registerHandler(r, parkProcedure, machine.Park)
+	registerHandler(r, remotePartyProcedure, machine.GetRemoteParty)
+	registerVoidHandler(r, endProcedure, machine.End)
+	registerVoidHandler(r, digitsProcedure, machine.SendDigits)
+	registerVoidHandler(r, blindTransferProcedure, machine.TransferBlind)
+	registerVoidHandler(r, attendedTransferProcedure, machine.TransferAttended)
+	registerVoidHandler(r, removeProcedure, machine.RemoveParticipant)
+	registerVoidHandler(r, endConferenceProcedure, machine.EndConference)
+	registerVoidHandler(r, verificationProcedure, machine.VerifyMobile)
+	registerVoidHandler(r, synchronizeProcedure, machine.Synchronize)
+	registerVoidHandler(r, sdpAnswerProcedure, machine.ApplyAnswer)
+	registerVoidHandler(r, reconnectProcedure, machine.Reconnect)
 	r.stopFuncs = append(r.stopFuncs, events.SessionsEnded.Subscribe(bus, func(end events.SessionEnd) {
 		machine.EndSessions(end.SessionIDs)
 	}))
@@ -87,7 +87,7 @@ func (r *registry) stop() {
 	}
 }
 
-func register[Command, Result any](r *registry, procedure events.Procedure[Command, Result], handler func(Command) (Result, error)) {
+func registerHandler[Command, Result any](r *registry, procedure events.Procedure[Command, Result], handler func(Command) (Result, error)) {
 	stop, err := procedure.Handle(r.bus, func(_ context.Context, command Command) (Result, error) { return handler(command) })
 	if err != nil {
 		r.err = errors.Join(r.err, err)
@@ -96,8 +96,8 @@ func register[Command, Result any](r *registry, procedure events.Procedure[Comma
 	r.stopFuncs = append(r.stopFuncs, stop)
 }
 
-func registerVoid[Command any](r *registry, procedure voidProcedure[Command], handler func(Command) error) {
-	register(r, events.Procedure[Command, struct{}](procedure), func(command Command) (struct{}, error) {
+func registerVoidHandler[Command any](r *registry, procedure voidProcedure[Command], handler func(Command) error) {
+	registerHandler(r, events.Procedure[Command, struct{}](procedure), func(command Command) (struct{}, error) {
 		return struct{}{}, handler(command)
 	})
 }

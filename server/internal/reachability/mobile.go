@@ -51,7 +51,7 @@ func (s *Service) VerifyMobile(ctx context.Context, actor auth.Actor, number str
 func (s *Service) CompleteVerification(ctx context.Context, verification pbx.Verification, isVerified bool) error {
 	number := verification.Call.To
 	if isVerified {
-		if _, err := s.applyChanges(ctx, verification.UserID, assign("mobile_number", number), assign("rings_mobile", true)); err != nil {
+		if _, err := s.applyChanges(ctx, verification.UserID, assignColumn("mobile_number", number), assignColumn("rings_mobile", true)); err != nil {
 			return err
 		}
 	}
@@ -61,7 +61,7 @@ func (s *Service) CompleteVerification(ctx context.Context, verification pbx.Ver
 
 // DeleteMobile forgets the mobile number of userID.
 func (s *Service) DeleteMobile(ctx context.Context, userID uuid.UUID) (apitypes.Reachability, error) {
-	return s.applyChanges(ctx, userID, assign[*string]("mobile_number", nil), assign("rings_mobile", false))
+	return s.applyChanges(ctx, userID, assignColumn[*string]("mobile_number", nil), assignColumn("rings_mobile", false))
 }
 
 // countVerification counts an attempt in the user's current one-hour window, on whichever node it arrives.

@@ -89,13 +89,13 @@ func (s *Service) Update(ctx context.Context, userID uuid.UUID, request apitypes
 		if requested.IsEnabled && requested.Until != nil && !requested.Until.After(s.clock.Now()) {
 			return apitypes.Reachability{}, apperror.NewInvalidField("doNotDisturb.until", "must be in the future")
 		}
-		changes = append(changes, assign("is_do_not_disturb", requested.IsEnabled), assign("do_not_disturb_until", requested.Until))
+		changes = append(changes, assignColumn("is_do_not_disturb", requested.IsEnabled), assignColumn("do_not_disturb_until", requested.Until))
 	}
 	if request.RingsMobile != nil {
-		changes = append(changes, assign("rings_mobile", *request.RingsMobile))
+		changes = append(changes, assignColumn("rings_mobile", *request.RingsMobile))
 	}
 	if request.EmailsMissedCalls != nil {
-		changes = append(changes, assign("emails_missed_calls", *request.EmailsMissedCalls))
+		changes = append(changes, assignColumn("emails_missed_calls", *request.EmailsMissedCalls))
 	}
 	if len(changes) == 0 {
 		return s.Get(ctx, userID)
@@ -149,6 +149,6 @@ func (s *Service) applyChanges(ctx context.Context, userID uuid.UUID, changes ..
 	return s.Announce(ctx, userID)
 }
 
-func assign[T any](column string, value T) clause.Assignment {
+func assignColumn[T any](column string, value T) clause.Assignment {
 	return clause.Assignment{Column: clause.Column{Name: column}, Value: value}
 }

@@ -20,8 +20,8 @@ type Supervisor struct {
 	tasks   sync.WaitGroup
 }
 
-// StartAlone starts the Runtime of a deployment with one node, where calls survive a database outage.
-func StartAlone(ctx context.Context, options Options) (*Supervisor, error) {
+// StartWithoutLease starts the Runtime of a deployment with one node, where calls survive a database outage.
+func StartWithoutLease(ctx context.Context, options Options) (*Supervisor, error) {
 	runtime, err := startRuntime(ctx, options)
 	if err != nil {
 		return nil, err

@@ -42,7 +42,8 @@ func (m *Machine) recordRemoval(removed *leg) {
 
 // hasRecord is false for outside parties, for a mobile that has not accepted, and for recording a greeting.
 func (l *leg) hasRecord() bool {
-	return l.party.IsColleague() && !(l.isTrunk && l.isInvited) && l.bridge.getPurpose() != apitypes.CallPurposeGreeting
+	isUnacceptedMobile := l.isMobile() && l.isInvited
+	return l.party.IsColleague() && !isUnacceptedMobile && l.bridge.getPurpose() != apitypes.CallPurposeGreeting
 }
 
 func (m *Machine) emitRecord(l *leg) {
@@ -77,6 +78,10 @@ func (l *leg) buildRecord() Record {
 	}
 	if l.hasEnded() {
 		record.Peers = l.peers
+	}
+	// A caller who reached only voicemail was not answered, however the message ended.
+	if l.hasEnded() && len(l.peers) == 0 && l.bridge.recording != nil {
+		record.EndReason = apitypes.CallEndReasonNoAnswer
 	}
 	return record
 }

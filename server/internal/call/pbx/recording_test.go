@@ -91,6 +91,7 @@ func TestVoicemail_CountsAsUnansweredForTheCaller(t *testing.T) {
 	f.mei.end(callID)
 
 	assert.Zero(t, f.observer.records[callID].AnsweredAt)
+	assert.Equal(t, apitypes.CallEndReasonNoAnswer, f.observer.records[callID].EndReason)
 }
 
 func TestRecordGreeting_SavesOnHangUpWithoutAHistoryRow(t *testing.T) {

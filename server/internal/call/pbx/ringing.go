@@ -114,11 +114,11 @@ func (m *Machine) joinBridge(l *leg) {
 	m.markChanged(b)
 }
 
-func (m *Machine) endCompetingInvitations(winner *leg) {
-	for _, l := range winner.bridge.legs {
+func (m *Machine) endCompetingInvitations(accepted *leg) {
+	for _, l := range accepted.bridge.legs {
 		switch {
 		case l.hasJoined():
-		case winner.isMobile() && l.party.isSameAs(winner.party):
+		case accepted.isMobile() && l.party.isSameAs(accepted.party):
 			m.endLeg(l, apitypes.CallEndReasonAnsweredOnMobile)
 		default:
 			m.endLeg(l, apitypes.CallEndReasonAnsweredElsewhere)
