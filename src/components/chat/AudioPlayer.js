@@ -19,7 +19,7 @@ const FLAT_WAVEFORM = [0];
 const AudioPlayer = ({
   id,
   getUri,
-  durationSec,
+  durationSec = 0,
   waveform = FLAT_WAVEFORM,
   label = 'voice message',
   color = 'link',

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {useViewer} from '../../hooks/chat/useViewer';
+import {useIsOffline} from '../../hooks/useRuntime';
 import {useStartCall} from '../../hooks/useStartCall';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
@@ -7,6 +8,7 @@ import ChipRow from '../ChipRow';
 /** A dial button for each external participant of an SMS thread. */
 const DialChips = ({numbers}) => {
   const startCall = useStartCall();
+  const isOffline = useIsOffline();
   const {getName} = useViewer();
 
   return (
@@ -16,6 +18,7 @@ const DialChips = ({numbers}) => {
           <Chip
             key={e164}
             icon="call"
+            disabled={isOffline}
             label={getName({e164})}
             aria-label={`Call ${getName({e164})}`}
             onPress={() => startCall({number: e164})}

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import CompanyNumberPicker from '../../components/chat/CompanyNumberPicker';
 import SubmitBar from '../../components/chat/SubmitBar';
 import PeoplePicker from '../../components/contact/PeoplePicker';
@@ -7,25 +7,38 @@ import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useSession, useStore} from '../../hooks/useRuntime';
+import {findCompanyNumber} from '../../stores/chat/conversationSelectors';
 import {MAX_SMS_RECIPIENT_COUNT} from '../../utils/chat/limits';
 
 const RECIPIENT_SOURCES = ['contacts', 'groups', 'numbers'];
 
 const RecipientForm = ({companyNumbers, initialNumbers = [], onOpened}) => {
   const openSmsThread = useStore('conversations', state => state.openSmsThread);
-  const [companyNumber, setCompanyNumber] = useState(companyNumbers[0].e164);
+  const [chosenNumber, setChosenNumber] = useState(null);
   const [selection, setSelection] = useState(
     initialNumbers.map(e164 => ({e164})),
   );
 
-  const {runAction, isPending} = useAsyncAction(async () =>
-    onOpened(
-      await openSmsThread({
-        companyNumber,
-        externalNumbers: selection.map(({e164}) => e164),
-      }),
-    ),
+  const externalNumbers = selection.map(({e164}) => e164);
+  const usedNumber = useStore('conversations', state =>
+    findCompanyNumber(state, externalNumbers),
   );
+  const companyNumber = chosenNumber ?? usedNumber ?? companyNumbers[0].e164;
+
+  const {runAction, isPending} = useAsyncAction(async () =>
+    onOpened(await openSmsThread({companyNumber, externalNumbers})),
+  );
+
+  // With the recipients given and no number to choose, the form has nothing to ask.
+  const skipForm = useEffectEvent(() => {
+    if (
+      initialNumbers.length > 0 &&
+      (usedNumber || companyNumbers.length === 1)
+    ) {
+      runAction();
+    }
+  });
+  useEffect(() => skipForm(), []);
 
   return (
     <>
@@ -33,7 +46,7 @@ const RecipientForm = ({companyNumbers, initialNumbers = [], onOpened}) => {
       <CompanyNumberPicker
         companyNumbers={companyNumbers}
         value={companyNumber}
-        onChange={setCompanyNumber}
+        onChange={setChosenNumber}
       />
       <PeoplePicker
         sources={RECIPIENT_SOURCES}

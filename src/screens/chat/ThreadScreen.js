@@ -53,7 +53,7 @@ const Thread = ({conversation, target}) => {
       }>
       <OfflineBanner
         message="Calls are unavailable, and messages can’t be sent yet."
-        className="mx-3 mt-2"
+        className="mx-3 my-2"
       />
       {isSms && <DialChips numbers={conversation.externalNumbers} />}
       <MessageFeed conversation={conversation} target={target} />

@@ -1,3 +1,5 @@
+import xor from 'lodash/xor';
+
 export const isActiveMember = ({membership}) => membership.state === 'active';
 
 export const isUnread = conversation =>
@@ -50,3 +52,12 @@ export const listConversations = (conversationsById, filter, unsentIds) =>
         isStarted(conversation) || unsentIds.includes(conversation.id),
     )
     .sort(compareConversations);
+
+export const hasExternalNumbers = ({type, externalNumbers}, numbers) =>
+  type === 'sms_group' && xor(externalNumbers, numbers).length === 0;
+
+/** The company number of the latest thread with exactly `numbers`, if any. */
+export const findCompanyNumber = ({conversationsById}, numbers) =>
+  Object.values(conversationsById)
+    .filter(conversation => hasExternalNumbers(conversation, numbers))
+    .sort(compareConversations)[0]?.companyNumber;

@@ -16,12 +16,12 @@ const STATUS_LABELS = {
 };
 
 const REASON_LABELS = {
-  invalid_number: 'this number can’t receive texts',
-  unreachable: 'the phone couldn’t be reached',
-  expired: 'the phone was off for too long',
-  rejected: 'the carrier refused it',
+  invalid_number: 'invalid number',
+  unreachable: 'phone unreachable',
+  expired: 'phone off too long',
+  rejected: 'refused by carrier',
   opted_out: 'they replied STOP',
-  too_large: 'the picture is too large',
+  too_large: 'picture too large',
 };
 
 export const describeDelivery = ({status, reason}) =>

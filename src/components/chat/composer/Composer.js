@@ -1,9 +1,10 @@
 import clsx from 'clsx';
 import {useEffect, useRef, useState} from 'react';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useComposer} from '../../../hooks/chat/useComposer';
 import {useStore} from '../../../hooks/useRuntime';
 import {insertMention} from '../../../utils/chat/mentions';
+import DiscardChangesModal from '../../DiscardChangesModal';
 import IconButton from '../../IconButton';
 import Input from '../../Input';
 import Typography from '../../Typography';
@@ -72,27 +73,33 @@ const Composer = ({conversation}) => {
     );
   }
   return (
-    <View className="border-t border-border">
-      {rules.canMention && (
-        <MentionSuggestions
-          text={text}
-          cursorIndex={cursorIndex}
-          candidates={composer.mentionCandidates}
-          onSelect={handleMention}
-        />
-      )}
-      <TextingNotice conversation={conversation} rules={rules} />
-      <DraftContext conversationId={id} draft={draft} />
-      {hasImages && (
-        <ImageTray images={pickers.images} onRemove={pickers.removeImage} />
-      )}
-      {type === 'sms_group' && !draft.edit && (
-        <SmsModeSwitch
-          isComment={rules.isComment}
-          onChange={composer.setCommentMode}
-        />
-      )}
-      <View className="flex-row items-end gap-1.5 px-2.5 py-2">
+    <View className="shrink border-t border-border pt-1">
+      {/* With large text or a keyboard this part scrolls, so that Send stays on screen. */}
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        className="grow-0">
+        {rules.canMention && (
+          <MentionSuggestions
+            text={text}
+            cursorIndex={cursorIndex}
+            candidates={composer.mentionCandidates}
+            onSelect={handleMention}
+          />
+        )}
+        <TextingNotice conversation={conversation} rules={rules} />
+        <DraftContext conversationId={id} draft={draft} />
+        {hasImages && (
+          <ImageTray images={pickers.images} onRemove={pickers.removeImage} />
+        )}
+        {type === 'sms_group' && !draft.edit && (
+          <SmsModeSwitch
+            isComment={rules.isComment}
+            onChange={composer.setCommentMode}
+          />
+        )}
+      </ScrollView>
+      <View className="flex-row items-end gap-1.5 px-2.5 pb-2 pt-1">
         <View className="flex-1 flex-row items-end gap-1.5">
           {!draft.edit && <AttachButton rules={rules} pickers={pickers} />}
           <Input
@@ -129,6 +136,7 @@ const Composer = ({conversation}) => {
         )}
       </View>
       <LengthCounter counter={composer.counter} />
+      <DiscardChangesModal hasChanges={hasImages} />
     </View>
   );
 };

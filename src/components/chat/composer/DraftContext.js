@@ -14,7 +14,7 @@ const DraftContext = ({conversationId, draft: {edit, replyTo}}) => {
     return null;
   }
   return (
-    <View className="flex-row items-center justify-between pl-4 pr-2.5 pt-2">
+    <View className="flex-row items-center justify-between pl-4 pr-2.5 pt-1">
       {edit ? (
         <Quote
           title="Editing message"

@@ -7,7 +7,7 @@ import AttachmentImage from '../AttachmentImage';
 
 /** The photos that the next send will carry. */
 const ImageTray = ({images, onRemove}) => (
-  <View className="gap-1.5 pt-2">
+  <View className="gap-1.5 py-1">
     <Typography variant="caption" color="text-secondary" className="px-3">
       {images.length} of {MAX_IMAGES_PER_SEND} photos
     </Typography>

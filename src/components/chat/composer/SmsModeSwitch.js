@@ -2,9 +2,7 @@ import {View} from 'react-native';
 import Chip from '../../Chip';
 
 const SmsModeSwitch = ({isComment, onChange}) => (
-  <View
-    role="radiogroup"
-    className="-mb-1.5 flex-row flex-wrap gap-x-2 px-3 pt-1">
+  <View role="radiogroup" className="flex-row flex-wrap gap-x-2 px-3">
     <Chip
       role="radio"
       aria-checked={!isComment}

@@ -1,7 +1,7 @@
 import {useViewer} from '../../../hooks/chat/useViewer';
 import Banner from '../../Banner';
 
-const BANNER_CLASSES = 'mx-3 mt-2';
+const BANNER_CLASSES = 'mx-3 my-1';
 
 /** Explains why a text cannot be sent, or that it will not go as a group. */
 const TextingNotice = ({

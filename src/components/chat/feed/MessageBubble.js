@@ -54,7 +54,7 @@ const VoiceMessage = ({message, tone, onLongPress}) => {
   return (
     <View className="w-[230px] max-w-full">
       <AudioPlayer
-        id={message.clientId}
+        id={message.clientId ?? message.id}
         getUri={() => getLocalUri(message.attachment)}
         durationSec={message.durationSec}
         waveform={message.waveform}

@@ -67,7 +67,10 @@ const useQueueListener = (conversationId, onQueued) => {
   );
 };
 
-/** The scrolling feed. Its parent mounts a new one for each jump. */
+/**
+ * The scrolling feed. Its parent mounts a new one for each jump. `start.index`
+ * must follow its row, since a page can arrive before the first scroll settles.
+ */
 const MessageList = ({
   conversationId,
   feed: {rows, hasOlder, hasNewer},
@@ -76,10 +79,10 @@ const MessageList = ({
   onJumpToLatest,
 }) => {
   const {messages} = useStores();
-  const [initialIndex] = useState(start.index);
+
   const highlightKey = useHighlightKey(start.highlightKey);
   const {isAtStart, isFarFromEnd, followEnd, onLayout, listProps} =
-    useFeedScroll({startsAtEnd: initialIndex === undefined, hasNewer});
+    useFeedScroll({startsAtEnd: start.index === undefined, hasNewer});
 
   const loadOlder = useCallback(
     () => messages.getState().loadOlder(conversationId),
@@ -115,9 +118,9 @@ const MessageList = ({
         keyExtractor={getKey}
         getItemType={getItemType}
         renderItem={renderItem}
-        initialScrollIndex={initialIndex}
+        initialScrollIndex={start.index}
         initialScrollIndexParams={
-          initialIndex === undefined ? undefined : INITIAL_SCROLL_PARAMS
+          start.index === undefined ? undefined : INITIAL_SCROLL_PARAMS
         }
         maintainVisibleContentPosition={POSITIONING}
         keyboardDismissMode="interactive"

@@ -1,5 +1,5 @@
 import sumBy from 'lodash/sumBy';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useViewer} from '../../../hooks/chat/useViewer';
 import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useStore} from '../../../hooks/useRuntime';
@@ -21,18 +21,30 @@ const StatusLine = ({text, isFailure = false, trailingIcon, action}) => {
   return (
     <View
       testID="message-status"
-      className="max-w-full flex-row items-center gap-1 px-1.5 pt-1">
-      {isFailure && <Icon name="alert-circle" size={13} color={color} />}
+      className="max-w-full flex-row items-start gap-1 px-1.5 pt-1">
+      {isFailure && (
+        <Icon name="alert-circle" size={13} color={color} style={styles.icon} />
+      )}
       <Typography
         variant="caption"
         color={color}
-        isTabular={Boolean(action)}
+
         className="shrink">
-        {action ? `${text} ·` : text}
+        {text}
       </Typography>
+      {action && (
+        <Typography aria-hidden variant="caption" color={color}>
+          ·
+        </Typography>
+      )}
       {trailingIcon && (
         <View accessible role="img" aria-label={trailingIcon.label}>
-          <Icon name={trailingIcon.name} size={13} color={color} />
+          <Icon
+            name={trailingIcon.name}
+            size={13}
+            color={color}
+            style={styles.icon}
+          />
         </View>
       )}
       {action && (
@@ -149,5 +161,7 @@ const MessageStatus = ({row: {messages, endsGroup}, isOwn, showsTime}) => {
     )
   );
 };
+
+const styles = StyleSheet.create({icon: {marginTop: 1}});
 
 export default MessageStatus;

@@ -16,7 +16,7 @@ const ExternalParticipantRow = ({e164, isOptedOut, isBlocked}) => {
       leading={<PartyAvatar e164={e164} size={40} />}
       title={name}
       subtitle={joinDetails(
-        isKnown ? formattedNumber : 'Not in your contacts',
+        isKnown && formattedNumber,
         isOptedOut && 'Replied STOP',
         isBlocked && 'Blocked',
       )}

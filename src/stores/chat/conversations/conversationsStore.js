@@ -1,5 +1,8 @@
 import {createStore} from 'zustand/vanilla';
-import {compareConversations} from '../conversationSelectors';
+import {
+  compareConversations,
+  hasExternalNumbers,
+} from '../conversationSelectors';
 import {createCoalescedTask} from '../../createCoalescedTask';
 import {applyLiveMessage, requiresRefetch} from './conversationRecord';
 import {createMembershipActions} from './membershipActions';
@@ -123,11 +126,9 @@ export const createConversationsStore = context => {
     refreshConversation(conversationId),
   );
 
-  const findDirectChat = colleagueId =>
-    Object.values(store.getState().conversationsById).find(
-      ({type, participantIds}) =>
-        type === 'direct' && participantIds.includes(colleagueId),
-    );
+  const openConversation = async (isMatch, createConversation) =>
+    Object.values(store.getState().conversationsById).find(isMatch)?.id ??
+    saveConversation(await createConversation());
 
   /** Makes an action that resolves to the id of the returned conversation. */
   const createCommand =
@@ -157,11 +158,22 @@ export const createConversationsStore = context => {
     },
 
     /** Needs no connection when the chat exists. */
-    openDirectChat: async colleagueId =>
-      findDirectChat(colleagueId)?.id ??
-      saveConversation(await api.conversations.openDirectChat(colleagueId)),
+    openDirectChat: colleagueId =>
+      openConversation(
+        ({type, participantIds}) =>
+          type === 'direct' && participantIds.includes(colleagueId),
+        () => api.conversations.openDirectChat(colleagueId),
+      ),
 
-    openSmsThread: createCommand(api.conversations.openSmsThread),
+    /** Needs no connection when the thread exists. */
+    openSmsThread: request =>
+      openConversation(
+        conversation =>
+          conversation.companyNumber === request.companyNumber &&
+          hasExternalNumbers(conversation, request.externalNumbers),
+        () => api.conversations.openSmsThread(request),
+      ),
+
     createGroup: createCommand(api.conversations.createGroup),
     createChannel: createCommand(api.channels.createChannel),
     updateConversation: createCommand(api.conversations.updateConversation),

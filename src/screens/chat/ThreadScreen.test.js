@@ -1,0 +1,112 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {createStore} from 'zustand/vanilla';
+import {CONVERSATION_ID} from '../../stores/chat/testing/createFakeChatServer';
+import {
+  createTestPhone,
+  flushPromises,
+} from '../../stores/chat/testing/createTestPhone';
+import {createContactStores} from '../../stores/contact';
+import {renderWithContext} from '../../testing/renderWithContext';
+import ThreadScreen from './ThreadScreen';
+
+const mockRecordRender = jest.fn();
+
+jest.useFakeTimers();
+jest.mock('../../components/call/CallBar', () => () => null);
+jest.mock('../../components/DiscardChangesModal', () => () => null);
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useIsFocused: () => true,
+}));
+// A Profiler reports a render of the row and of any component inside it.
+jest.mock('../../components/chat/feed/MessageRow', () => {
+  const {Profiler} = require('react');
+  const {default: MessageRow} = jest.requireActual(
+    '../../components/chat/feed/MessageRow',
+  );
+  return props => (
+    <Profiler id={props.row.key} onRender={mockRecordRender}>
+      <MessageRow {...props} />
+    </Profiler>
+  );
+});
+
+const SMS_THREAD = {
+  type: 'sms_group',
+  companyNumber: '+12125550100',
+  externalNumbers: ['+12025550143'],
+};
+
+const renderThread = async ({conversationFields, capabilities} = {}) => {
+  const phone = await createTestPhone({conversationFields});
+  const {context} = phone;
+  Object.assign(context.stores, createContactStores(context), {
+    calls: createStore(() => ({callsById: {}})),
+  });
+  context.session.setState(({user}) => ({
+    user: {...user, capabilities: {...user.capabilities, ...capabilities}},
+  }));
+  phone.server.appendMessages(5);
+  await flushPromises();
+  renderWithContext(
+    <ThreadScreen route={{params: {conversationId: CONVERSATION_ID}}} />,
+    context,
+  );
+  await act(flushPromises);
+  return phone;
+};
+
+const typeText = (label, text) =>
+  act(async () =>
+    fireEvent.changeText(screen.getByPlaceholderText(label), text),
+  );
+
+test('a keystroke in the composer renders no message row', async () => {
+  await renderThread();
+  expect(mockRecordRender).toHaveBeenCalled();
+  mockRecordRender.mockClear();
+
+  await typeText('Message', 'H');
+  await typeText('Message', 'Hi');
+
+  expect(screen.getByDisplayValue('Hi')).toBeOnTheScreen();
+  expect(mockRecordRender).not.toHaveBeenCalled();
+});
+
+test('opening a thread marks it read', async () => {
+  const phone = await renderThread();
+
+  expect(phone.server.getConversation().membership.unreadCount).toBe(0);
+});
+
+test('a text over 1,600 characters cannot be sent', async () => {
+  await renderThread({conversationFields: SMS_THREAD});
+
+  await typeText('Text message', 'a'.repeat(1601));
+
+  expect(screen.getByText('1,601 / 1,600 characters')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Send'})).toBeDisabled();
+});
+
+test('an SMS thread says when texting is not set up', async () => {
+  await renderThread({
+    conversationFields: SMS_THREAD,
+    capabilities: {sms: false},
+  });
+
+  expect(screen.getByText('Texting isn’t set up')).toBeOnTheScreen();
+});
+
+test('a group text without MMS says that texts go separately', async () => {
+  await renderThread({
+    conversationFields: {
+      ...SMS_THREAD,
+      externalNumbers: ['+12025550143', '+12025550144'],
+    },
+    capabilities: {mms: false},
+  });
+
+  expect(
+    screen.getByText('Texts go to each person separately'),
+  ).toBeOnTheScreen();
+});
