@@ -1,6 +1,7 @@
 package audio
 
 import (
+	"bytes"
 	"encoding/binary"
 	"errors"
 )
@@ -25,7 +26,8 @@ func (c Clip) EncodeWAV() []byte {
 
 // DecodeWAV reads a file in the format that EncodeWAV writes.
 func DecodeWAV(data []byte) (Clip, error) {
-	if len(data) < wavHeaderSize || string(data[:wavHeaderSize]) != string(encodeWAVHeader(len(data)-wavHeaderSize)) {
+	dataSize := len(data) - wavHeaderSize
+	if dataSize < 0 || dataSize%bytesPerSample != 0 || !bytes.HasPrefix(data, encodeWAVHeader(dataSize)) {
 		return nil, ErrUnsupportedWAV
 	}
 	return DecodePCM(data[wavHeaderSize:]), nil

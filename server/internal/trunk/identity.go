@@ -14,6 +14,8 @@ const maxDisplayNameRunes = 64
 
 var (
 	dialablePattern = regexp.MustCompile(`^\+?[0-9]{1,20}$`)
+	// identityPattern finds the subscriber of the first URI in a list of addresses.
+	identityPattern = regexp.MustCompile(`(?i)(?:^|<)(?:sips?|tel):([^@>,]+)`)
 	// withheldUsers are what carriers put in place of a number that the caller hides.
 	withheldUsers = []string{"anonymous", "private", "restricted", "unavailable", "unknown"}
 )
@@ -37,14 +39,8 @@ func parseCaller(request *sip.Request) (number, name string) {
 		return "", ""
 	}
 	if header := request.GetHeader("P-Asserted-Identity"); header != nil {
-		var address sip.Uri
-		parameters := sip.NewParams()
-		firstIdentity, _, _ := strings.Cut(header.Value(), ">,")
-		if firstIdentity != header.Value() {
-			firstIdentity += ">"
-		}
-		if _, err := sip.ParseAddressValue(firstIdentity, &address, &parameters); err == nil && isDialable(parseNumber(address)) {
-			number = parseNumber(address)
+		if match := identityPattern.FindStringSubmatch(header.Value()); match != nil && isDialable(cleanSubscriber(match[1])) {
+			number = cleanSubscriber(match[1])
 		}
 	}
 	return number, sanitizeText(name)
@@ -70,10 +66,13 @@ func parseCalledNumber(request *sip.Request, username string) string {
 
 // parseNumber returns the subscriber of a sip or tel URI without its parameters.
 func parseNumber(address sip.Uri) string {
-	subscriber := address.User
 	if strings.EqualFold(address.Scheme, "tel") {
-		subscriber = address.Host
+		return cleanSubscriber(address.Host)
 	}
+	return cleanSubscriber(address.User)
+}
+
+func cleanSubscriber(subscriber string) string {
 	subscriber, _, _ = strings.Cut(subscriber, ";")
 	if unescaped, err := url.PathUnescape(subscriber); err == nil {
 		subscriber = unescaped

@@ -3,7 +3,15 @@ package trunk
 import (
 	"context"
 	"log/slog"
+
+	"github.com/emiago/sipgo/sip"
 )
+
+// Every part of sipgo that accepts a logger gets one from newUserAgent. What remains on its global
+// logger are warnings about the reference counts of connections that are already closed.
+func init() {
+	sip.SetDefaultLogger(slog.New(slog.DiscardHandler))
+}
 
 // redactingHandler drops the attributes in which sipgo quotes a message that it cannot parse,
 // since that text holds SRTP keys and digest credentials.

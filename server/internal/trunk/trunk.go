@@ -44,7 +44,8 @@ type Trunk struct {
 
 	// signalingContext outlives the calls, whose CANCEL or BYE is sent after they end.
 	signalingContext context.Context
-	stopSignaling    context.CancelFunc
+	// closeSignaling cancels signalingContext and closes the agent, once.
+	closeSignaling func() error
 	callWorkers      sync.WaitGroup
 	registrar        sync.WaitGroup
 
@@ -69,7 +70,12 @@ func New(options Options) (*Trunk, error) {
 		callsByLegID:  make(map[uuid.UUID]*call),
 		callsByDialog: make(map[string]*call),
 	}
-	trunk.signalingContext, trunk.stopSignaling = context.WithCancel(context.Background())
+	signalingContext, cancel := context.WithCancel(context.Background())
+	trunk.signalingContext = signalingContext
+	trunk.closeSignaling = sync.OnceValue(func() error {
+		cancel()
+		return agent.close()
+	})
 	trunk.registerHandlers()
 	agent.serve()
 	if trunk.settings.Username != "" && !trunk.settings.SkipsRegistration {
@@ -92,16 +98,12 @@ func (t *Trunk) Close() error {
 	for _, call := range calls {
 		call.end(ReasonUnavailable)
 	}
-	closeAgent := sync.OnceValue(func() error {
-		t.stopSignaling()
-		return t.agent.close()
-	})
 	timer := time.AfterFunc(shutdownTimeout, func() {
-		t.logger.Warn("close SIP trunk before the carrier confirmed every hang-up", "error", closeAgent())
+		t.logger.Warn("close SIP trunk before the carrier confirmed every hang-up", "error", t.closeSignaling())
 	})
 	t.callWorkers.Wait()
 	timer.Stop()
-	err := closeAgent()
+	err := t.closeSignaling()
 	t.registrar.Wait()
 	t.events.Close()
 	return err

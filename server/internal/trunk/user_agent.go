@@ -106,10 +106,11 @@ func (a *userAgent) serve() {
 }
 
 func (a *userAgent) close() error {
-	err := errors.Join(a.listener.Close(), a.stack.Close())
-	a.worker.Wait()
-	if errors.Is(err, net.ErrClosed) {
-		return nil // The stack closes a UDP listener a second time.
+	err := a.listener.Close()
+	// The stack also fails for a connection that the carrier has closed first, which leaves nothing open.
+	if err := a.stack.Close(); err != nil {
+		a.logger.Debug("close SIP connections", "error", err)
 	}
+	a.worker.Wait()
 	return err
 }
