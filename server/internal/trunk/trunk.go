@@ -46,8 +46,8 @@ type Trunk struct {
 	signalingContext context.Context
 	// closeSignaling cancels signalingContext and closes the agent, once.
 	closeSignaling func() error
-	callWorkers      sync.WaitGroup
-	registrar        sync.WaitGroup
+	callWorkers    sync.WaitGroup
+	registrar      sync.WaitGroup
 
 	mutex         sync.Mutex
 	callsByLegID  map[uuid.UUID]*call

@@ -23,9 +23,12 @@ const (
 	frameTicks    = 960
 	// levelExtensionID is the id that the server's offer gives the only audio header extension.
 	levelExtensionID = 1
-	// toneLoopDuration holds a whole number of periods of any multiple of 10 Hz.
-	toneLoopDuration = 200 * time.Millisecond
+	// toneLoopDuration is long because a decoder distorts the frames after each restart of the loop.
+	toneLoopDuration = 5 * time.Second
 )
+
+// framesByToneHz caches the []encodedFrame of each tone, so that hundreds of phones need no encoder.
+var framesByToneHz sync.Map
 
 // Microphone sends a looping tone, or a clip that interrupts it. With RED each packet repeats one frame, as Chromium's do.
 type Microphone struct {
@@ -33,12 +36,13 @@ type Microphone struct {
 	track   *webrtc.TrackLocalStaticRTP
 	usesRED bool
 
-	mutex        sync.Mutex
-	toneFrames   []encodedFrame
-	speechFrames []encodedFrame
-	dropInterval int
-	frameCount   int
-	previous     []red.Block
+	mutex          sync.Mutex
+	toneFrames     []encodedFrame
+	toneStartCount int
+	speechFrames   []encodedFrame
+	dropInterval   int
+	frameCount     int
+	previous       []red.Block
 }
 
 type encodedFrame struct {
@@ -61,11 +65,14 @@ func newMicrophone(t testing.TB, options PhoneOptions) *Microphone {
 
 // SetTone changes the frequency that the microphone captures. Zero is silence.
 func (m *Microphone) SetTone(toneHz int) {
-	// The first loop is discarded, since the encoder starts from silence.
-	frames := m.encodeFrames(audio.GenerateTone(2*toneLoopDuration, float64(toneHz)))
+	frames, isCached := framesByToneHz.Load(toneHz)
+	if !isCached {
+		frames = m.encodeFrames(audio.GenerateTone(toneLoopDuration, float64(toneHz)))
+		framesByToneHz.Store(toneHz, frames)
+	}
 	m.mutex.Lock()
 	defer m.mutex.Unlock()
-	m.toneFrames = frames[len(frames)/2:]
+	m.toneFrames, m.toneStartCount = frames.([]encodedFrame), m.frameCount
 }
 
 // Speak sends clip once in place of the tone.
@@ -108,8 +115,8 @@ func (m *Microphone) encodeFrames(clip audio.Clip) []encodedFrame {
 func (m *Microphone) sendFrame() {
 	m.mutex.Lock()
 	defer m.mutex.Unlock()
+	frame := m.toneFrames[(m.frameCount-m.toneStartCount)%len(m.toneFrames)]
 	m.frameCount++
-	frame := m.toneFrames[m.frameCount%len(m.toneFrames)]
 	if len(m.speechFrames) > 0 {
 		frame, m.speechFrames = m.speechFrames[0], m.speechFrames[1:]
 	}

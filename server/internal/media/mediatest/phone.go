@@ -11,6 +11,7 @@ import (
 	"github.com/pion/ice/v4"
 	"github.com/pion/interceptor"
 	"github.com/pion/rtcp"
+	"github.com/pion/rtp"
 	"github.com/pion/sdp/v3"
 	"github.com/pion/webrtc/v4"
 	"github.com/stretchr/testify/require"
@@ -34,6 +35,8 @@ type PhoneOptions struct {
 	DeclinesRED bool
 	// UsesTCP restricts the phone to ICE-TCP.
 	UsesTCP bool
+	// OnAudioPacket receives each audio packet in place of the Speaker.
+	OnAudioPacket func(*rtp.Packet)
 }
 
 // Phone is a WebRTC client that answers the server's offers as the app does.
@@ -41,7 +44,8 @@ type Phone struct {
 	*Microphone
 	*Speaker
 	*Camera
-	connection *webrtc.PeerConnection
+	connection    *webrtc.PeerConnection
+	onAudioPacket func(*rtp.Packet)
 	// reportedLoss is the fraction lost in the server's newest report on the microphone's stream.
 	reportedLoss atomic.Uint32
 	offerMutex   sync.Mutex
@@ -53,6 +57,9 @@ func NewPhone(t testing.TB, options PhoneOptions) *Phone {
 	connection, err := createConnection(options)
 	require.NoError(t, err)
 	phone := &Phone{Microphone: newMicrophone(t, options), Speaker: newSpeaker(), Camera: newCamera(t), connection: connection}
+	if phone.onAudioPacket = options.OnAudioPacket; phone.onAudioPacket == nil {
+		phone.onAudioPacket = phone.receiveAudio
+	}
 	connection.OnTrack(phone.receiveTrack)
 	t.Cleanup(func() { require.NoError(t, phone.Close()) })
 	return phone
@@ -136,7 +143,7 @@ func (p *Phone) receiveTrack(track *webrtc.TrackRemote, _ *webrtc.RTPReceiver) {
 			return
 		}
 		if track.Kind() == webrtc.RTPCodecTypeAudio {
-			p.receiveAudio(packet)
+			p.onAudioPacket(packet)
 		} else {
 			p.receiveVideo(track.ID(), packet)
 		}

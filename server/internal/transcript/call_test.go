@@ -1,0 +1,123 @@
+package transcript_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+
+	"ringwell/internal/apitypes"
+	"ringwell/internal/media/mediatest"
+	"ringwell/internal/testutil"
+	"ringwell/internal/testutil/accounttest"
+	"ringwell/internal/testutil/calltest"
+)
+
+const otherToneHz = 2400
+
+func TestTranscript_LabelsEachSpeakersOwnAudio(t *testing.T) {
+	f := enableTranscription(t, calltest.Start(t, withToneEngine))
+	mei, ben := connectColleagues(t, f)
+
+	mei.End(t, mei.callID)
+
+	expected := []string{mei.describeLine(calltest.MeiToneHz), ben.describeLine(calltest.BenToneHz)}
+	assert.ElementsMatch(t, expected, listLines(mei.waitForTranscript(t, f.Server).Segments))
+	assert.ElementsMatch(t, expected, listLines(ben.waitForTranscript(t, f.Server).Segments))
+}
+
+func TestTranscript_IsPendingWhileTheCallLasts(t *testing.T) {
+	f := enableTranscription(t, calltest.Start(t, withToneEngine))
+
+	mei, _ := connectColleagues(t, f)
+
+	assert.Equal(t, apitypes.TranscriptStatusPending, getTranscript(t, mei.Client, mei.callID).Status)
+}
+
+func TestTranscript_IsNotCreatedUnlessTheOrganizationEnablesIt(t *testing.T) {
+	f := calltest.Start(t, withToneEngine)
+
+	mei, _ := connectColleagues(t, f)
+
+	mei.Get(t, calltest.GetPath(mei.callID, "/transcript")).RequireError(t, http.StatusNotFound, "not_found")
+}
+
+func TestGetTranscript_IsNotFoundForANonParticipant(t *testing.T) {
+	f := enableTranscription(t, calltest.Start(t, withToneEngine))
+	mei, _ := connectColleagues(t, f)
+	mei.End(t, mei.callID)
+	mei.waitForTranscript(t, f.Server)
+	stranger := f.Server.SignIn(t, accounttest.CreateOrganization(t, f.Server.DB, 1).Users[0])
+
+	for _, client := range []*testutil.Client{f.Rosa.Client, stranger} {
+		client.Get(t, calltest.GetPath(mei.callID, "/transcript")).RequireError(t, http.StatusNotFound, "not_found")
+	}
+}
+
+func TestTranscript_HidesWhatWasSaidBeforeATransferFromTheNewParty(t *testing.T) {
+	f := enableTranscription(t, calltest.Start(t, withToneEngine))
+	mei, ben := connectColleagues(t, f)
+	ben.Post(t, calltest.GetPath(ben.callID, "/transfer"), apitypes.TransferCallRequest{Target: new(f.Rosa.ToTarget())}).RequireStatus(t, http.StatusNoContent)
+	mei.phone.SetTone(otherToneHz)
+	rosa := answerCall(t, f.Rosa)
+	mediatest.WaitForFrequencies(t, rosa.phone, otherToneHz)
+	mediatest.WaitForFrequencies(t, mei.phone, calltest.RosaToneHz)
+
+	mei.End(t, mei.callID)
+
+	expected := []string{mei.describeLine(otherToneHz), rosa.describeLine(calltest.RosaToneHz)}
+	assert.ElementsMatch(t, expected, listLines(rosa.waitForTranscript(t, f.Server).Segments))
+}
+
+func TestTranscript_LeavesOutHeldTime(t *testing.T) {
+	f := enableTranscription(t, calltest.Start(t, withToneEngine))
+	mei, ben := connectColleagues(t, f)
+	ben.setHeld(t, true)
+	mei.phone.SetTone(otherToneHz)
+	heldPacketCount := mei.phone.CountAudioPackets() + 50
+	testutil.WaitUntil(t, "Mei has talked over a second of hold music", func() bool { return mei.phone.CountAudioPackets() > heldPacketCount })
+
+	mei.End(t, mei.callID)
+
+	expected := []string{mei.describeLine(calltest.MeiToneHz), ben.describeLine(calltest.BenToneHz)}
+	assert.ElementsMatch(t, expected, listLines(mei.waitForTranscript(t, f.Server).Segments))
+}
+
+func TestTranscript_KeepsCountingTimeAfterHold(t *testing.T) {
+	f := enableTranscription(t, calltest.Start(t, withToneEngine))
+	mei, ben := connectColleagues(t, f)
+	ben.setHeld(t, true)
+	f.Server.FakeClock.Advance(20 * time.Second)
+	mei.phone.SetTone(otherToneHz)
+	ben.setHeld(t, false)
+	mediatest.WaitForFrequencies(t, ben.phone, otherToneHz)
+
+	mei.End(t, mei.callID)
+
+	assert.Contains(t, ben.waitForTranscript(t, f.Server).Segments, apitypes.TranscriptSegment{
+		Speaker: mei.User.Name, SpeakerUserID: &mei.User.ID, StartMs: 20000, Text: describeTone(otherToneHz),
+	})
+}
+
+func TestTranscript_StoresALongCallInPartsWhileItLasts(t *testing.T) {
+	f := enableTranscription(t, calltest.Start(t, withToneEngine))
+	mei, _ := connectColleagues(t, f)
+
+	f.Server.FakeClock.Advance(5 * time.Minute)
+
+	testutil.WaitUntil(t, "both speakers of the first part are transcribed for both readers", func() bool {
+		var segmentCount int64
+		return f.Server.DB.Table("transcript_segments").Count(&segmentCount).Error == nil && segmentCount == 4
+	})
+	assert.Equal(t, apitypes.TranscriptStatusPending, getTranscript(t, mei.Client, mei.callID).Status)
+}
+
+func TestTranscript_CoversACallThatAShutdownEnded(t *testing.T) {
+	f := enableTranscription(t, calltest.Start(t, withToneEngine))
+	mei, _ := connectColleagues(t, f)
+
+	f.Server.Restart(t)
+
+	assert.Contains(t, listLines(mei.waitForTranscript(t, f.Server).Segments), mei.describeLine(calltest.MeiToneHz))
+}
