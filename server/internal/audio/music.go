@@ -48,7 +48,8 @@ func generateNote(midiNote int) Clip {
 	note := Silence(noteDuration)
 	for index := range note {
 		attack := min(1, float64(index)/float64(CountSamples(noteAttack)))
-		decay := math.Pow(1-float64(index)/float64(len(note)), 3)
+		remaining := 1 - float64(index)/float64(len(note))
+		decay := remaining * remaining * remaining
 		note[index] = clampSample(noteAmplitude * attack * decay * sampleSine(frequencyHz, index))
 	}
 	return note

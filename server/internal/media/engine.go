@@ -43,6 +43,10 @@ const (
 	ToneHoldMusic
 )
 
+var getToneClips = sync.OnceValue(func() map[Tone]audio.Clip {
+	return map[Tone]audio.Clip{ToneRingback: audio.GenerateRingback(), ToneHoldMusic: audio.GenerateHoldMusic()}
+})
+
 // LegState is what a leg hears and contributes.
 type LegState struct {
 	// BridgeID groups the legs that hear each other. uuid.Nil isolates the leg.
@@ -86,7 +90,7 @@ func NewEngine(options Options) (*Engine, error) {
 		logger:    options.Logger,
 		transport: transport,
 		events:    eventqueue.New(options.OnEvent),
-		tones:     map[Tone]audio.Clip{ToneRingback: audio.GenerateRingback(), ToneHoldMusic: audio.GenerateHoldMusic()},
+		tones:     getToneClips(),
 		legs:      make(map[uuid.UUID]*leg),
 		bridges:   make(map[uuid.UUID]*bridge),
 	}, nil
