@@ -18,5 +18,6 @@ module.exports = defineConfig({
   projects: [
     {name: 'specs', testMatch: '*.spec.js'},
     {name: 'screenshots', testMatch: '*.screenshots.js', timeout: 300000},
+    {name: 'timings', testMatch: '*.timings.js', timeout: 300000},
   ],
 });
