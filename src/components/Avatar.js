@@ -5,7 +5,8 @@ import {getInitials} from '../utils/names';
 import Icon from './Icon';
 import Typography from './Typography';
 
-const UNKNOWN_PARTY_COLOR = avatarColors.at(-1);
+// Grey is kept for a number with no name.
+const [UNKNOWN_PARTY_COLOR, ...NAMED_PARTY_COLORS] = avatarColors;
 
 const PRESENCE_CLASSES = {
   available: 'bg-presence-available',
@@ -19,7 +20,7 @@ const selectColor = id => {
     (sum, character) => (sum * 31 + character.codePointAt(0)) % 1000003,
     0,
   );
-  return avatarColors[hash % avatarColors.length];
+  return NAMED_PARTY_COLORS[hash % NAMED_PARTY_COLORS.length];
 };
 
 /**

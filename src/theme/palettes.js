@@ -59,13 +59,13 @@ const palettes = {
 };
 
 const avatarColors = [
+  '#55606e',
   '#0066cc',
   '#7c4dcc',
   '#0b7f86',
   '#c2410c',
   '#be2d6b',
   '#15803d',
-  '#55606e',
 ];
 
 const formatRgbChannels = hexColor =>
