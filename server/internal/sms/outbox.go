@@ -87,6 +87,13 @@ func (s *Service) CountQueued(ctx context.Context) (int64, error) {
 	return gorm.G[submission](s.DB).Where("next_attempt_at IS NOT NULL").Count(ctx, "*")
 }
 
+// MarkQueuedUnconfirmed makes every queued text end as unconfirmed and unsent. A restore calls it,
+// since those texts may have gone out after the backup.
+func MarkQueuedUnconfirmed(ctx context.Context, db *gorm.DB) error {
+	_, err := gorm.G[submission](db).Where("next_attempt_at IS NOT NULL").Update(ctx, "is_submitting", true)
+	return err
+}
+
 // submitDue claims the due rows that scope selects, oldest first, and passes each to submit. A row waits
 // for every earlier one to the same recipient, which keeps their order across retries and nodes.
 func (s *Service) submitDue(

@@ -13,7 +13,10 @@ import (
 	"github.com/jackc/pgx/v5"
 )
 
-const maintenanceDatabase = "postgres"
+const (
+	maintenanceDatabase = "postgres"
+	emptyTemplate       = "template0"
+)
 
 // GetServerURL returns DATABASE_URL, or the local socket as the current user if that is unset.
 func GetServerURL() string {
@@ -22,12 +25,18 @@ func GetServerURL() string {
 
 // CreateTemporary creates a migrated database with a random name on the server of serverURL.
 func CreateTemporary(ctx context.Context, serverURL string) (databaseURL string, drop func(context.Context) error, err error) {
+	return createFromTemplate(ctx, serverURL, func(connection *pgx.Conn) (string, error) { return ensureTemplate(ctx, connection, serverURL) })
+}
+
+func createFromTemplate(
+	ctx context.Context, serverURL string, getTemplate func(*pgx.Conn) (string, error),
+) (databaseURL string, drop func(context.Context) error, err error) {
 	name := "ringwell_test_" + strings.ToLower(rand.Text())
 	if databaseURL, err = replaceDatabaseName(serverURL, name); err != nil {
 		return "", nil, err
 	}
 	err = runMaintenance(ctx, serverURL, func(connection *pgx.Conn) error {
-		template, err := ensureTemplate(ctx, connection, serverURL)
+		template, err := getTemplate(connection)
 		if err != nil {
 			return err
 		}
@@ -49,7 +58,7 @@ func CreateIfMissing(ctx context.Context, databaseURL string) error {
 		if exists, err := hasDatabase(ctx, connection, config.Database); err != nil || exists {
 			return err
 		}
-		return createDatabase(ctx, connection, config.Database, "template0")
+		return createDatabase(ctx, connection, config.Database, emptyTemplate)
 	})
 }
 

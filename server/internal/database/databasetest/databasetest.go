@@ -5,6 +5,7 @@ import (
 	"context"
 	"testing"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
@@ -17,6 +18,15 @@ const testPoolSize = 5
 func CreateURL(t testing.TB) string {
 	t.Helper()
 	url, drop, err := CreateTemporary(t.Context(), GetServerURL())
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, drop(context.Background())) })
+	return url
+}
+
+// CreateEmptyURL returns the URL of a new database without tables that is dropped when t ends.
+func CreateEmptyURL(t testing.TB) string {
+	t.Helper()
+	url, drop, err := createFromTemplate(t.Context(), GetServerURL(), func(*pgx.Conn) (string, error) { return emptyTemplate, nil })
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, drop(context.Background())) })
 	return url

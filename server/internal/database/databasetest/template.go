@@ -43,7 +43,7 @@ func buildTemplate(ctx context.Context, connection *pgx.Conn, serverURL, name st
 	if err := dropDatabase(ctx, connection, name); err != nil {
 		return err
 	}
-	if err := createDatabase(ctx, connection, name, "template0"); err != nil {
+	if err := createDatabase(ctx, connection, name, emptyTemplate); err != nil {
 		return err
 	}
 	url, err := replaceDatabaseName(serverURL, name)
