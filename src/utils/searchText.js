@@ -31,6 +31,7 @@ const NUMBER_PATTERN = /[+(]?\d(?:[ ().\u00a0\p{Pd}]{0,2}\d){2,14}/gu;
 const MIN_NUMBER_DIGIT_COUNT = 3;
 const SUBSCRIBER_DIGIT_COUNT = 9;
 const EXCERPT_LEAD_LENGTH = 16;
+const MAX_UNCUT_LEAD_LENGTH = 20;
 const EXCERPT_LENGTH = 160;
 
 /** Returns text in lower case and without accents. */
@@ -186,7 +187,7 @@ export const findMatchRanges = (text, query) =>
 export const createExcerpt = (text, query) => {
   const line = text.replace(/\s+/g, ' ').trim();
   const matchStart = findMatchRanges(line, query)[0]?.start ?? 0;
-  if (matchStart <= EXCERPT_LEAD_LENGTH) {
+  if (matchStart <= MAX_UNCUT_LEAD_LENGTH) {
     return line.slice(0, EXCERPT_LENGTH);
   }
   const wordStart = line.indexOf(' ', matchStart - EXCERPT_LEAD_LENGTH - 1) + 1;

@@ -6,10 +6,9 @@ import {formatClockTime, formatDayLabel} from '../../utils/formatTime';
 import {joinDetails} from '../../utils/joinDetails';
 import EmptyState from '../EmptyState';
 import IconTile from '../IconTile';
-import ListRow from '../ListRow';
 import ListState from '../ListState';
 import PageFooter from './PageFooter';
-import RowTime from './RowTime';
+import ResultRow from './ResultRow';
 import SectionedList from './SectionedList';
 
 const KINDS = {
@@ -20,11 +19,11 @@ const KINDS = {
 const BlockedAttemptRow = ({attempt: {e164, kind, occurredAt}}) => {
   const {name, isKnown, formattedNumber} = useParty({e164});
   return (
-    <ListRow
+    <ResultRow
       leading={<IconTile icon={KINDS[kind].icon} tone="danger" size={44} />}
       title={name}
       subtitle={joinDetails(KINDS[kind].label, isKnown && formattedNumber)}
-      trailing={<RowTime text={formatClockTime(occurredAt)} />}
+      time={formatClockTime(occurredAt)}
     />
   );
 };

@@ -5,9 +5,8 @@ import {formatListTime, formatTimer} from '../../utils/formatTime';
 import {joinDetails} from '../../utils/joinDetails';
 import {createExcerpt, matchesQuery} from '../../utils/searchText';
 import Avatar from '../Avatar';
-import ListRow from '../ListRow';
 import MatchedText from './MatchedText';
-import RowTime from './RowTime';
+import ResultRow from './ResultRow';
 
 /** Returns the company or number that made a call match, when its title did not. */
 const findMatchingDetail = ({contact, formattedNumber}, title, query) =>
@@ -40,11 +39,11 @@ const CallResultRow = ({match: {call, transcriptMatch}, query, onPress}) => {
   );
 
   return (
-    <ListRow
+    <ResultRow
       leading={<Avatar {...avatar} />}
       title={<MatchedText text={title} query={query} />}
       subtitle={subtitle}
-      trailing={<RowTime text={formatListTime(call.startedAt)} />}
+      time={formatListTime(call.startedAt)}
       onPress={onPress}
     />
   );

@@ -1,5 +1,5 @@
 import {useRef} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   createEmailEntry,
   createPhoneEntry,
@@ -8,24 +8,25 @@ import {
   MAX_NOTES_LENGTH,
 } from '../../utils/contact/contactForm';
 import TextField from '../TextField';
+import Typography from '../Typography';
 import EntryList from './EntryList';
 import PhoneField from './PhoneField';
 import PhoneLabelButton from './PhoneLabelButton';
 
-const renderPhoneField = (entry, {trailing, ...fieldProps}, updateEntry) => (
-  <PhoneField
-    {...fieldProps}
-    trailing={
-      <View className="max-w-[45%] flex-row items-center">
-        <PhoneLabelButton
-          fieldLabel={fieldProps.label}
-          value={entry.label}
-          onChange={label => updateEntry({label})}
-        />
-        {trailing}
-      </View>
-    }
-  />
+const renderPhoneField = (entry, fieldProps, updateEntry) => (
+  <>
+    <View className="-mb-1.5 -mt-3 flex-row items-center justify-between gap-3">
+      <Typography aria-hidden variant="label" color="text-secondary">
+        {fieldProps.label}
+      </Typography>
+      <PhoneLabelButton
+        fieldLabel={fieldProps.label}
+        value={entry.label}
+        onChange={label => updateEntry({label})}
+      />
+    </View>
+    <PhoneField {...fieldProps} isLabelHidden placeholder={undefined} />
+  </>
 );
 
 const renderEmailField = (entry, fieldProps) => (
@@ -99,11 +100,14 @@ const ContactForm = ({form, errors, isNew, onChange}) => {
           value={form.notes}
           maxLength={MAX_NOTES_LENGTH}
           textAlignVertical="top"
+          style={styles.notes}
           onChangeText={text => onChange('notes', text)}
         />
       </View>
     </View>
   );
 };
+
+const styles = StyleSheet.create({notes: {minHeight: 92}});
 
 export default ContactForm;

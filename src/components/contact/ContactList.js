@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import sumBy from 'lodash/sumBy';
 import {useMemo} from 'react';
 import {useSession, useStore} from '../../hooks/useRuntime';
 import {
@@ -12,6 +13,8 @@ import CallButton from './CallButton';
 import ContactRow from './ContactRow';
 import DirectoryState from './DirectoryState';
 import SectionedList from './SectionedList';
+
+const MIN_INDEXED_CONTACT_COUNT = 40;
 
 const EmptySegment = ({scope}) => {
   const navigation = useNavigation();
@@ -73,6 +76,10 @@ const ContactList = ({scope, query}) => {
     <SectionedList
       sections={sections}
       resetKey={`${scope}:${query}`}
+      hasIndex={
+        query === '' &&
+        sumBy(sections, ({items}) => items.length) >= MIN_INDEXED_CONTACT_COUNT
+      }
       renderRow={renderRow}>
       <DirectoryState
         storeName="contacts"

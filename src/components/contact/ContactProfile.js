@@ -18,7 +18,6 @@ import {joinDetails} from '../../utils/joinDetails';
 import ActionSheet from '../ActionSheet';
 import Avatar from '../Avatar';
 import Button from '../Button';
-import Pill from '../Pill';
 import BlockModal from './BlockModal';
 import DeleteContactModal from './DeleteContactModal';
 import DetailRow from './DetailRow';
@@ -89,9 +88,9 @@ const ContactProfile = ({contact, ownership}) => {
           ownership,
           userId => resolveParty({userId}).name,
         ),
-        contact.isPending && isOffline && 'Waiting to sync',
       )}
-      badge={isBlocked && <Pill tone="danger" icon="ban" label="Blocked" />}
+      isBlocked={isBlocked}
+      isUnsynchronized={contact.isPending && isOffline}
       actions={[
         {
           icon: 'call',

@@ -7,9 +7,8 @@ import {createExcerpt, matchesQuery} from '../../utils/searchText';
 import Avatar from '../Avatar';
 import ConversationAvatar from '../chat/ConversationAvatar';
 import Icon from '../Icon';
-import ListRow from '../ListRow';
 import MatchedText from './MatchedText';
-import RowTime from './RowTime';
+import ResultRow from './ResultRow';
 
 /** Names the sender, unless the title of a one-to-one conversation already does. */
 const getSenderPrefix = (
@@ -39,7 +38,7 @@ const MessageResultRow = ({message, query, onPress}) => {
   const iconName = isFileMatch ? 'attach' : kind === 'comment' && 'lock-closed';
 
   return (
-    <ListRow
+    <ResultRow
       leading={
         conversation ? (
           <ConversationAvatar
@@ -69,7 +68,7 @@ const MessageResultRow = ({message, query, onPress}) => {
           />
         </>
       }
-      trailing={<RowTime text={formatListTime(sentAt)} />}
+      time={formatListTime(sentAt)}
       onPress={onPress}
     />
   );

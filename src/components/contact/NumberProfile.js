@@ -5,7 +5,6 @@ import {useParty} from '../../hooks/useParty';
 import {useIsOffline} from '../../hooks/useRuntime';
 import {useStartCall} from '../../hooks/useStartCall';
 import Avatar from '../Avatar';
-import Pill from '../Pill';
 import BlockModal from './BlockModal';
 import DetailRow from './DetailRow';
 import ProfileHeading from './ProfileHeading';
@@ -30,7 +29,7 @@ const NumberProfile = ({e164}) => {
       avatar={<Avatar size={80} />}
       name={name}
       description="Not in your contacts"
-      badge={isBlocked && <Pill tone="danger" icon="ban" label="Blocked" />}
+      isBlocked={isBlocked}
       actions={[
         {
           icon: 'call',

@@ -5,7 +5,7 @@ import Icon from '../Icon';
 import Touchable from '../Touchable';
 import Typography from '../Typography';
 
-/** Shows a number's label inside its field, and changes it. An imported label stays among the choices. */
+/** Shows a number's label above its field, and changes it. An imported label stays among the choices. */
 const PhoneLabelButton = ({fieldLabel, value, onChange}) => {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const actions = [...new Set([...PHONE_LABELS, value])].map(label => ({
@@ -18,7 +18,7 @@ const PhoneLabelButton = ({fieldLabel, value, onChange}) => {
     <>
       <Touchable
         aria-label={`Label of ${fieldLabel.toLowerCase()}: ${value}`}
-        className="min-h-11 shrink flex-row items-center gap-0.5 pr-2"
+        className="min-h-11 shrink flex-row items-center gap-0.5 px-1"
         onPress={() => setIsSheetVisible(true)}>
         <Typography
           variant="secondary"

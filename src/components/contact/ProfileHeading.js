@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import {View} from 'react-native';
 import Icon from '../Icon';
+import Pill from '../Pill';
 import Touchable from '../Touchable';
 import Typography from '../Typography';
 
@@ -30,7 +31,8 @@ const ProfileHeading = ({
   avatar,
   name,
   description,
-  badge,
+  isBlocked = false,
+  isUnsynchronized = false,
   actions,
   isOnPlainBackground = false,
 }) => (
@@ -50,7 +52,17 @@ const ProfileHeading = ({
         {description}
       </Typography>
     )}
-    {badge && <View className="mt-2">{badge}</View>}
+    {isBlocked && (
+      <Pill className="mt-2" tone="danger" icon="ban" label="Blocked" />
+    )}
+    {isUnsynchronized && (
+      <Pill
+        className="mt-2"
+        tone="warning"
+        icon="cloud-upload-outline"
+        label="Waiting to sync"
+      />
+    )}
     <View className="mt-3.5 flex-row gap-2.5 self-stretch">
       {actions.map(action => (
         <ActionTile

@@ -1,6 +1,8 @@
 import {FlashList} from '@shopify/flash-list';
 import {useEffect, useMemo, useRef} from 'react';
+import {View} from 'react-native';
 import SectionHeader from '../SectionHeader';
+import SectionIndex from './SectionIndex';
 
 // A filtered list must start at its first match, not stay on the row that was visible.
 const POSITION_OPTIONS = {disabled: true};
@@ -20,12 +22,13 @@ const getItemType = item =>
 
 /**
  * A virtualized list of sections ({title, items}); each item has a key or an id. Without items
- * it shows children. It returns to the top when resetKey changes.
+ * it shows children. It returns to the top when resetKey changes. With hasIndex, the titles also form a SectionIndex.
  */
 const SectionedList = ({
   sections,
   resetKey,
   renderRow,
+  hasIndex = false,
   children,
   ...listProps
 }) => {
@@ -39,24 +42,42 @@ const SectionedList = ({
   if (rows.length === 0 && children) {
     return children;
   }
+  const scrollToSection = sectionIndex =>
+    listRef.current.scrollToIndex({
+      index: rows.findIndex(
+        row => row.sectionTitle === sections[sectionIndex].title,
+      ),
+      animated: false,
+    });
+
   return (
-    <FlashList
-      ref={listRef}
-      data={rows}
-      keyExtractor={getKey}
-      getItemType={getItemType}
-      renderItem={({item}) =>
-        item.sectionTitle ? (
-          <SectionHeader title={item.sectionTitle} />
-        ) : (
-          renderRow(item)
-        )
-      }
-      maintainVisibleContentPosition={POSITION_OPTIONS}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      {...listProps}
-    />
+    <View className="flex-1 flex-row">
+      <View className="flex-1">
+        <FlashList
+          ref={listRef}
+          data={rows}
+          keyExtractor={getKey}
+          getItemType={getItemType}
+          renderItem={({item}) =>
+            item.sectionTitle ? (
+              <SectionHeader title={item.sectionTitle} />
+            ) : (
+              renderRow(item)
+            )
+          }
+          maintainVisibleContentPosition={POSITION_OPTIONS}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          {...listProps}
+        />
+      </View>
+      {hasIndex && (
+        <SectionIndex
+          titles={sections.map(({title}) => title)}
+          onSelect={scrollToSection}
+        />
+      )}
+    </View>
   );
 };
 

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import EmptyState from '../EmptyState';
 import ScreenContainer from '../ScreenContainer';
 
@@ -8,14 +8,18 @@ const UnavailableScreen = ({
   message = 'It was deleted, or is no longer shared with you.',
 }) => {
   const navigation = useNavigation();
+  // A screen that is closing because the user deleted its subject needs no explanation.
+  const isFocused = useIsFocused();
   return (
     <ScreenContainer>
-      <EmptyState
-        icon="person-remove-outline"
-        title={title}
-        message={message}
-        action={{label: 'Go back', onPress: () => navigation.goBack()}}
-      />
+      {isFocused && (
+        <EmptyState
+          icon="person-remove-outline"
+          title={title}
+          message={message}
+          action={{label: 'Go back', onPress: () => navigation.goBack()}}
+        />
+      )}
     </ScreenContainer>
   );
 };

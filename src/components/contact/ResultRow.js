@@ -1,0 +1,36 @@
+import {View} from 'react-native';
+import Touchable from '../Touchable';
+import Typography from '../Typography';
+
+/** A ListRow whose time is level with the title, which leaves the whole width to the excerpt. */
+const ResultRow = ({leading, title, time, subtitle, onPress}) => {
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container
+      {...(onPress && {feedback: 'highlight', onPress})}
+      className="min-h-[62px] flex-row items-center gap-3 px-4 py-2">
+      {leading}
+      <View className="flex-1">
+        <View className="flex-row items-center gap-2">
+          <Typography weight="semibold" numberOfLines={1} className="flex-1">
+            {title}
+          </Typography>
+          <Typography
+            variant="caption"
+            color="text-secondary"
+            maxFontSizeMultiplier={1.3}>
+            {time}
+          </Typography>
+        </View>
+        <Typography
+          variant="secondary"
+          color="text-secondary"
+          numberOfLines={1}>
+          {subtitle}
+        </Typography>
+      </View>
+    </Container>
+  );
+};
+
+export default ResultRow;
