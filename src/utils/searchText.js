@@ -56,7 +56,13 @@ const splitWords = foldedText =>
       : {word: run[0], index: run.index},
   );
 
-const listWords = text => splitWords(foldText(text)).map(({word}) => word);
+const listWords = text => {
+  const folded = foldText(text);
+  // Most text folds to ASCII, which splits much faster without Unicode properties.
+  return ASCII_PATTERN.test(folded)
+    ? (folded.match(/[a-z]+|\d+/g) ?? [])
+    : splitWords(folded).map(({word}) => word);
+};
 
 /** Returns the digits that identify the number in query whatever its prefix, or ''. */
 const extractNumberDigits = query => {

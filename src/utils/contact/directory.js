@@ -58,9 +58,6 @@ const filterRecords = (records, query, getKey) => {
   return records.filter(record => isMatch(getKey(record)));
 };
 
-/** Computes the search key of contact ahead of the first query. */
-export const prepareContactSearch = getContactKey;
-
 export const filterContacts = (contacts, query) =>
   filterRecords(contacts, query, getContactKey);
 
