@@ -11,9 +11,6 @@ import (
 // DeleteExpiredFilesJob is the name of the job that removes unattached uploads.
 const DeleteExpiredFilesJob = "delete expired files"
 
-// ChatOptions holds the outside systems of the chat area that a caller may replace.
-type ChatOptions struct{}
-
 // ChatServices holds the services of the chat area.
 type ChatServices struct {
 	Chat  *chat.Service

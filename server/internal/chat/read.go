@@ -79,15 +79,18 @@ func (s *Service) MarkRead(ctx context.Context, actor auth.Actor, cursors []apit
 	return s.publishMemberships(ctx, actor.UserID, changedIDs)
 }
 
-// MarkAllRead is MarkRead to the end of every conversation of actor.
-func (s *Service) MarkAllRead(ctx context.Context, actor auth.Actor) (apitypes.MembershipList, error) {
-	var cursors []apitypes.ReadCursor
-	err := s.db.WithContext(ctx).Model(&Membership{}).Select("conversation_id, visible_through_sequence_number AS sequence_number").
-		Where("user_id = ?", actor.UserID).Scan(&cursors).Error
+// MarkAllRead is MarkRead that also sets lastReadAt on every membership of actor.
+// Without request.Cursors it reads every conversation to its end.
+func (s *Service) MarkAllRead(ctx context.Context, actor auth.Actor, request apitypes.MarkAllReadRequest) (apitypes.MembershipList, error) {
+	var endCursors []apitypes.ReadCursor
+	err := s.db.WithContext(ctx).Raw(`
+		UPDATE memberships SET last_read_at = ? WHERE user_id = ?
+		RETURNING conversation_id, visible_through_sequence_number AS sequence_number`,
+		s.clock.Now(), actor.UserID).Scan(&endCursors).Error
 	if err != nil {
-		return apitypes.MembershipList{}, fmt.Errorf("list memberships of user %s: %w", actor.UserID, err)
+		return apitypes.MembershipList{}, fmt.Errorf("set lastReadAt of user %s: %w", actor.UserID, err)
 	}
-	return s.MarkRead(ctx, actor, cursors)
+	return s.MarkRead(ctx, actor, getOrDefault(request.Cursors, endCursors))
 }
 
 // advanceReadCursors returns the ids of the conversations that changed. A cursor never passes the

@@ -3,6 +3,7 @@ package chat_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -121,4 +122,14 @@ func TestMarkAllRead_WithCursorsLeavesLaterMessagesUnread(t *testing.T) {
 	team.mei.post("/conversations/read-all", apitypes.MarkAllReadRequest{Cursors: &cursors}).RequireStatus(t, http.StatusOK)
 
 	require.Equal(t, 2, team.mei.getUnreadCount(conversationID))
+}
+
+func TestMarkAllRead_SetsLastReadAtOfReadConversationsToo(t *testing.T) {
+	team := startTeam(t)
+	conversationID := team.ben.openDirect(team.mei)
+	team.FakeClock.Advance(time.Minute)
+
+	team.mei.post("/conversations/read-all", apitypes.MarkAllReadRequest{}).RequireStatus(t, http.StatusOK)
+
+	require.Equal(t, team.Clock.Now(), team.mei.getConversation(conversationID).Membership.LastReadAt)
 }

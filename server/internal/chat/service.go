@@ -53,5 +53,6 @@ func NewService(dependencies Dependencies) (*Service, error) {
 	}
 	service.sendQueue = &sendQueue{flush: service.storeBatch}
 	rosterChanged.Subscribe(service.bus, func(conversationID uuid.UUID) { rosters.Remove(conversationID) })
+	events.Interrupted.Subscribe(service.bus, func(struct{}) { rosters.Purge() })
 	return service, nil
 }

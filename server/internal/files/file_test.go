@@ -7,6 +7,7 @@ import (
 	"slices"
 	"strings"
 	"testing"
+	"unicode/utf8"
 
 	"github.com/stretchr/testify/require"
 )
@@ -36,4 +37,17 @@ func TestGetImageSize_AppliesEXIFRotation(t *testing.T) {
 	width, height := getImageSize(bytes.NewReader(slices.Insert(encoded.Bytes(), 2, []byte(exifSegment)...)))
 
 	require.Equal(t, []int{30, 40}, []int{width, height})
+}
+
+func FuzzSanitizeName(f *testing.F) {
+	f.Add("../a\x00\xff.txt")
+	f.Add(strings.Repeat("語", 100) + ".pdf")
+	f.Fuzz(func(t *testing.T, input string) {
+		name := sanitizeName(input)
+
+		require.True(t, utf8.ValidString(name))
+		require.LessOrEqual(t, len(name), maxNameSize)
+		require.False(t, strings.ContainsAny(name, "/\\\x00\r\n"))
+		require.NotContains(t, []string{"", ".", ".."}, name)
+	})
 }

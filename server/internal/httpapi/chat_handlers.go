@@ -85,10 +85,6 @@ func (h *ChatHandlers) UpdateMembership(ctx context.Context, request apitypes.Up
 }
 
 func (h *ChatHandlers) MarkAllConversationsRead(ctx context.Context, request apitypes.MarkAllConversationsReadRequestObject) (apitypes.MarkAllConversationsReadResponseObject, error) {
-	if request.Body.Cursors == nil {
-		memberships, err := h.Chat.MarkAllRead(ctx, getActor(ctx))
-		return apitypes.MarkAllConversationsRead200JSONResponse(memberships), err
-	}
-	memberships, err := h.Chat.MarkRead(ctx, getActor(ctx), *request.Body.Cursors)
+	memberships, err := h.Chat.MarkAllRead(ctx, getActor(ctx), *request.Body)
 	return apitypes.MarkAllConversationsRead200JSONResponse(memberships), err
 }
