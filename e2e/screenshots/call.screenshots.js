@@ -17,6 +17,7 @@ const {
   scriptDialogue,
 } = require('../support/callDemoData');
 const {captureScreen} = require('../support/captureScreen');
+const {pressLong} = require('../support/chatActions');
 const {
   expect,
   openTab,
@@ -28,6 +29,8 @@ const {enlargeText} = require('../support/largeText');
 const {createOrganization} = require('../support/serverApi');
 
 const HISTORY_REQUEST = /\/calls\?/;
+
+const expectNoToast = page => expect(page.getByRole('alert')).toHaveCount(0);
 
 const pickPeople = async (page, names) => {
   for (const name of names) {
@@ -83,6 +86,7 @@ test('a customer’s call', async ({openPhone}) => {
 
   await placeCustomerCall(organization, DANA);
   await expect(sam.getByText(/^Last call/)).toBeVisible();
+  await expectNoToast(sam);
   await captureScreen(sam, 'ringing');
   await acceptCall(sam);
   await getSwitch(sam, 'Mute').click();
@@ -125,9 +129,9 @@ test('a customer’s call', async ({openPhone}) => {
   await expect(getButton(sam, 'Accept')).toBeVisible();
   await missedCall.sendCommand('hangup');
   await openHistory(sam);
-  await expect(sam.getByText('Call transferred')).toBeHidden();
+  await expectNoToast(sam);
   await captureScreen(sam, 'calls');
-  await getButton(sam, /^\(415\) 555-0188/).click({delay: 700});
+  await pressLong(getButton(sam, /^\(415\) 555-0188/));
   await captureScreen(sam, 'calls-actions');
   await getButton(sam, 'Block').click();
   await captureScreen(sam, 'calls-block');
@@ -193,7 +197,7 @@ test('transcripts and voicemail', async ({openPhone}) => {
   await scriptDialogue(organization);
   await sam.getByRole('textbox', {name: 'Search this call'}).fill('invoice');
   await getButton(sam, 'Next match').click();
-  await expect(sam.getByText('Call ended')).toBeHidden();
+  await expectNoToast(sam);
   await captureScreen(sam, 'transcript');
   await getButton(sam, 'Back').click();
 

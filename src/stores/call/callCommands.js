@@ -53,10 +53,14 @@ export const createCallCommands = ({context, registry, get, set}) => {
     }
   };
 
-  /** Shows a new call with fields at once, then creates it with sendRequest(callId). */
+  /** Shows a new call with fields at once, then creates it with sendRequest(callId). Resolves to its id. */
   const placeCall = async (fields, sendRequest) => {
     requireConnection();
     await requireMicrophone();
+    // A double tap must not place two calls.
+    if (registry.hasUnconfirmedCall()) {
+      return null;
+    }
     const id = createId();
     set({focusedCallId: id});
     registry.addUnconfirmedCall({...fields, id});
@@ -173,7 +177,9 @@ export const createCallCommands = ({context, registry, get, set}) => {
     /** Calls target so that the user can speak to them before completeTransfer. */
     startConsultation: async (callId, target) => {
       const consultationCallId = await dial({targets: [target]});
-      set({transfer: {callId, consultationCallId}});
+      if (consultationCallId) {
+        set({transfer: {callId, consultationCallId}});
+      }
     },
 
     completeTransfer: ({callId, consultationCallId}) =>

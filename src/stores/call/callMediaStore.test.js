@@ -270,6 +270,20 @@ describe('the camera', () => {
     expect(services.webRtc.streams.at(-1).isOpen).toBe(false);
   });
 
+  test('is reported off for a video call that outlived a relaunch', () => {
+    const {api, socket} = createCallTestContext();
+    const call = createSnapshot({
+      state: 'active',
+      participants: [{id: 'call-1', isVideoEnabled: true}],
+    });
+
+    socket.receiveFrame('call:list', {calls: [call], parkSlots: []});
+
+    expect(api.calls.updateControls).toHaveBeenCalledWith('call-1', {
+      isVideoEnabled: false,
+    });
+  });
+
   test('moves the audio from the earpiece to the speaker', async () => {
     const {services, receiveCall} = await createConnectedCall();
 

@@ -110,6 +110,9 @@ export const createCallRegistry = ({get, set, onAbandonedCall}) => {
       removeCall(callId, endReason);
     },
 
+    hasUnconfirmedCall: () =>
+      Object.keys(get().callsById).some(id => !versionsByCallId.has(id)),
+
     listConfirmedCallIds: () =>
       Object.keys(get().callsById).filter(id => versionsByCallId.has(id)),
   };

@@ -159,6 +159,17 @@ describe('an outgoing call', () => {
     expect(getCalls().callsById).toEqual({});
   });
 
+  test('is placed once by a double tap', async () => {
+    const {api, getCalls} = createCallTestContext();
+
+    await Promise.all([
+      getCalls().startCall(CALL_MEI),
+      getCalls().startCall(CALL_MEI),
+    ]);
+
+    expect(api.calls.startCall).toHaveBeenCalledTimes(1);
+  });
+
   test('uses the chosen caller ID', async () => {
     const {api, session, stores, getCalls} = createCallTestContext();
     const {user} = session.getState();

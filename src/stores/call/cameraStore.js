@@ -1,11 +1,11 @@
 import {createStore} from 'zustand/vanilla';
 import {CallError} from '../../calls/CallError';
-import {selectCurrentCall} from './callSelectors';
+import {getOwnParticipant, selectCurrentCall} from './callSelectors';
 
 const CLOSED = {callId: null, stream: null, isFrontFacing: true};
 
 /** The phone's camera. It sends to one call at a time, and only while that call is on screen. */
-export const createCameraStore = ({services, onDispose}, {calls}) => {
+export const createCameraStore = ({socket, services, onDispose}, {calls}) => {
   const {webRtc, permissions} = services;
 
   const store = createStore((set, get) => {
@@ -101,6 +101,17 @@ export const createCameraStore = ({services, onDispose}, {calls}) => {
     }
   };
 
+  // After a relaunch, or a request lost offline, the others would be left with a frozen picture.
+  const retractStaleVideo = ({calls: snapshots}) =>
+    snapshots
+      .filter(
+        call =>
+          getOwnParticipant(call)?.isVideoEnabled &&
+          call.id !== store.getState().callId,
+      )
+      .forEach(call => calls.getState().announceVideo(call.id, false));
+
+  onDispose(socket.subscribe('call:list', retractStaleVideo));
   onDispose(calls.subscribe(followCalls));
   onDispose(() => store.getState().stopVideo(null));
 

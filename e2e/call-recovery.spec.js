@@ -1,0 +1,48 @@
+const {
+  acceptCall,
+  dialNumber,
+  getButton,
+  setCallTimeouts,
+} = require('./support/callActions');
+const {expectToHear} = require('./support/callAudio');
+const {openColleagueCall, openOffice} = require('./support/callOffice');
+const {expect, setAirplaneMode, test} = require('./support/fixtures');
+
+test('a call keeps its audio through a change of network', async ({
+  openPhone,
+}) => {
+  const {rosa, ben} = await openColleagueCall(openPhone);
+
+  await setAirplaneMode(ben, true);
+  await expect(ben.getByText('Reconnecting…')).toBeVisible();
+  await setAirplaneMode(ben, false);
+
+  await expectToHear(ben, ['rosa']);
+  await expectToHear(rosa, ['ben']);
+});
+
+test('a call comes back after the app is relaunched', async ({openPhone}) => {
+  const {rosa, ben} = await openColleagueCall(openPhone);
+
+  await ben.reload();
+
+  await expect(getButton(ben, 'End call')).toBeVisible();
+  await expectToHear(ben, ['rosa']);
+  await expectToHear(rosa, ['ben']);
+});
+
+test('a call whose other side stays away ends with a reason', async ({
+  openPhone,
+}) => {
+  const {organization, rosa, ben} = await openOffice(openPhone, 2);
+  await setCallTimeouts(organization, {reconnectMs: 5000});
+  await dialNumber(rosa, '201');
+  await acceptCall(ben);
+  await expectToHear(rosa, ['ben']);
+
+  await ben.close();
+
+  await expect(
+    rosa.getByText('the other person lost their connection'),
+  ).toBeVisible();
+});
