@@ -351,6 +351,16 @@ test.describe('video', () => {
     ).toHaveCount(0);
   });
 
+  test('is not offered to a phone line', async ({openPhone}) => {
+    const {rosa} = await openCustomerCall(openPhone);
+
+    await getSwitch(rosa, 'Video').click();
+
+    await expect(
+      rosa.getByText('A phone line can’t receive video'),
+    ).toBeVisible();
+  });
+
   test('a refused camera leaves the audio working', async ({openPhone}) => {
     const {rosa, ben} = await openColleagueCall(openPhone);
     await refusePermission(rosa, 'camera');

@@ -12,9 +12,9 @@ const {getServerUrl} = require('./support/serverApi');
 
 const PICTURE_PATH = require.resolve('../assets/logo.png');
 
-const openRosaAndCustomer = async openPhone => {
+/** Loads the customer's phone into the page customer, and resolves to Rosa's phone. */
+const openRosaAndCustomer = async (openPhone, customer) => {
   const {organization, rosa} = await openOffice(openPhone, 1);
-  const customer = await rosa.context().newPage();
   const query = new URLSearchParams({
     server: getServerUrl(),
     company: organization.companyNumbers[0].e164,
@@ -22,13 +22,14 @@ const openRosaAndCustomer = async openPhone => {
   await customer.goto(
     `${process.env.E2E_PREVIEW_URL}/customer-phone.html?${query}`,
   );
-  return {rosa, customer};
+  return rosa;
 };
 
 test('the preview’s customer phone calls in, hears the answer and hangs up', async ({
   openPhone,
+  page: customer,
 }) => {
-  const {rosa, customer} = await openRosaAndCustomer(openPhone);
+  const rosa = await openRosaAndCustomer(openPhone, customer);
 
   await getButton(customer, 'Call the company').click();
   await acceptCall(rosa);
@@ -40,8 +41,9 @@ test('the preview’s customer phone calls in, hears the answer and hangs up', a
 
 test('the preview’s customer phone answers whatever number is dialed', async ({
   openPhone,
+  page: customer,
 }) => {
-  const {rosa, customer} = await openRosaAndCustomer(openPhone);
+  const rosa = await openRosaAndCustomer(openPhone, customer);
   await dialNumber(rosa, '3125550142');
 
   await getButton(customer, 'Answer').click();
@@ -51,8 +53,9 @@ test('the preview’s customer phone answers whatever number is dialed', async (
 
 test('the preview’s customer phone sends a picture and receives the reply', async ({
   openPhone,
+  page: customer,
 }) => {
-  const {rosa, customer} = await openRosaAndCustomer(openPhone);
+  const rosa = await openRosaAndCustomer(openPhone, customer);
   await customer.getByLabel('Pictures').setInputFiles(PICTURE_PATH);
   await sendMessage(customer, 'Is this your logo?');
   await expect(customer.getByRole('img', {name: 'logo.png'})).toBeVisible();

@@ -1,8 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
 import {useStore, useStores} from '../../hooks/useRuntime';
-import {getOwnParticipant, isCallMuted} from '../../stores/call/callSelectors';
+import {
+  getOtherParticipants,
+  getOwnParticipant,
+  isCallMuted,
+} from '../../stores/call/callSelectors';
+import {showToast} from '../../utils/showToast';
 import AudioRouteTile from './AudioRouteTile';
 import CallTile from './CallTile';
 import ParkIcon from './ParkIcon';
@@ -18,27 +24,53 @@ const CallControls = ({call, onKeypadPress}) => {
   const {startVideo, stopVideo} = camera.getState();
   const isMuted = useStore('calls', state => isCallMuted(state, call));
   const isSendingVideo = useStore('camera', state => state.callId === call.id);
+  const isCompact = useIsCompactHeight();
   const parking = useAsyncAction(() => parkCall(call.id));
 
   const isHeld = call.state === 'held';
-  const isConversation = call.purpose === 'conversation';
-  const isEstablished = isConversation && (call.state === 'active' || isHeld);
+  const isEstablished = call.state === 'active' || isHeld;
   const canHandOver = isEstablished && call.participants.length === 2;
   const canInvite =
     isEstablished &&
     (!call.isConference || getOwnParticipant(call).isOrganizer);
-  const canSendVideo = isEstablished && !isHeld;
+  const rowClassName =
+    isCompact || call.isVideo
+      ? 'min-h-[60px] flex-row gap-2.5'
+      : 'min-h-[78px] flex-row gap-2.5';
 
+  const handleVideoPress = () => {
+    if (isSendingVideo) {
+      stopVideo(call.id);
+    } else if (getOtherParticipants(call).some(({party}) => party.userId)) {
+      startVideo(call.id);
+    } else {
+      showToast('A phone line can’t receive video. Add a colleague first.');
+    }
+  };
+
+  const audioTiles = (
+    <>
+      <CallTile
+        label="Mute"
+        icon="mic-off"
+        isActive={isMuted}
+        onPress={() => setMuted(call.id, !isMuted)}
+      />
+      <AudioRouteTile />
+    </>
+  );
+
+  if (call.purpose !== 'conversation') {
+    return (
+      <View className="w-1/2 self-center">
+        <View className={rowClassName}>{audioTiles}</View>
+      </View>
+    );
+  }
   return (
     <View className="gap-2.5">
-      <View className="flex-row gap-2.5">
-        <CallTile
-          label="Mute"
-          icon="mic-off"
-          isActive={isMuted}
-          onPress={() => setMuted(call.id, !isMuted)}
-        />
-        <AudioRouteTile />
+      <View className={rowClassName}>
+        {audioTiles}
         <CallTile
           label="Hold"
           icon="pause"
@@ -50,15 +82,15 @@ const CallControls = ({call, onKeypadPress}) => {
           label="Video"
           icon="videocam"
           isActive={isSendingVideo}
-          disabled={!isSendingVideo && !canSendVideo}
-          onPress={() => (isSendingVideo ? stopVideo : startVideo)(call.id)}
+          disabled={!isSendingVideo && call.state !== 'active'}
+          onPress={handleVideoPress}
         />
       </View>
-      <View className="flex-row gap-2.5">
+      <View className={rowClassName}>
         <CallTile
           label="Keypad"
           icon="keypad"
-          disabled={!isEstablished || isHeld}
+          disabled={call.state !== 'active'}
           onPress={onKeypadPress}
         />
         <CallTile

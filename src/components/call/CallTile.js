@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import {View} from 'react-native';
-import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
+
 import Icon from '../Icon';
 import Touchable from '../Touchable';
 import Typography from '../Typography';
@@ -16,7 +16,7 @@ const CallTile = ({label, icon, isActive, ...touchableProps}) => {
       aria-checked={isActive}
       className={clsx(
         'flex-1 items-center justify-center gap-1 rounded-tile border-2',
-        useIsCompactHeight() ? 'min-h-[60px]' : 'min-h-[78px]',
+
         isActive
           ? 'border-link bg-primary-soft'
           : 'border-control-background bg-control-background',

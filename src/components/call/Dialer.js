@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import clsx from 'clsx';
 import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
@@ -75,40 +76,41 @@ const Dialer = () => {
   };
 
   return (
-    <ScrollView className="flex-1" contentContainerClassName="grow px-4">
-      <View className="grow items-center justify-center">
-        <CallerIdPicker />
-        <View
-          className={
-            isCompact
-              ? 'h-9 justify-end self-stretch'
-              : 'h-[52px] justify-end self-stretch'
-          }>
-          <DialedDigits
-            aria-live="polite"
-            text={formatPartialNumber(input, region)}
-          />
+    <>
+      <ScrollView className="flex-1" contentContainerClassName="grow px-4">
+        <View className="grow items-center justify-center">
+          <CallerIdPicker />
+          <View
+            className={
+              isCompact
+                ? 'h-9 justify-end self-stretch'
+                : 'h-[52px] justify-end self-stretch'
+            }>
+            <DialedDigits
+              aria-live="polite"
+              text={formatPartialNumber(input, region)}
+            />
+          </View>
+          <View className="min-h-11 max-w-full justify-center">
+            <DialerHint
+              input={input}
+              dialed={dialed}
+              error={error}
+              onPaste={pasting.runAction}
+              onSelectMatch={handleSelectMatch}
+            />
+          </View>
         </View>
-        <View className="min-h-11 max-w-full justify-center">
-          <DialerHint
-            input={input}
-            dialed={dialed}
-            error={error}
-            onPaste={pasting.runAction}
-            onSelectMatch={handleSelectMatch}
-          />
-        </View>
-      </View>
-      <Keypad
-        allowsAlternates
-        onDigit={digit => changeInput(previousInput => previousInput + digit)}
-      />
+        <Keypad
+          allowsAlternates
+          onDigit={digit => changeInput(previousInput => previousInput + digit)}
+        />
+      </ScrollView>
       <View
-        className={
-          isCompact
-            ? 'w-full max-w-[318px] flex-row items-center self-center py-2'
-            : 'w-full max-w-[318px] flex-row items-center self-center py-[18px]'
-        }>
+        className={clsx(
+          'w-full max-w-[318px] flex-row items-center self-center',
+          isCompact ? 'py-2' : 'py-[18px]',
+        )}>
         <View className="flex-1 items-center">
           {canText && dialed.kind === 'external' && (
             <IconButton
@@ -143,7 +145,7 @@ const Dialer = () => {
           )}
         </View>
       </View>
-    </ScrollView>
+    </>
   );
 };
 

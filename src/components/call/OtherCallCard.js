@@ -1,8 +1,10 @@
 import {View} from 'react-native';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {useStore, useStores} from '../../hooks/useRuntime';
 import {describeCall} from '../../utils/callParty';
 import Avatar from '../Avatar';
+import Button from '../Button';
 import Chip from '../Chip';
 import Typography from '../Typography';
 
@@ -12,6 +14,7 @@ const OtherCallCard = ({call, currentCall}) => {
     useStores().calls.getState();
   const transfer = useStore('calls', state => state.transfer);
   const {title, avatar} = describeCall(call, usePartyResolver());
+  const completion = useAsyncAction(() => completeTransfer(transfer));
   const isHeld = call.state === 'held';
   const isTransferring = [call, currentCall].every(({id}) =>
     [transfer?.callId, transfer?.consultationCallId].includes(id),
@@ -21,7 +24,7 @@ const OtherCallCard = ({call, currentCall}) => {
 
   return (
     <View className="mx-4 mb-2 flex-row flex-wrap items-center justify-end gap-x-2 rounded-card bg-surface px-3 py-1.5">
-      <View className="min-h-11 min-w-[130px] flex-1 flex-row items-center gap-2.5">
+      <View className="min-h-11 min-w-[112px] flex-1 flex-row items-center gap-2.5">
         <Avatar {...avatar} size={34} />
         <View className="flex-1">
           <Typography variant="secondary" weight="semibold" numberOfLines={1}>
@@ -55,14 +58,16 @@ const OtherCallCard = ({call, currentCall}) => {
             onPress={() => endCall(call.id)}
           />
         )}
-        {isTransferring && currentCall.purpose === 'conversation' && (
-          <Chip
-            label="Complete transfer"
-            tone="primary"
-            onPress={() => completeTransfer(transfer)}
-          />
-        )}
       </View>
+      {isTransferring && currentCall.purpose === 'conversation' && (
+        <Button
+          label="Complete transfer"
+          icon="arrow-redo"
+          isLoading={completion.isPending}
+          className="mb-1.5 mt-1 w-full"
+          onPress={completion.runAction}
+        />
+      )}
     </View>
   );
 };

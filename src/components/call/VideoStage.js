@@ -45,7 +45,7 @@ const RemoteVideo = ({participant, stream, showsName, isSpeaking}) => {
   );
 };
 
-const OwnVideo = ({isOverlay}) => {
+const OwnVideo = ({isOverlay = false}) => {
   const {VideoView} = useServices().webRtc;
   const {flipCamera} = useStores().camera.getState();
   const stream = useStore('camera', state => state.stream);
@@ -54,7 +54,7 @@ const OwnVideo = ({isOverlay}) => {
   return (
     <View
       className={clsx(
-        'items-end justify-end overflow-hidden rounded-card bg-control-background',
+        'items-end justify-end overflow-hidden rounded-tile border-2 border-surface bg-surface',
         isOverlay ? 'absolute right-2.5 top-2.5 h-[120px] w-[88px]' : 'flex-1',
       )}>
       <View accessible role="img" aria-label="Your video" style={FILL_STYLE}>
@@ -75,29 +75,33 @@ const OwnVideo = ({isOverlay}) => {
   );
 };
 
-/** Up to four remote pictures in a grid, with the user's own in a corner. */
+/** The remote pictures in a grid. The user's own joins the grid, or overlays a single one. */
 const VideoStage = ({call, remoteVideos, isSendingVideo}) => {
   const speakingIds = useStore(
     'callMedia',
     state => selectCallMedia(state, call.id).speakingParticipantIds,
   );
-  const columnCount = remoteVideos.length > 2 ? 2 : 1;
+  const isOwnVideoOverlay = remoteVideos.length === 1;
+  const tiles = [
+    ...remoteVideos.map(video => (
+      <RemoteVideo
+        key={video.participant.id}
+        {...video}
+        showsName={call.isConference}
+        isSpeaking={speakingIds.includes(video.participant.id)}
+      />
+    )),
+    isSendingVideo && !isOwnVideoOverlay && <OwnVideo key="own" />,
+  ].filter(Boolean);
 
   return (
     <View className="mt-3 min-h-[140px] grow gap-1.5 self-stretch">
-      {chunk(remoteVideos, columnCount).map((row, rowIndex) => (
+      {chunk(tiles, tiles.length > 2 ? 2 : 1).map((row, rowIndex) => (
         <View key={rowIndex} className="flex-1 flex-row gap-1.5">
-          {row.map(video => (
-            <RemoteVideo
-              key={video.participant.id}
-              {...video}
-              showsName={call.isConference}
-              isSpeaking={speakingIds.includes(video.participant.id)}
-            />
-          ))}
+          {row}
         </View>
       ))}
-      {isSendingVideo && <OwnVideo isOverlay={remoteVideos.length > 0} />}
+      {isSendingVideo && isOwnVideoOverlay && <OwnVideo isOverlay />}
     </View>
   );
 };

@@ -34,7 +34,7 @@ const OngoingCall = ({call}) => {
         ))}
         <View className="grow items-center px-4 pb-3">
           {isKeypadVisible ? (
-            <ToneKeypad callId={call.id} />
+            <ToneKeypad call={call} />
           ) : (
             <CallStage call={call} />
           )}

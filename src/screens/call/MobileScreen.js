@@ -5,12 +5,13 @@ import Button from '../../components/Button';
 import SettingsNote from '../../components/call/SettingsNote';
 import Card from '../../components/Card';
 import ConfirmModal from '../../components/ConfirmModal';
+import PhoneField from '../../components/contact/PhoneField';
 import EmptyState from '../../components/EmptyState';
 import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import SettingRow from '../../components/SettingRow';
 import SwitchRow from '../../components/SwitchRow';
-import TextField from '../../components/TextField';
+
 import Typography from '../../components/Typography';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useRegion} from '../../hooks/useRegion';
@@ -29,20 +30,15 @@ const NumberForm = () => {
 
   return (
     <View className="gap-4 rounded-card bg-surface p-4">
-      <TextField
+      <PhoneField
         label="Mobile number"
         icon="phone-portrait-outline"
-        inputMode="tel"
+
         autoComplete="tel"
-        maxLength={100}
+
         value={number}
         hint="We’ll call it once to check that it’s yours."
-        error={
-          error &&
-          (error.code === 'invalid_number'
-            ? 'Enter the full number with its area code.'
-            : getErrorMessage(error))
-        }
+        error={error && getErrorMessage(error)}
         onChangeText={setNumber}
         onSubmitEditing={isEmpty ? undefined : runAction}
       />

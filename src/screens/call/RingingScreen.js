@@ -3,8 +3,9 @@ import Avatar from '../../components/Avatar';
 import CallerContextCard from '../../components/call/CallerContextCard';
 import CallHeading from '../../components/call/CallHeading';
 import PulsingRings from '../../components/call/PulsingRings';
+import RingingNote from '../../components/call/RingingNote';
 import RoundCallButton from '../../components/call/RoundCallButton';
-import Pill from '../../components/Pill';
+
 import ScreenContainer from '../../components/ScreenContainer';
 import Typography from '../../components/Typography';
 import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
@@ -58,18 +59,17 @@ const RingingCall = ({call}) => {
         contentContainerClassName={
           isCompact ? 'items-center p-4' : 'items-center px-4 pt-8'
         }>
-        <View className={isCompact ? 'max-w-full' : 'mb-6 max-w-full'}>
-          <Pill tone="primary" icon="business" label={lineText} />
-        </View>
+        <RingingNote
+          tone="primary"
+          icon="business"
+          label={lineText}
+          className={!isCompact && 'mb-6'}
+        />
         <PulsingRings size={avatarSize}>
           <Avatar {...avatar} size={avatarSize} />
         </PulsingRings>
         <CallHeading title={title} subtitle={subtitle} />
-        {note && (
-          <View className="mt-3 max-w-full">
-            <Pill {...note} />
-          </View>
-        )}
+        {note && <RingingNote {...note} className="mt-3" />}
         {call.remote.e164 && <CallerContextCard callId={call.id} />}
       </ScrollView>
       {currentCall?.state === 'active' && (

@@ -45,9 +45,7 @@ const VoicemailSettingsScreen = () => {
           icon="recording-outline"
           label={hasGreeting ? 'Your own greeting' : 'Standard greeting'}
           description={
-            hasGreeting
-              ? undefined
-              : 'Asks the caller to leave a message after the tone'
+            hasGreeting ? undefined : 'Asks callers to leave a message'
           }
         />
         {hasGreeting && (

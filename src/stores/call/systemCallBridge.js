@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
 import {describeCall} from '../../utils/callParty';
 import {getParty} from '../../utils/party';
 import {UNCONFIRMED_VERSION} from './callRegistry';
@@ -8,6 +10,7 @@ import {
   selectHasCall,
 } from './callSelectors';
 
+const SYSTEM_SETTING_NAMES = ['ringtoneId', 'showInRecents'];
 const ANSWERED_ELSEWHERE_REASONS = ['answered_elsewhere', 'answered_on_mobile'];
 const FAILURE_REASONS = ['connection_lost', 'request_failed', 'server_restart'];
 
@@ -117,9 +120,12 @@ export const connectSystemCalls = (context, {calls}) => {
   };
 
   const applySettings = ({user}, previousSession) => {
-    if (user && user !== previousSession?.user) {
-      const {ringtoneId, showInRecents} = user;
-      sendReport('configure', {ringtoneId, showInRecents});
+    const settings = pick(user, SYSTEM_SETTING_NAMES);
+    if (
+      user &&
+      !isEqual(settings, pick(previousSession?.user, SYSTEM_SETTING_NAMES))
+    ) {
+      sendReport('configure', settings);
     }
   };
 

@@ -20,6 +20,14 @@ test('passes a changed recents setting to the system', () => {
   });
 });
 
+test('leaves the system alone when a refreshed user has the same settings', () => {
+  const {services, session} = createCallTestContext();
+
+  session.setState({user: {...session.getState().user}});
+
+  expect(services.systemCalls.configure).toHaveBeenCalledTimes(1);
+});
+
 test('reports an incoming call with the caller and the dialed extension', () => {
   const {services, receiveCall} = createCallTestContext();
 

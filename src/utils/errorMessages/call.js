@@ -12,7 +12,7 @@ export const callErrorMessages = {
   emergency_number: 'Use your phone’s own dialer for emergency numbers.',
   invalid_call_state: 'That isn’t possible at this point in the call.',
   invalid_caller_id: 'You can no longer call from that number. Choose another.',
-  invalid_number: 'Enter an extension, or a full number with its area code.',
+  invalid_number: 'Enter a full number with its area code.',
   mobile_not_verified: 'Verify your mobile number first.',
   no_free_park_slot: 'No free park slot',
   not_organizer: 'Only the organizer can do that.',
