@@ -9,6 +9,8 @@ export const createChatServices = () => ({
   audioRecorder: createAudioRecorder(),
   filePicker: createFilePicker(),
   fileSystem: createFileSystem(),
+  // With no viewer the app shares the file, which the preview downloads.
+  fileViewer: {openFile: async () => false},
   // The browser keeps no image after the page closes.
   imageCache: {clear: async () => {}},
   imagePicker: createImagePicker(),

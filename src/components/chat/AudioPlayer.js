@@ -28,6 +28,7 @@ const AudioPlayer = ({
 }) => {
   const stores = useStores();
   const trackWidthRef = useRef(1);
+  const pressOffsetRef = useRef(0);
   const status = useStore('playback', state =>
     state.activeId === id ? state.status : 'idle',
   );
@@ -48,9 +49,9 @@ const AudioPlayer = ({
     }
   };
 
-  const handleTrackPress = ({nativeEvent}) => {
-    const fraction = nativeEvent.locationX / trackWidthRef.current;
-    if (isStarted && fraction >= 0) {
+  const handleTrackPress = () => {
+    const fraction = pressOffsetRef.current / trackWidthRef.current;
+    if (isStarted) {
       stores.playback.getState().seekPlayback(fraction * durationSec * 1000);
     } else {
       handleToggle();
@@ -77,6 +78,9 @@ const AudioPlayer = ({
       <Touchable
         aria-hidden
         tabIndex={-1}
+        onPressIn={({nativeEvent}) =>
+          (pressOffsetRef.current = nativeEvent.locationX)
+        }
         onPress={handleTrackPress}
         onLongPress={onLongPress}
         onLayout={({nativeEvent}) =>

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {useShareAttachment} from '../../hooks/chat/useShareAttachment';
+import {useAttachmentActions} from '../../hooks/chat/useAttachmentActions';
 import {useStore} from '../../hooks/useRuntime';
 import {formatFileSize} from '../../utils/chat/describeChat';
 import IconTile from '../IconTile';
@@ -18,7 +18,7 @@ const FileAttachment = ({
   const {key, name, sizeBytes} = attachment;
   const progress = useStore('downloads', state => state.progressByKey[key]);
   const cancelDownload = useStore('downloads', state => state.cancelDownload);
-  const {runAction: shareAttachment} = useShareAttachment();
+  const {openAttachment} = useAttachmentActions();
   const isDownloading = progress !== undefined;
   const description = isDownloading
     ? `Downloading ${Math.round(progress * 100)}% · Tap to cancel`
@@ -28,7 +28,7 @@ const FileAttachment = ({
     if (isDownloading) {
       cancelDownload(key);
     } else if (key) {
-      shareAttachment(attachment);
+      openAttachment(attachment);
     }
   };
 

@@ -9,7 +9,8 @@ import {useServices, useStore} from '../useRuntime';
 
 /** Picks photos or a file. Photos wait in `images` until the user sends them. */
 export const useAttachmentPickers = conversationId => {
-  const {imagePicker, filePicker, permissions} = useServices();
+  const {imagePicker, filePicker, fileSystem, permissions, errorReporter} =
+    useServices();
   const submitFiles = useStore('drafts', state => state.submitFiles);
   const [images, setImages] = useState([]);
   const [isCameraRefused, setIsCameraRefused] = useState(false);
@@ -54,7 +55,10 @@ export const useAttachmentPickers = conversationId => {
     images,
     isCameraRefused,
     dismissCameraNotice: () => setIsCameraRefused(false),
-    removeImage: image => setImages(images.filter(other => other !== image)),
+    removeImage: image => {
+      setImages(images.filter(other => other !== image));
+      fileSystem.deleteFile(image.uri).catch(errorReporter.reportError);
+    },
     pickImages: () =>
       runPicker(() =>
         addImages(() =>

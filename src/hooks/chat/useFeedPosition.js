@@ -30,8 +30,10 @@ export const useFeedPosition = (
       const error = messages.getState().loadErrorsById[conversationId];
       if (error) {
         showErrorToast(error);
+        setPosition(previous => previous ?? {version: 0});
+      } else {
+        moveFeed(target);
       }
-      moveFeed(target);
     },
     [conversationId, messages, moveFeed],
   );

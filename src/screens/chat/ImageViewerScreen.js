@@ -1,11 +1,12 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {Gallery, fitContainer} from 'react-native-zoom-toolkit';
+import CallBar from '../../components/call/CallBar';
 import AttachmentImage from '../../components/chat/AttachmentImage';
 import IconButton from '../../components/IconButton';
 import ScreenContainer from '../../components/ScreenContainer';
 import Typography from '../../components/Typography';
-import {useShareAttachment} from '../../hooks/chat/useShareAttachment';
+import {useAttachmentActions} from '../../hooks/chat/useAttachmentActions';
 import {useViewer} from '../../hooks/chat/useViewer';
 import {getSenderName} from '../../utils/chat/describeChat';
 import {formatDayAndTime} from '../../utils/formatTime';
@@ -19,7 +20,7 @@ const ImageViewerScreen = ({navigation, route}) => {
   const viewer = useViewer();
   const [index, setIndex] = useState(initialIndex);
   const [viewport, setViewport] = useState(null);
-  const {runAction: shareAttachment, isPending} = useShareAttachment();
+  const {shareAttachment, isPending} = useAttachmentActions();
   const message = messages[index];
 
   const renderImage = ({attachment}) => (
@@ -32,6 +33,7 @@ const ImageViewerScreen = ({navigation, route}) => {
 
   return (
     <ScreenContainer isCallScreen>
+      <CallBar />
       <View className="min-h-14 flex-row items-center px-1">
         <IconButton
           icon="close"

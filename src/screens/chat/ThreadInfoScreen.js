@@ -84,7 +84,7 @@ const ThreadInfoScreen = ({navigation, route}) => {
         />
         {isActive && (
           <SwitchRow
-            icon="pin-outline"
+            icon="pushpin"
             label="Pin to top"
             value={membership.pinned}
             onValueChange={pinned => setPinned(conversationId, pinned)}

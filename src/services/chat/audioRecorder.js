@@ -1,4 +1,4 @@
-import {CachesDirectoryPath, stat} from '@dr.pogodin/react-native-fs';
+import {mkdir, stat} from '@dr.pogodin/react-native-fs';
 import {
   AudioEncoderAndroidType,
   OutputFormatAndroidType,
@@ -6,6 +6,7 @@ import {
 } from 'react-native-nitro-sound';
 import {createId} from '../../utils/createId';
 import {toFileUri} from './filePaths';
+import {CACHE_DIRECTORY} from './fileSystem';
 
 const PROGRESS_INTERVAL_SEC = 0.1;
 const SILENCE_DB = -50;
@@ -27,7 +28,8 @@ export const createAudioRecorder = () => {
   return {
     /** `onProgress` receives `{durationMs, level}`, with a level of 0 to 1. */
     start: async ({onProgress}) => {
-      path = `${CachesDirectoryPath}/${createId()}.m4a`;
+      await mkdir(CACHE_DIRECTORY);
+      path = `${CACHE_DIRECTORY}/${createId()}.m4a`;
       sound.setSubscriptionDuration(PROGRESS_INTERVAL_SEC);
       sound.addRecordBackListener(({currentPosition, currentMetering}) =>
         onProgress({

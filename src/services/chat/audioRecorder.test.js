@@ -10,6 +10,7 @@ const mockSound = {
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
+  mkdir: jest.fn(),
   stat: async () => ({size: 1234}),
 }));
 jest.mock('react-native-nitro-sound', () => ({

@@ -22,7 +22,7 @@ import {toFilePath, toFileUri, toSafeFileName} from './filePaths';
  */
 
 const OUTBOX_DIRECTORY = `${DocumentDirectoryPath}/outbox`;
-const CACHE_DIRECTORY = `${CachesDirectoryPath}/files`;
+export const CACHE_DIRECTORY = `${CachesDirectoryPath}/files`;
 const PROGRESS_INTERVAL_MS = 200;
 const HTTP_OK = 200;
 

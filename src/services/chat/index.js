@@ -2,6 +2,7 @@ import {createAudioPlayer} from './audioPlayer';
 import {createAudioRecorder} from './audioRecorder';
 import {createFilePicker} from './filePicker';
 import {createFileSystem} from './fileSystem';
+import {createFileViewer} from './fileViewer';
 import {createImageCache} from './imageCache';
 import {createImagePicker} from './imagePicker';
 
@@ -10,6 +11,7 @@ export const createChatServices = () => ({
   audioRecorder: createAudioRecorder(),
   filePicker: createFilePicker(),
   fileSystem: createFileSystem(),
+  fileViewer: createFileViewer(),
   imageCache: createImageCache(),
   imagePicker: createImagePicker(),
 });

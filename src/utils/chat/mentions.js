@@ -1,3 +1,4 @@
+import countBy from 'lodash/countBy';
 import {getFirstName} from '../names';
 
 const WORD_CHARACTER = /[\p{L}\p{N}]/u;
@@ -8,13 +9,12 @@ const isBoundary = character => !WORD_CHARACTER.test(character ?? '');
 /** Each member's full name, and the first names that only one member has. */
 const listMentionNames = members => {
   const firstNames = members.map(({name}) => getFirstName(name));
-  const isUnique = name =>
-    firstNames.indexOf(name) === firstNames.lastIndexOf(name);
+  const countsByName = countBy(firstNames);
   return [
     ...members,
     ...members
       .map(({id}, index) => ({id, name: firstNames[index]}))
-      .filter(({name}) => isUnique(name)),
+      .filter(({name}) => countsByName[name] === 1),
   ].sort((a, b) => b.name.length - a.name.length);
 };
 

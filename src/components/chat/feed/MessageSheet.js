@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import {useState} from 'react';
 import {View} from 'react-native';
-import {useShareAttachment} from '../../../hooks/chat/useShareAttachment';
+import {useAttachmentActions} from '../../../hooks/chat/useAttachmentActions';
 import {useViewer} from '../../../hooks/chat/useViewer';
 import {useServices, useStores} from '../../../hooks/useRuntime';
 import {describeDelivery} from '../../../utils/chat/deliveries';
@@ -76,7 +76,7 @@ const MessageSheet = ({message, isVisible, onClose}) => {
   const {clipboard} = useServices();
   const viewer = useViewer();
   const {isActive} = useThreadContext();
-  const {runAction: shareAttachment} = useShareAttachment();
+  const {shareAttachment} = useAttachmentActions();
   const [isDeleting, setIsDeleting] = useState(false);
   const {isQueued, canRespond, canEdit, canDelete} = getMessagePermissions(
     message,

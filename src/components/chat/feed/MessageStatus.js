@@ -87,7 +87,7 @@ const UploadStatus = ({messages}) => {
   });
   return (
     <StatusLine
-      text={`Uploading ${percent}%`}
+      text={percent > 0 ? `Uploading ${percent}%` : 'Waiting to upload'}
       action={{
         label: 'Cancel',
         onPress: () => discardEntries(messages.map(({clientId}) => clientId)),

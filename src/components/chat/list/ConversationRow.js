@@ -43,7 +43,7 @@ const StateIcons = ({conversation}) => {
       {muted && (
         <Icon name="notifications-off" size={14} color="text-secondary" />
       )}
-      {pinned && <Icon name="pin" size={15} color="text-secondary" />}
+      {pinned && <Icon name="pushpin" size={15} color="text-secondary" />}
       {hasUnreadMention && <Icon name="at" size={18} color="link" />}
       {isUnread(conversation) && (
         <Badge testID="unread-badge" count={unreadCount} />

@@ -25,7 +25,7 @@ export const getMembershipToggles = (conversation, conversationsStore) => {
     pin: {
       label: pinned ? 'Unpin' : 'Pin to top',
       shortLabel: pinned ? 'Unpin' : 'Pin',
-      icon: 'pin-outline',
+      icon: 'pushpin',
       onPress: () => setPinned(id, !pinned),
     },
     mute: {

@@ -6,7 +6,7 @@ import {applyLiveMessage} from './threadWindow';
 
 /**
  * Holds one window of messages per conversation, and keeps it equal to the
- * server's. `loadErrorsById` has the failure of a conversation's last request.
+ * server's. `loadErrorsById` has a conversation's latest failed request.
  */
 export const createMessagesStore = context => {
   const {api, socket, stores} = context;
@@ -104,10 +104,7 @@ export const createMessagesStore = context => {
     receiveMessage,
 
     /** Loads the thread, or catches it up to the conversation's revision. */
-    synchronizeThread: id => {
-      setLoadError(id, undefined);
-      return synchronizeThread(id);
-    },
+    synchronizeThread,
 
     /** Reads the cache only, for use without a connection. */
     restoreThread: id =>

@@ -36,7 +36,7 @@ export const createOutboxStore = context => {
 
   const storeFile = async entry => {
     await services.fileSystem.saveOutboxFile(entry.clientId, entry.file.uri);
-    await services.fileSystem.deleteFile(entry.file.uri);
+
     return withStoredFile(entry);
   };
 
@@ -115,6 +115,11 @@ export const createOutboxStore = context => {
         }),
       );
       await enqueueEntries(await Promise.all(entries.map(storeFile)));
+      files.forEach(({uri}) =>
+        services.fileSystem
+          .deleteFile(uri)
+          .catch(services.errorReporter.reportError),
+      );
     },
 
     /** Resends the entry, after its failed predecessors that were not rejected. */
