@@ -21,10 +21,6 @@ const (
 	minNumberDigitCount = 3
 )
 
-// callParties selects the other side of the current calls row, and everyone else who took part in it.
-const callParties = `(SELECT remote_user_id AS user_id, remote_number AS identity, remote_name AS name
-	UNION ALL SELECT user_id, identity, name FROM call_participants WHERE call_id = calls.id) AS parties`
-
 type callRow struct {
 	ID        uuid.UUID
 	StartedAt time.Time
@@ -35,16 +31,16 @@ func getCallCursor(row callRow) cursor {
 }
 
 func (s *Service) searchCalls(ctx context.Context, r *request) (section apitypes.CallSearchSection, err error) {
-	db := s.db.WithContext(ctx)
-	names, err := findMatchingNames(db, r)
-	if err != nil {
-		return section, err
-	}
 	var rows []callRow
-	err = r.filterPeriod(selectCalls(db, r.actor, r.party, r.cursor), "started_at").
-		Where("(EXISTS (SELECT FROM "+callParties+" WHERE ?) OR EXISTS (?))",
-			matchParty(db, r, names), matchSegments(db, r).Select("1").Where("call_id = calls.id")).
-		Limit(r.pageSize + 1).Find(&rows).Error
+	err = s.runWithCustomPlans(ctx, func(db *gorm.DB) error {
+		names, err := findMatchingNames(db, r)
+		if err != nil {
+			return err
+		}
+		isMatch := matchAnyParty(func(columns partyColumns) clause.Expr { return matchPartyText(db, r, names, columns) })
+		return r.filterPeriod(selectCalls(db, r.actor, r.party, r.cursor), "started_at").
+			Where("(? OR id IN (?))", isMatch, matchSegments(db, r).Select("call_id")).Limit(r.pageSize + 1).Find(&rows).Error
+	})
 	if err != nil {
 		return section, fmt.Errorf("search calls: %w", err)
 	}
@@ -57,27 +53,42 @@ func (s *Service) searchCalls(ctx context.Context, r *request) (section apitypes
 func selectCalls(db *gorm.DB, actor auth.Actor, other party, position cursor) *gorm.DB {
 	query := db.Table("calls").Select("id, started_at").Where("calls.user_id = ? AND state = 'ended'", actor.UserID).Order(callOrder)
 	if other.isSet() {
-		query = query.Where("EXISTS (SELECT FROM "+callParties+" WHERE parties.user_id = ? OR identity = ANY (?))", other.userID, other.numbers)
+		query = query.Where(matchAnyParty(func(columns partyColumns) clause.Expr {
+			return gorm.Expr(columns.userID+" = ? OR "+columns.number+" = ANY (?)", other.userID, other.numbers)
+		}))
 	}
 	return position.filterOlder(query, "started_at", "0")
+}
+
+// partyColumns names the columns that describe one party of a call.
+type partyColumns struct{ userID, number, name string }
+
+// matchAnyParty returns the condition that the other side of a call, or someone in its conference, matches.
+func matchAnyParty(match func(partyColumns) clause.Expr) clause.Expr {
+	return gorm.Expr("(? OR is_conference AND (SELECT true FROM call_participants WHERE call_id = calls.id AND (?) LIMIT 1))",
+		match(partyColumns{"remote_user_id", "remote_number", "remote_name"}),
+		match(partyColumns{"call_participants.user_id", "identity", "name"}))
 }
 
 // findMatchingNames returns the colleague and caller names in actor's history that match.
 // They have no search vector, and a user's history holds few distinct ones.
 func findMatchingNames(db *gorm.DB, r *request) (database.Array[string], error) {
 	var names []string
-	if err := db.Raw("SELECT DISTINCT name FROM calls, LATERAL "+callParties+" WHERE calls.user_id = ?", r.actor.UserID).Scan(&names).Error; err != nil {
+	err := db.Raw(`
+		SELECT DISTINCT unnest(remote_name || CASE WHEN is_conference THEN ARRAY(SELECT name FROM call_participants WHERE call_id = calls.id) END)
+		FROM calls WHERE user_id = ?`, r.actor.UserID).Scan(&names).Error
+	if err != nil {
 		return nil, fmt.Errorf("list names in call history: %w", err)
 	}
 	return slices.DeleteFunc(names, func(name string) bool { return !searchtext.MatchesQuery(name, r.text) }), nil
 }
 
-// matchParty returns the condition on callParties: a matching name, number or contact.
-func matchParty(db *gorm.DB, r *request, names database.Array[string]) clause.Expr {
-	contactNumbers := matchContacts(db, r).Select("jsonb_array_elements(phones)->>'e164'")
-	condition := gorm.Expr("name = ANY (?) OR identity IN (?)", names, contactNumbers)
+// matchPartyText returns the condition that a party has one of names, a matching contact or a matching number.
+func matchPartyText(db *gorm.DB, r *request, names database.Array[string], columns partyColumns) clause.Expr {
+	contactNumbers := matchContacts(db, r).Select("unnest(ARRAY(SELECT jsonb_array_elements(phones)->>'e164'))")
+	condition := gorm.Expr(columns.name+" = ANY (?) OR "+columns.number+" IN (?)", names, contactNumbers)
 	if digits := searchtext.ExtractNumberDigits(r.text); len(digits) >= minNumberDigitCount {
-		return gorm.Expr("? OR strpos(identity, ?) > 0", condition, digits)
+		return gorm.Expr("? OR strpos("+columns.number+", ?) > 0", condition, digits)
 	}
 	return condition
 }
@@ -100,8 +111,12 @@ func (s *Service) loadCallMatches(ctx context.Context, r *request, callIDs []uui
 		CallID uuid.UUID
 		apitypes.TranscriptMatch
 	}
-	err = matchSegments(s.db.WithContext(ctx), r).Select("DISTINCT ON (call_id) call_id, start_ms, text").
-		Where("call_id = ANY (?)", database.Array[uuid.UUID](callIDs)).Order("call_id, start_ms").Find(&segments).Error
+	// ts_match_vq is @@ without the index, which would be read whole for these few transcripts.
+	err = s.db.WithContext(ctx).Raw(`
+		SELECT call_id, line.* FROM transcripts, LATERAL (
+			SELECT start_ms, text FROM transcript_segments
+			WHERE transcript_id = transcripts.id AND ts_match_vq(search_vector, ?::tsquery) ORDER BY start_ms LIMIT 1) AS line
+		WHERE user_id = ? AND call_id = ANY (?)`, r.tsquery, r.actor.UserID, database.Array[uuid.UUID](callIDs)).Scan(&segments).Error
 	if err != nil {
 		return nil, fmt.Errorf("find matching transcript lines: %w", err)
 	}

@@ -13,8 +13,10 @@ import (
 
 func (s *Service) searchContacts(ctx context.Context, r *request) (section apitypes.ContactSearchSection, err error) {
 	var ids []uuid.UUID
-	err = matchContacts(s.db.WithContext(ctx), r).Order("lower(first_name), lower(last_name), id").
-		Offset(int(r.cursor.ordinal)).Limit(r.pageSize+1).Pluck("id", &ids).Error
+	err = s.runWithCustomPlans(ctx, func(db *gorm.DB) error {
+		return matchContacts(db, r).Order("lower(first_name), lower(last_name), id").
+			Offset(int(r.cursor.ordinal)).Limit(r.pageSize+1).Pluck("id", &ids).Error
+	})
 	if err != nil {
 		return section, fmt.Errorf("search contacts: %w", err)
 	}

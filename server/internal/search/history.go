@@ -66,7 +66,7 @@ func listPartyMessages(db *gorm.DB, actor auth.Actor, other party, position curs
 	newest := position.filterOlder(db.Table("list_visible_messages(memberships) AS messages"), "sent_at", "sequence_number").
 		Where("kind <> 'system' AND deleted_at IS NULL").Order("sequence_number DESC").Limit(2 * pageSize)
 	candidates := db.Table("memberships, LATERAL (?) AS newest", newest).Select("newest.*").
-		Where("user_id = ? AND memberships.conversation_id = ANY (?)", actor.UserID, listConversationIDs(actor, other))
+		Where("user_id = ? AND memberships.conversation_id = ANY (ARRAY(?))", actor.UserID, selectPartyConversations(db, actor, other))
 	var messages []apitypes.MessageSummary
 	if err := db.Table("(?) AS candidates", candidates).Select(summaryColumns).Order(messageOrder).Limit(pageSize + 1).Find(&messages).Error; err != nil {
 		return nil, fmt.Errorf("list messages with a party: %w", err)

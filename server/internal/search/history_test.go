@@ -53,6 +53,7 @@ func TestListHistory_IncludesAConferenceThatTheNumberJoined(t *testing.T) {
 	callID := f.insertCall(f.Ben, luisNumber, "")
 	require.NoError(t, f.DB.Exec("INSERT INTO call_participants (call_id, leg_id, identity, name, joined_at) VALUES (?, ?, ?, '', now())",
 		callID, uuid.New(), danaNumber).Error)
+	require.NoError(t, f.DB.Exec("UPDATE calls SET is_conference = true").Error)
 
 	require.Equal(t, []string{callID.String()}, f.listHistory(f.Ben, url.Values{"numbers": {danaNumber}}))
 }

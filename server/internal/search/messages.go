@@ -3,18 +3,28 @@ package search
 import (
 	"context"
 	"fmt"
+	"slices"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"ringwell/internal/apitypes"
 	"ringwell/internal/auth"
 	"ringwell/internal/chat"
+	"ringwell/internal/database"
+	"ringwell/internal/searchtext"
 )
 
-// recentMessageCount is how many of the organization's newest messages are scanned before the index is used.
-// A common word fills a page from these at once, while the index would return most of the table.
-const recentMessageCount = 20_000
+// The index returns every message with a word, so it suits rare words. Common words fill a page from the
+// organization's newest messages instead. A sample of those tells which words are common.
+const (
+	sampleMessageCount = 2000
+	recentMessageCount = 20_000
+	// minCommonTermCount is the number of sampled messages from which a term counts as common.
+	minCommonTermCount = 4
+	// maxIndexedTermRatio excludes from the index lookup the terms that are this much more frequent than the rarest.
+	maxIndexedTermRatio = 20
+)
 
 const (
 	messageOrder   = "sent_at DESC, sequence_number DESC, id DESC"
@@ -28,51 +38,103 @@ func getMessageCursor(message apitypes.MessageSummary) cursor {
 }
 
 func (s *Service) searchMessages(ctx context.Context, r *request) (section apitypes.MessageSearchSection, err error) {
-	db := s.db.WithContext(ctx)
-	messages, err := findMatchingMessages(selectRecentMessages(db, r), r)
-	if err == nil && len(messages) <= r.pageSize {
-		messages, err = findMatchingMessages(filterMessagePeriod(chat.VisibleMessages(db, r.actor.UserID), r), r)
+	var messages []apitypes.MessageSummary
+	err = s.runWithCustomPlans(ctx, func(db *gorm.DB) (err error) {
+		messages, err = findMessages(db, r)
+		return err
+	})
+	if err != nil {
+		return section, fmt.Errorf("search messages: %w", err)
 	}
 	section.Items, section.NextCursor = cutPage(messages, r.pageSize, getMessageCursor)
-	return section, err
+	return section, nil
 }
 
-// selectRecentMessages selects the visible messages among the organization's newest.
-func selectRecentMessages(db *gorm.DB, r *request) *gorm.DB {
-	recent := filterMessagePeriod(db.Table("messages"), r).
-		Where("organization_id = ?", r.actor.OrganizationID).Order("sent_at DESC").Limit(recentMessageCount)
-	// The LIMIT keeps this a lookup per matching row, so the scan ends as soon as the page is full.
-	visibility := chat.VisibleMessages(db, r.actor.UserID).Select("1").
-		Where("conversation_id = recent.conversation_id AND sequence_number = recent.sequence_number").Limit(1)
-	return db.Table("(?) AS recent, LATERAL (?) AS visibility", recent, visibility).
-		Where("conversation_id = ANY (ARRAY(SELECT conversation_id FROM memberships WHERE user_id = ?))", r.actor.UserID)
+func findMessages(db *gorm.DB, r *request) ([]apitypes.MessageSummary, error) {
+	terms := searchtext.ListTerms(r.text)
+	termCounts, err := countSampledTerms(db, r, terms)
+	if err != nil {
+		return nil, err
+	}
+	filter, err := buildMessageFilter(db, r)
+	if err != nil {
+		return nil, err
+	}
+	if slices.Min(termCounts) >= minCommonTermCount {
+		messages, err := findVisibleMessages(db, r, db.Table("(?) AS recent", selectNewestMessages(db, r, recentMessageCount)).Where(filter))
+		if err != nil || len(messages) > r.pageSize {
+			return messages, err
+		}
+	}
+	indexed := filterMessagePeriod(db.Table("messages"), r).Where("search_vector @@ ?::tsquery", joinRareTerms(terms, termCounts))
+	return findVisibleMessages(db, r, indexed.Where(filter))
+}
+
+func selectNewestMessages(db *gorm.DB, r *request, count int) *gorm.DB {
+	return filterMessagePeriod(db.Table("messages"), r).Where("organization_id = ?", r.actor.OrganizationID).Order("sent_at DESC").Limit(count)
 }
 
 func filterMessagePeriod(query *gorm.DB, r *request) *gorm.DB {
 	return r.cursor.filterOlder(r.filterPeriod(query, "sent_at"), "sent_at", "sequence_number")
 }
 
-func findMatchingMessages(query *gorm.DB, r *request) ([]apitypes.MessageSummary, error) {
-	query = query.Select(summaryColumns).Where("search_vector @@ ?::tsquery", r.tsquery)
-	if r.requiresFile {
-		query = query.Where("file_id IS NOT NULL")
-	}
-	if r.party.isSet() {
-		query = query.Where("(sender_id = ? OR conversation_id = ANY (?))", r.party.userID, listConversationIDs(r.actor, r.party))
-	}
-	messages := []apitypes.MessageSummary{}
-	if err := query.Order(messageOrder).Limit(r.pageSize + 1).Find(&messages).Error; err != nil {
-		return nil, fmt.Errorf("search messages: %w", err)
-	}
-	return messages, nil
+// countSampledTerms returns, for each of terms, the number of sampled messages that match it.
+func countSampledTerms(db *gorm.DB, r *request, terms database.Array[string]) (counts []int, err error) {
+	err = db.Raw(`
+		WITH sample AS MATERIALIZED (?)
+		SELECT (SELECT count(*) FROM sample WHERE search_vector @@ term)
+		FROM unnest(?::text[]::tsquery[]) WITH ORDINALITY AS terms (term, position) ORDER BY position`,
+		selectNewestMessages(db, r, sampleMessageCount).Select("search_vector"), terms).Scan(&counts).Error
+	return counts, err
 }
 
-// listConversationIDs returns the array of the direct chat with a colleague, or of the SMS threads with any of the numbers.
-func listConversationIDs(actor auth.Actor, other party) clause.Expr {
-	if other.userID != nil {
-		return gorm.Expr("ARRAY(SELECT id FROM conversations WHERE organization_id = ? AND type = 'direct' AND unique_key = ?)",
-			actor.OrganizationID, chat.DirectKey(actor.UserID, *other.userID))
+func joinRareTerms(terms []string, counts []int) string {
+	var rareTerms []string
+	for index, term := range terms {
+		if counts[index] <= maxIndexedTermRatio*(slices.Min(counts)+1) {
+			rareTerms = append(rareTerms, term)
+		}
 	}
-	return gorm.Expr("ARRAY(SELECT id FROM conversations WHERE organization_id = ? AND external_numbers && ?::text[])",
-		actor.OrganizationID, other.numbers)
+	return searchtext.JoinTerms(rareTerms)
+}
+
+// buildMessageFilter returns the request's conditions on a message. Conversation ids are passed as values,
+// from which the planner can tell whether they narrow the search more than the words do.
+func buildMessageFilter(db *gorm.DB, r *request) (*gorm.DB, error) {
+	var joinedIDs, partyIDs database.Array[uuid.UUID]
+	err := db.Raw("SELECT ARRAY(SELECT conversation_id FROM memberships WHERE user_id = ?), ARRAY(?)",
+		r.actor.UserID, selectPartyConversations(db, r.actor, r.party)).Row().Scan(&joinedIDs, &partyIDs)
+	if err != nil {
+		return nil, err
+	}
+	// ts_match_vq is @@ without the index.
+	filter := db.Where("ts_match_vq(search_vector, ?::tsquery)", r.tsquery).Where("conversation_id = ANY (?)", joinedIDs)
+	if r.requiresFile {
+		filter = filter.Where("file_id IS NOT NULL")
+	}
+	if r.party.isSet() {
+		filter = filter.Where("(sender_id = ? OR conversation_id = ANY (?))", r.party.userID, partyIDs)
+	}
+	return filter, nil
+}
+
+// findVisibleMessages returns the newest of candidates that the actor may see, up to one more than a page.
+func findVisibleMessages(db *gorm.DB, r *request, candidates *gorm.DB) ([]apitypes.MessageSummary, error) {
+	// The LIMIT keeps this a lookup per candidate, which ends as soon as the page is full.
+	visible := chat.VisibleMessages(db, r.actor.UserID).Select(summaryColumns).
+		Where("conversation_id = candidates.conversation_id AND sequence_number = candidates.sequence_number").Limit(1)
+	messages := []apitypes.MessageSummary{}
+	err := db.Table("(?) AS candidates, LATERAL (?) AS visible", candidates.Select("id, conversation_id, sequence_number, sent_at").Order(messageOrder), visible).
+		Select("visible.*").Order("candidates.sent_at DESC, candidates.sequence_number DESC, candidates.id DESC").
+		Limit(r.pageSize + 1).Find(&messages).Error
+	return messages, err
+}
+
+// selectPartyConversations selects the id of the direct chat with a colleague, or of the SMS threads with any of the numbers.
+func selectPartyConversations(db *gorm.DB, actor auth.Actor, other party) *gorm.DB {
+	query := db.Table("conversations").Select("id").Where("organization_id = ?", actor.OrganizationID)
+	if other.userID != nil {
+		return query.Where("type = 'direct' AND unique_key = ?", chat.DirectKey(actor.UserID, *other.userID))
+	}
+	return query.Where("external_numbers && ?::text[]", other.numbers)
 }

@@ -37,19 +37,26 @@ func BuildVector(texts ...string) string {
 // BuildQuery returns a tsquery literal that requires a prefix match for every token of text, or
 // "" when text has no token. Bind it as ?::tsquery.
 func BuildQuery(text string) string {
+	return JoinTerms(ListTerms(text))
+}
+
+// ListTerms returns the tsquery literals that BuildQuery requires, one for each token of text.
+func ListTerms(text string) []string {
 	tokens := Tokenize(text)
-	if len(tokens) == 0 {
-		return ""
-	}
+	digits := ExtractNumberDigits(text)
 	terms := make([]string, min(len(tokens), maxQueryTokenCount))
 	for index := range terms {
 		terms[index] = "'" + tokens[index] + "':*"
+		if len(digits) >= minNumberLength {
+			terms[index] = "(" + terms[index] + " | '" + digits + "':*)"
+		}
 	}
-	query := strings.Join(terms, " & ")
-	if digits := ExtractNumberDigits(text); len(digits) >= minNumberLength {
-		query += " | '" + digits + "':*"
-	}
-	return query
+	return terms
+}
+
+// JoinTerms returns the tsquery literal that requires all of terms.
+func JoinTerms(terms []string) string {
+	return strings.Join(terms, " & ")
 }
 
 // MatchesQuery reports whether every token of query is a prefix of a token of text.
