@@ -86,6 +86,8 @@ func (a *App) wireTelephony() (err error) {
 		return err
 	}
 	a.OnShutdown(a.Telephony.Close)
+	a.Metrics.AddFlag("telephony_running", "Whether this node runs the calls.", a.Telephony.IsRunning)
+	a.Metrics.AddGauge("call_legs", "Ringing and connected call legs on this node.", func() float64 { return float64(a.Telephony.CountLegs()) })
 	// A call needs no socket, and its socket may be on another node, so the hub's own check is not enough.
 	return a.Jobs.Schedule("check call sessions", "@every "+realtime.CheckInterval.String(), func(ctx context.Context) error {
 		return a.closeEndedSessions(ctx, a.Telephony.ListActors())

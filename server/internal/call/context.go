@@ -2,6 +2,7 @@ package call
 
 import (
 	"context"
+	"database/sql"
 	"fmt"
 
 	"gorm.io/gorm"
@@ -36,12 +37,10 @@ func (s *Service) GetCallerContext(ctx context.Context, call pbx.CallRef) (apity
 			WHERE conversations.organization_id = @organizationID AND conversations.external_numbers @> ARRAY[CAST(@number AS text)]
 		) candidates
 		ORDER BY occurred_at DESC LIMIT 1`,
-		map[string]any{
-			"organizationID": call.Actor.OrganizationID,
-			"userID":         call.Actor.UserID,
-			"number":         remote.Number,
-			"maxLength":      maxExcerptLength,
-		}).Find(ctx)
+		sql.Named("organizationID", call.Actor.OrganizationID),
+		sql.Named("userID", call.Actor.UserID),
+		sql.Named("number", remote.Number),
+		sql.Named("maxLength", maxExcerptLength)).Find(ctx)
 	if err != nil {
 		return apitypes.CallerContext{}, fmt.Errorf("find caller context of call %s: %w", call.CallID, err)
 	}

@@ -46,6 +46,14 @@ func (s *Supervisor) IsRunning() bool {
 	return s.runtime.Load() != nil
 }
 
+// CountLegs returns the number of ringing and connected legs on this node.
+func (s *Supervisor) CountLegs() int {
+	if runtime := s.runtime.Load(); runtime != nil {
+		return runtime.machine.CountLegs()
+	}
+	return 0
+}
+
 // ListActors returns the devices that are connected to a call on this node.
 func (s *Supervisor) ListActors() []auth.Actor {
 	if runtime := s.runtime.Load(); runtime != nil {
