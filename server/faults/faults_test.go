@@ -103,8 +103,8 @@ func TestPhoneThatStopsReading_IsDroppedAndCatchesUp(t *testing.T) {
 	load.start().waitForAcknowledged(messageCount)
 	close(stalled.resumeReading)
 
+	testutil.WaitUntil(t, "the dropped phone reconnects", func() bool { return stalled.getState().connectionCount > 1 })
 	load.requireConvergence()
-	require.Greater(t, stalled.getState().connectionCount, 1)
 }
 
 func upload(t *testing.T, client *testutil.Client, sizeBytes int) testutil.Response {

@@ -28,10 +28,8 @@ type Options struct {
 	Logger *slog.Logger
 
 	AccountOptions
-	ContactOptions
 	TranscriptOptions
 	CallOptions
-	NotificationOptions
 }
 
 // App is one node of the server.

@@ -54,8 +54,8 @@ func ClassifyError(err error) *apperror.Error {
 
 func isUnavailable(err error) bool {
 	var connectError *pgconn.ConnectError
-	return errors.As(err, &connectError) || errors.Is(err, driver.ErrBadConn) || errors.Is(err, io.ErrUnexpectedEOF) ||
-		hasCodePrefix(err, classConnectionException, classInsufficientResources, classOperatorIntervention)
+	return errors.As(err, &connectError) || errors.Is(err, driver.ErrBadConn) || errors.Is(err, pgconn.ErrConnClosed) ||
+		errors.Is(err, io.ErrUnexpectedEOF) || hasCodePrefix(err, classConnectionException, classInsufficientResources, classOperatorIntervention)
 }
 
 func hasCodePrefix(err error, prefixes ...string) bool {
