@@ -1,12 +1,17 @@
 package chat_test
 
 import (
+	"context"
 	"fmt"
+	"maps"
 	"net/http"
+	"slices"
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/errgroup"
 
 	"ringwell/internal/apitypes"
 	"ringwell/internal/chat"
@@ -77,6 +82,43 @@ func TestListChanges_ReturnsEditsDeletionsAndNewMessages(t *testing.T) {
 	require.Equal(t, []string{"At 10", "", "See you"}, listBodies(changes.Messages))
 	require.NotNil(t, changes.Messages[1].DeletedAt)
 	require.Equal(t, last.Revision, changes.ThroughRevision)
+}
+
+func TestListChanges_ConvergesWhileMessagesAreSentAndEdited(t *testing.T) {
+	team := startTeam(t)
+	conversationID := team.ben.openDirect(team.mei)
+	const writerCount, messagesPerWriter = 4, 20
+	var writers errgroup.Group
+	for range writerCount {
+		writers.Go(func() error { return sendAndEdit(t.Context(), team, conversationID, messagesPerWriter) })
+	}
+
+	messagesByID := map[uuid.UUID]apitypes.Message{}
+	var cursor int64
+	testutil.WaitUntil(t, "the cursor covers every send and edit", func() bool {
+		changes := team.ben.getChanges(conversationID, cursor)
+		for _, message := range changes.Messages {
+			messagesByID[message.ID] = message
+		}
+		cursor = changes.ThroughRevision
+		return cursor == 2*writerCount*messagesPerWriter
+	})
+
+	require.NoError(t, writers.Wait())
+	require.ElementsMatch(t, team.ben.getPage(conversationID, "limit=200").Messages, slices.Collect(maps.Values(messagesByID)))
+}
+
+func sendAndEdit(ctx context.Context, team *team, conversationID uuid.UUID, messageCount int) error {
+	for range messageCount {
+		sent, err := team.Chat.SendMessage(ctx, team.mei.Actor, buildText(conversationID, "Draft"))
+		if err != nil {
+			return err
+		}
+		if _, err := team.Chat.EditMessage(ctx, team.mei.Actor, sent.ID, apitypes.EditMessageRequest{Body: "Final"}); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 func TestListChanges_TruncatesAbove200Changes(t *testing.T) {
