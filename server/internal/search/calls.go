@@ -39,7 +39,7 @@ func (s *Service) searchCalls(ctx context.Context, r *request) (section apitypes
 		}
 		isMatch := matchAnyParty(func(columns partyColumns) clause.Expr { return matchPartyText(db, r, names, columns) })
 		return r.filterPeriod(selectCalls(db, r.actor, r.party, r.cursor), "started_at").
-			Where("(? OR id IN (?))", isMatch, matchSegments(db, r).Select("call_id")).Limit(r.pageSize + 1).Find(&rows).Error
+			Where("(? OR id IN (?))", isMatch, matchTranscripts(db, r).Select("call_id")).Limit(r.pageSize + 1).Find(&rows).Error
 	})
 	if err != nil {
 		return section, fmt.Errorf("search calls: %w", err)
@@ -93,10 +93,13 @@ func matchPartyText(db *gorm.DB, r *request, names database.Array[string], colum
 	return condition
 }
 
-// matchSegments selects the matching transcript lines. A transcript holds only what its user heard.
-func matchSegments(db *gorm.DB, r *request) *gorm.DB {
-	return db.Table("transcripts JOIN transcript_segments ON transcript_id = transcripts.id").
-		Where("transcripts.user_id = ? AND transcript_segments.search_vector @@ ?::tsquery", r.actor.UserID, r.tsquery)
+// matchTranscripts selects the first matching line of each of the actor's transcripts, which hold only what
+// they heard. Reading one user's lines is faster than an index over everyone's, which ts_match_vq never uses.
+func matchTranscripts(db *gorm.DB, r *request) *gorm.DB {
+	return db.Table(`transcripts, LATERAL (
+		SELECT start_ms, text FROM transcript_segments
+		WHERE transcript_id = transcripts.id AND ts_match_vq(search_vector, ?::tsquery) ORDER BY start_ms LIMIT 1) AS line`, r.tsquery).
+		Where("transcripts.user_id = ?", r.actor.UserID)
 }
 
 func (s *Service) loadCallMatches(ctx context.Context, r *request, callIDs []uuid.UUID) ([]apitypes.CallMatch, error) {
@@ -111,12 +114,8 @@ func (s *Service) loadCallMatches(ctx context.Context, r *request, callIDs []uui
 		CallID uuid.UUID
 		apitypes.TranscriptMatch
 	}
-	// ts_match_vq is @@ without the index, which would be read whole for these few transcripts.
-	err = s.db.WithContext(ctx).Raw(`
-		SELECT call_id, line.* FROM transcripts, LATERAL (
-			SELECT start_ms, text FROM transcript_segments
-			WHERE transcript_id = transcripts.id AND ts_match_vq(search_vector, ?::tsquery) ORDER BY start_ms LIMIT 1) AS line
-		WHERE user_id = ? AND call_id = ANY (?)`, r.tsquery, r.actor.UserID, database.Array[uuid.UUID](callIDs)).Scan(&segments).Error
+	err = matchTranscripts(s.db.WithContext(ctx), r).Select("call_id, start_ms, text").
+		Where("call_id = ANY (?)", database.Array[uuid.UUID](callIDs)).Find(&segments).Error
 	if err != nil {
 		return nil, fmt.Errorf("find matching transcript lines: %w", err)
 	}

@@ -24,6 +24,8 @@ const (
 	minCommonTermCount = 4
 	// maxIndexedTermRatio excludes from the index lookup the terms that are this much more frequent than the rarest.
 	maxIndexedTermRatio = 20
+	// maxListedConversationCount is the length from which a list of ids costs more to plan than it saves.
+	maxListedConversationCount = 200
 )
 
 const (
@@ -51,23 +53,26 @@ func (s *Service) searchMessages(ctx context.Context, r *request) (section apity
 }
 
 func findMessages(db *gorm.DB, r *request) ([]apitypes.MessageSummary, error) {
-	terms := searchtext.ListTerms(r.text)
-	termCounts, err := countSampledTerms(db, r, terms)
-	if err != nil {
-		return nil, err
-	}
 	filter, err := buildMessageFilter(db, r)
 	if err != nil {
 		return nil, err
 	}
-	if slices.Min(termCounts) >= minCommonTermCount {
+	sample, err := sampleMessages(db, r, filter)
+	if err != nil {
+		return nil, err
+	}
+	if expectedCount := sample.matchCount * recentMessageCount / sampleMessageCount; expectedCount > int64(r.pageSize) {
 		messages, err := findVisibleMessages(db, r, db.Table("(?) AS recent", selectNewestMessages(db, r, recentMessageCount)).Where(filter))
 		if err != nil || len(messages) > r.pageSize {
 			return messages, err
 		}
 	}
-	indexed := filterMessagePeriod(db.Table("messages"), r).Where("search_vector @@ ?::tsquery", joinRareTerms(terms, termCounts))
-	return findVisibleMessages(db, r, indexed.Where(filter))
+	candidates := filterMessagePeriod(db.Table("messages"), r).Where(filter)
+	// One party has fewer messages than a common word has.
+	if !r.party.isSet() || slices.Min(sample.termCounts) < minCommonTermCount {
+		candidates = candidates.Where("search_vector @@ ?::tsquery", sample.joinRareTerms())
+	}
+	return findVisibleMessages(db, r, candidates)
 }
 
 func selectNewestMessages(db *gorm.DB, r *request, count int) *gorm.DB {
@@ -78,20 +83,28 @@ func filterMessagePeriod(query *gorm.DB, r *request) *gorm.DB {
 	return r.cursor.filterOlder(r.filterPeriod(query, "sent_at"), "sent_at", "sequence_number")
 }
 
-// countSampledTerms returns, for each of terms, the number of sampled messages that match it.
-func countSampledTerms(db *gorm.DB, r *request, terms database.Array[string]) (counts []int, err error) {
-	err = db.Raw(`
-		WITH sample AS MATERIALIZED (?)
-		SELECT (SELECT count(*) FROM sample WHERE search_vector @@ term)
-		FROM unnest(?::text[]::tsquery[]) WITH ORDINALITY AS terms (term, position) ORDER BY position`,
-		selectNewestMessages(db, r, sampleMessageCount).Select("search_vector"), terms).Scan(&counts).Error
-	return counts, err
+// messageSample counts, among the newest messages, those with each term and those that match the whole request.
+type messageSample struct {
+	terms      database.Array[string]
+	termCounts database.Array[int64]
+	matchCount int64
 }
 
-func joinRareTerms(terms []string, counts []int) string {
+func sampleMessages(db *gorm.DB, r *request, filter *gorm.DB) (messageSample, error) {
+	sample := messageSample{terms: searchtext.ListTerms(r.text)}
+	err := db.Raw(`
+		WITH sample AS MATERIALIZED (?)
+		SELECT ARRAY(SELECT (SELECT count(*) FROM sample WHERE search_vector @@ term) FROM unnest(?::text[]::tsquery[]) AS term), (?)`,
+		selectNewestMessages(db, r, sampleMessageCount).Select("search_vector, conversation_id, sender_id, file_id"),
+		sample.terms, db.Table("sample").Select("count(*)").Where(filter),
+	).Row().Scan(&sample.termCounts, &sample.matchCount)
+	return sample, err
+}
+
+func (s messageSample) joinRareTerms() string {
 	var rareTerms []string
-	for index, term := range terms {
-		if counts[index] <= maxIndexedTermRatio*(slices.Min(counts)+1) {
+	for index, term := range s.terms {
+		if s.termCounts[index] <= maxIndexedTermRatio*(slices.Min(s.termCounts)+1) {
 			rareTerms = append(rareTerms, term)
 		}
 	}
@@ -102,13 +115,19 @@ func joinRareTerms(terms []string, counts []int) string {
 // from which the planner can tell whether they narrow the search more than the words do.
 func buildMessageFilter(db *gorm.DB, r *request) (*gorm.DB, error) {
 	var joinedIDs, partyIDs database.Array[uuid.UUID]
-	err := db.Raw("SELECT ARRAY(SELECT conversation_id FROM memberships WHERE user_id = ?), ARRAY(?)",
-		r.actor.UserID, selectPartyConversations(db, r.actor, r.party)).Row().Scan(&joinedIDs, &partyIDs)
+	err := db.Raw("SELECT ARRAY(SELECT conversation_id FROM memberships WHERE user_id = ? LIMIT ?), ARRAY(?)",
+		r.actor.UserID, maxListedConversationCount, selectPartyConversations(db, r.actor, r.party)).Row().Scan(&joinedIDs, &partyIDs)
 	if err != nil {
 		return nil, err
 	}
 	// ts_match_vq is @@ without the index.
-	filter := db.Where("ts_match_vq(search_vector, ?::tsquery)", r.tsquery).Where("conversation_id = ANY (?)", joinedIDs)
+	filter := db.Where("ts_match_vq(search_vector, ?::tsquery)", r.tsquery)
+	if len(joinedIDs) < maxListedConversationCount {
+		filter = filter.Where("conversation_id = ANY (?)", joinedIDs)
+	} else {
+		// IS TRUE keeps this a hash lookup, where a join would reorder the scan.
+		filter = filter.Where("(conversation_id IN (SELECT conversation_id FROM memberships WHERE user_id = ?)) IS TRUE", r.actor.UserID)
+	}
 	if r.requiresFile {
 		filter = filter.Where("file_id IS NOT NULL")
 	}

@@ -2,6 +2,7 @@ package search_test
 
 import (
 	"bytes"
+	"fmt"
 	"mime/multipart"
 	"net/http"
 	"net/url"
@@ -150,6 +151,16 @@ func TestSearch_FindsAMessageOlderThanTheRecentScan(t *testing.T) {
 		FROM messages, generate_series(1, 20001) AS n WHERE id = ?`, message.ID).Error)
 
 	require.Equal(t, []string{"invoice"}, listBodies(f.search(f.Ben, "invoice")))
+}
+
+func TestSearch_CoversAUserWithHundredsOfConversations(t *testing.T) {
+	f := createFixture(t)
+	companyNumber := f.Accounts.AddCompanyNumber(t, f.Ben.User).E164
+	for index := range 201 {
+		f.receiveText(fmt.Sprintf("+1202555%04d", index), companyNumber, fmt.Sprintf("order %03d", index))
+	}
+
+	require.Equal(t, []string{"order 200"}, listBodies(f.search(f.Ben, "order 200")))
 }
 
 func TestSearch_RejectsAForgedCursor(t *testing.T) {
