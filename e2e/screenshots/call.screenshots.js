@@ -29,6 +29,7 @@ const {enlargeText} = require('../support/largeText');
 const {createOrganization} = require('../support/serverApi');
 
 const HISTORY_REQUEST = /\/calls\?/;
+const TRANSCRIPT_REQUEST = /\/transcript$/;
 
 const expectNoToast = page => expect(page.getByRole('alert')).toHaveCount(0);
 
@@ -217,9 +218,13 @@ test('a failed transcript', async ({openPhone}) => {
   await scriptDialogue(organization, 'failed');
   await completeCallWithDana(organization, sam);
   await openHistory(sam);
-  await getButton(sam, /^Transcript of/).click();
-  await expect(sam.getByText('Transcript unavailable')).toBeVisible();
   await expectNoToast(sam);
+  await sam.route(TRANSCRIPT_REQUEST, route => route.abort());
+  await getButton(sam, /^Transcript of/).click();
+  await captureScreen(sam, 'transcript-failed');
+  await sam.unroute(TRANSCRIPT_REQUEST);
+  await getButton(sam, 'Retry').click();
+  await expect(sam.getByText('Transcript unavailable')).toBeVisible();
   await captureScreen(sam, 'transcript-unavailable');
 });
 

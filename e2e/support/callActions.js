@@ -53,6 +53,12 @@ const expectNoCallScreen = page =>
     0,
   );
 
+const countDecodedFrames = (page, name) =>
+  page
+    .getByRole('img', {name: `Video of ${name}`})
+    .locator('video')
+    .evaluate(video => video.getVideoPlaybackQuality().totalVideoFrames);
+
 const readSystemCallLog = page =>
   page.evaluate(() => window.ringwell.services.systemCalls.log);
 
@@ -125,6 +131,7 @@ const waitForCustomerCall = async (organization, e164) => {
 
 module.exports = {
   acceptCall,
+  countDecodedFrames,
   dialNumber,
   expectNoCallScreen,
   getButton,

@@ -17,10 +17,18 @@ const createBubble = ({isFromCustomer, from, to, body, pictures}) => {
   return bubble;
 };
 
+const readBase64 = file =>
+  new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result.split(',')[1]);
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(file);
+  });
+
 const readPicture = async file => ({
   name: file.name,
   contentType: file.type,
-  content: new Uint8Array(await file.arrayBuffer()).toBase64(),
+  content: await readBase64(file),
 });
 
 /** Shows every text of the chosen company number, whichever outside number it went to. */
