@@ -3,7 +3,6 @@ package auth
 import (
 	"context"
 	"fmt"
-	"runtime"
 	"time"
 
 	"github.com/alexedwards/argon2id"
@@ -16,16 +15,16 @@ import (
 // hashQueueTimeout bounds the wait for a free hashing slot.
 const hashQueueTimeout = 15 * time.Second
 
-// passwordHasher runs argon2id on at most half of the cores, so that a burst of sign-ins can
+// passwordHasher runs argon2id in a fixed number of slots, so that a burst of sign-ins can
 // exhaust neither the memory nor the CPU that calls need.
 type passwordHasher struct {
 	slots      *semaphore.Weighted
 	parameters *argon2id.Params
 }
 
-func newPasswordHasher() *passwordHasher {
+func newPasswordHasher(slotCount int) *passwordHasher {
 	return &passwordHasher{
-		slots:      semaphore.NewWeighted(int64(max(1, runtime.GOMAXPROCS(0)/2))),
+		slots:      semaphore.NewWeighted(int64(slotCount)),
 		parameters: &argon2id.Params{Memory: 19 * 1024, Iterations: 2, Parallelism: 1, SaltLength: 16, KeyLength: 32},
 	}
 }

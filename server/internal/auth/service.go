@@ -3,6 +3,7 @@ package auth
 import (
 	"context"
 	"fmt"
+	"runtime"
 
 	"gorm.io/gorm"
 
@@ -44,7 +45,7 @@ func NewService(options Options) *Service {
 		bus:               options.Bus,
 		clock:             options.Clock,
 		mailQueue:         options.MailQueue,
-		hasher:            newPasswordHasher(),
+		hasher:            newPasswordHasher(max(1, runtime.GOMAXPROCS(0)/2)),
 		tokenKey:          options.TokenKey,
 		publicURL:         options.PublicURL,
 		identityProviders: options.IdentityProviders,

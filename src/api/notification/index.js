@@ -1,1 +1,5 @@
-export const createNotificationApis = () => ({});
+import {createNotificationsApi} from './notificationsApi';
+
+export const createNotificationApis = client => ({
+  notifications: createNotificationsApi(client),
+});

@@ -1,1 +1,5 @@
-export const notificationRoutes = [];
+import NotificationsScreen from '../../screens/notification/NotificationsScreen';
+
+export const notificationRoutes = [
+  {name: 'Notifications', component: NotificationsScreen},
+];

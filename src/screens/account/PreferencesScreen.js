@@ -11,6 +11,10 @@ import {useStore} from '../../hooks/useRuntime';
 
 const PreferencesScreen = ({navigation}) => {
   const blockedCount = useStore('blockList', state => state.entries.length);
+  const isPermitted = useStore(
+    'notificationDelivery',
+    state => state.isPermitted,
+  );
 
   return (
     <ScreenContainer title="Settings" isGrouped isScrollable>
@@ -32,6 +36,12 @@ const PreferencesScreen = ({navigation}) => {
       </Card>
       <SectionHeader title="Account" />
       <Card>
+        <SettingRow
+          icon="notifications-outline"
+          label="Notifications"
+          value={isPermitted ? undefined : 'Off'}
+          onPress={() => navigation.navigate('Notifications')}
+        />
         <SettingRow
           icon="qr-code-outline"
           label="Sign in on another phone"

@@ -10,6 +10,7 @@ import ChipRow from '../../components/ChipRow';
 import ConnectionPill from '../../components/ConnectionPill';
 import IconButton from '../../components/IconButton';
 import ListState from '../../components/ListState';
+import NotificationPermissionBanner from '../../components/notification/NotificationPermissionBanner';
 import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import SearchField from '../../components/SearchField';
@@ -108,6 +109,7 @@ const ChatsScreen = () => {
   return (
     <ScreenContainer title="Chats" headerRight={headerRight}>
       <OfflineBanner />
+      <NotificationPermissionBanner />
       <SearchField
         placeholder="Search messages, calls and people"
         className="mx-4 mb-1"

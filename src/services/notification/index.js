@@ -1,1 +1,9 @@
-export const createNotificationServices = () => ({});
+import {createBackgroundConnection} from './backgroundConnection';
+import {createPushService} from './createPushService';
+import {createNotifier} from './notifier';
+
+export const createNotificationServices = () => ({
+  backgroundConnection: createBackgroundConnection(),
+  createPushService,
+  notifier: createNotifier(),
+});

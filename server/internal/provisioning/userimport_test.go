@@ -1,0 +1,130 @@
+package provisioning_test
+
+import (
+	"os"
+	"path/filepath"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+)
+
+const (
+	csvHeader = "name,email,department,extensions\n"
+	zoeRow    = "Zoë Ng,zoe@northwind.example,Sales,203 305\n"
+)
+
+// writeCSV returns the command line that imports content.
+func (s *shell) writeCSV(content string) string {
+	path := filepath.Join(s.t.TempDir(), "staff.csv")
+	require.NoError(s.t, os.WriteFile(path, []byte(content), 0o600))
+	return "user import " + path
+}
+
+func (s *shell) countQueuedMails() (mailCount int64) {
+	require.NoError(s.t, s.DB.Table("queued_mails").Count(&mailCount).Error)
+	return mailCount
+}
+
+func TestImport_ReadsFilesAsSpreadsheetsSaveThem(t *testing.T) {
+	s := startShell(t)
+
+	for name, content := range map[string]string{
+		"clean":             csvHeader + zoeRow,
+		"byte order mark":   "\ufeff" + strings.ReplaceAll(csvHeader+zoeRow, "\n", "\r\n"),
+		"semicolons":        "name;email;department;extensions\nZoë Ng;zoe@northwind.example;Sales;203, 305",
+		"header case":       "Full Name,E-MAIL,Dept.,Ext\n" + zoeRow,
+		"blank rows":        "\n" + csvHeader + ",,,\n\n" + zoeRow + ",,,\n",
+		"title row":         "Northwind staff,,,\n" + csvHeader + zoeRow,
+		"repeated header":   csvHeader + zoeRow + csvHeader,
+		"split name":        "Ext,Last name,Title,First name,Email,Department\n203/305,Ng,Rep,Zoë,ZOE@northwind.example,Sales",
+		"decomposed accent": csvHeader + "Zoe\u0308  Ng ,zoe@northwind.example,Sales,203 305",
+	} {
+		t.Run(name, func(t *testing.T) {
+			output := s.mustRun(s.writeCSV(content) + " --dry-run")
+
+			require.Contains(t, parseRows(output)[0], `created | zoe@northwind.example | Zoë Ng, extensions 203,305, department "Sales"`)
+		})
+	}
+}
+
+func TestImport_CreatesUsersWithTheirDepartmentAndExtensions(t *testing.T) {
+	s := startShell(t)
+
+	s.mustRun(s.writeCSV(csvHeader + zoeRow))
+
+	require.Equal(t, []string{"Zoë Ng | zoe@northwind.example | Sales | 203,305 | active"}, s.listRows("user list"))
+}
+
+func TestImport_DryRunSavesNothing(t *testing.T) {
+	s := startShell(t)
+
+	s.mustRun(s.writeCSV(csvHeader+zoeRow) + " --dry-run")
+
+	require.Empty(t, s.listRows("user list"))
+	require.Empty(t, s.listRows("department list"))
+	require.Zero(t, s.countQueuedMails())
+}
+
+func TestImport_IsIdempotent(t *testing.T) {
+	s := startShell(t)
+	commandLine := s.writeCSV(csvHeader + zoeRow)
+	s.mustRun(commandLine)
+
+	require.Contains(t, s.mustRun(commandLine), "0 created, 0 updated, 1 unchanged, 0 failed.")
+	require.EqualValues(t, 1, s.countQueuedMails())
+}
+
+func TestImport_RemovesNothingFromAnExistingUser(t *testing.T) {
+	s := startWithUsers(t)
+
+	s.mustRun(s.writeCSV(csvHeader + "Ben Carter," + benEmail + ",,305"))
+
+	require.Equal(t, "Ben Carter | "+benEmail+" | Sales | 201,305 | active", s.listRows("user list")[0])
+}
+
+func TestImport_ReportsEachFailedRowByLine(t *testing.T) {
+	s := startShell(t)
+
+	output, err := s.run(s.writeCSV(csvHeader + zoeRow +
+		"No Address,,Sales,204\n\n" +
+		"Taken,taken@northwind.example,Sales,305\n" +
+		"Twice,ZOE@northwind.example,Sales,206\n" +
+		"No Extension,none@northwind.example,Sales,\n" +
+		"Ng, Al,al@northwind.example,Sales,207\n"))
+
+	require.ErrorContains(t, err, "5 of 6 rows failed")
+	require.Equal(t, []string{
+		`3 | failed | "" | email "" is not an address of the form name@example.com`,
+		`5 | failed | "taken@northwind.example" | extension "305" already belongs to zoe@northwind.example`,
+		`6 | failed | "ZOE@northwind.example" | email repeats line 2`,
+		`7 | failed | "none@northwind.example" | extension is required for a new user`,
+		`8 | failed | "Al" | row has 5 cells but the header has 4: quote any cell that contains the delimiter`,
+	}, parseRows(output)[1:6])
+}
+
+func TestImport_SavesTheRowsAfterAFailedOne(t *testing.T) {
+	s := startShell(t)
+
+	s.requireFailure(s.writeCSV(csvHeader+"Bad,bad@northwind.example,Unused,911\n"+zoeRow), "1 of 2 rows failed")
+
+	require.Equal(t, []string{"Sales | 1"}, s.listRows("department list"))
+}
+
+func TestImport_RefusesAFileAndNamesTheCause(t *testing.T) {
+	s := startShell(t)
+
+	for expectedMessage, content := range map[string]string{
+		`needs the columns "email" and "name"`: "name,extension\nZoë,203",
+		"columns 2 and 3 both hold the email":  "name,email,work email\n",
+		"save it as CSV UTF-8":                 csvHeader + "Zo\xeb,zoe@northwind.example,Sales,203",
+		"limit of 50000 rows":                  csvHeader + strings.Repeat("a\n", 50_001),
+		"limit of 20 MiB":                      strings.Repeat("a", 20<<20+1),
+	} {
+		t.Run(expectedMessage, func(t *testing.T) {
+			_, err := s.run(s.writeCSV(content))
+
+			require.ErrorContains(t, err, expectedMessage)
+		})
+	}
+}

@@ -1,0 +1,94 @@
+import {useEffect} from 'react';
+import SettingsNote from '../../components/call/SettingsNote';
+import Card from '../../components/Card';
+import ListState from '../../components/ListState';
+import BackgroundLimitSection from '../../components/notification/BackgroundLimitSection';
+import NotificationPermissionBanner from '../../components/notification/NotificationPermissionBanner';
+import OfflineBanner from '../../components/OfflineBanner';
+import ScreenContainer from '../../components/ScreenContainer';
+import SectionHeader from '../../components/SectionHeader';
+import SwitchRow from '../../components/SwitchRow';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useServices, useStore} from '../../hooks/useRuntime';
+
+const TITLE = 'Notifications';
+
+const PreferenceRow = ({name, ...rowProps}) => {
+  const {preferences, setPreference} = useStore(
+    'notificationPreferences',
+    state => state,
+  );
+  const {runAction} = useAsyncAction(isOn => setPreference(name, isOn));
+
+  return (
+    <SwitchRow
+      value={preferences[name]}
+      onValueChange={runAction}
+      {...rowProps}
+    />
+  );
+};
+
+const NotificationsScreen = () => {
+  const {backgroundConnection} = useServices();
+  const {preferences, error, loadPreferences} = useStore(
+    'notificationPreferences',
+    state => state,
+  );
+
+  useEffect(() => {
+    loadPreferences();
+  }, [loadPreferences]);
+
+  if (!preferences) {
+    return (
+      <ScreenContainer title={TITLE} isGrouped>
+        <ListState
+          isLoading
+          error={error}
+          errorTitle="Couldn’t load your settings"
+          onRetry={loadPreferences}
+        />
+      </ScreenContainer>
+    );
+  }
+  return (
+    <ScreenContainer title={TITLE} isGrouped isScrollable>
+      <OfflineBanner
+        message="Changes can’t be saved until you reconnect."
+        className="mb-2"
+      />
+      <NotificationPermissionBanner className="mb-2" />
+      <SectionHeader title="Notify me about" />
+      <Card>
+        <PreferenceRow
+          name="calls"
+          icon="call-outline"
+          label="Missed calls and voicemail"
+        />
+        <PreferenceRow name="chats" icon="chatbubbles-outline" label="Chats" />
+        <PreferenceRow
+          name="texts"
+          icon="chatbox-outline"
+          label="Customer texts"
+        />
+      </Card>
+      <SettingsNote>
+        A muted chat notifies you only when someone mentions you. Do not disturb
+        pauses all of these.
+      </SettingsNote>
+      <SectionHeader title="Privacy" />
+      <Card>
+        <PreferenceRow
+          name="previews"
+          icon="eye-outline"
+          label="Show previews"
+          description="Include the message in the notification"
+        />
+      </Card>
+      {!backgroundConnection.isSupported && <BackgroundLimitSection />}
+    </ScreenContainer>
+  );
+};
+
+export default NotificationsScreen;

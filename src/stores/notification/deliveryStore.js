@@ -1,0 +1,43 @@
+import {createStore} from 'zustand/vanilla';
+
+/**
+ * Tracks what the system allows: isPermitted for notifications, and isBatteryRestricted for the
+ * background connection, which runs from the first screen until sign-out.
+ */
+export const createDeliveryStore = ({services, onDispose}) =>
+  createStore(set => {
+    const {appState, backgroundConnection, errorReporter, permissions} =
+      services;
+    let isDisposed = false;
+
+    const refresh = async queryPermission => {
+      set({
+        isPermitted: await queryPermission('notifications'),
+        isBatteryRestricted: await backgroundConnection.checkIsRestricted(),
+      });
+      if (appState.isActive() && !isDisposed) {
+        await backgroundConnection.start();
+      }
+    };
+
+    onDispose(
+      appState.subscribe(
+        isActive =>
+          isActive &&
+          refresh(permissions.checkPermission).catch(errorReporter.reportError),
+      ),
+    );
+    onDispose(() => {
+      isDisposed = true;
+      backgroundConnection.stop().catch(errorReporter.reportError);
+    });
+
+    return {
+      isPermitted: true,
+      isBatteryRestricted: false,
+
+      /** Shows the system's prompt if the user has not answered it yet, so it needs a screen. */
+      requestPermission: () =>
+        refresh(permissions.requestPermission).catch(errorReporter.reportError),
+    };
+  });
