@@ -1,0 +1,127 @@
+const {
+  getHeading,
+  listAlerts,
+  openSetting,
+  waitForPushToken,
+} = require('./support/accountActions');
+const {getSwitch} = require('./support/callActions');
+const {getBubble, openChat} = require('./support/chatActions');
+const {createDirectChat, postMessage} = require('./support/chatApi');
+const {expect, refusePermission, test} = require('./support/fixtures');
+const {createOrganization, requestServer} = require('./support/serverApi');
+
+/** Opens Ben's phone, which has a chat with Mei. */
+const openRegisteredPhone = async openPhone => {
+  const [, ben, mei] = (await createOrganization()).users;
+  const chat = await createDirectChat(mei, ben);
+  const phone = await openPhone(ben);
+  await waitForPushToken(phone);
+  return {ben, mei, chat, phone};
+};
+
+const expectAlerts = (page, expected) =>
+  expect.poll(() => listAlerts(page)).toMatchObject(expected);
+
+const pressFirstAlert = async page => {
+  const [{id}] = await listAlerts(page);
+  await page.evaluate(
+    alertId => window.ringwell.services.notifier.pressAlert(alertId),
+    id,
+  );
+};
+
+/** Relaunches the app with the fake PushService. */
+const relaunchWithScript = async (page, script) => {
+  await page.addInitScript(options => {
+    window.pushScript = options;
+  }, script);
+  await page.reload();
+};
+
+test('a notification opens its thread', async ({openPhone}) => {
+  const {mei, chat, phone} = await openRegisteredPhone(openPhone);
+  await postMessage(mei, chat, 'Can you take the Harbor call?');
+  await expectAlerts(phone, [
+    {title: mei.name, body: 'Can you take the Harbor call?'},
+  ]);
+
+  await pressFirstAlert(phone);
+
+  await expect(getBubble(phone, 'Can you take the Harbor call?')).toBeVisible();
+});
+
+test('a notification opens its thread from a cold start', async ({
+  openPhone,
+}) => {
+  const {mei, chat, phone} = await openRegisteredPhone(openPhone);
+  await postMessage(mei, chat, 'Running late');
+  await expectAlerts(phone, [{body: 'Running late'}]);
+  const [{target}] = await listAlerts(phone);
+
+  await relaunchWithScript(phone, {launchTarget: target});
+
+  await expect(getBubble(phone, 'Running late')).toBeVisible();
+});
+
+test('a missed-call notification opens Calls', async ({openPhone}) => {
+  const {phone} = await openRegisteredPhone(openPhone);
+  await relaunchWithScript(phone, {});
+  await expect(getHeading(phone, 'Chats')).toBeVisible();
+  await phone.evaluate(() =>
+    window.ringwell.services.fakePushService.emitMessage({
+      category: 'missed_call',
+      occurredAt: new Date().toISOString(),
+      sender: {e164: '+12025550143'},
+      callId: crypto.randomUUID(),
+    }),
+  );
+  await expectAlerts(phone, [{title: '(202) 555-0143', body: 'Missed call'}]);
+  const [{target}] = await listAlerts(phone);
+
+  await phone.evaluate(
+    pressed => window.ringwell.services.fakePushService.emitOpen(pressed),
+    target,
+  );
+
+  await expect(getHeading(phone, 'Calls')).toBeVisible();
+});
+
+test('a notification and the badge clear when the chat is read on another device', async ({
+  openPhone,
+}) => {
+  const {ben, mei, chat, phone} = await openRegisteredPhone(openPhone);
+  const getBadgeCount = () =>
+    phone.evaluate(() => window.ringwell.services.notifier.badgeCount);
+  await postMessage(mei, chat, 'Lunch?');
+  await expectAlerts(phone, [{body: 'Lunch?'}]);
+  await expect.poll(getBadgeCount).toBe(1);
+
+  await openChat(await openPhone(ben), mei.name);
+
+  await expectAlerts(phone, []);
+  await expect.poll(getBadgeCount).toBe(0);
+});
+
+test('turning previews off hides the text', async ({openPhone}) => {
+  const {ben, mei, chat, phone} = await openRegisteredPhone(openPhone);
+  await openSetting(phone, 'Notifications');
+  await getSwitch(phone, 'Show previews').click();
+  await expect
+    .poll(() =>
+      requestServer('GET', '/me/notification-preferences', {user: ben}),
+    )
+    .toMatchObject({previews: false});
+
+  await postMessage(mei, chat, 'The door code is 4471');
+
+  await expectAlerts(phone, [{title: mei.name, body: 'New message'}]);
+});
+
+test('warns in Chats when notifications are refused', async ({openPhone}) => {
+  const {phone} = await openRegisteredPhone(openPhone);
+
+  await refusePermission(phone, 'notifications');
+  await phone.reload();
+
+  await expect(phone.getByRole('alert')).toContainText('You may miss calls');
+});
