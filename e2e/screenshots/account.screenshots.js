@@ -16,6 +16,7 @@ const {
   setAirplaneMode,
   test,
 } = require('../support/fixtures');
+const {enlargeText} = require('../support/largeText');
 const {createOrganization, requestServer} = require('../support/serverApi');
 
 const createSamsOrganization = () =>
@@ -141,4 +142,24 @@ test('settings', async ({openPhone}) => {
   await captureWithText(phone, 'Changes can’t be saved', 'settings-offline');
   await pressButton(phone, 'Sign out');
   await captureWithText(phone, 'Sign out of Ringwell?', 'settings-sign-out');
+});
+
+test('large text and a long name', async ({openPhone}) => {
+  const {users} = await createOrganization({
+    users: [
+      {
+        name: 'Maximiliane Featherstonehaugh-Ortega',
+        department: 'Customer success',
+        extensions: ['204'],
+      },
+    ],
+  });
+  const phone = await openPhone(null);
+  await enlargeText(phone);
+  await captureWithText(phone, 'Forgot password?', 'sign-in-large-text');
+  await submitSignIn(phone, users[0]);
+  await openTab(phone, 'Settings');
+  await captureWithText(phone, 'Default extension', 'settings-large-text');
+  await openSetting(phone, 'Signed-in devices');
+  await captureWithText(phone, 'This phone', 'devices-large-text');
 });

@@ -7,9 +7,6 @@ import (
 	"ringwell/internal/voicemail"
 )
 
-// NotificationOptions holds the outside systems of the notification area that a caller may replace.
-type NotificationOptions struct{}
-
 // NotificationServices holds the services of the notification area.
 type NotificationServices struct {
 	Notifications *notification.Service

@@ -14,7 +14,7 @@ type UserSummary struct {
 	Name           string
 	Email          string
 	DepartmentName *string
-	// ExtensionList holds the extension numbers, separated by spaces.
+	// ExtensionList holds the extension numbers, separated by spaces, which scans faster than an array.
 	ExtensionList string
 	IsActive      bool
 }

@@ -47,6 +47,7 @@ const SignInCard = () => {
           variant="outline"
           label={label}
           icon={icon}
+          className="!px-2"
           isLoading={isPending && method === name}
           onPress={() => runAction(name)}
         />

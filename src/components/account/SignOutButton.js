@@ -1,24 +1,32 @@
 import {useState} from 'react';
 import {useSession, useStore} from '../../hooks/useRuntime';
+import {formatCount} from '../../utils/formatCount';
 import Button from '../Button';
 import Card from '../Card';
 import ConfirmModal from '../ConfirmModal';
 
-const describeLoss = unsentCount => {
-  if (unsentCount === 0) {
-    return 'This phone will stop getting your calls and messages, and your drafts and downloads will be removed from it.';
-  }
-  return unsentCount === 1
-    ? '1 message hasn’t been sent yet. Signing out deletes it.'
-    : `${unsentCount} messages haven’t been sent yet. Signing out deletes them.`;
+const describeLoss = (messageCount, contactChangeCount) => {
+  const unsentItems = [
+    messageCount > 0 && formatCount(messageCount, 'unsent message'),
+    contactChangeCount > 0 &&
+      formatCount(contactChangeCount, 'unsaved contact change'),
+  ].filter(Boolean);
+  return unsentItems.length > 0
+    ? `Signing out now deletes ${unsentItems.join(' and ')}.`
+    : 'This phone will stop getting your calls and messages, and your drafts and downloads will be removed from it.';
 };
 
 const SignOutButton = () => {
   const signOut = useSession(state => state.signOut);
-  const unsentCount = useStore(
+  const messageCount = useStore(
     'outbox',
     state => Object.keys(state.entries).length,
   );
+  const contactChangeCount = useStore(
+    'contacts',
+    state => state.pendingWrites.length,
+  );
+  const hasUnsentItems = messageCount + contactChangeCount > 0;
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -35,8 +43,8 @@ const SignOutButton = () => {
         isVisible={isConfirming}
         isDestructive
         title="Sign out of Ringwell?"
-        message={describeLoss(unsentCount)}
-        confirmLabel={unsentCount > 0 ? 'Delete and sign out' : 'Sign out'}
+        message={describeLoss(messageCount, contactChangeCount)}
+        confirmLabel={hasUnsentItems ? 'Delete and sign out' : 'Sign out'}
         onConfirm={signOut}
         onCancel={() => setIsConfirming(false)}
       />

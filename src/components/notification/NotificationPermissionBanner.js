@@ -14,7 +14,7 @@ const NotificationPermissionBanner = ({className}) => {
       <Banner
         icon="notifications-off-outline"
         title="Notifications are off"
-        message="You may miss calls and messages."
+        message="You may miss calls."
         action={{label: 'Open Settings', onPress: permissions.openSettings}}
         className={className}
       />
