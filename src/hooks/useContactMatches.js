@@ -31,15 +31,15 @@ export const useContactMatches = (query, limit) => {
           userId: colleague.id,
         };
       });
-    const contactMatches = listNumberOptions(contacts, query)
-      .slice(0, limit)
-      .map(({key, name, phone: {label, e164}}) => ({
+    const contactMatches = listNumberOptions(contacts, query, limit).map(
+      ({key, name, phone: {label, e164}}) => ({
         key,
         name,
         label,
         detail: formatPhoneNumber(e164, region),
         e164,
-      }));
+      }),
+    );
     return [...colleagueMatches, ...contactMatches].slice(0, limit);
   }, [colleagues, contacts, region, query, limit]);
 };

@@ -17,15 +17,21 @@ import (
 	"golang.org/x/text/transform"
 )
 
-// maxTitleRowCount is the number of non-blank rows that may precede the header.
-const maxTitleRowCount = 10
+const (
+	// maxTitleRowCount is the number of non-blank rows that may precede the header.
+	maxTitleRowCount = 10
+	// maxColumnCount and maxLineBytes bound the memory of one row.
+	maxColumnCount = 1000
+	maxLineBytes   = 1 << 20
+)
 
 var delimiters = []rune{',', ';', '\t', '|'}
 
 // The errors that Open returns.
 var (
 	ErrEncoding = errors.New("file is not UTF-8; save it as CSV UTF-8")
-	ErrNoHeader = errors.New("file has no header row with a known column name")
+	ErrNoHeader = errors.New("file has no header row with a known column name and at most 1,000 columns")
+	ErrLongLine = errors.New("file has a line longer than 1 MiB")
 )
 
 // Table is a CSV file whose header has been read.
@@ -33,6 +39,9 @@ type Table struct {
 	// Columns holds the header's names, as NormalizeColumnName returns them.
 	Columns []string
 	reader  *csv.Reader
+	// text is the input of reader, which starts after skippedLineCount lines of the file.
+	text             []byte
+	skippedLineCount int
 }
 
 // Row is one non-blank record after the header.
@@ -64,11 +73,16 @@ func Open(content []byte, isKnownColumn func(name string) bool) (*Table, error) 
 	}
 	// Spreadsheets on old Macs end lines with a lone carriage return.
 	text = bytes.ReplaceAll(bytes.ReplaceAll(text, []byte("\r\n"), []byte("\n")), []byte("\r"), []byte("\n"))
+	for line := range bytes.Lines(text) {
+		if len(line) > maxLineBytes {
+			return nil, ErrLongLine
+		}
+	}
 	delimiter, rowIndex, isFound := findHeader(text, isKnownColumn)
 	if !isFound {
 		return nil, ErrNoHeader
 	}
-	table := &Table{reader: newReader(text, delimiter)}
+	table := &Table{reader: newReader(text, delimiter), text: text}
 	var header Row
 	for range rowIndex + 1 {
 		if header, err = table.readRow(); err != nil {
@@ -108,7 +122,8 @@ func (t *Table) readRow() (Row, error) {
 	for {
 		cells, err := t.reader.Read()
 		if parseError, ok := errors.AsType[*csv.ParseError](err); ok {
-			return Row{LineNumber: parseError.StartLine}, err
+			t.restartAfterLine(parseError.StartLine)
+			return Row{LineNumber: t.skippedLineCount}, err
 		}
 		if err != nil {
 			return Row{}, err
@@ -119,21 +134,30 @@ func (t *Table) readRow() (Row, error) {
 		if slices.ContainsFunc(cells, func(cell string) bool { return cell != "" }) {
 			lineNumber, _ := t.reader.FieldPos(0)
 			padding := make([]string, max(0, len(t.Columns)-len(cells)))
-			return Row{LineNumber: lineNumber, Cells: append(cells, padding...)}, nil
+			return Row{LineNumber: t.skippedLineCount + lineNumber, Cells: append(cells, padding...)}, nil
 		}
 	}
+}
+
+// restartAfterLine makes reading continue on the next line, since an unclosed quote consumes the rows after it.
+func (t *Table) restartAfterLine(readerLineNumber int) {
+	for range readerLineNumber {
+		_, t.text, _ = bytes.Cut(t.text, []byte("\n"))
+	}
+	t.skippedLineCount += readerLineNumber
+	t.reader = newReader(t.text, t.reader.Comma)
 }
 
 func findHeader(text []byte, isKnownColumn func(name string) bool) (delimiter rune, rowIndex int, isFound bool) {
 	bestCount := 0
 	for _, candidate := range delimiters {
-		table := Table{reader: newReader(text, candidate)}
+		table := Table{reader: newReader(text, candidate), text: text}
 		for index := range maxTitleRowCount + 1 {
 			row, err := table.readRow()
 			if err != nil {
 				break
 			}
-			if count := countKnownColumns(row.Cells, isKnownColumn); count > bestCount {
+			if count := countKnownColumns(row.Cells, isKnownColumn); count > bestCount && len(row.Cells) <= maxColumnCount {
 				bestCount, delimiter, rowIndex = count, candidate, index
 			}
 		}

@@ -1,6 +1,7 @@
 package spreadsheet_test
 
 import (
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -61,8 +62,16 @@ func TestRows_PadsShortRows(t *testing.T) {
 	require.Equal(t, [][]string{{"Zoë", ""}}, readCells(t, "name,email\nZoë"))
 }
 
-func TestRows_ContinuesAfterAMalformedRow(t *testing.T) {
-	table, err := spreadsheet.Open([]byte("name\n\"Zo\"ë\nMei"), isKnownColumn)
+func TestOpen_RejectsOversizedRows(t *testing.T) {
+	for separatorCount, expected := range map[int]error{1000: spreadsheet.ErrNoHeader, 1 << 20: spreadsheet.ErrLongLine} {
+		_, err := spreadsheet.Open([]byte("name"+strings.Repeat(",a", separatorCount)), isKnownColumn)
+
+		require.ErrorIs(t, err, expected)
+	}
+}
+
+func TestRows_ContinuesAfterMalformedRows(t *testing.T) {
+	table, err := spreadsheet.Open([]byte("name\n\"Zo\"ë\nMei\n\"Unclosed\nBen"), isKnownColumn)
 	require.NoError(t, err)
 
 	isValidByLineNumber := map[int]bool{}
@@ -70,5 +79,5 @@ func TestRows_ContinuesAfterAMalformedRow(t *testing.T) {
 		isValidByLineNumber[row.LineNumber] = err == nil
 	}
 
-	require.Equal(t, map[int]bool{2: false, 3: true}, isValidByLineNumber)
+	require.Equal(t, map[int]bool{2: false, 3: true, 4: false, 5: true}, isValidByLineNumber)
 }

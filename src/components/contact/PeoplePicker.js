@@ -2,12 +2,9 @@ import differenceBy from 'lodash/differenceBy';
 import unionBy from 'lodash/unionBy';
 import {useDeferredValue, useState} from 'react';
 import {View} from 'react-native';
-import {useRegion} from '../../hooks/useRegion';
+import {usePickerSections} from '../../hooks/contact/usePickerSections';
 import {useStore} from '../../hooks/useRuntime';
-import {
-  buildPickerSections,
-  getPartyKey,
-} from '../../utils/contact/pickerOptions';
+import {getPartyKey} from '../../utils/contact/pickerOptions';
 import {showToast} from '../../utils/showToast';
 import EmptyState from '../EmptyState';
 import ListState from '../ListState';
@@ -18,14 +15,6 @@ import SectionedList from './SectionedList';
 import SelectionChips from './SelectionChips';
 
 const NUMBER_HINT = 'Type a phone number with its area code.';
-
-const useDirectory = () => ({
-  colleagues: useStore('colleagues', state => state.activeColleagues),
-  contacts: useStore('contacts', state => state.contacts),
-  contactsById: useStore('contacts', state => state.contactsById),
-  groups: useStore('contactGroups', state => state.groups),
-  region: useRegion(),
-});
 
 const PickerEmptyState = ({sources, query}) => {
   const hasColleagues = sources.includes('colleagues');
@@ -78,7 +67,7 @@ const PeoplePicker = ({
 }) => {
   const [query, setQuery] = useState('');
   const listQuery = useDeferredValue(query);
-  const sections = buildPickerSections(useDirectory(), {
+  const sections = usePickerSections({
     sources,
     query: listQuery,
     excludedKeys: [...excludedUserIds, ...excludedNumbers],

@@ -1,7 +1,8 @@
+import uniqBy from 'lodash/uniqBy';
 import {formatCount} from '../formatCount';
 import {classifyNumber, formatPhoneNumber} from '../phoneNumber';
 import {matchesQuery} from '../searchText';
-import {getContactName, listNumbers} from './contactFields';
+import {getContactName} from './contactFields';
 import {filterColleagues, filterContacts, groupByDepartment} from './directory';
 import {joinDetails} from '../joinDetails';
 
@@ -30,18 +31,23 @@ const createContactOption = (contact, phone, party) => ({
 });
 
 /** Returns one option per number. When query names some of a contact's numbers, only those. */
-export const listNumberOptions = (contacts, query) =>
-  filterContacts(contacts, query).flatMap(contact => {
-    const phones = listNumbers(contact).map(e164 =>
-      contact.phones.find(phone => phone.e164 === e164),
-    );
-    const matchingPhones = /\d/.test(query)
-      ? phones.filter(({e164}) => matchesQuery(e164, query))
-      : [];
-    return (matchingPhones.length > 0 ? matchingPhones : phones).map(phone =>
-      createContactOption(contact, phone, {e164: phone.e164}),
-    );
-  });
+export const listNumberOptions = (
+  contacts,
+  query,
+  maxContactCount = Infinity,
+) => {
+  const digits = query.replace(/\D/g, '');
+  return filterContacts(contacts, query)
+    .filter(({phones}) => phones.length > 0)
+    .slice(0, maxContactCount)
+    .flatMap(contact => {
+      const phones = uniqBy(contact.phones, 'e164');
+      const matchingPhones = phones.filter(({e164}) => e164.includes(digits));
+      return (matchingPhones.length > 0 ? matchingPhones : phones).map(phone =>
+        createContactOption(contact, phone, {e164: phone.e164}),
+      );
+    });
+};
 
 /** Returns the number at which each contact of group is texted: the mobile, or else the first. */
 export const listGroupNumbers = (group, contactsById) => {
