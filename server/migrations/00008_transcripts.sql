@@ -26,7 +26,6 @@ CREATE TABLE transcript_segments (
     search_vector   tsvector NOT NULL
 );
 CREATE INDEX transcript_segments_transcript_id_idx ON transcript_segments (transcript_id, start_ms);
-CREATE INDEX transcript_segments_search_vector_idx ON transcript_segments USING gin (search_vector);
 
 -- One speaker's audio over a period in which the same parties were present. The row is the transcription
 -- job, and is deleted with the encrypted blob of the same id once the job ends.

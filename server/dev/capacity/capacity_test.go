@@ -1,6 +1,7 @@
 package capacity_test
 
 import (
+	"flag"
 	"fmt"
 	"os"
 	"slices"
@@ -27,6 +28,8 @@ const (
 	// clockTicksPerSecond is the unit of CPU time in /proc on Linux.
 	clockTicksPerSecond = 100
 )
+
+var callCounts = flag.String("calls", "160,240,320", "comma-separated numbers of simultaneous calls")
 
 // stream records when each frame reached one phone.
 type stream struct {
@@ -68,8 +71,10 @@ func (s *stream) listDelays(windowStart time.Time) (delays []time.Duration) {
 
 // BenchmarkCallsPerCore needs Linux, three cores and -benchtime=1x.
 func BenchmarkCallsPerCore(b *testing.B) {
-	for _, callCount := range []int{160, 240, 320, 400} {
-		b.Run(strconv.Itoa(callCount), func(b *testing.B) {
+	for countText := range strings.SplitSeq(*callCounts, ",") {
+		b.Run(countText, func(b *testing.B) {
+			callCount, err := strconv.Atoi(countText)
+			require.NoError(b, err)
 			server := startServer(b)
 			streams := startCalls(b, server, callCount)
 			time.Sleep(warmUpDuration)

@@ -56,7 +56,7 @@ type Trunk struct {
 	// SkipsRegistration suits a carrier that challenges calls but routes to a static address.
 	SkipsRegistration bool `env:"SIP_SKIP_REGISTRATION"`
 	// CarrierNetworks are the only sources from which requests are accepted.
-	CarrierNetworks []netip.Prefix `env:"SIP_CARRIER_NETWORKS"`
+	CarrierNetworks Networks `env:"SIP_CARRIER_NETWORKS"`
 	// ListenAddress receives signaling. Its IP also receives RTP.
 	ListenAddress netip.AddrPort `env:"SIP_LISTEN_ADDRESS" envDefault:"0.0.0.0:5061"`
 	// PublicIP is advertised in Contact and SDP. It defaults to the IP of ListenAddress.
@@ -90,7 +90,7 @@ func (t Trunk) Validate() error {
 	}
 	switch {
 	case len(t.CarrierNetworks) == 0:
-		return errors.New("SIP_ADDRESS requires SIP_CARRIER_NETWORKS, such as 192.0.2.0/24,198.51.100.7/32")
+		return errors.New("SIP_ADDRESS requires SIP_CARRIER_NETWORKS, such as 192.0.2.0/24,198.51.100.7")
 	case t.ListenAddress.Addr().IsUnspecified() && !t.PublicIP.IsValid():
 		return fmt.Errorf("SIP_PUBLIC_IP is required when SIP_LISTEN_ADDRESS is %s", t.ListenAddress)
 	case !t.IsEncryptionDisabled && (t.CertificateFile == "" || t.KeyFile == ""):

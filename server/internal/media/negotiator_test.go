@@ -1,6 +1,8 @@
 package media_test
 
 import (
+	"log/slog"
+	"net/netip"
 	"regexp"
 	"strings"
 	"testing"
@@ -99,4 +101,21 @@ func TestEngine_ReportsAPhoneThatDisconnects(t *testing.T) {
 	require.NoError(t, call.caller.Close())
 
 	call.engine.Events.WaitFor(t, media.Disconnected{LegID: call.caller.ID})
+}
+
+func TestOpenWebRTCLeg_AdvertisesOnlyThePublicIP(t *testing.T) {
+	t.Parallel()
+	settings := mediatest.NewSettings()
+	settings.PublicIP = netip.MustParseAddr("203.0.113.10")
+	var events mediatest.EventLog[media.Event]
+	engine, err := media.NewEngine(media.Options{Settings: settings, Logger: slog.New(slog.DiscardHandler), OnEvent: events.Append})
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, engine.Close()) })
+
+	engine.OpenWebRTCLeg(uuid.New())
+
+	offer := mediatest.WaitForEvents[media.Offer](t, &events, 1)[0]
+	assert.Regexp(t, ` udp \d+ 203\.0\.113\.10 `, offer.SDP)
+	assert.Regexp(t, ` tcp \d+ 203\.0\.113\.10 `, offer.SDP)
+	assert.NotContains(t, offer.SDP, "127.0.0.1")
 }

@@ -15,7 +15,7 @@ import (
 )
 
 const (
-	// Audio counts as silent when no window of silenceWindow reaches minSpeechRMS, about -50 dBFS.
+	// A window of silenceWindow counts as silent below minSpeechRMS, about -50 dBFS.
 	silenceWindow = 100 * time.Millisecond
 	minSpeechRMS  = 100
 )
@@ -69,18 +69,22 @@ type wordEngine func(ctx context.Context, clip audio.Clip) ([]word, error)
 
 // Recognize implements Engine.
 func (recognizeWords wordEngine) Recognize(ctx context.Context, request Request) ([]Phrase, error) {
-	if isSilent(request.Clip) {
+	if len(collectSpeech(request.Clip, silenceWindow)) == 0 {
 		return nil, nil
 	}
 	words, err := recognizeWords(ctx, request.Clip)
 	return groupWords(words), err
 }
 
-func isSilent(clip audio.Clip) bool {
+// collectSpeech returns the first windows of clip that are not silent, up to maxDuration of them.
+func collectSpeech(clip audio.Clip, maxDuration time.Duration) (speech audio.Clip) {
 	for window := range slices.Chunk(clip, audio.CountSamples(silenceWindow)) {
+		if speech.Duration() >= maxDuration {
+			break
+		}
 		if audio.MeasureRMS(window) >= minSpeechRMS {
-			return false
+			speech = append(speech, window...)
 		}
 	}
-	return true
+	return speech
 }

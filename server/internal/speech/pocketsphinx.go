@@ -7,13 +7,20 @@ import (
 	"fmt"
 	"os/exec"
 	"regexp"
+	"slices"
 	"strconv"
 	"strings"
+	"time"
 
 	"ringwell/internal/audio"
 )
 
-const pocketsphinxProgram = "pocketsphinx_continuous"
+const (
+	pocketsphinxProgram = "pocketsphinx_continuous"
+	primingDuration     = 5 * time.Second
+	// primingPause ends the priming utterance.
+	primingPause = time.Second
+)
 
 // wordLinePattern matches "invoice(2) 2.310 2.890 0.93": a word, its pronunciation variant, start, end and
 // confidence. Silence and noise, such as <sil> and [NOISE], do not match.
@@ -24,7 +31,22 @@ func NewPocketsphinx() (Engine, error) {
 	if _, err := exec.LookPath(pocketsphinxProgram); err != nil {
 		return nil, fmt.Errorf("SPEECH_ENGINE pocketsphinx needs the packages pocketsphinx and pocketsphinx-en-us: %w", err)
 	}
-	return wordEngine(runPocketsphinx), nil
+	return wordEngine(recognizePrimed), nil
+}
+
+// recognizePrimed plays some of the speaker's own speech first, and discards its words. Pocketsphinx
+// normalizes each utterance by the ones before it, so a click or line noise at the start of a
+// recording would otherwise garble the first sentence.
+func recognizePrimed(ctx context.Context, clip audio.Clip) ([]word, error) {
+	priming := append(collectSpeech(clip, primingDuration), audio.Silence(primingPause)...)
+	primedWords, err := runPocketsphinx(ctx, slices.Concat(priming, clip))
+	var words []word
+	for _, primed := range primedWords {
+		if offset := priming.Duration(); primed.end > offset {
+			words = append(words, word{text: primed.text, start: max(0, primed.start-offset), end: primed.end - offset})
+		}
+	}
+	return words, err
 }
 
 // runPocketsphinx runs at the lowest CPU priority, so that live calls come first. It pipes the audio,

@@ -94,7 +94,9 @@ func waitForRecognition(t testing.TB, f *calltest.Fixture, callID uuid.UUID) api
 }
 
 func TestInteropPocketsphinx_FindsEachSentenceUnderItsSpeaker(t *testing.T) {
-	benText, customerText := transcribeOutsideCall(t, synthesizeSpeech(t, benchmarkSentences[0]), synthesizeSpeech(t, benchmarkSentences[5]))
+	benText, customerText := transcribeOutsideCall(t,
+		synthesizeSpeech(t, "We received your invoice this morning"),
+		synthesizeSpeech(t, "Please ask the manager to call me back this afternoon"))
 
 	assert.Contains(t, benText, "invoice")
 	assert.Contains(t, customerText, "afternoon")

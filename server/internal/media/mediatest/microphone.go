@@ -21,6 +21,8 @@ const (
 	frameDuration = 20 * time.Millisecond
 	frameSamples  = audio.WidebandRate / 50
 	frameTicks    = 960
+	// microphoneBitrate is the default of WebRTC for mono Opus.
+	microphoneBitrate = 32000
 	// levelExtensionID is the id that the server's offer gives the only audio header extension.
 	levelExtensionID = 1
 	// toneLoopDuration is long because a decoder distorts the frames after each restart of the loop.
@@ -99,7 +101,7 @@ func (m *Microphone) DropEveryNthPacket(interval int) {
 
 func (m *Microphone) encodeFrames(clip audio.Clip) []encodedFrame {
 	const maxPacketSize, silentLevel = 1275, 127
-	encoder, err := opus.NewEncoder()
+	encoder, err := opus.NewEncoder(opus.WithBitrate(microphoneBitrate))
 	require.NoError(m.t, err)
 	var frames []encodedFrame
 	for samples := range slices.Chunk(clip[:len(clip)-len(clip)%frameSamples], frameSamples) {

@@ -26,7 +26,7 @@ var LoopbackIP = netip.MustParseAddr("127.0.0.1")
 // It writes their certificate into directory.
 func CreateSettingsPair(directory string) (company, carrier config.Trunk, err error) {
 	certificateFile := filepath.Join(directory, "sip-certificate.pem")
-	if err := writeCertificate(certificateFile); err != nil {
+	if err := WriteCertificate(certificateFile); err != nil {
 		return company, carrier, err
 	}
 	addresses, err := FindFreeAddresses(2)
@@ -62,8 +62,8 @@ func FindFreeAddresses(count int) (addresses []netip.AddrPort, err error) {
 	return addresses, nil
 }
 
-// writeCertificate writes a self-signed certificate for LoopbackIP and its key into one PEM file.
-func writeCertificate(path string) error {
+// WriteCertificate writes a self-signed certificate for LoopbackIP and its key into one PEM file.
+func WriteCertificate(path string) error {
 	key, err := ecdsa.GenerateKey(elliptic.P256(), rand.Reader)
 	if err != nil {
 		return fmt.Errorf("generate key: %w", err)
