@@ -1,3 +1,4 @@
+const {listAlerts, waitForPushToken} = require('./support/accountActions');
 const {
   acceptCall,
   countDecodedFrames,
@@ -105,6 +106,7 @@ test.describe('outside calls', () => {
     await confirmDialog(rosa, 'Block');
     await expect(rosa.getByText('(555) 987-0000 blocked')).toBeVisible();
     await openTab(rosa, 'Chats');
+    await waitForPushToken(rosa);
 
     await (
       await placeCustomerCall(organization, blockedCaller)
@@ -118,6 +120,7 @@ test.describe('outside calls', () => {
       blockedCaller.e164,
       DANA.e164,
     ]);
+    expect(await listAlerts(rosa)).toEqual([]);
     const history = await requestServer('GET', '/calls', {
       user: organization.users[0],
     });

@@ -1,4 +1,5 @@
 const fs = require('node:fs/promises');
+const {listAlerts, waitForPushToken} = require('./support/accountActions');
 const {
   dialNumber,
   expectNoCallScreen,
@@ -19,6 +20,8 @@ const {
   scriptDialogue,
   VOICEMAIL_TEXT,
 } = require('./support/callDemoData');
+const {getBubble} = require('./support/chatActions');
+const {sendCustomerText} = require('./support/chatApi');
 const {expect, openTab, test} = require('./support/fixtures');
 
 const openSam = async (openPhone, options) => {
@@ -173,4 +176,25 @@ test('a verified mobile rings too, and pressing 1 there takes the call', async (
 
   await mobileCall.expectToHear(['dana']);
   await expectNoCallScreen(sam);
+});
+
+test('the notification of a customer’s text opens its thread', async ({
+  openPhone,
+}) => {
+  const {organization, sam} = await openSam(openPhone);
+  await waitForPushToken(sam);
+  await sendCustomerText(
+    DANA.e164,
+    [organization.companyNumbers[0].e164],
+    'We are outside now',
+  );
+  await expect.poll(() => listAlerts(sam)).toHaveLength(1);
+  const [{id}] = await listAlerts(sam);
+
+  await sam.evaluate(
+    alertId => window.ringwell.services.notifier.pressAlert(alertId),
+    id,
+  );
+
+  await expect(getBubble(sam, 'We are outside now')).toBeVisible();
 });
