@@ -33,14 +33,19 @@ const ListRow = ({
         {...touchableProps}>
         {leading}
         <View className="flex-1">
-          <Typography weight="semibold" color={titleColor} numberOfLines={1}>
+          <Typography
+            weight="semibold"
+            color={titleColor}
+            numberOfLines={1}
+            className="text-left">
             {title}
           </Typography>
           {Boolean(subtitle) && (
             <Typography
               variant="secondary"
               color="text-secondary"
-              numberOfLines={1}>
+              numberOfLines={1}
+              className="text-left">
               {subtitle}
             </Typography>
           )}
