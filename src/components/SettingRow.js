@@ -17,7 +17,9 @@ const SettingRow = ({
   const isInteractive = Boolean(touchableProps.onPress);
   const Container = isInteractive ? Touchable : View;
   const chevron = isInteractive && (
-    <Icon name="chevron-forward" size={17} color="text-secondary" />
+    <View className="-ml-2">
+      <Icon name="chevron-forward" size={17} color="text-secondary" />
+    </View>
   );
 
   return (
@@ -29,26 +31,28 @@ const SettingRow = ({
         <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />
       )}
       <View className="flex-1">
-        <Typography color={isDestructive ? 'danger' : 'text'}>
-          {label}
-        </Typography>
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Typography
+            color={isDestructive ? 'danger' : 'text'}
+            className="max-w-full">
+            {label}
+          </Typography>
+          {value !== undefined && (
+            <Typography
+              color="text-secondary"
+              numberOfLines={1}
+              className="max-w-full">
+              {value}
+            </Typography>
+          )}
+        </View>
         {Boolean(description) && (
           <Typography variant="caption" color="text-secondary">
             {description}
           </Typography>
         )}
       </View>
-      <View className="max-w-[50%] flex-row items-center gap-1">
-        {value !== undefined && (
-          <Typography
-            color="text-secondary"
-            numberOfLines={1}
-            className="shrink">
-            {value}
-          </Typography>
-        )}
-        {trailing === undefined ? chevron : trailing}
-      </View>
+      {trailing === undefined ? chevron : trailing}
     </Container>
   );
 };
