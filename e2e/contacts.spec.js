@@ -28,6 +28,7 @@ const {
   createContact,
   getField,
   getRow,
+  importContacts,
   listContacts,
   openBlockList,
   openProfile,
@@ -183,6 +184,21 @@ test('an import adds contacts and names the row that it skipped', async ({
   await expect(page.getByText('Already in your contacts')).toBeVisible();
   await pressButton(page, 'Done');
   await expect(getRow(page, 'Iñigo Muñoz')).toBeVisible();
+});
+
+test('the letter index jumps through a long list', async ({openPhone}) => {
+  const [rosa] = (await createOrganization()).users;
+  const names = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'].flatMap(letter => [
+    `${letter}a Reed`,
+    `${letter}o Reed`,
+  ]);
+  await importContacts(rosa, ['Name', ...names].join('\n'));
+  const page = await openPhone(rosa);
+  await openSegment(page, 'Personal');
+
+  await page.getByRole('slider', {name: 'Jump to letter'}).click();
+
+  await expect(getRow(page, 'Na Reed')).toBeInViewport();
 });
 
 test('a contact is shared with another app as a vCard', async ({openPhone}) => {

@@ -9,6 +9,7 @@ const {
   chooseSheetAction,
   getField,
   getRow,
+  importContacts,
   openBlockList,
   openProfile,
   openSearch,
@@ -60,6 +61,37 @@ test('contact lists', async ({openPhone}) => {
   await captureWithText(page, 'Ext. 203, 305 · Available', 'colleagues');
   await pressButton(page, 'Add');
   await captureWithText(page, 'Import from a file', 'add');
+});
+
+test('long list', async ({openPhone}) => {
+  const {users} = await createOrganization();
+  const names = [
+    'Amara',
+    'Bruno',
+    'Dana',
+    'Grace',
+    'Hannah',
+    'Luis',
+    'Owen',
+    'Peter',
+    'Tom',
+    'Zoë',
+  ].flatMap(firstName =>
+    ['Cole', 'Liu', 'Novak', 'Park'].map(
+      lastName => `${firstName} ${lastName}`,
+    ),
+  );
+  await importContacts(
+    users[0],
+    [
+      'Name,Mobile Phone',
+      ...names.map((name, index) => `${name},+1202555${1000 + index}`),
+    ].join('\n'),
+  );
+  const page = await openPhone(users[0]);
+
+  await openSegment(page, 'Personal');
+  await captureWithText(page, 'Amara Cole', 'personal-long');
 });
 
 test('groups', async ({openPhone}) => {

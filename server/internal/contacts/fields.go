@@ -25,10 +25,7 @@ const (
 	maxValueCount  = 20
 )
 
-const (
-	defaultPhoneLabel    = "Other"
-	minIndexedDigitCount = 3
-)
+const defaultPhoneLabel = "Other"
 
 // Fields are the parts of a contact that a user edits.
 type Fields struct {
@@ -112,16 +109,13 @@ func (f *Fields) listNumbers() []string {
 	return numbers
 }
 
-// buildSearchVector indexes every suffix of a number, so that a prefix query matches any run of its digits.
 func (f *Fields) buildSearchVector(region string) string {
-	texts := append([]string{f.FirstName, f.LastName, f.Company, f.Notes}, f.Emails...)
+	literals := []string{searchtext.BuildVector(append([]string{f.FirstName, f.LastName, f.Company, f.Notes}, f.Emails...)...)}
 	for _, e164 := range f.listNumbers() {
-		texts = append(texts, phonenumber.Format(e164, region))
-		for start := 1; start <= len(e164)-minIndexedDigitCount; start++ {
-			texts = append(texts, e164[start:])
-		}
+		// The formatted number has the national prefix that people type and E.164 lacks.
+		literals = append(literals, searchtext.BuildVector(phonenumber.Format(e164, region)), searchtext.BuildSuffixVector(e164))
 	}
-	return searchtext.BuildVector(texts...)
+	return strings.Join(literals, " ")
 }
 
 func setText(target, value *string, clean func(string) string) {

@@ -90,6 +90,14 @@ func TestSearch_FiltersCallsByNumber(t *testing.T) {
 	require.Equal(t, []uuid.UUID{callID}, listCallIDs(f.searchWith(f.Ben, url.Values{"query": {"invoice"}, "numbers": {danaNumber}})))
 }
 
+func TestSearch_RanksANameAboveAMatchInTheNotes(t *testing.T) {
+	f := createFixture(t)
+	f.Ben.UpdateContact(t, f.Ben.CreateContact(t, "Amara"), apitypes.UpdateContactRequest{Notes: new("Works with Owen")})
+	owen := f.Ben.CreateContact(t, "Owen")
+
+	require.Equal(t, owen, f.search(f.Ben, "owen").Contacts.Items[0])
+}
+
 func TestSearch_PagesThroughContactsByName(t *testing.T) {
 	f := createFixture(t)
 	for index := range 31 {

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"ringwell/internal/apitypes"
 	"ringwell/internal/contacts"
@@ -14,7 +15,9 @@ import (
 func (s *Service) searchContacts(ctx context.Context, r *request) (section apitypes.ContactSearchSection, err error) {
 	var ids []uuid.UUID
 	err = s.runWithCustomPlans(ctx, func(db *gorm.DB) error {
-		return matchContacts(db, r).Order("lower(first_name), lower(last_name), id").
+		// A name that contains the query as typed ranks above a match in another field.
+		order := gorm.Expr("strpos(lower(first_name || ' ' || last_name), lower(?)) = 0, lower(first_name), lower(last_name), id", r.text)
+		return matchContacts(db, r).Order(clause.OrderBy{Expression: order}).
 			Offset(int(r.cursor.ordinal)).Limit(r.pageSize+1).Pluck("id", &ids).Error
 	})
 	if err != nil {

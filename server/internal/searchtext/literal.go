@@ -10,6 +10,7 @@ import (
 const (
 	maxQueryTokenCount = 16
 	minNumberLength    = 7
+	minSuffixLength    = 3
 	// subscriberLength is the number of trailing digits that the national and international forms of a number share.
 	subscriberLength = 9
 )
@@ -32,6 +33,17 @@ func BuildVector(texts ...string) string {
 		}
 	}
 	return strings.TrimSpace(literal.String())
+}
+
+// BuildSuffixVector returns a tsvector literal of every suffix of number's digits, so that a
+// prefix query matches any run of them. Literals are combined by joining them with a space.
+func BuildSuffixVector(number string) string {
+	digits := keepDigits(number)
+	var suffixes []string
+	for start := 0; start <= len(digits)-minSuffixLength; start++ {
+		suffixes = append(suffixes, digits[start:])
+	}
+	return strings.Join(suffixes, " ")
 }
 
 // BuildQuery returns a tsquery literal that requires a prefix match for every token of text, or

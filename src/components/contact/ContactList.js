@@ -51,7 +51,9 @@ const ContactList = ({scope, query}) => {
       contact =>
         (getOwnership(contact, userId) === 'own') === (scope === 'personal'),
     );
-    return groupByInitial(filterContacts(inScope, query));
+    return query.trim() === ''
+      ? groupByInitial(inScope)
+      : [{items: filterContacts(inScope, query)}];
   }, [contacts, userId, scope, query]);
 
   const renderRow = contact => (
@@ -77,7 +79,7 @@ const ContactList = ({scope, query}) => {
       sections={sections}
       resetKey={`${scope}:${query}`}
       hasIndex={
-        query === '' &&
+        query.trim() === '' &&
         sumBy(sections, ({items}) => items.length) >= MIN_INDEXED_CONTACT_COUNT
       }
       renderRow={renderRow}>

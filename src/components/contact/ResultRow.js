@@ -12,7 +12,10 @@ const ResultRow = ({leading, title, time, subtitle, onPress}) => {
       {leading}
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
-          <Typography weight="semibold" numberOfLines={1} className="flex-1">
+          <Typography
+            weight="semibold"
+            numberOfLines={1}
+            className="flex-1 text-left">
             {title}
           </Typography>
           <Typography
@@ -25,7 +28,8 @@ const ResultRow = ({leading, title, time, subtitle, onPress}) => {
         <Typography
           variant="secondary"
           color="text-secondary"
-          numberOfLines={1}>
+          numberOfLines={1}
+          className="text-left">
           {subtitle}
         </Typography>
       </View>

@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
 import {createMatcher, createSearchKey, foldText} from '../searchText';
 import {getContactName, listNumbers} from './contactFields';
 import {joinDetails} from '../joinDetails';
@@ -31,6 +32,10 @@ const getSortKey = memoizeByRecord(contact => {
   return {initial: initial ?? '#', order: `${initial ? 0 : 1}${name}`};
 });
 
+const getNameKey = memoizeByRecord(contact =>
+  createSearchKey(getContactName(contact)),
+);
+
 const getContactKey = memoizeByRecord(contact =>
   createSearchKey(
     [
@@ -58,8 +63,14 @@ const filterRecords = (records, query, getKey) => {
   return records.filter(record => isMatch(getKey(record)));
 };
 
+/** Returns the contacts that match query: first by name, then by any other field. */
 export const filterContacts = (contacts, query) =>
-  filterRecords(contacts, query, getContactKey);
+  query.trim() === ''
+    ? contacts
+    : union(
+        filterRecords(contacts, query, getNameKey),
+        filterRecords(contacts, query, getContactKey),
+      );
 
 export const filterColleagues = (colleagues, query) =>
   filterRecords(colleagues, query, getColleagueKey);
