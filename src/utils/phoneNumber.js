@@ -3,6 +3,7 @@ import {
   getCountryCallingCode,
   parsePhoneNumberFromString,
 } from 'libphonenumber-js';
+import memoize from 'lodash/memoize';
 import EMERGENCY_PATTERNS from './emergencyPatterns.json';
 
 // These rules match server/internal/phonenumber. region is an ISO 3166-1 code such as 'US'.
@@ -60,19 +61,25 @@ export const classifyNumber = (input, region) => {
     : {kind: 'invalid', number: dialed, postDialDigits: ''};
 };
 
-/** Formats e164 for a reader in region. A short code or sender name is returned unchanged. */
-export const formatPhoneNumber = (e164, region) => {
-  if (!e164) {
-    return 'Private number';
-  }
-  const number = parsePhoneNumberFromString(e164, {extract: false});
-  if (!number) {
-    return e164;
-  }
-  return region && number.countryCallingCode === getCountryCallingCode(region)
-    ? number.formatNational()
-    : number.formatInternational();
-};
+/**
+ * Formats e164 for a reader in region. A short code or sender name is returned unchanged.
+ * Results are cached, because parsing is the slowest part of drawing a row.
+ */
+export const formatPhoneNumber = memoize(
+  (e164, region) => {
+    if (!e164) {
+      return 'Private number';
+    }
+    const number = parsePhoneNumberFromString(e164, {extract: false});
+    if (!number) {
+      return e164;
+    }
+    return region && number.countryCallingCode === getCountryCallingCode(region)
+      ? number.formatNational()
+      : number.formatInternational();
+  },
+  (e164, region) => `${region}:${e164 ?? ''}`,
+);
 
 /** Formats a number while it is typed. Extensions and service codes stay as they are. */
 export const formatPartialNumber = (input, region) => {

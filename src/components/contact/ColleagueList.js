@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import {useStore} from '../../hooks/useRuntime';
 import {
   filterColleagues,
@@ -48,4 +48,4 @@ const ColleagueList = ({query}) => {
   );
 };
 
-export default ColleagueList;
+export default memo(ColleagueList);

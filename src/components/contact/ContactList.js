@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import sumBy from 'lodash/sumBy';
-import {useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import {useSession, useStore} from '../../hooks/useRuntime';
 import {
   getContactName,
@@ -41,30 +40,19 @@ const EmptySegment = ({scope}) => {
   );
 };
 
-/** The user's own contacts (scope 'personal'), or everything shared with them ('shared'). */
-const ContactList = ({scope, query}) => {
+const DialableContactRow = memo(({contact, query}) => {
   const navigation = useNavigation();
-  const userId = useSession(state => state.user?.id);
-  const contacts = useStore('contacts', state => state.contacts);
-  const sections = useMemo(() => {
-    const inScope = contacts.filter(
-      contact =>
-        (getOwnership(contact, userId) === 'own') === (scope === 'personal'),
-    );
-    return query.trim() === ''
-      ? groupByInitial(inScope)
-      : [{items: filterContacts(inScope, query)}];
-  }, [contacts, userId, scope, query]);
+  const [phone] = contact.phones;
 
-  const renderRow = contact => (
+  return (
     <ContactRow
       contact={contact}
       query={query}
       action={
-        contact.phones.length > 0 && (
+        phone && (
           <CallButton
             name={getContactName(contact)}
-            target={{number: getDialString(contact.phones[0])}}
+            target={{number: getDialString(phone)}}
           />
         )
       }
@@ -73,16 +61,37 @@ const ContactList = ({scope, query}) => {
       }
     />
   );
+});
+
+/** The user's own contacts (scope 'personal'), or everything shared with them ('shared'). */
+const ContactList = ({scope, query}) => {
+  const userId = useSession(state => state.user?.id);
+  const allContacts = useStore('contacts', state => state.contacts);
+  const isFiltered = query.trim() !== '';
+  const contacts = useMemo(
+    () =>
+      allContacts.filter(
+        contact =>
+          (getOwnership(contact, userId) === 'own') === (scope === 'personal'),
+      ),
+    [allContacts, userId, scope],
+  );
+  const sections = useMemo(
+    () =>
+      isFiltered
+        ? [{items: filterContacts(contacts, query)}]
+        : groupByInitial(contacts),
+    [contacts, isFiltered, query],
+  );
 
   return (
     <SectionedList
       sections={sections}
       resetKey={`${scope}:${query}`}
-      hasIndex={
-        query.trim() === '' &&
-        sumBy(sections, ({items}) => items.length) >= MIN_INDEXED_CONTACT_COUNT
-      }
-      renderRow={renderRow}>
+      hasIndex={!isFiltered && contacts.length >= MIN_INDEXED_CONTACT_COUNT}
+      renderRow={contact => (
+        <DialableContactRow contact={contact} query={query} />
+      )}>
       <DirectoryState
         storeName="contacts"
         errorTitle="Couldn’t load contacts"
@@ -93,4 +102,5 @@ const ContactList = ({scope, query}) => {
   );
 };
 
-export default ContactList;
+// The screen defers query, which keeps typing responsive only if the list skips the urgent render.
+export default memo(ContactList);
