@@ -147,8 +147,10 @@ func FuzzAudioReceiver(f *testing.F) {
 		}}
 		packet := &rtp.Packet{Header: rtp.Header{PayloadType: redPayloadType, SequenceNumber: sequenceNumber}, Payload: payload}
 
-		assert.Equal(t, receiver.handlePacket(packet), receiver.handlePacket(packet))
+		firstErr := receiver.handlePacket(packet)
+		duplicateErr := receiver.handlePacket(packet)
 
+		assert.Equal(t, firstErr, duplicateErr)
 		for _, publishedCount := range publishedCounts {
 			assert.Equal(t, 1, publishedCount)
 		}

@@ -48,7 +48,7 @@ func NewVosk(url, caFile string) (Engine, error) {
 }
 
 func (c *voskClient) recognizeWords(ctx context.Context, clip audio.Clip) ([]word, error) {
-	socket, _, err := c.dialer.DialContext(ctx, c.url, nil) //nolint:bodyclose // The dialer owns the response body.
+	socket, _, err := c.dialer.DialContext(ctx, c.url, nil)
 	if err != nil {
 		return nil, fmt.Errorf("connect to VOSK_URL: %w", err)
 	}

@@ -34,6 +34,13 @@ func startVosk(t *testing.T, converse func(*websocket.Conn)) speech.Engine {
 	return engine
 }
 
+func readMessage(t *testing.T, socket *websocket.Conn) string {
+	t.Helper()
+	_, message, err := socket.ReadMessage()
+	assert.NoError(t, err)
+	return string(message)
+}
+
 func TestVosk_FollowsTheProtocolAndCollectsEveryResult(t *testing.T) {
 	pcm := string(spokenRequest.Clip.EncodePCM())
 	exchanges := []struct{ expected, reply string }{
@@ -44,9 +51,7 @@ func TestVosk_FollowsTheProtocolAndCollectsEveryResult(t *testing.T) {
 	}
 	engine := startVosk(t, func(socket *websocket.Conn) {
 		for _, exchange := range exchanges {
-			_, message, err := socket.ReadMessage()
-			assert.NoError(t, err)
-			assert.Equal(t, exchange.expected, string(message))
+			assert.Equal(t, exchange.expected, readMessage(t, socket))
 			if exchange.reply != "" {
 				assert.NoError(t, socket.WriteMessage(websocket.TextMessage, []byte(exchange.reply)))
 			}
@@ -73,8 +78,7 @@ func TestVosk_StopsWaitingWhenTheContextEnds(t *testing.T) {
 	returned := make(chan struct{})
 	defer close(returned)
 	engine := startVosk(t, func(socket *websocket.Conn) {
-		_, _, err := socket.ReadMessage()
-		assert.NoError(t, err)
+		readMessage(t, socket)
 		cancel()
 		<-returned
 	})

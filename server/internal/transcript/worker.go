@@ -27,9 +27,10 @@ const (
 var retryBackoff = jobs.Backoff{Initial: 30 * time.Second, Max: 10 * time.Minute}
 
 // transcribeDueRecordings takes one recording at a time, which leaves the other cores to live calls.
+// The end of ctx interrupts recognition alone: an interrupted write would leave the recording claimed for claimLease.
 func (s *Service) transcribeDueRecordings(ctx context.Context) error {
 	for ctx.Err() == nil {
-		claimed, err := jobs.ClaimNext[recording](ctx, s.db, s.clock.Now(), claimLease)
+		claimed, err := jobs.ClaimNext[recording](context.WithoutCancel(ctx), s.db, s.clock.Now(), claimLease)
 		if claimed == nil {
 			return err
 		}
@@ -42,9 +43,11 @@ func (s *Service) transcribeDueRecordings(ctx context.Context) error {
 
 func (s *Service) transcribeRecording(ctx context.Context, claimed *recording) error {
 	phrases, err := s.recognizeRecording(ctx, claimed)
-	if ctx.Err() != nil {
+	isShuttingDown := ctx.Err() != nil
+	ctx = context.WithoutCancel(ctx)
+	if isShuttingDown {
 		// A shutdown is not the recording's fault, so it costs no attempt.
-		return s.rescheduleRecording(context.WithoutCancel(ctx), claimed, claimed.AttemptCount-1, 0)
+		return s.rescheduleRecording(ctx, claimed, claimed.AttemptCount-1, 0)
 	}
 	if err == nil {
 		return s.finishRecording(ctx, claimed, func(tx *gorm.DB, transcripts []Transcript) ([]Transcript, error) {

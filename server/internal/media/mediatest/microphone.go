@@ -10,7 +10,6 @@ import (
 	"github.com/pion/opus"
 	"github.com/pion/rtp"
 	"github.com/pion/webrtc/v4"
-	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"ringwell/internal/audio"
@@ -130,7 +129,9 @@ func (m *Microphone) sendFrame() {
 		packet.Payload = red.AppendPayload(nil, m.previous, red.Block{PayloadType: opusPayloadType, Data: frame.opus})
 		m.previous = []red.Block{{PayloadType: opusPayloadType, TimestampOffset: frameTicks, Data: frame.opus}}
 	}
-	assert.NoError(m.t, packet.SetExtension(levelExtensionID, []byte{frame.level}))
+	if err := packet.SetExtension(levelExtensionID, []byte{frame.level}); err != nil {
+		m.t.Errorf("set audio level: %v", err)
+	}
 	if m.dropInterval == 0 || m.frameCount%m.dropInterval != 0 {
 		writePacket(m.t, m.track, packet)
 	}
