@@ -1,10 +1,9 @@
 import {useEffect, useState} from 'react';
 import Banner from '../../components/Banner';
-import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ConfirmModal from '../../components/ConfirmModal';
+import IconButton from '../../components/IconButton';
 import ListState from '../../components/ListState';
-import Pill from '../../components/Pill';
 import ScreenContainer from '../../components/ScreenContainer';
 import SettingRow from '../../components/SettingRow';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
@@ -28,17 +27,18 @@ const DeviceRow = ({session}) => {
       <SettingRow
         icon="phone-portrait-outline"
         label={name}
-        description={`Signed in: ${formatDayAndTime(session.createdAt)}`}
+        description={
+          session.isCurrent
+            ? 'This phone'
+            : `Signed in: ${formatDayAndTime(session.createdAt)}`
+        }
         trailing={
-          session.isCurrent ? (
-            <Pill tone="success" label="This phone" />
-          ) : (
-            <Button
-              variant="dangerLink"
-              textVariant="secondary"
-              label="Sign out"
-              aria-label={`Sign out ${name}`}
-              isLoading={isPending}
+          !session.isCurrent && (
+            <IconButton
+              icon="log-out-outline"
+              color="danger"
+              label={`Sign out ${name}`}
+              disabled={isPending}
               onPress={() => setIsConfirming(true)}
             />
           )
