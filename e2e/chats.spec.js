@@ -23,6 +23,7 @@ const {
   createGroup,
   fillConversation,
   listMessages,
+  postAttachment,
   postMessage,
 } = require('./support/chatApi');
 const {expect, setAirplaneMode, test} = require('./support/fixtures');
@@ -218,6 +219,22 @@ test.describe('attachments', () => {
     ).toHaveCount(10);
   });
 
+  test('a double tap zooms a photo in the viewer', async ({openPhone}) => {
+    const {page, chat, mei} = await openDirectThread(openPhone);
+    const [picture] = await createPictures(page, 1);
+    await postAttachment(mei, chat, picture, {kind: 'image'});
+    await pressButton(page, 'Photo');
+    const image = page.getByTestId('zoomable-image');
+    await expect(image).toBeInViewport({ratio: 1});
+    const {x, y, width, height} = await image.boundingBox();
+
+    await page.mouse.dblclick(x + width / 2, y + height / 2);
+
+    await expect
+      .poll(async () => (await image.boundingBox()).width)
+      .toBeGreaterThan(width * 2);
+  });
+
   test('a large photo is reduced to a 2048 px long edge', async ({
     openPhone,
   }) => {
@@ -320,6 +337,16 @@ test.describe('the thread', () => {
         {reactions: [{emoji: '👍', userIds: [ben.id]}]},
         {replyToMessageId: firstMessage.id},
       ]);
+  });
+
+  test('shows who is typing', async ({openPhone}) => {
+    const {page, mei} = await openDirectThread(openPhone);
+    const meiPage = await openPhone(mei);
+    await openChat(meiPage, 'Ben Okafor');
+
+    await getComposer(meiPage).fill('One more thing');
+
+    await expect(page.getByText('Mei is typing…')).toBeVisible();
   });
 
   test('a thread of 10,000 messages mounts under 60 rows, also after paging back', async ({

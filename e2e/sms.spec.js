@@ -20,6 +20,7 @@ const {
   setTextOutcome,
 } = require('./support/chatApi');
 const {expect, test} = require('./support/fixtures');
+const {SMALL_VIEWPORT, enlargeText} = require('./support/largeText');
 const {createOrganization, requestServer} = require('./support/serverApi');
 
 /** The carrier is shared between tests, so each has its own customers. */
@@ -212,6 +213,20 @@ test('an undelivered text gives its reason, and Resend delivers it', async ({
   await pressButton(page, 'Resend');
 
   await expect(page.getByTestId('message-status')).toContainText('Delivered');
+});
+
+test('Send stays reachable at 200% text size on a small phone', async ({
+  openPhone,
+}) => {
+  const {page, companyNumber, customer} = await openCustomerThread(openPhone);
+  await sendCustomerText(customer.e164, [companyNumber], 'STOP');
+  await getComposer(page).fill('Sorry to hear that. '.repeat(10));
+  await expect(page.getByText(/replied STOP/)).toBeVisible();
+
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await enlargeText(page);
+
+  await expect(getButton(page, 'Send')).toBeInViewport({ratio: 1});
 });
 
 test('an unknown number is added as a contact from the thread', async ({

@@ -35,6 +35,7 @@ const {
   setAirplaneMode,
   test,
 } = require('../support/fixtures');
+const {enlargeText} = require('../support/largeText');
 const {createOrganization, requestServer} = require('../support/serverApi');
 
 const DANA = '+12025550143';
@@ -216,6 +217,11 @@ test('chats list', async ({openPhone}) => {
   await pressButton(page, 'All');
   await setAirplaneMode(page, true);
   await captureScreen(page, 'chats-offline');
+  await setAirplaneMode(page, false);
+  await enlargeText(page);
+  await captureScreen(page, 'chats-large-text');
+  await openChat(page, 'Dana Reed');
+  await captureScreen(page, 'thread-large-text');
 });
 
 test('loading and failed states', async ({openPhone}) => {

@@ -46,9 +46,9 @@ const ThreadCallButtons = ({conversation}) => {
         disabled={isOffline}
         onPress={() => handlePress({video: false})}
       />
-      {type === 'channel' && (
+      {unconfirmedOptions && (
         <ActionSheet
-          isVisible={unconfirmedOptions !== null}
+          isVisible
           title={`Call everyone in ${title}?`}
           actions={[confirmAction]}
           onClose={() => setUnconfirmedOptions(null)}

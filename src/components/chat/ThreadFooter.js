@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {useViewer} from '../../hooks/chat/useViewer';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useStore} from '../../hooks/useRuntime';
-import {isActiveMember} from '../../stores/chat/conversationSelectors';
+
 import {
   CONVERSATION_NOUNS,
   listOtherUserIds,
@@ -25,7 +25,7 @@ const ReadOnlyNotice = ({message, children}) => (
 
 /** The composer, or the reason why the user cannot write. */
 const ThreadFooter = ({conversation}) => {
-  const {id, type, membership} = conversation;
+  const {id, type, isActive, canRejoin} = conversation;
   const [otherUserId] = listOtherUserIds(conversation, useViewer().userId);
   const isDeactivated = useStore(
     'colleagues',
@@ -46,10 +46,10 @@ const ThreadFooter = ({conversation}) => {
       <ReadOnlyNotice message="This colleague’s account is no longer active." />
     );
   }
-  if (isActiveMember(conversation)) {
+  if (isActive) {
     return <Composer conversation={conversation} />;
   }
-  if (!membership.canRejoin) {
+  if (!canRejoin) {
     return (
       <ReadOnlyNotice message="You were removed from this group. Ask a member to add you again." />
     );

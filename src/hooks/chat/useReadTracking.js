@@ -1,35 +1,44 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useSyncExternalStore} from 'react';
-import {useServices, useStore, useStores} from '../useRuntime';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
+import {useServices, useStores} from '../useRuntime';
 
 /** Makes the thread the active one while it is on screen, and marks it read. */
-export const useReadTracking = ({id, lastMessage}) => {
+export const useReadTracking = conversationId => {
   const stores = useStores();
   const {appState} = useServices();
-  const isFocused = useIsFocused();
-  const isAppActive = useSyncExternalStore(
-    appState.subscribe,
-    appState.isActive,
-  );
-  const isLoaded = useStore('messages', state =>
-    Boolean(state.threadsById[id]),
-  );
-  const lastSequenceNumber = lastMessage?.sequenceNumber;
 
-  useEffect(() => {
-    if (isFocused) {
-      stores.conversations.getState().activateConversation(id);
-      return () => {
-        stores.conversations.getState().deactivateConversation(id);
-        stores.recording.getState().interruptRecording();
-        stores.playback.getState().stopPlayback();
+  useFocusEffect(
+    useCallback(() => {
+      const {conversations, messages, recording, playback} = stores;
+      const markReadIfShown = () => {
+        if (
+          appState.isActive() &&
+          messages.getState().threadsById[conversationId]
+        ) {
+          conversations.getState().markRead(conversationId);
+        }
       };
-    }
-  }, [id, isFocused, stores]);
+      const getLastMessage = state =>
+        state.conversationsById[conversationId].lastMessage;
 
-  useEffect(() => {
-    if (isFocused && isAppActive && isLoaded) {
-      stores.conversations.getState().markRead(id);
-    }
-  }, [id, isFocused, isAppActive, isLoaded, lastSequenceNumber, stores]);
+      conversations.getState().activateConversation(conversationId);
+      markReadIfShown();
+      const unsubscribers = [
+        appState.subscribe(markReadIfShown),
+        messages.subscribe(markReadIfShown),
+        conversations.subscribe(
+          (state, previous) =>
+            getLastMessage(state) === getLastMessage(previous) ||
+            markReadIfShown(),
+        ),
+      ];
+
+      return () => {
+        unsubscribers.forEach(unsubscribe => unsubscribe());
+        conversations.getState().deactivateConversation(conversationId);
+        recording.getState().interruptRecording();
+        playback.getState().stopPlayback();
+      };
+    }, [conversationId, stores, appState]),
+  );
 };

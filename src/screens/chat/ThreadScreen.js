@@ -7,10 +7,9 @@ import ThreadTitle from '../../components/chat/ThreadTitle';
 import ListState from '../../components/ListState';
 import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
-import {useConversation} from '../../hooks/chat/useConversation';
+import {useConversationDetails} from '../../hooks/chat/useConversation';
 import {useReadTracking} from '../../hooks/chat/useReadTracking';
 import {useStore} from '../../hooks/useRuntime';
-import {isActiveMember} from '../../stores/chat/conversationSelectors';
 
 /** A notification or a search result can name a conversation that is not cached. */
 const UncachedThread = ({conversationId}) => {
@@ -42,8 +41,8 @@ const UncachedThread = ({conversationId}) => {
 const Thread = ({conversation, target}) => {
   const isSms = conversation.type === 'sms_group';
   const canCall =
-    !isSms && isActiveMember(conversation) && conversation.memberCount > 1;
-  useReadTracking(conversation);
+    !isSms && conversation.isActive && conversation.memberCount > 1;
+  useReadTracking(conversation.id);
 
   return (
     <ScreenContainer
@@ -64,7 +63,7 @@ const Thread = ({conversation, target}) => {
 
 const ThreadScreen = ({route: {params}}) => {
   const {conversationId, ...target} = params;
-  const conversation = useConversation(conversationId);
+  const conversation = useConversationDetails(conversationId);
 
   return conversation ? (
     <Thread key={conversationId} conversation={conversation} target={target} />

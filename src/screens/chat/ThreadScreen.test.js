@@ -13,10 +13,11 @@ const mockRecordRender = jest.fn();
 
 jest.useFakeTimers();
 jest.mock('../../components/call/CallBar', () => () => null);
-jest.mock('../../components/DiscardChangesModal', () => () => null);
+
 jest.mock('@react-navigation/native', () => ({
   ...jest.requireActual('@react-navigation/native'),
   useIsFocused: () => true,
+  useFocusEffect: effect => require('react').useEffect(effect, [effect]),
 }));
 // A Profiler reports a render of the row and of any component inside it.
 jest.mock('../../components/chat/feed/MessageRow', () => {

@@ -1,4 +1,5 @@
 import {isSameDay} from 'date-fns/isSameDay';
+import {shallow} from 'zustand/vanilla/shallow';
 import {formatCount} from '../formatCount';
 
 /**
@@ -18,6 +19,7 @@ const MAX_GROUP_GAP_MS = 5 * 60 * 1000;
 const MAX_DISPLAYED_COUNT = 99;
 
 const pendingMessagesByEntry = new WeakMap();
+const rowsByFirstMessage = new WeakMap();
 
 /** The result is memoized, so that an unchanged row is not rendered again. */
 export const toPendingMessage = (entry, userId) => {
@@ -67,16 +69,29 @@ const isSameGroup = (a, b) =>
   isSameDay(a.sentAt, b.sentAt) &&
   Date.parse(b.sentAt) - Date.parse(a.sentAt) < MAX_GROUP_GAP_MS;
 
-const toRow = (messages, index, albums) => {
+const createRow = (messages, previous, next) => {
   const [first] = messages;
-  const previous = albums[index - 1]?.at(-1);
   return {
     key: first.clientId ? `${first.senderId}:${first.clientId}` : first.id,
     messages,
     startsDay: !previous || !isSameDay(previous.sentAt, first.sentAt),
     startsGroup: !isSameGroup(previous, first),
-    endsGroup: !isSameGroup(messages.at(-1), albums[index + 1]?.[0]),
+    endsGroup: !isSameGroup(messages.at(-1), next),
   };
+};
+
+/** Memoized, so that a change renders only its own row and the two beside it. */
+const toRow = (messages, index, albums) => {
+  const previous = albums[index - 1]?.at(-1);
+  const next = albums[index + 1]?.[0];
+  const inputs = [previous, ...messages, next];
+  if (!shallow(rowsByFirstMessage.get(messages[0])?.inputs, inputs)) {
+    rowsByFirstMessage.set(messages[0], {
+      inputs,
+      row: createRow(messages, previous, next),
+    });
+  }
+  return rowsByFirstMessage.get(messages[0]).row;
 };
 
 /**
@@ -104,13 +119,6 @@ export const findRowIndex = (rows, {messageId, sequenceNumber}) =>
         : message.sequenceNumber === sequenceNumber,
     ),
   );
-
-export const isEqualRow = (a, b) =>
-  a.startsDay === b.startsDay &&
-  a.startsGroup === b.startsGroup &&
-  a.endsGroup === b.endsGroup &&
-  a.messages.length === b.messages.length &&
-  a.messages.every((message, index) => message === b.messages[index]);
 
 /**
  * Locates the first unread row as `{index, rowKey, count, label}`. `rowKey` is

@@ -1,8 +1,8 @@
 import {useState} from 'react';
+import {getErrorMessage} from '../../../utils/errorMessages';
 import ActionSheet from '../../ActionSheet';
 import IconButton from '../../IconButton';
 import PermissionModal from '../../PermissionModal';
-import {getErrorMessage} from '../../../utils/errorMessages';
 
 /** `pickers` comes from useAttachmentPickers. */
 const AttachButton = ({rules, pickers}) => {
@@ -39,21 +39,25 @@ const AttachButton = ({rules, pickers}) => {
         label="Attach"
         onPress={() => setIsOpen(true)}
       />
-      <ActionSheet
-        isVisible={isOpen}
-        title={
-          attachmentRestriction &&
-          getErrorMessage({code: attachmentRestriction})
-        }
-        actions={actions}
-        onClose={() => setIsOpen(false)}
-      />
-      <PermissionModal
-        isVisible={pickers.isCameraRefused}
-        title="Allow the camera"
-        message="Ringwell needs the camera to take a photo for this chat."
-        onClose={pickers.dismissCameraNotice}
-      />
+      {isOpen && (
+        <ActionSheet
+          isVisible
+          title={
+            attachmentRestriction &&
+            getErrorMessage({code: attachmentRestriction})
+          }
+          actions={actions}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+      {pickers.isCameraRefused && (
+        <PermissionModal
+          isVisible
+          title="Allow the camera"
+          message="Ringwell needs the camera to take a photo for this chat."
+          onClose={pickers.dismissCameraNotice}
+        />
+      )}
     </>
   );
 };

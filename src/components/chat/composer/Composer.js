@@ -136,7 +136,7 @@ const Composer = ({conversation}) => {
         )}
       </View>
       <LengthCounter counter={composer.counter} />
-      <DiscardChangesModal hasChanges={hasImages} />
+      {hasImages && <DiscardChangesModal hasChanges />}
     </View>
   );
 };

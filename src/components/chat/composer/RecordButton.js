@@ -56,12 +56,14 @@ const RecordButton = ({conversationId, isRecording}) => {
         onPressIn={handlePressIn}
         onPressOut={handlePressOut}
       />
-      <PermissionModal
-        isVisible={isRefused}
-        title="Allow the microphone"
-        message="Ringwell needs the microphone to record voice messages."
-        onClose={() => setIsRefused(false)}
-      />
+      {isRefused && (
+        <PermissionModal
+          isVisible
+          title="Allow the microphone"
+          message="Ringwell needs the microphone to record voice messages."
+          onClose={() => setIsRefused(false)}
+        />
+      )}
     </>
   );
 };

@@ -1,8 +1,8 @@
 import {useCallback, useMemo, useState} from 'react';
 import {useFeedPosition} from '../../../hooks/chat/useFeedPosition';
 import {useFeedRows} from '../../../hooks/chat/useFeedRows';
-import {useStore} from '../../../hooks/useRuntime';
-import {isActiveMember} from '../../../stores/chat/conversationSelectors';
+import {useStore, useStores} from '../../../hooks/useRuntime';
+
 import {findRowIndex, findUnreadDivider} from '../../../utils/chat/feedRows';
 import EmptyState from '../../EmptyState';
 import ListState from '../../ListState';
@@ -49,12 +49,14 @@ const useMenu = () => {
 };
 
 const MessageFeed = ({conversation, target}) => {
-  const {id, type} = conversation;
-  const isActive = isActiveMember(conversation);
+  const {id, type, isActive} = conversation;
+  const {conversations} = useStores();
   const feed = useFeedRows(id);
   const {position, jumpToMessage, jumpToLatest} = useFeedPosition(id, target);
   const loadError = useStore('messages', state => state.loadErrorsById[id]);
-  const [membershipAtOpen] = useState(conversation.membership);
+  const [membershipAtOpen] = useState(
+    () => conversations.getState().conversationsById[id].membership,
+  );
   const [messageMenu, showMessageMenu] = useMenu();
   const [numberMenu, showNumberMenu] = useMenu();
   const context = useMemo(

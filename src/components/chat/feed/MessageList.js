@@ -10,6 +10,9 @@ import MessageRow from './MessageRow';
 
 const HIGHLIGHT_DURATION_MS = 3000;
 const PAGING_THRESHOLD_SCREENS = 1.5;
+// By default the first screen is filled two rows per layout pass.
+const FIRST_DRAW_OPTIONS = {initialDrawBatchSize: 20};
+const DRAW_DISTANCE = 250;
 const POSITIONING = {startRenderingFromBottom: true};
 const INITIAL_SCROLL_PARAMS = {viewOffset: -120};
 
@@ -122,6 +125,8 @@ const MessageList = ({
         initialScrollIndexParams={
           start.index === undefined ? undefined : INITIAL_SCROLL_PARAMS
         }
+        drawDistance={DRAW_DISTANCE}
+        overrideProps={FIRST_DRAW_OPTIONS}
         maintainVisibleContentPosition={POSITIONING}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"

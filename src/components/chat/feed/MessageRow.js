@@ -6,7 +6,7 @@ import {
   describeSystemEvent,
   getSenderName,
 } from '../../../utils/chat/describeChat';
-import {isEqualRow} from '../../../utils/chat/feedRows';
+
 import {formatClockTime, formatDayLabel} from '../../../utils/formatTime';
 import PartyAvatar from '../../contact/PartyAvatar';
 import Typography from '../../Typography';
@@ -44,48 +44,48 @@ const MessageContent = ({row}) => {
   const layout = getBubbleLayout(message, viewer.userId);
   const hasSenderLine = !layout.isOwn && type !== 'direct';
   const hasAvatar = hasSenderLine && type !== 'sms_group';
-  const alignment = clsx(
-    layout.isOutgoing ? 'items-end' : 'items-start',
-    hasAvatar ? 'pl-9' : 'pl-0',
-  );
+  const bubble = <MessageBubble messages={row.messages} layout={layout} />;
 
   return (
     <View
       className={clsx(
-        'px-3',
+        'w-[83%]',
         row.startsGroup ? 'pt-2.5' : 'pt-0.5',
-        layout.isOutgoing ? 'items-end' : 'items-start',
+        layout.isOutgoing
+          ? 'items-end self-end pr-3'
+          : 'items-start self-start',
+        hasAvatar ? 'pl-12' : 'pl-3',
       )}>
-      <View className={clsx('w-[82%]', alignment)}>
-        {hasSenderLine && row.startsGroup && (
-          <View className="max-w-full flex-row px-1.5 pb-1">
-            <Typography
-              variant="caption"
-              color="text-secondary"
-              numberOfLines={1}
-              className="shrink">
-              {getSenderName(message, viewer)}
-            </Typography>
-            <Typography variant="caption" color="text-secondary">
-              {` · ${formatClockTime(message.sentAt)}`}
-            </Typography>
-          </View>
-        )}
-        <View className="max-w-full">
-          <MessageBubble messages={row.messages} layout={layout} />
-          {hasAvatar && row.endsGroup && (
-            <View className="absolute -left-9 bottom-0">
-              <PartyAvatar userId={message.senderId} size={AVATAR_SIZE} />
-            </View>
-          )}
+      {hasSenderLine && row.startsGroup && (
+        <View className="max-w-full flex-row px-1.5 pb-1">
+          <Typography
+            variant="caption"
+            color="text-secondary"
+            numberOfLines={1}
+            className="shrink">
+            {getSenderName(message, viewer)}
+          </Typography>
+          <Typography variant="caption" color="text-secondary">
+            {` · ${formatClockTime(message.sentAt)}`}
+          </Typography>
         </View>
-        <Reactions messages={row.messages} />
-        <MessageStatus
-          row={row}
-          isOwn={layout.isOwn}
-          showsTime={!hasSenderLine}
-        />
-      </View>
+      )}
+      {hasAvatar && row.endsGroup ? (
+        <View className="max-w-full">
+          {bubble}
+          <View className="absolute -left-9 bottom-0">
+            <PartyAvatar userId={message.senderId} size={AVATAR_SIZE} />
+          </View>
+        </View>
+      ) : (
+        bubble
+      )}
+      <Reactions messages={row.messages} />
+      <MessageStatus
+        row={row}
+        isOwn={layout.isOwn}
+        showsTime={!hasSenderLine}
+      />
     </View>
   );
 };
@@ -93,7 +93,9 @@ const MessageContent = ({row}) => {
 const MessageRow = ({row, unreadLabel, isHighlighted = false}) => {
   const [message] = row.messages;
   return (
-    <View testID="message-row">
+    <View
+      testID="message-row"
+      className={isHighlighted ? 'bg-highlight/40' : 'bg-background/0'}>
       {row.startsDay && (
         <Typography
           role="heading"
@@ -105,27 +107,13 @@ const MessageRow = ({row, unreadLabel, isHighlighted = false}) => {
         </Typography>
       )}
       {unreadLabel && <UnreadDivider label={unreadLabel} />}
-      <View>
-        {isHighlighted && (
-          <View
-            testID="message-highlight"
-            className="absolute inset-0 -bottom-0.5 bg-highlight opacity-40"
-          />
-        )}
-        {message.kind === 'system' ? (
-          <SystemLine message={message} />
-        ) : (
-          <MessageContent row={row} />
-        )}
-      </View>
+      {message.kind === 'system' ? (
+        <SystemLine message={message} />
+      ) : (
+        <MessageContent row={row} />
+      )}
     </View>
   );
 };
 
-export default memo(
-  MessageRow,
-  (previous, next) =>
-    isEqualRow(previous.row, next.row) &&
-    previous.unreadLabel === next.unreadLabel &&
-    previous.isHighlighted === next.isHighlighted,
-);
+export default memo(MessageRow);

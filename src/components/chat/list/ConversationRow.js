@@ -52,14 +52,12 @@ const StateIcons = ({conversation}) => {
   );
 };
 
-const ConversationRow = ({conversation, onPress, onLongPress}) => {
-  const stores = useStores();
+const RowContent = ({conversation, ...touchableProps}) => {
   const title = getConversationTitle(conversation, useViewer());
   const preview = useConversationPreview(conversation);
   const time = formatListTime(conversation.lastMessageAt);
   const hasUnread = isUnread(conversation);
-  const isActive = isActiveMember(conversation);
-  const toggles = getMembershipToggles(conversation, stores.conversations);
+
   const label = [
     title,
     ...describeState(conversation),
@@ -71,56 +69,69 @@ const ConversationRow = ({conversation, onPress, onLongPress}) => {
     .join(', ');
 
   return (
+    <Touchable
+      testID="conversation-row"
+      feedback="highlight"
+      aria-label={label}
+      {...touchableProps}
+      className="min-h-[72px] flex-row items-center gap-3 px-4 py-2">
+      <ConversationAvatar conversation={conversation} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-2">
+          <Typography weight="semibold" numberOfLines={1} className="flex-1">
+            {title}
+          </Typography>
+          <Typography
+            variant="caption"
+            weight={hasUnread ? 'semibold' : 'regular'}
+            color={hasUnread ? 'link' : 'text-secondary'}>
+            {time}
+          </Typography>
+        </View>
+        <View className="flex-row items-center gap-1.5">
+          {preview.isComment && (
+            <Icon name="lock-closed" size={12} color="warning" />
+          )}
+          <Typography
+            variant="secondary"
+            color={hasUnread ? 'text' : 'text-secondary'}
+            numberOfLines={1}
+            className="flex-1">
+            {preview.alert && (
+              <Typography variant="secondary" color="danger">
+                {preview.alert}:{' '}
+              </Typography>
+            )}
+            {preview.text}
+          </Typography>
+          <StateIcons conversation={conversation} />
+        </View>
+      </View>
+    </Touchable>
+  );
+};
+
+const ConversationRow = ({conversation, onPress, onLongPress}) => {
+  const {id} = conversation;
+  const isActive = isActiveMember(conversation);
+  const {read, pin} = getMembershipToggles(
+    conversation,
+    useStores().conversations,
+  );
+
+  return (
     <SwipeActions
-      itemId={conversation.id}
+      itemId={id}
       isEnabled={isActive}
-      leftAction={toggles.read}
-      rightAction={toggles.pin}>
+      leftAction={read}
+      rightAction={pin}>
       {isSwiping => (
-        <Touchable
-          testID="conversation-row"
-          feedback="highlight"
-          aria-label={label}
-          customActions={isActive ? [toggles.read, toggles.pin] : []}
-          onPress={() => isSwiping() || onPress(conversation.id)}
-          onLongPress={() => isSwiping() || onLongPress(conversation.id)}
-          className="min-h-[72px] flex-row items-center gap-3 px-4 py-2">
-          <ConversationAvatar conversation={conversation} />
-          <View className="flex-1 gap-0.5">
-            <View className="flex-row items-center gap-2">
-              <Typography
-                weight="semibold"
-                numberOfLines={1}
-                className="flex-1">
-                {title}
-              </Typography>
-              <Typography
-                variant="caption"
-                weight={hasUnread ? 'semibold' : 'regular'}
-                color={hasUnread ? 'link' : 'text-secondary'}>
-                {time}
-              </Typography>
-            </View>
-            <View className="flex-row items-center gap-1.5">
-              {preview.isComment && (
-                <Icon name="lock-closed" size={12} color="warning" />
-              )}
-              <Typography
-                variant="secondary"
-                color={hasUnread ? 'text' : 'text-secondary'}
-                numberOfLines={1}
-                className="flex-1">
-                {preview.alert && (
-                  <Typography variant="secondary" color="danger">
-                    {preview.alert}:{' '}
-                  </Typography>
-                )}
-                {preview.text}
-              </Typography>
-              <StateIcons conversation={conversation} />
-            </View>
-          </View>
-        </Touchable>
+        <RowContent
+          conversation={conversation}
+          customActions={isActive ? [read, pin] : []}
+          onPress={() => isSwiping() || onPress(id)}
+          onLongPress={() => isSwiping() || onLongPress(id)}
+        />
       )}
     </SwipeActions>
   );
