@@ -6,8 +6,7 @@ import (
 	"os"
 	"os/signal"
 	"syscall"
-	// Embeds the time zones of organizations, which a minimal host may lack.
-	_ "time/tzdata"
+	_ "time/tzdata" // Embeds the time zones of organizations, which a minimal host may lack.
 
 	"github.com/alecthomas/kong"
 	"github.com/caarlos0/env/v11"
@@ -19,6 +18,8 @@ import (
 type commandLine struct {
 	Serve   serveCommand   `cmd:"" help:"Apply pending migrations, then serve until SIGINT or SIGTERM."`
 	Migrate migrateCommand `cmd:"" help:"Apply pending database migrations."`
+	Backup  backupCommand  `cmd:"" help:"Copy the database, the files and the secret key."`
+	Restore restoreCommand `cmd:"" help:"Load a backup into an empty database."`
 	provisioning.Commands
 }
 

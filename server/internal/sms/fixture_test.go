@@ -34,7 +34,7 @@ const (
 // office is a server with one user, to whom the company number routes.
 type office struct {
 	*testutil.Server
-	t             *testing.T
+	t             testing.TB
 	carrier       *textcarrier.Carrier
 	user          accounttest.User
 	client        *testutil.Client
@@ -42,7 +42,7 @@ type office struct {
 }
 
 // startOffice returns an office that is bound to a stand-in carrier.
-func startOffice(t *testing.T, options ...testutil.Option) *office {
+func startOffice(t testing.TB, options ...testutil.Option) *office {
 	t.Helper()
 	carrier, err := textcarrier.Start(slog.New(slog.DiscardHandler))
 	require.NoError(t, err)
@@ -54,7 +54,7 @@ func startOffice(t *testing.T, options ...testutil.Option) *office {
 	return o
 }
 
-func startOfficeWithoutCarrier(t *testing.T, options ...testutil.Option) *office {
+func startOfficeWithoutCarrier(t testing.TB, options ...testutil.Option) *office {
 	t.Helper()
 	server := testutil.StartServer(t, options...)
 	accounts := accounttest.CreateOrganization(t, server.DB, 1)
@@ -213,7 +213,7 @@ func (o *office) deliver(deliveries ...*pdu.DeliverSM) {
 }
 
 // createNoisePicture returns a PNG that does not compress.
-func createNoisePicture(t *testing.T, width, height int) []byte {
+func createNoisePicture(t testing.TB, width, height int) []byte {
 	picture := image.NewGray(image.Rect(0, 0, width, height))
 	_, err := rand.NewChaCha8([32]byte{}).Read(picture.Pix)
 	require.NoError(t, err)

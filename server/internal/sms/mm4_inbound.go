@@ -15,7 +15,7 @@ import (
 var reasonByReportStatus = map[string]failureReason{
 	"expired":      reasonExpired,
 	"rejected":     reasonRejected,
-	"unrecognised": reasonRejected, //nolint:misspell // The specification's spelling.
+	"unrecognised": reasonRejected,
 	"unreachable":  reasonUnreachable,
 }
 

@@ -125,12 +125,15 @@ func (row *submission) isAcceptedBySMSC() bool {
 	return row.Protocol == protocolSMPP && len(row.CarrierMessageIDs) == row.SegmentCount
 }
 
+// selectFirstPerRecipient uses OFFSET 0 to keep the subquery an index lookup per candidate. As a join, it
+// reads the whole backlog for each claim until the table's statistics have caught up with an outage.
 func selectFirstPerRecipient(query *gorm.DB) *gorm.DB {
 	return query.Order("id").Where(`NOT EXISTS (
 		SELECT FROM text_submissions earlier
 		WHERE earlier.next_attempt_at IS NOT NULL AND earlier.id < text_submissions.id
 			AND earlier.company_number = text_submissions.company_number AND earlier.protocol = text_submissions.protocol
-			AND earlier.recipients && text_submissions.recipients)`)
+			AND earlier.recipients && text_submissions.recipients
+		OFFSET 0)`)
 }
 
 func selectProtocol(selected protocol) func(*gorm.DB) *gorm.DB {

@@ -11,8 +11,7 @@ import (
 
 	"github.com/disintegration/imaging"
 	"github.com/google/uuid"
-	// Registers the one accepted picture format that imaging does not.
-	_ "golang.org/x/image/webp"
+	_ "golang.org/x/image/webp" // Registers the one accepted picture format that imaging does not.
 
 	"ringwell/internal/sms/mm4"
 )

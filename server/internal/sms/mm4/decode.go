@@ -93,6 +93,9 @@ func (m *Message) addPart(part *message.Entity) error {
 	if err != nil {
 		return fmt.Errorf("read content: %w", err)
 	}
+	if len(content) == 0 {
+		return nil
+	}
 	if contentType == "text/plain" {
 		text := strings.ReplaceAll(cleanText(string(content)), "\r\n", "\n")
 		m.Text = strings.Trim(m.Text+"\n"+text, "\n")

@@ -28,9 +28,9 @@ const (
 var ErrRefused = errors.New("MM4 message is refused")
 
 var (
-	replyTLSRequired = &smtp.SMTPError{Code: 530, EnhancedCode: smtp.EnhancedCode{5, 7, 0}, Message: "STARTTLS is required"}
-	replyRefused     = &smtp.SMTPError{Code: 554, EnhancedCode: smtp.EnhancedCode{5, 6, 0}, Message: "message is malformed or has no local recipient"}
-	replyDeferred    = &smtp.SMTPError{Code: 451, EnhancedCode: smtp.EnhancedCode{4, 3, 0}, Message: "message could not be stored"}
+	errReplyTLSRequired = &smtp.SMTPError{Code: 530, EnhancedCode: smtp.EnhancedCode{5, 7, 0}, Message: "STARTTLS is required"}
+	errReplyRefused     = &smtp.SMTPError{Code: 554, EnhancedCode: smtp.EnhancedCode{5, 6, 0}, Message: "message is malformed or has no local recipient"}
+	errReplyDeferred    = &smtp.SMTPError{Code: 451, EnhancedCode: smtp.EnhancedCode{4, 3, 0}, Message: "message could not be stored"}
 )
 
 // Server receives MM4 mail.
@@ -109,7 +109,7 @@ type session struct {
 
 func (s *session) Mail(string, *smtp.MailOptions) error {
 	if _, isEncrypted := s.connection.TLSConnectionState(); s.server.TLS != nil && !isEncrypted {
-		return replyTLSRequired
+		return errReplyTLSRequired
 	}
 	return nil
 }
@@ -130,10 +130,10 @@ func (s *session) Data(reader io.Reader) error {
 		return nil
 	case errors.Is(err, ErrRefused):
 		s.server.Logger.Warn("refusing MM4 mail", "error", err)
-		return replyRefused
+		return errReplyRefused
 	default:
 		s.server.Logger.Error("deferring MM4 mail", "error", err)
-		return replyDeferred
+		return errReplyDeferred
 	}
 }
 
