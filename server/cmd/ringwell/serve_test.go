@@ -19,10 +19,10 @@ import (
 // startServe runs the command on an unmigrated database, and returns a transport that trusts its certificate.
 func startServe(t *testing.T) (address string, transport *http.Transport) {
 	address = testutil.ReserveAddress(t)
-	certificateFile, keyFile := testutil.WriteCertificate(t)
+	certificateFile := testutil.WriteCertificate(t)
 	settings, err := config.Parse(map[string]string{
 		"DATABASE_URL": databasetest.CreateEmptyURL(t), "DATA_DIRECTORY": t.TempDir(), "SECRET_KEY": strings.Repeat("k", 32),
-		"LISTEN_ADDRESS": address, "PUBLIC_URL": "https://" + address, "TLS_CERTIFICATE_FILE": certificateFile, "TLS_KEY_FILE": keyFile,
+		"LISTEN_ADDRESS": address, "PUBLIC_URL": "https://" + address, "TLS_CERTIFICATE_FILE": certificateFile, "TLS_KEY_FILE": certificateFile,
 		"MEDIA_LISTEN_IP": "127.0.0.1", "MEDIA_PORT": "0", "LOG_LEVEL": "error",
 	})
 	require.NoError(t, err)

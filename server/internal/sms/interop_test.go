@@ -75,13 +75,13 @@ func TestInteropSMPP_ExchangesTextsAndReceiptsWithNetSMPP(t *testing.T) {
 }
 
 func TestInteropMM4_ExchangesAGroupPictureWithAiosmtpdOverSTARTTLS(t *testing.T) {
-	certificateFile, keyFile := testutil.WriteCertificate(t)
+	certificateFile := testutil.WriteCertificate(t)
 	// Debian installs aiosmtpd for its own interpreter, which need not be the first on PATH.
-	mmsc := startPeer(t, cmp.Or(os.Getenv("PYTHON"), "/usr/bin/python3"), "testdata/mmsc.py", certificateFile, keyFile)
+	mmsc := startPeer(t, cmp.Or(os.Getenv("PYTHON"), "/usr/bin/python3"), "testdata/mmsc.py", certificateFile)
 	o := startOffice(t, func(setup *testutil.Setup) {
 		settings := &setup.Config.SMSConfig
 		settings.MM4RelayAddress, settings.MM4UsesTLS, settings.SMSCarrierCAFile = mmsc.address, true, certificateFile
-		settings.MM4CertificateFile, settings.MM4KeyFile = certificateFile, keyFile
+		settings.MM4CertificateFile, settings.MM4KeyFile = certificateFile, certificateFile
 	})
 	_, err := fmt.Fprintln(mmsc.input, o.MM4Address.(*net.TCPAddr).Port)
 	require.NoError(t, err)

@@ -56,8 +56,8 @@ func TestServer_RefusesASourceOutsideTheAllowedNetworks(t *testing.T) {
 }
 
 func TestServer_RefusesPlaintextWhenItHasACertificate(t *testing.T) {
-	certificateFile, keyFile := testutil.WriteCertificate(t)
-	serverConfig, err := tlsconfig.NewServer(certificateFile, keyFile, clock.System{})
+	certificateFile := testutil.WriteCertificate(t)
+	serverConfig, err := tlsconfig.NewServer(certificateFile, certificateFile, clock.System{})
 	require.NoError(t, err)
 	target := startReceiver(t, func(server *mm4.Server) { server.TLS = serverConfig })
 

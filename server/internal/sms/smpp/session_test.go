@@ -40,8 +40,8 @@ func bind(t *testing.T, listener net.Listener, tlsConfig *tls.Config, timeout ti
 }
 
 func startTLSCarrier(t *testing.T) (listener net.Listener, certificateFile string) {
-	certificateFile, keyFile := testutil.WriteCertificate(t)
-	serverConfig, err := tlsconfig.NewServer(certificateFile, keyFile, clock.System{})
+	certificateFile := testutil.WriteCertificate(t)
+	serverConfig, err := tlsconfig.NewServer(certificateFile, certificateFile, clock.System{})
 	require.NoError(t, err)
 	listener = tls.NewListener(testutil.Listen(t), serverConfig)
 	answerRequests(t, listener, data.ESME_ROK)

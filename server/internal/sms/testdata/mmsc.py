@@ -1,6 +1,6 @@
 """An MM4 relay on aiosmtpd that requires STARTTLS.
 
-Usage: mmsc.py CERTIFICATE_FILE KEY_FILE. It prints its port and reads the server's MM4 port from
+Usage: mmsc.py CERTIFICATE_AND_KEY_FILE. It prints its port and reads the server's MM4 port from
 stdin. It prints each mail as a JSON line, reports it as retrieved, and replies as the first recipient.
 """
 
@@ -16,7 +16,7 @@ import sys
 
 from aiosmtpd.smtp import SMTP
 
-certificate_file, key_file = sys.argv[1:]
+certificate_file = sys.argv[1]
 
 
 def create_mail(message_type, message_id, sender, recipients):
@@ -62,7 +62,7 @@ class Handler:
 
 async def serve():
     context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
-    context.load_cert_chain(certificate_file, key_file)
+    context.load_cert_chain(certificate_file)
     handler = Handler()
     server = await asyncio.get_running_loop().create_server(
         lambda: SMTP(handler, hostname="carrier.test", tls_context=context, require_starttls=True), "127.0.0.1", 0
