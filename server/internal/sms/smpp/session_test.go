@@ -40,7 +40,7 @@ func bind(t *testing.T, listener net.Listener, tlsConfig *tls.Config, timeout ti
 }
 
 func startTLSCarrier(t *testing.T) (listener net.Listener, certificateFile string) {
-	certificateFile := testutil.WriteCertificate(t)
+	certificateFile = testutil.WriteCertificate(t)
 	serverConfig, err := tlsconfig.NewServer(certificateFile, certificateFile, clock.System{})
 	require.NoError(t, err)
 	listener = tls.NewListener(testutil.Listen(t), serverConfig)
