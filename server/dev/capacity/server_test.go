@@ -5,11 +5,14 @@ package capacity_test
 import (
 	"encoding/json"
 	"errors"
+	"fmt"
 	"io"
 	"log/slog"
 	"os"
 	"os/exec"
+	"runtime"
 	"runtime/pprof"
+	"strconv"
 	"testing"
 
 	"github.com/google/uuid"
@@ -88,7 +91,10 @@ type server struct {
 	offers    *json.Decoder
 }
 
+// startServer gives the child core 0, and moves this process to the other cores.
 func startServer(b *testing.B) *server {
+	otherCores := fmt.Sprintf("1-%d", runtime.NumCPU()-1)
+	require.NoError(b, exec.Command("taskset", "--all-tasks", "--pid", "--cpu-list", otherCores, strconv.Itoa(os.Getpid())).Run())
 	child := exec.Command("taskset", "--cpu-list", "0", os.Args[0])
 	child.Env, child.Stderr = append(os.Environ(), serverRoleVariable+"=1", "GOMAXPROCS=1"), os.Stderr
 	input, inputErr := child.StdinPipe()
