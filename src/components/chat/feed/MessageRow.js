@@ -95,7 +95,7 @@ const MessageRow = ({row, unreadLabel, isHighlighted = false}) => {
   return (
     <View
       testID="message-row"
-      className={isHighlighted ? 'bg-highlight/40' : 'bg-background/0'}>
+      className={isHighlighted ? 'bg-highlight/25' : 'bg-background/0'}>
       {row.startsDay && (
         <Typography
           role="heading"

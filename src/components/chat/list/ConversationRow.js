@@ -83,6 +83,7 @@ const RowContent = ({conversation, ...touchableProps}) => {
           </Typography>
           <Typography
             variant="caption"
+            maxFontSizeMultiplier={1.3}
             weight={hasUnread ? 'semibold' : 'regular'}
             color={hasUnread ? 'link' : 'text-secondary'}>
             {time}
