@@ -5,6 +5,7 @@ import (
 	"errors"
 	"io"
 	"strings"
+	"syscall"
 
 	"github.com/jackc/pgx/v5/pgconn"
 	"gorm.io/gorm"
@@ -53,9 +54,14 @@ func ClassifyError(err error) *apperror.Error {
 }
 
 func isUnavailable(err error) bool {
+	for _, connectionError := range []error{driver.ErrBadConn, pgconn.ErrConnClosed, io.ErrUnexpectedEOF, syscall.EPIPE, syscall.ECONNRESET} {
+		if errors.Is(err, connectionError) {
+			return true
+		}
+	}
 	var connectError *pgconn.ConnectError
-	return errors.As(err, &connectError) || errors.Is(err, driver.ErrBadConn) || errors.Is(err, pgconn.ErrConnClosed) ||
-		errors.Is(err, io.ErrUnexpectedEOF) || hasCodePrefix(err, classConnectionException, classInsufficientResources, classOperatorIntervention)
+	return errors.As(err, &connectError) ||
+		hasCodePrefix(err, classConnectionException, classInsufficientResources, classOperatorIntervention)
 }
 
 func hasCodePrefix(err error, prefixes ...string) bool {

@@ -1,0 +1,24 @@
+package database_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"ringwell/internal/apperror"
+	"ringwell/internal/database"
+	"ringwell/internal/database/databasetest"
+)
+
+func TestClassifyError_ReportsATerminatedConnectionAsUnavailable(t *testing.T) {
+	db := databasetest.Open(t)
+	transaction := db.Begin()
+	var processID int
+	require.NoError(t, transaction.Raw("SELECT pg_backend_pid()").Scan(&processID).Error)
+	require.NoError(t, db.Exec("SELECT pg_terminate_backend(?::integer, 30000)", processID).Error)
+
+	err := transaction.Exec("SELECT 1").Error
+
+	require.Equal(t, apperror.ErrUnavailable, database.ClassifyError(err), "error: %v", err)
+	require.Error(t, transaction.Rollback().Error)
+}
