@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"ringwell/internal/apitypes"
+	"ringwell/internal/organization"
 	"ringwell/internal/testutil"
 	"ringwell/internal/testutil/calltest"
 )
@@ -107,4 +108,20 @@ func TestStartCall_RejectsTheIDOfAHistoryRow(t *testing.T) {
 	response := f.Rosa.Post(t, "/calls", apitypes.StartCallRequest{ID: callID, Targets: &[]apitypes.CallTarget{f.Mei.ToTarget()}})
 
 	response.RequireError(t, http.StatusConflict, "invalid_call_state")
+}
+
+func TestHistory_RecordsACallWhoseExtensionWasDeletedMeanwhile(t *testing.T) {
+	f := calltest.Start(t)
+	extension := f.AddExtension(t, f.Ben.User, "777")
+	callID := f.Mei.StartCall(t, calltest.ToNumber(extension.Number))
+	testutil.WaitUntil(t, "the ringing call is stored", func() bool {
+		var rowCount int64
+		require.NoError(t, f.Server.DB.Table("calls").Where("extension_id = ?", extension.ID).Count(&rowCount).Error)
+		return rowCount == 1
+	})
+	require.NoError(t, organization.DeleteExtension(t.Context(), f.Server.DB, extension))
+
+	f.Mei.End(t, callID)
+
+	assert.Equal(t, extension.Number, f.Ben.WaitForHistory(t).Call.Extension)
 }

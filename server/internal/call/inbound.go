@@ -107,18 +107,6 @@ func (s *Service) removeBlockingRecipients(ctx context.Context, caller pbx.Party
 	}), err
 }
 
-// checkNotBlocked returns the same error as do-not-disturb does, since a block is private.
-func (s *Service) checkNotBlocked(ctx context.Context, caller pbx.Party, destination pbx.Destination) error {
-	if destination.Recipient == nil {
-		return nil
-	}
-	remaining, err := s.removeBlockingRecipients(ctx, caller, []pbx.Recipient{*destination.Recipient})
-	if err == nil && len(remaining) == 0 {
-		return pbx.ErrTargetUnavailable
-	}
-	return err
-}
-
 // sanitizeCarrierText returns text as short, valid UTF-8 without control characters, so that it can be stored.
 func sanitizeCarrierText(text string) string {
 	characters := slices.DeleteFunc([]rune(text), unicode.IsControl)

@@ -117,14 +117,3 @@ func TestRouteInbound_AcceptsAWithheldCallerWithAMalformedName(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, pbx.Party{Name: "Dana\ufffd"}, routed.Caller)
 }
-
-func TestTransfer_DoesNotRingAUserWhoBlocksTheCustomer(t *testing.T) {
-	f, companyNumber := startWithCompanyNumber(t)
-	blockCustomer(t, f.Ben)
-	f.Carrier.CallCompany(companyNumber)
-	callID := f.Rosa.Answer(t)
-
-	response := f.Rosa.Post(t, calltest.GetPath(callID, "/transfer"), apitypes.TransferCallRequest{Target: new(f.Ben.ToTarget())})
-
-	response.RequireError(t, http.StatusConflict, "target_unavailable")
-}

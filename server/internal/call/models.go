@@ -12,10 +12,11 @@ import (
 
 // callRow is one user's part in a call.
 type callRow struct {
-	ID              uuid.UUID
-	OrganizationID  uuid.UUID
-	UserID          uuid.UUID
-	ExtensionID     *uuid.UUID
+	ID             uuid.UUID
+	OrganizationID uuid.UUID
+	UserID         uuid.UUID
+	// ExtensionID is written once, since the extension may be deleted during the call.
+	ExtensionID     *uuid.UUID `gorm:"<-:create"`
 	ExtensionNumber string
 	Direction       apitypes.CallDirection
 	State           apitypes.CallState

@@ -93,26 +93,6 @@ func (s *Service) SendDigits(ctx context.Context, call pbx.CallRef, digits strin
 	return digitsProcedure.run(ctx, s.bus, pbx.DigitsCommand{CallRef: call, Digits: digits})
 }
 
-// Transfer hands the other party of call to the target or the consultation call of request.
-func (s *Service) Transfer(ctx context.Context, call pbx.CallRef, request apitypes.TransferCallRequest) error {
-	if request.ConsultationCallID != nil {
-		command := pbx.AttendedTransferCommand{CallRef: call, ConsultationCallID: *request.ConsultationCallID}
-		return attendedTransferProcedure.run(ctx, s.bus, command)
-	}
-	transferee, err := remotePartyProcedure.Call(ctx, s.bus, call)
-	if err != nil {
-		return err
-	}
-	destinations, err := s.resolveTargets(ctx, call.Actor, []apitypes.CallTarget{optional.GetValue(request.Target)})
-	if err != nil {
-		return err
-	}
-	if err := s.checkNotBlocked(ctx, transferee, destinations[0]); err != nil {
-		return err
-	}
-	return blindTransferProcedure.run(ctx, s.bus, pbx.BlindTransferCommand{CallRef: call, Destination: destinations[0]})
-}
-
 // Park puts the other party of call in the lowest free slot.
 func (s *Service) Park(ctx context.Context, call pbx.CallRef) (apitypes.ParkSlot, error) {
 	return parkProcedure.Call(ctx, s.bus, call)

@@ -29,15 +29,6 @@ var engineTones = map[pbx.Tone]media.Tone{
 	pbx.ToneHoldMusic: media.ToneHoldMusic,
 }
 
-var spokenPrompts = map[pbx.Prompt]audio.Prompt{
-	pbx.PromptVoicemailGreeting:     audio.PromptVoicemailGreeting,
-	pbx.PromptRecordGreeting:        audio.PromptRecordGreeting,
-	pbx.PromptTranscriptionNotice:   audio.PromptTranscriptionNotice,
-	pbx.PromptPressOneToAccept:      audio.PromptPressOneToAccept,
-	pbx.PromptEnterVerificationCode: audio.PromptEnterVerificationCode,
-	pbx.PromptGoodbye:               audio.PromptGoodbye,
-}
-
 // mediaAdapter implements pbx.Media on the media engine, and passes the engine's events to the machine.
 type mediaAdapter struct {
 	options       Options
@@ -80,8 +71,8 @@ func (a *mediaAdapter) RouteLeg(legID uuid.UUID, route pbx.Route) {
 	})
 }
 
-func (a *mediaAdapter) PlayPrompt(legID uuid.UUID, prompt pbx.Prompt) {
-	a.playClip(legID, prompt, audio.LoadPrompt(spokenPrompts[prompt]))
+func (a *mediaAdapter) PlayPrompt(legID uuid.UUID, prompt audio.Prompt) {
+	a.playClip(legID, prompt, audio.LoadPrompt(prompt))
 }
 
 func (a *mediaAdapter) PlayGreeting(legID, ownerID uuid.UUID) {
@@ -90,22 +81,22 @@ func (a *mediaAdapter) PlayGreeting(legID, ownerID uuid.UUID) {
 		defer cancel()
 		greeting, err := a.options.Voicemail.LoadGreeting(ctx, ownerID)
 		if err == nil {
-			a.playClip(legID, pbx.PromptVoicemailGreeting, greeting)
+			a.playClip(legID, audio.PromptVoicemailGreeting, greeting)
 			return
 		}
 		if !errors.Is(err, voicemail.ErrNoGreeting) {
 			a.options.Logger.Error("load personal greeting", "user_id", ownerID, "error", err)
 		}
-		a.PlayPrompt(legID, pbx.PromptVoicemailGreeting)
+		a.PlayPrompt(legID, audio.PromptVoicemailGreeting)
 	})
 }
 
 // playClip ends a prompt that precedes a recording with the tone, and one that repeats with a pause.
-func (a *mediaAdapter) playClip(legID uuid.UUID, prompt pbx.Prompt, clip audio.Clip) {
+func (a *mediaAdapter) playClip(legID uuid.UUID, prompt audio.Prompt, clip audio.Clip) {
 	switch prompt {
-	case pbx.PromptVoicemailGreeting, pbx.PromptRecordGreeting:
+	case audio.PromptVoicemailGreeting, audio.PromptRecordGreeting:
 		clip = slices.Concat(clip, audio.Beep())
-	case pbx.PromptPressOneToAccept, pbx.PromptEnterVerificationCode:
+	case audio.PromptPressOneToAccept, audio.PromptEnterVerificationCode:
 		clip = slices.Concat(clip, audio.Silence(2*time.Second))
 	}
 	a.engine.PlayClip(legID, string(prompt), clip)
@@ -138,7 +129,7 @@ func (a *mediaAdapter) handleEvent(event media.Event) {
 	case media.SpeakingChanged:
 		a.machine.HandleSpeakingChanged(event.LegID, event.IsSpeaking)
 	case media.ClipFinished:
-		a.machine.HandlePromptFinished(event.LegID, pbx.Prompt(event.ClipID))
+		a.machine.HandlePromptFinished(event.LegID, audio.Prompt(event.ClipID))
 	case media.DigitReceived:
 		a.machine.HandleDigit(event.LegID, event.Digit)
 	}

@@ -141,24 +141,30 @@ func (m *Machine) findExtensibleCall(call CallRef) (*leg, error) {
 	return l, err
 }
 
-func checkConferenceSize(size int) error {
-	if size > MaxConferenceSize {
-		return ErrConferenceFull.WithMessagef("%d participants exceed the limit of %d", size, MaxConferenceSize)
-	}
-	return nil
-}
-
 // updateConference runs after a leg has left b. It ends the conference with reason when one party remains,
 // and also when only outside parties remain, so that they cannot keep trunk calls open.
 func (m *Machine) updateConference(b *bridge, reason apitypes.CallEndReason) {
 	m.reportUnanswered(b, nil)
-	colleagues := filterItems(b.listJoinedLegs(), func(l *leg) bool { return l.party.IsColleague() })
+	joined := b.listJoinedLegs()
+	joinedColleagues := filterItems(joined, (*leg).isColleague)
 	switch {
-	case len(colleagues) == 0:
+	case len(joinedColleagues) == 0 && len(joined) == 1 && slices.ContainsFunc(b.legs, (*leg).isColleague):
+		// The organizer has left one outside party with a colleague who still rings, which is a transfer.
+		b.markTransferred(joined[0], b.organizer.toRecipient())
+		b.organizer = nil
+	case len(joinedColleagues) == 0:
 		m.closeBridge(b, apitypes.CallEndReasonConferenceEnded)
 	case len(b.legs) == 1:
 		m.closeBridge(b, reason)
 	case b.organizer.hasEnded():
-		b.organizer = slices.MinFunc(colleagues, func(a, b *leg) int { return a.answeredAt.Compare(b.answeredAt) })
+		b.organizer = selectOrganizer(joinedColleagues)
 	}
+}
+
+// selectOrganizer returns the earliest of colleagues. It prefers those in the app, since a mobile has no controls.
+func selectOrganizer(colleagues []*leg) *leg {
+	if inApp := filterItems(colleagues, (*leg).hasDevice); len(inApp) > 0 {
+		colleagues = inApp
+	}
+	return slices.MinFunc(colleagues, func(a, b *leg) int { return a.answeredAt.Compare(b.answeredAt) })
 }

@@ -216,3 +216,44 @@ func TestEndConference_RejectsNonOrganizer(t *testing.T) {
 
 	require.ErrorIs(t, err, pbx.ErrNotOrganizer)
 }
+
+func TestConference_PassesTheOrganizerRoleOverAColleagueOnAMobile(t *testing.T) {
+	f := newFixture(t)
+	rosaCallID := f.rosa.start(withMobile(f.ben.toDestination()))
+	benMobileLegID := f.getLatestDialedLeg()
+	f.machine.HandleTrunkAnswered(benMobileLegID)
+	f.enterDigits(benMobileLegID, "1")
+	require.NoError(t, f.rosa.tryInvite(rosaCallID, f.mei.toDestination()))
+	f.clock.Advance(time.Second)
+	meiCallID := f.mei.answer()
+
+	f.rosa.end(rosaCallID)
+
+	require.NoError(t, f.mei.tryRemove(meiCallID, benMobileLegID))
+}
+
+// leaveWhileBenRings has Rosa add Ben to her call with Dana and hang up before he answers.
+func (f *fixture) leaveWhileBenRings() (danaLegID uuid.UUID) {
+	danaLegID, callID := f.connectCustomer(danaNumber, f.rosa)
+	require.NoError(f.t, f.rosa.tryInvite(callID, f.ben.toDestination()))
+	f.rosa.end(callID)
+	return danaLegID
+}
+
+func TestConference_HandsTheCustomerToTheColleagueWhoStillRings(t *testing.T) {
+	f := newFixture(t)
+	danaLegID := f.leaveWhileBenRings()
+
+	benCallID := f.ben.answer()
+
+	f.requireBridged(danaLegID, benCallID)
+}
+
+func TestConference_ReturnsTheCustomerWhenThatColleagueDeclines(t *testing.T) {
+	f := newFixture(t)
+	danaLegID := f.leaveWhileBenRings()
+
+	f.ben.decline()
+
+	f.requireBridged(danaLegID, f.rosa.answer())
+}

@@ -1,13 +1,6 @@
 package pbx
 
-import (
-	"slices"
-
-	"github.com/google/uuid"
-
-	"ringwell/internal/apitypes"
-	"ringwell/internal/auth"
-)
+import "ringwell/internal/apitypes"
 
 // End declines, cancels or leaves call. It does nothing if the call has ended or is on another device, so a
 // late decline from a second device cannot end an answered call.
@@ -29,31 +22,6 @@ func (l *leg) getHangUpReason() apitypes.CallEndReason {
 	default:
 		return apitypes.CallEndReasonCanceled
 	}
-}
-
-// ListActors returns the device of each connected app leg.
-func (m *Machine) ListActors() []auth.Actor {
-	m.mutex.Lock()
-	defer m.mutex.Unlock()
-	var actors []auth.Actor
-	for _, l := range m.legs {
-		if l.hasDevice() {
-			actors = append(actors, auth.Actor{UserID: l.party.UserID, OrganizationID: l.bridge.organization.ID, SessionID: l.sessionID})
-		}
-	}
-	return actors
-}
-
-// EndSessions ends the calls of devices that have been signed out.
-func (m *Machine) EndSessions(sessionIDs []uuid.UUID) {
-	m.update(func() {
-		// The loop does not visit the entries that disconnectLeg deletes, and those that it adds are invited.
-		for _, l := range m.legs {
-			if l.hasDevice() && slices.Contains(sessionIDs, l.sessionID) {
-				m.disconnectLeg(l, apitypes.CallEndReasonSignedOut)
-			}
-		}
-	})
 }
 
 // ControlsCommand changes the controls that are not nil.

@@ -69,15 +69,12 @@ func (m *Machine) runNewCallCommand(call NewCall, command func() (*leg, error)) 
 		} else if existing != nil || call.CallID == uuid.Nil {
 			return nil, ErrInvalidState.WithMessagef("call id %s is not available", call.CallID)
 		}
-		if m.isAtCallLimit(call.Actor.UserID) {
+		// Calls that only ring do not count, so that callers cannot keep the user from transferring or retrieving.
+		if m.isAtCallLimit(call.Actor.UserID, (*leg).hasJoined) {
 			return nil, ErrTooManyCalls.WithMessagef("a user can have at most %d calls", MaxCallsPerUser)
 		}
 		return command()
 	})
-}
-
-func (m *Machine) isAtCallLimit(userID uuid.UUID) bool {
-	return len(filterItems(m.legsByUser[userID], (*leg).isListed)) >= MaxCallsPerUser
 }
 
 func (m *Machine) addDeviceLeg(b *bridge, call NewCall) *leg {
@@ -92,54 +89,4 @@ func (m *Machine) connectDevice(l *leg, sessionID uuid.UUID) {
 	m.activateLeg(l)
 	m.media.OpenLeg(l.id)
 	m.startReconnectTimer(l)
-}
-
-// checkInvitations returns destinations without duplicates, or the reason why inviter cannot add them to b.
-func (m *Machine) checkInvitations(b *bridge, inviter Party, destinations []Destination) ([]Destination, error) {
-	var distinct []Destination
-	outboundCount := 0
-	for _, destination := range destinations {
-		party := destination.getParty()
-		switch {
-		case party.isSameAs(inviter):
-			return nil, ErrCannotCallSelf
-		case b.hasParty(party):
-			return nil, ErrAlreadyInCall
-		case hasDestination(distinct, party):
-			continue
-		case destination.Outbound != nil:
-			outboundCount++
-		}
-		distinct = append(distinct, destination)
-	}
-	// A new bridge does not hold the inviter yet.
-	if err := checkConferenceSize(max(len(b.legs), 1) + len(distinct)); err != nil {
-		return nil, err
-	}
-	return distinct, m.checkOutboundCapacity(b.organization.ID, outboundCount)
-}
-
-func hasDestination(destinations []Destination, party Party) bool {
-	for _, destination := range destinations {
-		if destination.getParty().isSameAs(party) {
-			return true
-		}
-	}
-	return false
-}
-
-func (m *Machine) checkOutboundCapacity(organizationID uuid.UUID, addedCount int) error {
-	if addedCount == 0 {
-		return nil
-	}
-	outboundCount := addedCount
-	for _, l := range m.legs {
-		if l.isOutbound() && l.bridge.organization.ID == organizationID {
-			outboundCount++
-		}
-	}
-	if outboundCount > m.maxOutboundCalls {
-		return ErrTooManyCalls.WithMessagef("an organization can have at most %d outbound calls", m.maxOutboundCalls)
-	}
-	return nil
 }

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 
 	"ringwell/internal/apitypes"
+	"ringwell/internal/audio"
 )
 
 // The types of the WebSocket frames that the machine sends.
@@ -96,7 +97,7 @@ func (m *Machine) emitMediaState(l *leg) {
 
 func (m *Machine) emitPresence(l *leg) {
 	hasJoined := l.hasJoined() && !l.hasEnded()
-	if l.party.IsColleague() && hasJoined != l.emitted.hasJoined {
+	if l.isColleague() && hasJoined != l.emitted.hasJoined {
 		l.emitted.hasJoined = hasJoined
 		isOnCall := slices.ContainsFunc(m.legsByUser[l.party.UserID], (*leg).hasJoined)
 		m.observer.SetOnCall(l.party.UserID, isOnCall)
@@ -104,9 +105,10 @@ func (m *Machine) emitPresence(l *leg) {
 }
 
 // emitTranscription reports who hears whom in b, and announces the transcription once to each phone line.
+// A call between outside parties is not transcribed, since nobody could read the result.
 func (m *Machine) emitTranscription(b *bridge) {
 	talking := filterItems(b.listJoinedLegs(), (*leg).isAudible)
-	if !b.organization.IsTranscriptionEnabled || len(talking) < 2 {
+	if !b.organization.IsTranscriptionEnabled || len(talking) < 2 || !slices.ContainsFunc(talking, (*leg).isColleague) {
 		talking = nil
 	}
 	var speakers []Speaker
@@ -114,7 +116,7 @@ func (m *Machine) emitTranscription(b *bridge) {
 		speakers = append(speakers, Speaker{LegID: l.id, Party: l.party})
 		if l.isTrunk && !l.emitted.hasNotice {
 			l.emitted.hasNotice = true
-			m.media.PlayPrompt(l.id, PromptTranscriptionNotice)
+			m.media.PlayPrompt(l.id, audio.PromptTranscriptionNotice)
 		}
 	}
 	if !slices.Equal(speakers, b.transcribedSpeakers) {

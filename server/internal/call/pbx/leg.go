@@ -1,7 +1,6 @@
 package pbx
 
 import (
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -61,7 +60,8 @@ func (l *leg) hasJoined() bool   { return !l.isInvited }
 func (l *leg) hasAnswered() bool { return !l.answeredAt.IsZero() }
 func (l *leg) isSilenced() bool  { return l.silenceReason != "" }
 func (l *leg) isRinging() bool   { return l.isInvited && !l.isSilenced() }
-func (l *leg) isMobile() bool    { return l.isTrunk && l.party.IsColleague() }
+func (l *leg) isColleague() bool { return l.party.IsColleague() }
+func (l *leg) isMobile() bool    { return l.isTrunk && l.isColleague() }
 func (l *leg) isOutbound() bool  { return l.isTrunk && !l.isCaller }
 
 // hasDevice reports whether the leg is connected to an app.
@@ -91,13 +91,18 @@ func (l *leg) wasMissed() bool {
 	return l.hasEnded() && l.isInvited && !l.isTrunk && !l.wasAnsweredElsewhere()
 }
 
+// toRecipient returns the user of l as the recipient of a call that comes back.
+func (l *leg) toRecipient() Recipient {
+	return Recipient{Party: l.party, LineLabel: l.lineLabel}
+}
+
 // addLeg registers l as the last member of b.
 func (m *Machine) addLeg(b *bridge, l *leg) *leg {
 	l.bridge = b
 	l.startedAt = m.clock.Now()
 	b.legs = append(b.legs, l)
 	m.legs[l.id] = l
-	if l.party.IsColleague() {
+	if l.isColleague() {
 		m.legsByUser[l.party.UserID] = append(m.legsByUser[l.party.UserID], l)
 	}
 	m.markChanged(b)
@@ -128,20 +133,4 @@ func (m *Machine) unregisterLeg(l *leg) {
 	m.markChanged(l.bridge)
 	delete(m.legs, l.id)
 	removeFromIndex(m.legsByUser, l.party.UserID, l)
-}
-
-// removeItem returns a copy of items without removed, so that loops over items stay valid.
-func removeItem[T comparable](items []T, removed T) []T {
-	return filterItems(items, func(item T) bool { return item != removed })
-}
-
-func filterItems[T any](items []T, isKept func(T) bool) []T {
-	return slices.DeleteFunc(slices.Clone(items), func(item T) bool { return !isKept(item) })
-}
-
-func removeFromIndex[T comparable](index map[uuid.UUID][]T, key uuid.UUID, removed T) {
-	index[key] = removeItem(index[key], removed)
-	if len(index[key]) == 0 {
-		delete(index, key)
-	}
 }

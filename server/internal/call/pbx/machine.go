@@ -17,13 +17,6 @@ import (
 	"ringwell/internal/events"
 )
 
-// Limits of the machine.
-const (
-	MaxCallsPerUser   = 4
-	MaxConferenceSize = 50
-	ParkSlotCount     = 10
-)
-
 // Options holds the dependencies of a Machine.
 type Options struct {
 	Clock    clock.Clock

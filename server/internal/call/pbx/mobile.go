@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"ringwell/internal/apitypes"
+	"ringwell/internal/audio"
 )
 
 // maxChallengeDigits allows three attempts at a six-digit code.
@@ -13,7 +14,7 @@ const maxChallengeDigits = 18
 
 // challenge makes an answered trunk leg wait for digits. It tells a person from the mobile's own voicemail.
 type challenge struct {
-	prompt   Prompt
+	prompt   audio.Prompt
 	expected string
 	entered  string
 	// verification is nil when the digits accept a call.
@@ -35,21 +36,22 @@ func (m *Machine) VerifyMobile(verification Verification) error {
 			return err
 		}
 		l := m.dialOutbound(newBridge(verification.Organization), Party{Number: verification.Call.To}, verification.Call)
-		l.challenge = &challenge{prompt: PromptEnterVerificationCode, expected: verification.Code, verification: &verification}
+		l.challenge = &challenge{prompt: audio.PromptEnterVerificationCode, expected: verification.Code, verification: &verification}
 		return nil
 	})
 }
 
-// ringMobile adds mobile as a competitor of appLeg. It skips conferences, and a call from that very mobile.
+// ringMobile adds mobile as a competitor of appLeg. It skips conferences, a call from that very mobile, and a
+// call from the caller ID that the mobile is rung with, which the mobile has forwarded back to the company.
 func (m *Machine) ringMobile(appLeg *leg, mobile *OutboundCall) {
 	b := appLeg.bridge
-	if mobile == nil || b.isConference() || b.hasParty(Party{Number: mobile.To}) ||
+	if mobile == nil || b.isConference() || b.hasParty(Party{Number: mobile.To}) || b.hasParty(Party{Number: mobile.From}) ||
 		m.checkOutboundCapacity(b.organization.ID, 1) != nil {
 		return
 	}
 	l := m.dialOutbound(b, appLeg.party, *mobile)
 	l.remote = appLeg.remote
-	l.challenge = &challenge{prompt: PromptPressOneToAccept, expected: "1"}
+	l.challenge = &challenge{prompt: audio.PromptPressOneToAccept, expected: "1"}
 }
 
 func (m *Machine) cancelMobileLeg(appLeg *leg) {
@@ -81,7 +83,7 @@ func (m *Machine) passChallenge(l *leg) {
 	l.challenge = nil
 	if verification != nil {
 		m.observer.ReportVerification(*verification, true)
-		m.media.PlayPrompt(l.id, PromptGoodbye)
+		m.media.PlayPrompt(l.id, audio.PromptGoodbye)
 		return
 	}
 	m.media.StopPrompt(l.id)

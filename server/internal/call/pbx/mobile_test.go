@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"ringwell/internal/apitypes"
+	"ringwell/internal/audio"
 	"ringwell/internal/call/pbx"
 )
 
@@ -31,7 +32,7 @@ func TestMobile_IsNotConnectedBeforePressingOne(t *testing.T) {
 
 	danaLegID, mobileLegID := f.answerOnMobile()
 
-	assert.Equal(t, pbx.PromptPressOneToAccept, f.getConnection(mobileLegID).prompt)
+	assert.Equal(t, audio.PromptPressOneToAccept, f.getConnection(mobileLegID).prompt)
 	assert.Empty(t, f.listBridgedLegs(danaLegID))
 }
 
@@ -117,4 +118,13 @@ func TestVerifyMobile_FailsAfterThreeWrongCodes(t *testing.T) {
 	f.enterDigits(legID, "111111222222333333481516")
 
 	assert.Equal(t, []bool{false}, f.observer.verificationResults)
+}
+
+func TestMobile_IsNotRungByACallThatItForwardsBackToTheCompany(t *testing.T) {
+	f := newFixture(t)
+	f.receiveCall(danaNumber, withMobile(f.ben.toDestination()))
+
+	f.receiveCall(companyNumber, withMobile(f.ben.toDestination()))
+
+	assert.Len(t, f.network.dialedLegIDs, 1)
 }

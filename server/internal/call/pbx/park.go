@@ -79,10 +79,10 @@ func (m *Machine) findFreeSlot(organizationID uuid.UUID) (int, error) {
 
 func (m *Machine) occupyParkSlot(parker *leg, slot apitypes.ParkSlot) {
 	b := parker.bridge
-	returnRecipient := m.leaveCall(parker, apitypes.CallEndReasonParked)
+	m.leaveCall(parker, apitypes.CallEndReasonParked)
 	b.park = &park{slot: slot}
 	m.startTimer(&b.park.timer, b.organization.Timeouts.Park, func() {
-		m.returnCall(b, *returnRecipient, apitypes.CallReturnReasonParkTimeout)
+		m.returnCall(b, parker.toRecipient(), apitypes.CallReturnReasonParkTimeout)
 	})
 	m.parkedByOrganization[b.organization.ID] = append(m.parkedByOrganization[b.organization.ID], b)
 	m.emitParkSlots(b.organization.ID)

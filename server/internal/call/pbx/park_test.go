@@ -153,3 +153,15 @@ func TestRetrieve_RejectsAnotherOrganization(t *testing.T) {
 
 	require.ErrorIs(t, err, pbx.ErrAlreadyRetrieved)
 }
+
+func TestRetrieve_IsPossibleWhileOtherCallersRing(t *testing.T) {
+	f := newFixture(t)
+	slot := f.parkCustomer(danaNumber)
+	for range pbx.MaxCallsPerUser {
+		f.receiveCall(luisNumber, f.ben.toDestination())
+	}
+
+	callID := f.ben.retrieve(slot.CallID)
+
+	f.requireBridged(slot.CallID, callID)
+}

@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"ringwell/internal/apitypes"
+	"ringwell/internal/audio"
 )
 
 // The machine calls Media, Trunk and Observer under its mutex. Their methods must not block, and must not
@@ -22,8 +23,8 @@ type Media interface {
 	RestartICE(legID uuid.UUID)
 	RouteLeg(legID uuid.UUID, route Route)
 	// PlayPrompt plays prompt to legID and reports its end to Machine.HandlePromptFinished.
-	PlayPrompt(legID uuid.UUID, prompt Prompt)
-	// PlayGreeting is PlayPrompt for PromptVoicemailGreeting, with the personal greeting of ownerID if one exists.
+	PlayPrompt(legID uuid.UUID, prompt audio.Prompt)
+	// PlayGreeting is PlayPrompt for audio.PromptVoicemailGreeting, with the personal greeting of ownerID if one exists.
 	PlayGreeting(legID, ownerID uuid.UUID)
 	StopPrompt(legID uuid.UUID)
 	SendDigits(legID uuid.UUID, digits string)
@@ -69,19 +70,6 @@ type Route struct {
 	IsMuted        bool
 	IsSendingVideo bool
 }
-
-// Prompt names a spoken announcement.
-type Prompt string
-
-// The values of Prompt.
-const (
-	PromptVoicemailGreeting     Prompt = "voicemail_greeting"
-	PromptRecordGreeting        Prompt = "record_greeting"
-	PromptTranscriptionNotice   Prompt = "transcription_notice"
-	PromptPressOneToAccept      Prompt = "press_one_to_accept"
-	PromptEnterVerificationCode Prompt = "enter_verification_code"
-	PromptGoodbye               Prompt = "goodbye"
-)
 
 // Speaker is a leg whose audio is transcribed.
 type Speaker struct {

@@ -8,7 +8,7 @@ import (
 
 // updateHistory accumulates what the history keeps of the current state of l.
 func (m *Machine) updateHistory(l *leg) {
-	if !l.party.IsColleague() {
+	if !l.isColleague() {
 		return
 	}
 	b := l.bridge
@@ -43,7 +43,7 @@ func (m *Machine) recordRemoval(removed *leg) {
 // hasRecord is false for outside parties, for a mobile that has not accepted, and for recording a greeting.
 func (l *leg) hasRecord() bool {
 	isUnacceptedMobile := l.isMobile() && l.isInvited
-	return l.party.IsColleague() && !isUnacceptedMobile && l.bridge.getPurpose() != apitypes.CallPurposeGreeting
+	return l.isColleague() && !isUnacceptedMobile && l.bridge.getPurpose() != apitypes.CallPurposeGreeting
 }
 
 func (m *Machine) emitRecord(l *leg) {

@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"ringwell/internal/apitypes"
+	"ringwell/internal/audio"
 )
 
 // Maximum lengths of recordings.
@@ -21,7 +22,7 @@ const promptTimeout = 2 * time.Minute
 type recording struct {
 	purpose     apitypes.CallPurpose
 	speaker     Party
-	prompt      Prompt
+	prompt      audio.Prompt
 	maxDuration time.Duration
 	// stop is nil until the prompt has finished.
 	stop  func() []byte
@@ -35,9 +36,9 @@ func (m *Machine) RecordGreeting(call NewCall) (apitypes.CallSnapshot, error) {
 		l.isCaller = true
 		l.remote = l.party
 		m.prepareRecording(l, &recording{
-			purpose: apitypes.CallPurposeGreeting, prompt: PromptRecordGreeting, maxDuration: MaxGreetingDuration,
+			purpose: apitypes.CallPurposeGreeting, prompt: audio.PromptRecordGreeting, maxDuration: MaxGreetingDuration,
 		})
-		m.media.PlayPrompt(l.id, PromptRecordGreeting)
+		m.media.PlayPrompt(l.id, audio.PromptRecordGreeting)
 		return l, nil
 	})
 }
@@ -46,12 +47,12 @@ func (m *Machine) RecordGreeting(call NewCall) (apitypes.CallSnapshot, error) {
 func (m *Machine) startVoicemail(b *bridge) {
 	caller := b.legs[0]
 	m.prepareRecording(caller, &recording{
-		purpose: apitypes.CallPurposeVoicemail, prompt: PromptVoicemailGreeting, maxDuration: MaxVoicemailDuration,
+		purpose: apitypes.CallPurposeVoicemail, prompt: audio.PromptVoicemailGreeting, maxDuration: MaxVoicemailDuration,
 	})
 	if len(b.missedRecords) == 1 {
 		m.media.PlayGreeting(caller.id, b.missedRecords[0].User.UserID)
 	} else {
-		m.media.PlayPrompt(caller.id, PromptVoicemailGreeting)
+		m.media.PlayPrompt(caller.id, audio.PromptVoicemailGreeting)
 	}
 }
 
@@ -68,7 +69,7 @@ func (m *Machine) startRecordingTimer(b *bridge, timeout time.Duration, reason a
 }
 
 // HandlePromptFinished continues the dialog in which prompt was played to legID.
-func (m *Machine) HandlePromptFinished(legID uuid.UUID, prompt Prompt) {
+func (m *Machine) HandlePromptFinished(legID uuid.UUID, prompt audio.Prompt) {
 	m.updateLeg(legID, func(l *leg) {
 		pending := l.bridge.recording
 		switch {
@@ -77,7 +78,7 @@ func (m *Machine) HandlePromptFinished(legID uuid.UUID, prompt Prompt) {
 			m.startRecordingTimer(l.bridge, pending.maxDuration, apitypes.CallEndReasonDurationLimit)
 		case l.challenge != nil && l.challenge.prompt == prompt:
 			m.media.PlayPrompt(l.id, prompt)
-		case prompt == PromptGoodbye:
+		case prompt == audio.PromptGoodbye:
 			m.disconnectLeg(l, apitypes.CallEndReasonHungUp)
 		}
 	})

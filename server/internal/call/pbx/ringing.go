@@ -53,7 +53,7 @@ func (m *Machine) getSilenceReason(recipient Recipient) apitypes.CallEndReason {
 	switch {
 	case recipient.IsDoNotDisturb:
 		return apitypes.CallEndReasonDoNotDisturb
-	case m.isAtCallLimit(recipient.Party.UserID):
+	case m.isAtCallLimit(recipient.Party.UserID, (*leg).isListed):
 		return apitypes.CallEndReasonBusy
 	default:
 		return ""

@@ -7,7 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"ringwell/internal/call/pbx"
+	"ringwell/internal/audio"
 )
 
 func (f *fixture) listTranscribedLegs() []uuid.UUID {
@@ -36,7 +36,7 @@ func TestTranscription_TellsEveryParty(t *testing.T) {
 	danaLegID, callID := f.connectCustomer(danaNumber, f.rosa)
 
 	assert.True(t, f.rosa.calls[callID].IsTranscribing)
-	assert.Equal(t, pbx.PromptTranscriptionNotice, f.getConnection(danaLegID).prompt)
+	assert.Equal(t, audio.PromptTranscriptionNotice, f.getConnection(danaLegID).prompt)
 }
 
 func TestTranscription_IsAnnouncedOnceToAPhoneLine(t *testing.T) {
@@ -70,4 +70,15 @@ func TestTranscription_IncludesATransferTargetOnlyFromTheAnswer(t *testing.T) {
 	benCallID := f.ben.answer()
 
 	assert.Equal(t, []uuid.UUID{danaLegID, benCallID}, f.listTranscribedLegs())
+}
+
+func TestTranscription_IsNotAnnouncedBetweenTwoOutsideParties(t *testing.T) {
+	f := newFixture(t)
+	f.organization.IsTranscriptionEnabled = true
+	_, callID := f.connectCustomer(danaNumber, f.rosa)
+	require.NoError(t, f.rosa.tryTransferBlind(callID, toOutside(luisNumber)))
+
+	f.machine.HandleTrunkAnswered(f.getLatestDialedLeg())
+
+	assert.Zero(t, f.getConnection(f.getLatestDialedLeg()).promptCount)
 }

@@ -1,8 +1,6 @@
 package pbx
 
 import (
-	"slices"
-
 	"github.com/google/uuid"
 
 	"ringwell/internal/apitypes"
@@ -28,7 +26,8 @@ func (m *Machine) TransferBlind(command BlindTransferCommand) error {
 		if !m.isReachable(command.Destination) {
 			return ErrTargetUnavailable
 		}
-		b.transferor = m.leaveCall(transferor, apitypes.CallEndReasonTransferred)
+		m.leaveCall(transferor, apitypes.CallEndReasonTransferred)
+		b.transferor = new(transferor.toRecipient())
 		m.inviteDestination(b, command.Destination, invitation{caller: transferee.party, transferredBy: &transferor.party})
 		return nil
 	})
@@ -55,7 +54,10 @@ func (m *Machine) TransferAttended(command AttendedTransferCommand) error {
 		if err := checkConsultation(consultation, transferee); err != nil {
 			return err
 		}
-		m.completeTransfer(transferor, consultation)
+		m.leaveCall(transferor, apitypes.CallEndReasonTransferred)
+		m.leaveCall(consultation, apitypes.CallEndReasonTransferred)
+		m.moveLegs(consultation.bridge, transferee.bridge)
+		transferee.bridge.markTransferred(transferee, transferor.toRecipient())
 		return nil
 	})
 }
@@ -74,17 +76,15 @@ func checkConsultation(consultation, transferee *leg) error {
 	}
 }
 
-func (m *Machine) completeTransfer(transferor, consultation *leg) {
-	b := transferor.bridge
-	returnRecipient := m.leaveCall(transferor, apitypes.CallEndReasonTransferred)
-	m.leaveCall(consultation, apitypes.CallEndReasonTransferred)
-	for _, target := range consultation.bridge.legs {
-		target.transferredBy = &transferor.party
-		target.remote = b.legs[0].party
+// markTransferred presents transferee as the caller of the other legs of b. While those ring, the call can
+// still return to transferor.
+func (b *bridge) markTransferred(transferee *leg, transferor Recipient) {
+	for _, target := range removeItem(b.legs, transferee) {
+		target.transferredBy = &transferor.Party
+		target.remote = transferee.party
 	}
-	m.moveLegs(consultation.bridge, b)
-	if slices.ContainsFunc(b.legs, (*leg).isRinging) {
-		b.transferor = returnRecipient
+	if b.hasRingingLeg() {
+		b.transferor = &transferor
 	}
 }
 
@@ -97,11 +97,10 @@ func (m *Machine) findTwoPartyCall(call CallRef) (own, peer *leg, err error) {
 	return own, peer, err
 }
 
-// leaveCall ends l while its peer stays connected. It returns the recipient to ring if the call comes back.
-func (m *Machine) leaveCall(l *leg, reason apitypes.CallEndReason) *Recipient {
+// leaveCall ends l while its peer stays connected.
+func (m *Machine) leaveCall(l *leg, reason apitypes.CallEndReason) {
 	m.endLeg(l, reason)
 	l.bridge.organizer = nil
-	return &Recipient{Party: l.party, LineLabel: l.lineLabel}
 }
 
 func (m *Machine) returnTransfer(b *bridge) {

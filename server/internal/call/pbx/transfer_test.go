@@ -135,3 +135,16 @@ func TestTransferAttended_RejectsAConsultationThatReachedVoicemail(t *testing.T)
 
 	require.ErrorIs(t, err, pbx.ErrInvalidState)
 }
+
+func TestTransferAttended_IsPossibleWhileOtherCallersRing(t *testing.T) {
+	f := newFixture(t)
+	danaLegID, callID := f.connectCustomer(danaNumber, f.rosa)
+	for range pbx.MaxCallsPerUser - 1 {
+		f.receiveCall(luisNumber, f.rosa.toDestination())
+	}
+	consultationID, benCallID := f.connectColleagues(f.rosa, f.ben)
+
+	require.NoError(t, f.rosa.tryTransferAttended(callID, consultationID))
+
+	f.requireBridged(danaLegID, benCallID)
+}
