@@ -73,6 +73,19 @@ func (s *Service) SetOnCall(userID uuid.UUID, isOnCall bool) {
 	s.updateUser(userID, func(user *localUser) { user.isOnCall = isOnCall })
 }
 
+// ClearCalls marks every user of every node as not on a call. Only the node that is about to run the calls may
+// use it.
+func (s *Service) ClearCalls(ctx context.Context) error {
+	var userIDs []uuid.UUID
+	err := s.db.WithContext(ctx).Raw("UPDATE presence_entries SET is_on_call = false WHERE is_on_call RETURNING user_id").Scan(&userIDs).Error
+	if err != nil {
+		return fmt.Errorf("clear calls from presence: %w", err)
+	}
+	s.local.markChanged(userIDs)
+	s.OnChange()
+	return nil
+}
+
 // Refresh announces the presence of userID after a change that is already stored.
 func (s *Service) Refresh(userID uuid.UUID) {
 	s.local.markChanged([]uuid.UUID{userID})

@@ -2,6 +2,7 @@ package telephony_test
 
 import (
 	"net/http"
+	"net/netip"
 	"testing"
 
 	"github.com/google/uuid"
@@ -9,8 +10,12 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"ringwell/internal/apitypes"
+	"ringwell/internal/app"
 	"ringwell/internal/call/pbx"
+	"ringwell/internal/media/mediatest"
+	"ringwell/internal/testutil"
 	"ringwell/internal/testutil/calltest"
+	"ringwell/internal/trunk"
 )
 
 func TestShutdown_TellsThePartiesWhyTheirCallEnded(t *testing.T) {
@@ -35,8 +40,8 @@ func TestRestart_LeavesNoCallActiveAndNoSlotTaken(t *testing.T) {
 	assert.Len(t, mei.ListHistory(t).Calls, 1)
 }
 
-func TestRestart_EndsTheRowsThatACrashLeftInProgress(t *testing.T) {
-	f := calltest.Start(t)
+func storeRingingCall(t *testing.T, f *calltest.Fixture) {
+	t.Helper()
 	require.NoError(t, f.Server.CallHistory.Save(t.Context(), pbx.Record{
 		CallID:         uuid.New(),
 		OrganizationID: f.Organization.ID,
@@ -45,6 +50,11 @@ func TestRestart_EndsTheRowsThatACrashLeftInProgress(t *testing.T) {
 		State:          apitypes.CallStateRinging,
 		StartedAt:      f.Server.FakeClock.Now(),
 	}))
+}
+
+func TestRestart_EndsTheRowsThatACrashLeftInProgress(t *testing.T) {
+	f := calltest.Start(t)
+	storeRingingCall(t, f)
 
 	f.Server.Restart(t)
 
@@ -52,4 +62,26 @@ func TestRestart_EndsTheRowsThatACrashLeftInProgress(t *testing.T) {
 	require.Len(t, history, 1)
 	assert.Equal(t, apitypes.CallDirectionMissed, history[0].Direction)
 	assert.Equal(t, new(apitypes.CallEndReasonServerRestart), history[0].EndReason)
+}
+
+func TestShutdown_LetsTheCarrierRerouteACallThatStillRings(t *testing.T) {
+	f := calltest.StartWithTrunk(t)
+	legID := f.Carrier.CallCompany(f.AddRoutedNumber(t, f.Rosa))
+	f.Rosa.WaitForRing(t)
+
+	f.Server.Stop()
+
+	ended := mediatest.WaitForEvents[trunk.Ended](t, &f.Carrier.Events, 1)[0]
+	assert.Equal(t, trunk.Ended{LegID: legID, Reason: trunk.ReasonUnavailable}, ended)
+}
+
+func TestStart_LeavesTheCallsAloneWhenAnotherServerHasTheMediaPort(t *testing.T) {
+	mediaPort := netip.MustParseAddrPort(testutil.ReserveAddress(t)).Port()
+	f := calltest.Start(t, func(setup *testutil.Setup) { setup.Config.Media.Port = mediaPort })
+	storeRingingCall(t, f)
+
+	_, err := app.New(t.Context(), f.Server.Config, f.Server.Options)
+
+	require.ErrorContains(t, err, "MEDIA_PORT")
+	assert.Empty(t, f.Ben.ListHistory(t).Calls)
 }

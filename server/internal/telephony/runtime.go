@@ -42,12 +42,10 @@ type Runtime struct {
 	stopServing func()
 }
 
-// startRuntime ends the calls that an earlier Runtime left behind, binds the media and SIP ports, and serves
-// the call commands of every node.
+// startRuntime binds the media port, ends the calls that an earlier Runtime left behind, and serves the carrier
+// and the call commands of every node. The port comes first, so that a second server on the same host fails
+// before it touches the calls of the first.
 func startRuntime(ctx context.Context, options Options) (*Runtime, error) {
-	if err := options.History.EndStaleCalls(ctx); err != nil {
-		return nil, err
-	}
 	r := &Runtime{media: &mediaAdapter{options: options}, trunk: &trunkAdapter{options: options}, stopServing: func() {}}
 	engine, err := media.NewEngine(media.Options{Settings: options.Settings.Media, Logger: options.Logger, OnEvent: r.media.handleEvent})
 	if err != nil {
@@ -63,17 +61,20 @@ func startRuntime(ctx context.Context, options Options) (*Runtime, error) {
 		MaxOutboundCalls: options.Settings.MaxOutboundCalls,
 	})
 	r.media.engine, r.media.machine = engine, r.machine
-	if err := r.acceptCalls(ctx); err != nil {
+	if err := r.acceptCalls(ctx, options); err != nil {
 		return nil, errors.Join(err, r.close(ctx))
 	}
 	return r, nil
 }
 
-func (r *Runtime) acceptCalls(ctx context.Context) error {
+func (r *Runtime) acceptCalls(ctx context.Context, options Options) error {
+	if err := errors.Join(options.History.EndStaleCalls(ctx), options.Presence.ClearCalls(ctx)); err != nil {
+		return err
+	}
 	if err := r.trunk.start(ctx, r.machine, r.media.engine); err != nil {
 		return fmt.Errorf("start SIP trunk: %w", err)
 	}
-	stopServing, err := call.ServeCommands(r.media.options.Bus, r.machine)
+	stopServing, err := call.ServeCommands(options.Bus, r.machine)
 	if err == nil {
 		r.stopServing = stopServing
 	}

@@ -13,7 +13,8 @@ import (
 	"ringwell/internal/jobs"
 )
 
-// With these values a task outlasts a database outage of about two minutes.
+// maxTaskAttempts covers about two minutes. It does not apply while the database is unavailable: no call can
+// start then, so the queue grows only by the results of the calls that were in progress.
 const maxTaskAttempts = 20
 
 var taskBackoff = jobs.Backoff{Initial: 100 * time.Millisecond, Max: 10 * time.Second}
@@ -53,13 +54,16 @@ func (q *taskQueue) runTask(ctx context.Context, next task) {
 			return
 		}
 		// The delay follows the database's recovery, not the injected clock.
-		if attemptCount == maxTaskAttempts || isPermanent(err) || clock.Sleep(ctx, clock.System{}, taskBackoff.GetDelay(attemptCount)) != nil {
+		if !isRetryable(err, attemptCount) || clock.Sleep(ctx, clock.System{}, taskBackoff.GetDelay(attemptCount)) != nil {
 			q.logger.Error("store result of call", "attempt_count", attemptCount, "error", err)
 			return
 		}
 	}
 }
 
-func isPermanent(err error) bool {
-	return errors.Is(err, apperror.ErrNotFound) || database.GetViolatedConstraint(err) != "" || database.IsInvalidText(err)
+func isRetryable(err error, attemptCount int) bool {
+	if errors.Is(err, apperror.ErrNotFound) || database.GetViolatedConstraint(err) != "" || database.IsInvalidText(err) {
+		return false
+	}
+	return attemptCount < maxTaskAttempts || database.ClassifyError(err).Code == apperror.ErrUnavailable.Code
 }

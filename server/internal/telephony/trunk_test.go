@@ -20,6 +20,7 @@ import (
 type customerCall struct {
 	*calltest.Fixture
 	callID        uuid.UUID
+	carrierLegID  uuid.UUID
 	customerPhone *mediatest.Phone
 	rosaPhone     *mediatest.Phone
 }
@@ -28,7 +29,9 @@ func connectCustomer(t *testing.T) customerCall {
 	t.Helper()
 	f := calltest.StartWithTrunk(t)
 	legID := f.Carrier.CallCompany(f.AddRoutedNumber(t, f.Rosa))
-	connected := customerCall{Fixture: f, callID: f.Rosa.Answer(t), rosaPhone: f.Rosa.ConnectMedia(t), customerPhone: f.Carrier.ConnectPhone(legID)}
+	connected := customerCall{
+		Fixture: f, callID: f.Rosa.Answer(t), carrierLegID: legID, rosaPhone: f.Rosa.ConnectMedia(t), customerPhone: f.Carrier.ConnectPhone(legID),
+	}
 	mediatest.WaitForFrequencies(t, connected.customerPhone, calltest.RosaToneHz)
 	mediatest.WaitForFrequencies(t, connected.rosaPhone, calltest.CustomerToneHz)
 	return connected

@@ -20,13 +20,20 @@ type Device struct {
 	*testutil.Client
 	User   accounttest.User
 	Socket *testutil.Socket
+	// Relay, if set, carries the media of the offers that the device answers.
+	Relay  *Relay
 	toneHz int
 }
 
 // Connect signs user in on server. The device's microphone captures toneHz.
 func Connect(t testing.TB, server *testutil.Server, user accounttest.User, toneHz int) *Device {
 	t.Helper()
-	client := server.SignIn(t, user)
+	return ConnectClient(t, server.SignIn(t, user), user, toneHz)
+}
+
+// ConnectClient is Connect for a client that holds a token of user.
+func ConnectClient(t testing.TB, client *testutil.Client, user accounttest.User, toneHz int) *Device {
+	t.Helper()
 	device := &Device{Client: client, User: user, Socket: client.Connect(t), toneHz: toneHz}
 	// The round trip proves that the server has registered the socket.
 	device.Socket.Drain(t, pbx.FrameIncoming)
@@ -92,6 +99,9 @@ func (d *Device) ConnectMedia(t testing.TB) *mediatest.Phone {
 func (d *Device) AnswerOffer(t testing.TB, phone *mediatest.Phone) {
 	t.Helper()
 	offer := testutil.Receive[apitypes.CallOffer](t, d.Socket, pbx.FrameOffer)
+	if d.Relay != nil {
+		offer.Sdp = d.Relay.redirectOffer(t, offer.Sdp)
+	}
 	sdp, err := phone.HandleOffer(offer.Sdp)
 	require.NoError(t, err)
 	d.Socket.Send(t, "call:answer", apitypes.CallAnswer{CallID: offer.CallID, ConnectionID: offer.ConnectionID, OfferID: offer.OfferID, Sdp: sdp})
