@@ -8,9 +8,6 @@ import (
 	"ringwell/internal/search"
 )
 
-// ContactOptions holds the outside systems of the contact area that a caller may replace.
-type ContactOptions struct{}
-
 // ContactServices holds the services of the contact area.
 type ContactServices struct {
 	Blocks   *blocklist.Service

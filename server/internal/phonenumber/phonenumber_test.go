@@ -91,6 +91,10 @@ func TestIsDomestic_DistinguishesRegionsThatShareACallingCode(t *testing.T) {
 	}
 }
 
+func TestIsDomestic_AcceptsASharedTollFreeRange(t *testing.T) {
+	require.True(t, phonenumber.IsDomestic("+18002345678", "CA"))
+}
+
 func TestIsPremiumRate_DetectsPremiumRanges(t *testing.T) {
 	require.True(t, phonenumber.IsPremiumRate("+19002345678"))
 	require.False(t, phonenumber.IsPremiumRate("+12025550143"))

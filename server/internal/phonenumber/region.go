@@ -39,7 +39,9 @@ func IsDomestic(e164, region string) bool {
 		return false
 	}
 	numberRegion := phonenumbers.GetRegionCodeForNumber(parsed)
-	return numberRegion == region || (numberRegion == "" && hasCallingCode(parsed, region))
+	// A toll-free range can be valid in several regions, while GetRegionCodeForNumber names only one.
+	return numberRegion == region || phonenumbers.IsValidNumberForRegion(parsed, region) ||
+		(numberRegion == "" && hasCallingCode(parsed, region))
 }
 
 // IsPremiumRate reports whether e164 is a premium-rate number.
