@@ -4,14 +4,20 @@ import {showToast} from '../../utils/showToast';
 import ConfirmModal from '../ConfirmModal';
 
 /** Confirms and blocks a contact (contactId) or one number (e164). */
-const BlockModal = ({isVisible, name, contactId, e164, onBlocked, onClose}) => {
+const BlockModal = ({
+  isVisible,
+  name,
+  contactId,
+  e164,
+  onBlocked = () => showToast(`${name} is blocked`, {tone: 'success'}),
+  onClose,
+}) => {
   const {blockContact, blockNumber} = useStores().blockList.getState();
   const {runAction, isPending} = useAsyncAction(async () => {
     await (contactId ? blockContact(contactId) : blockNumber(e164)).finally(
       onClose,
     );
-    showToast(`${name} is blocked`, {tone: 'success'});
-    onBlocked?.();
+    onBlocked();
   });
 
   return (
