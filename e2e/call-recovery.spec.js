@@ -7,34 +7,7 @@ const {
 const {expectToHear} = require('./support/callAudio');
 const {openColleagueCall, openOffice} = require('./support/callOffice');
 const {expect, setAirplaneMode, test} = require('./support/fixtures');
-
-/** Runs in the page. Chromium drops only UDP packets, and a call would fall back to ICE-TCP. */
-const dropTcpCandidates = () => {
-  const {setRemoteDescription} = RTCPeerConnection.prototype;
-  RTCPeerConnection.prototype.setRemoteDescription = function ({type, sdp}) {
-    return setRemoteDescription.call(this, {
-      type,
-      sdp: sdp.replace(/^a=candidate:.* tcp .*\r\n/gm, ''),
-    });
-  };
-};
-
-/** Resolves to setPacketLoss(percent). Chromium throttles only WebRTC sockets that open after this call. */
-const createPacketLossControl = async page => {
-  const devTools = await page.context().newCDPSession(page);
-  const setPacketLoss = packetLoss =>
-    devTools.send('Network.emulateNetworkConditions', {
-      offline: false,
-      latency: 1,
-      downloadThroughput: -1,
-      uploadThroughput: -1,
-      packetLoss,
-    });
-  await page.evaluate(dropTcpCandidates);
-  await devTools.send('Network.enable');
-  await setPacketLoss(0);
-  return setPacketLoss;
-};
+const {createPacketLossControl} = require('./support/packetLoss');
 
 test('a call keeps its audio through a change of network', async ({
   openPhone,
@@ -42,7 +15,6 @@ test('a call keeps its audio through a change of network', async ({
   const {rosa, ben} = await openColleagueCall(openPhone);
 
   await setAirplaneMode(ben, true);
-
   await setAirplaneMode(ben, false);
 
   await expectToHear(ben, ['rosa']);

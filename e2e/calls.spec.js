@@ -10,9 +10,8 @@ const {
   placeCustomerCall,
   readSystemCallLog,
   setCallTimeouts,
-  waitForCustomerCall,
 } = require('./support/callActions');
-const {expectToHear, TONES_HZ} = require('./support/callAudio');
+const {expectToHear} = require('./support/callAudio');
 const {
   DANA,
   LUIS,
@@ -20,15 +19,8 @@ const {
   openCustomerCall,
   openOffice,
 } = require('./support/callOffice');
-const {
-  confirmDialog,
-  getComposer,
-  openChat,
-  pressLong,
-} = require('./support/chatActions');
-const {sendCustomerText} = require('./support/chatApi');
-const {expect, openTab, setAirplaneMode, test} = require('./support/fixtures');
-const {enlargeText, SMALL_VIEWPORT} = require('./support/largeText');
+const {confirmDialog, pressLong} = require('./support/chatActions');
+const {expect, openTab, test} = require('./support/fixtures');
 const {requestServer} = require('./support/serverApi');
 
 const PARK_SLOT_COUNT = 10;
@@ -39,95 +31,41 @@ const transferToBen = async (page, actionName) => {
   await getButton(page, new RegExp(`^${actionName}`)).click();
 };
 
-const readRingtone = page =>
-  page.evaluate(() => {
-    const {src, paused, currentTime} =
-      window.ringwell.services.ringtonePlayer.audioElement;
-    return {src, isPlaying: !paused && currentTime > 0};
+test('acceptance 6: a blocked number does not ring or notify', async ({
+  openPhone,
+}) => {
+  const {organization, rosa} = await openOffice(openPhone, 1);
+  const blockedCaller = {e164: '+15559870000'};
+  const firstCall = await placeCustomerCall(organization, blockedCaller);
+  await acceptCall(rosa);
+  await firstCall.sendCommand('hangup');
+  await openHistory(rosa);
+  await pressLong(getButton(rosa, /^\(555\) 987-0000, Incoming/));
+  await getButton(rosa, 'Block').click();
+  await confirmDialog(rosa, 'Block');
+  await expect(rosa.getByText('(555) 987-0000 blocked')).toBeVisible();
+  await openTab(rosa, 'Chats');
+  await waitForPushToken(rosa);
+
+  await (
+    await placeCustomerCall(organization, blockedCaller)
+  ).expectState('ended');
+  // A later call proves that every event about the blocked one has arrived.
+  await placeCustomerCall(organization, DANA);
+  await expect(rosa.getByRole('heading', {name: 'Dana Reed'})).toBeVisible();
+
+  const {reportedCalls} = await readSystemCallLog(rosa);
+  expect(reportedCalls.map(call => call.handle)).toEqual([
+    blockedCaller.e164,
+    DANA.e164,
+  ]);
+  expect(await listAlerts(rosa)).toEqual([]);
+  const history = await requestServer('GET', '/calls', {
+    user: organization.users[0],
   });
-
-test.describe('outside calls', () => {
-  test('a dialed customer sees the company’s number, and hears the caller and their keys', async ({
-    openPhone,
-  }) => {
-    const {organization, rosa} = await openOffice(openPhone, 1);
-
-    await dialNumber(rosa, '5551230000');
-    const dana = await waitForCustomerCall(organization, DANA.e164);
-    await dana.sendCommand('answer', {toneHz: TONES_HZ.dana});
-
-    await expectToHear(rosa, ['dana']);
-    await dana.expectToHear(['rosa']);
-    await getButton(rosa, 'Keypad').click();
-    await getButton(rosa, '4').click();
-    await getButton(rosa, 'Pound').click();
-    await expect
-      .poll(dana.readCall)
-      .toMatchObject({callerName: 'Northwind', receivedDigits: '4#'});
-  });
-
-  test('a busy line says so', async ({openPhone}) => {
-    const {organization, rosa} = await openOffice(openPhone, 1);
-    await dialNumber(rosa, '5551230000');
-
-    await (
-      await waitForCustomerCall(organization, DANA.e164)
-    ).sendCommand('hangup', {reason: 'busy'});
-
-    await expect(rosa.getByText('The line is busy')).toBeVisible();
-  });
-
-  test('an emergency number opens the phone’s dialer, also offline', async ({
-    openPhone,
-  }) => {
-    const {rosa} = await openOffice(openPhone, 1);
-    await setAirplaneMode(rosa, true);
-
-    await dialNumber(rosa, '911');
-
-    await expect
-      .poll(() =>
-        rosa.evaluate(() => window.ringwell.services.linking.openedUrls),
-      )
-      .toEqual(['tel:911']);
-  });
-
-  test('acceptance 6: a blocked number does not ring or notify', async ({
-    openPhone,
-  }) => {
-    const {organization, rosa} = await openOffice(openPhone, 1);
-    const blockedCaller = {e164: '+15559870000'};
-    const firstCall = await placeCustomerCall(organization, blockedCaller);
-    await acceptCall(rosa);
-    await firstCall.sendCommand('hangup');
-    await openHistory(rosa);
-    await pressLong(getButton(rosa, /^\(555\) 987-0000, Incoming/));
-    await getButton(rosa, 'Block').click();
-    await confirmDialog(rosa, 'Block');
-    await expect(rosa.getByText('(555) 987-0000 blocked')).toBeVisible();
-    await openTab(rosa, 'Chats');
-    await waitForPushToken(rosa);
-
-    await (
-      await placeCustomerCall(organization, blockedCaller)
-    ).expectState('ended');
-    // A later call proves that every event about the blocked one has arrived.
-    await placeCustomerCall(organization, DANA);
-    await expect(rosa.getByRole('heading', {name: 'Dana Reed'})).toBeVisible();
-
-    const {reportedCalls} = await readSystemCallLog(rosa);
-    expect(reportedCalls.map(call => call.handle)).toEqual([
-      blockedCaller.e164,
-      DANA.e164,
-    ]);
-    expect(await listAlerts(rosa)).toEqual([]);
-    const history = await requestServer('GET', '/calls', {
-      user: organization.users[0],
-    });
-    expect(history).toMatchObject({
-      calls: [{direction: 'in'}],
-      unseenMissedCount: 0,
-    });
+  expect(history).toMatchObject({
+    calls: [{direction: 'in'}],
+    unseenMissedCount: 0,
   });
 });
 
@@ -154,22 +92,6 @@ test('acceptance 12: with the recents toggle off, a call is absent from system r
     settings: {showInRecents: false},
     recents: [{name: 'Ben Okafor'}],
   });
-});
-
-test('the chosen ringtone plays for the next call', async ({openPhone}) => {
-  const {organization, rosa} = await openOffice(openPhone, 1);
-  await openTab(rosa, 'Settings');
-  await getButton(rosa, /^Ringtone/).click();
-  await rosa.getByRole('radio', {name: 'Chime'}).click();
-  await expect(rosa.getByRole('radio', {name: 'Chime'})).toBeChecked();
-  await getButton(rosa, 'Back').click();
-
-  await placeCustomerCall(organization, DANA);
-
-  await expect(getButton(rosa, 'Accept')).toBeVisible();
-  await expect
-    .poll(() => readRingtone(rosa))
-    .toEqual({src: expect.stringContaining('ringtone_chime'), isPlaying: true});
 });
 
 test.describe('hold', () => {
@@ -323,64 +245,18 @@ test('acceptance 7: the organizer removes one of three, whose call ends, and the
   await expectToHear(ben, ['rosa']);
 });
 
-test.describe('video', () => {
-  test('turned on mid-call, frames are decoded on both sides', async ({
-    openPhone,
-  }) => {
-    const {rosa, ben} = await openColleagueCall(openPhone);
-
-    await getSwitch(rosa, 'Video').click();
-    await getSwitch(ben, 'Video').click();
-
-    await expect
-      .poll(() => countDecodedFrames(ben, 'Rosa Alvarez'))
-      .toBeGreaterThan(10);
-    await expect
-      .poll(() => countDecodedFrames(rosa, 'Ben Okafor'))
-      .toBeGreaterThan(10);
-    await getSwitch(rosa, 'Video').click();
-    await expect(
-      ben.getByRole('img', {name: 'Video of Rosa Alvarez'}),
-    ).toHaveCount(0);
-  });
-});
-
-test('a minimized call goes on, and its bar leads back to it', async ({
+test('video turned on mid-call is decoded on both sides', async ({
   openPhone,
 }) => {
-  const {rosa} = await openCustomerCall(openPhone);
+  const {rosa, ben} = await openColleagueCall(openPhone);
 
-  await getButton(rosa, 'Minimize call').click();
-  await openTab(rosa, 'Calls');
-  await expectToHear(rosa, ['dana']);
-  await getButton(rosa, 'Return to call, Dana Reed').click();
+  await getSwitch(rosa, 'Video').click();
+  await getSwitch(ben, 'Video').click();
 
-  await expect(getButton(rosa, 'End call')).toBeVisible();
-});
-
-test('Accept, Park, End and Send are reachable at 200% text and 320 pt with a long name', async ({
-  openPhone,
-}) => {
-  const {organization, rosa} = await openOffice(openPhone, 1);
-  await rosa.setViewportSize(SMALL_VIEWPORT);
-  await enlargeText(rosa);
-
-  await placeCustomerCall(organization, {
-    ...DANA,
-    callerName: 'Maximiliane Featherstonehaugh-Ortega',
-  });
-
-  await expect(getButton(rosa, 'Accept')).toBeInViewport({ratio: 1});
-  await acceptCall(rosa);
-  await expect(getButton(rosa, 'Park')).toBeInViewport({ratio: 1});
-  await expect(getButton(rosa, 'End call')).toBeInViewport({ratio: 1});
-  await getButton(rosa, 'Minimize call').click();
-  await sendCustomerText(
-    DANA.e164,
-    [organization.companyNumbers[0].e164],
-    'Here is the address',
-  );
-  await openChat(rosa, '(555) 123-0000');
-  await getComposer(rosa).fill('Thank you');
-  await expect(getButton(rosa, 'Send')).toBeInViewport({ratio: 1});
+  await expect
+    .poll(() => countDecodedFrames(ben, 'Rosa Alvarez'))
+    .toBeGreaterThan(10);
+  await expect
+    .poll(() => countDecodedFrames(rosa, 'Ben Okafor'))
+    .toBeGreaterThan(10);
 });

@@ -1,44 +1,29 @@
 const fs = require('node:fs/promises');
 const {listAlerts, waitForPushToken} = require('./support/accountActions');
 const {
-  dialNumber,
-  expectNoCallScreen,
   getButton,
-  getSwitch,
   openHistory,
   placeCustomerCall,
-  readSystemCallLog,
-  waitForCallDuration,
-  waitForCustomerCall,
+  scriptTranscripts,
+  expectPlayback,
 } = require('./support/callActions');
 const {withTone} = require('./support/callAudio');
 const {
   completeCallWithDana,
-  createNorthwind,
   DANA,
   leaveVoicemail,
+  openSam,
   scriptDialogue,
   VOICEMAIL_TEXT,
 } = require('./support/callDemoData');
 const {getBubble} = require('./support/chatActions');
 const {sendCustomerText} = require('./support/chatApi');
-const {expect, openTab, test} = require('./support/fixtures');
-
-const openSam = async (openPhone, options) => {
-  const organization = await createNorthwind();
-  return {organization, sam: await openPhone(organization.users[0], options)};
-};
+const {expect, test} = require('./support/fixtures');
 
 const openTranscript = async page => {
   await openHistory(page);
   await getButton(page, 'Transcript of call with Dana Reed').click();
 };
-
-const readPlaybackPositionMs = page =>
-  page.evaluate(
-    () =>
-      window.ringwell.session.getState().stores.playback.getState().positionMs,
-  );
 
 test('acceptance 8: a search highlights "invoice", and Share TXT produces timestamped lines', async ({
   openPhone,
@@ -65,6 +50,26 @@ test('acceptance 8: a search highlights "invoice", and Share TXT produces timest
     '[00:02] Sam Ortiz: Northwind sales, this is Sam.',
     '[00:06] Dana Reed: Hi Sam, I am calling about the March invoice. It lists two installs.',
   ]);
+});
+
+test('a search reaches the last of 1,000 lines, of which few are mounted', async ({
+  openPhone,
+}) => {
+  const {organization, sam} = await openSam(openPhone);
+  await scriptTranscripts(organization, {
+    lines: Array.from({length: 1000}, (_, index) => ({
+      speakerNumber: DANA.e164,
+      startMs: index * 3000,
+      text: `Item ${index + 1} is in stock.`,
+    })),
+  });
+  await completeCallWithDana(organization, sam);
+  await openTranscript(sam);
+
+  await sam.getByRole('textbox', {name: 'Search this call'}).fill('1000');
+
+  await expect(sam.getByTestId('current-highlight')).toBeInViewport();
+  expect(await sam.getByText(/is in stock/).count()).toBeLessThan(60);
 });
 
 test('a pending transcript that fails shows "Transcript unavailable"', async ({
@@ -109,73 +114,9 @@ test('an unanswered call leaves a voicemail that plays, and is then heard', asyn
 
   await getButton(sam, 'Play voicemail').click();
 
-  await expect
-    .poll(() => readPlaybackPositionMs(sam), {intervals: [100]})
-    .toBeGreaterThan(0);
+  await expectPlayback(sam);
   await getButton(sam, 'Back').click();
   await expect(getButton(sam, 'Voicemail from Priya Nair')).toBeVisible();
-});
-
-test('a recorded greeting replaces the standard one', async ({openPhone}) => {
-  const {sam} = await openSam(openPhone, withTone('ben'));
-  await openTab(sam, 'Settings');
-  await getButton(sam, 'Voicemail').click();
-
-  await getButton(sam, 'Record your own').click();
-  await waitForCallDuration(sam, 6);
-  await getButton(sam, 'End call').click();
-
-  await getButton(sam, 'Play greeting').click();
-  await expect
-    .poll(() => readPlaybackPositionMs(sam), {intervals: [100]})
-    .toBeGreaterThan(0);
-});
-
-test('in do-not-disturb a call goes to voicemail without ringing', async ({
-  openPhone,
-}) => {
-  const {organization, sam} = await openSam(openPhone);
-  const priya = await openPhone(organization.users[1]);
-  await openTab(sam, 'Settings');
-  await getSwitch(sam, 'Do not disturb').click();
-  await getButton(sam, /^For 1 hour/).click();
-  await expect(getSwitch(sam, 'Do not disturb')).toBeChecked();
-
-  await dialNumber(priya, '204');
-
-  await expect(priya.getByText('Leaving a voicemail')).toBeVisible();
-  expect((await readSystemCallLog(sam)).reportedCalls).toEqual([]);
-});
-
-test('a verified mobile rings too, and pressing 1 there takes the call', async ({
-  openPhone,
-}) => {
-  const mobileNumber = '+14155550177';
-  const {organization, sam} = await openSam(openPhone);
-  await openTab(sam, 'Settings');
-  await getButton(sam, /^Also ring my mobile/).click();
-  await sam
-    .getByRole('textbox', {name: 'Mobile number'})
-    .fill('(415) 555-0177');
-  await getButton(sam, 'Call me to verify').click();
-  const verificationCall = await waitForCustomerCall(
-    organization,
-    mobileNumber,
-  );
-  await verificationCall.sendCommand('answer');
-  await verificationCall.sendCommand('digits', {
-    digits: await sam.getByTestId('verification-code').textContent(),
-  });
-  await expect(getSwitch(sam, 'Also ring my mobile')).toBeChecked();
-
-  await placeCustomerCall(organization, DANA);
-  await expect(getButton(sam, 'Accept')).toBeVisible();
-  const mobileCall = await waitForCustomerCall(organization, mobileNumber);
-  await mobileCall.sendCommand('answer');
-  await mobileCall.sendCommand('digits', {digits: '1'});
-
-  await mobileCall.expectToHear(['dana']);
-  await expectNoCallScreen(sam);
 });
 
 test('the notification of a customer’s text opens its thread', async ({

@@ -1,7 +1,6 @@
 const {
   acceptCall,
   dialNumber,
-
   getButton,
   getSwitch,
   openHistory,
@@ -14,6 +13,7 @@ const {
   createNorthwind,
   DANA,
   leaveVoicemail,
+  openSam,
   scriptDialogue,
 } = require('../support/callDemoData');
 const {captureScreen} = require('../support/captureScreen');
@@ -26,9 +26,11 @@ const {
   test,
 } = require('../support/fixtures');
 const {enlargeText} = require('../support/largeText');
+const {createPacketLossControl} = require('../support/packetLoss');
 const {createOrganization} = require('../support/serverApi');
 
 const HISTORY_REQUEST = /\/calls\?/;
+const RECORD_REQUEST = /\/calls\/[\w-]+$/;
 const TRANSCRIPT_REQUEST = /\/transcript$/;
 
 const expectNoToast = page => expect(page.getByRole('alert')).toHaveCount(0);
@@ -60,8 +62,7 @@ test('history states', async ({openPhone}) => {
 });
 
 test('keypad', async ({openPhone}) => {
-  const {users} = await createNorthwind();
-  const sam = await openPhone(users[0]);
+  const {sam} = await openSam(openPhone);
 
   await typeNumber(sam, '');
   await captureScreen(sam, 'keypad-empty');
@@ -81,8 +82,7 @@ test('keypad', async ({openPhone}) => {
 });
 
 test('a customer’s call', async ({openPhone}) => {
-  const organization = await createNorthwind();
-  const sam = await openPhone(organization.users[0]);
+  const {organization, sam} = await openSam(openPhone);
   await completeCallWithDana(organization, sam);
 
   await placeCustomerCall(organization, DANA);
@@ -175,9 +175,20 @@ test('conference and video', async ({openPhone}) => {
   await captureScreen(sam, 'conference-end');
 });
 
+test('a lost connection', async ({openPhone}) => {
+  const {organization, sam} = await openSam(openPhone);
+  const setPacketLoss = await createPacketLossControl(sam);
+  await placeCustomerCall(organization, DANA);
+  await acceptCall(sam);
+  await expect(sam.getByRole('status', {name: /^Call quality/})).toBeVisible();
+
+  await setPacketLoss(100);
+  await expect(sam.getByText('Reconnecting…')).toBeVisible();
+  await captureScreen(sam, 'in-call-reconnecting');
+});
+
 test('a long name at 200% text', async ({openPhone}) => {
-  const organization = await createNorthwind();
-  const sam = await openPhone(organization.users[0]);
+  const {organization, sam} = await openSam(openPhone);
   await enlargeText(sam);
 
   await placeCustomerCall(organization, {
@@ -191,8 +202,7 @@ test('a long name at 200% text', async ({openPhone}) => {
 });
 
 test('transcripts and voicemail', async ({openPhone}) => {
-  const organization = await createNorthwind();
-  const sam = await openPhone(organization.users[0]);
+  const {organization, sam} = await openSam(openPhone);
   await scriptDialogue(organization, 'pending');
   await completeCallWithDana(organization, sam);
   await openHistory(sam);
@@ -212,13 +222,16 @@ test('transcripts and voicemail', async ({openPhone}) => {
   await captureScreen(sam, 'voicemail');
 });
 
-test('a failed transcript', async ({openPhone}) => {
-  const organization = await createNorthwind();
-  const sam = await openPhone(organization.users[0]);
+test('transcript states', async ({openPhone}) => {
+  const {organization, sam} = await openSam(openPhone);
   await scriptDialogue(organization, 'failed');
   await completeCallWithDana(organization, sam);
   await openHistory(sam);
   await expectNoToast(sam);
+  await sam.route(TRANSCRIPT_REQUEST, () => {});
+  await getButton(sam, /^Transcript of/).click();
+  await captureScreen(sam, 'transcript-loading');
+  await getButton(sam, 'Back').click();
   await sam.route(TRANSCRIPT_REQUEST, route => route.abort());
   await getButton(sam, /^Transcript of/).click();
   await captureScreen(sam, 'transcript-failed');
@@ -228,9 +241,34 @@ test('a failed transcript', async ({openPhone}) => {
   await captureScreen(sam, 'transcript-unavailable');
 });
 
+test('voicemail states', async ({openPhone}) => {
+  const {sam} = await openSam(openPhone, {
+    preparePage: page =>
+      page.addInitScript(() => {
+        window.pushScript = {};
+      }),
+  });
+  const openVoicemailWith = async handleRequest => {
+    await sam.route(RECORD_REQUEST, handleRequest);
+    await sam.evaluate(() =>
+      window.ringwell.services.fakePushService.emitOpen({
+        category: 'voicemail',
+        callId: crypto.randomUUID(),
+      }),
+    );
+    await expect(sam.getByRole('heading', {name: 'Voicemail'})).toBeVisible();
+  };
+
+  await openVoicemailWith(() => {});
+  await captureScreen(sam, 'voicemail-loading');
+  await getButton(sam, 'Back').click();
+  await openVoicemailWith(route => route.abort());
+  await expect(getButton(sam, 'Retry')).toBeVisible();
+  await captureScreen(sam, 'voicemail-failed');
+});
+
 test('call settings', async ({openPhone}) => {
-  const {users} = await createNorthwind();
-  const sam = await openPhone(users[0]);
+  const {sam} = await openSam(openPhone);
   await openTab(sam, 'Settings');
 
   await getSwitch(sam, 'Do not disturb').click();

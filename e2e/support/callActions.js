@@ -43,6 +43,19 @@ const waitForCallDuration = (page, durationSec) =>
     )
     .toBeGreaterThanOrEqual(durationSec);
 
+const expectPlayback = page =>
+  expect
+    .poll(
+      () =>
+        page.evaluate(
+          () =>
+            window.ringwell.session.getState().stores.playback.getState()
+              .positionMs,
+        ),
+      {intervals: [100]},
+    )
+    .toBeGreaterThan(0);
+
 const openHistory = async page => {
   await openTab(page, 'Calls');
   await page.getByRole('tab', {name: 'History'}).click();
@@ -134,6 +147,7 @@ module.exports = {
   countDecodedFrames,
   dialNumber,
   expectNoCallScreen,
+  expectPlayback,
   getButton,
   getSwitch,
   openHistory,

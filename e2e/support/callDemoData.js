@@ -109,11 +109,17 @@ const createNorthwind = async () => {
   return organization;
 };
 
+const openSam = async (openPhone, options) => {
+  const organization = await createNorthwind();
+  return {organization, sam: await openPhone(organization.users[0], options)};
+};
+
 module.exports = {
   DANA,
   VOICEMAIL_TEXT,
   completeCallWithDana,
   createNorthwind,
   leaveVoicemail,
+  openSam,
   scriptDialogue,
 };

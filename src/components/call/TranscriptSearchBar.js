@@ -51,7 +51,7 @@ const TranscriptSearchBar = ({
   );
 
   return (
-    <View className="bg-background px-4 pb-2 pt-3">
+    <View className="px-4 pb-1">
       <SearchField
         placeholder="Search this call"
         value={query}

@@ -1,23 +1,21 @@
+import {FlashList} from '@shopify/flash-list';
 import {useDeferredValue, useEffect, useMemo, useRef, useState} from 'react';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import {useSession} from '../../hooks/useRuntime';
 import {searchSegments} from '../../utils/transcriptText';
 import TranscriptRow from './TranscriptRow';
 import TranscriptSearchBar from './TranscriptSearchBar';
 
-const STICKY_INDEXES = [1];
-// Leaves the sticky search bar and the end of the previous line above the target.
-const SCROLL_MARGIN = 130;
+// Keeps the end of the previous line visible above the target.
+const SCROLL_OFFSET = -48;
 
 /**
- * The lines of a transcript under header, with a search bar that sticks to the top.
- * It opens at the line spoken at startMs. The rows are not recycled, because recycling
- * would remount the sticky search field and drop its focus.
+ * A search bar above header and the lines of a transcript. It opens at the line spoken at
+ * startMs. The bar is outside the list, where recycling would drop the focus of its field.
  */
 const TranscriptViewer = ({header, segments, startMs}) => {
   const userId = useSession(state => state.user?.id);
-  const scrollRef = useRef(null);
-  const offsetsRef = useRef([]);
+  const listRef = useRef(null);
   const [query, setQuery] = useState('');
   const [matchIndex, setMatchIndex] = useState(0);
   const searchedQuery = useDeferredValue(query);
@@ -30,11 +28,8 @@ const TranscriptViewer = ({header, segments, startMs}) => {
     segment => segment.startMs <= startMs,
   );
 
-  const scrollToSegment = (segmentIndex, animated) =>
-    scrollRef.current.scrollTo({
-      y: Math.max(0, offsetsRef.current[segmentIndex] - SCROLL_MARGIN),
-      animated,
-    });
+  const scrollToSegment = (index, animated) =>
+    listRef.current.scrollToIndex({index, animated, viewOffset: SCROLL_OFFSET});
 
   useEffect(() => {
     if (currentMatch) {
@@ -42,27 +37,31 @@ const TranscriptViewer = ({header, segments, startMs}) => {
     }
   }, [currentMatch]);
 
+  const handleLoad = () => {
+    if (openingIndex >= 0) {
+      scrollToSegment(openingIndex, false);
+    }
+  };
+
   const handleQueryChange = text => {
     setQuery(text);
     setMatchIndex(0);
   };
 
-  const handleRowLayout = (segmentIndex, {y}) => {
-    const isFirstLayout = offsetsRef.current[segmentIndex] === undefined;
-    offsetsRef.current[segmentIndex] = y;
-    if (isFirstLayout && segmentIndex === openingIndex) {
-      scrollToSegment(segmentIndex, false);
-    }
-  };
+  const renderItem = ({item: segment, index}) => (
+    <TranscriptRow
+      segment={segment}
+      isOwn={segment.speakerUserId === userId}
+      isMarked={index === openingIndex}
+      ranges={rangesBySegment[index]}
+      currentRangeIndex={
+        currentMatch?.segmentIndex === index ? currentMatch.rangeIndex : -1
+      }
+    />
+  );
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      className="flex-1"
-      stickyHeaderIndices={STICKY_INDEXES}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive">
-      <View>{header}</View>
+    <View className="flex-1">
       <TranscriptSearchBar
         query={query}
         matchIndex={matchIndex}
@@ -72,26 +71,17 @@ const TranscriptViewer = ({header, segments, startMs}) => {
           setMatchIndex((matchIndex + step + matches.length) % matches.length)
         }
       />
-      {segments.map((segment, index) => (
-        <View
-          key={index}
-          onLayout={({nativeEvent}) =>
-            handleRowLayout(index, nativeEvent.layout)
-          }>
-          <TranscriptRow
-            segment={segment}
-            isOwn={segment.speakerUserId === userId}
-            isMarked={index === openingIndex}
-            ranges={rangesBySegment[index]}
-            currentRangeIndex={
-              currentMatch?.segmentIndex === index
-                ? currentMatch.rangeIndex
-                : -1
-            }
-          />
-        </View>
-      ))}
-    </ScrollView>
+      <FlashList
+        ref={listRef}
+        data={segments}
+        renderItem={renderItem}
+        keyExtractor={(_, index) => String(index)}
+        ListHeaderComponent={<View className="pb-2">{header}</View>}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        onLoad={handleLoad}
+      />
+    </View>
   );
 };
 

@@ -54,12 +54,14 @@ const displayNotification = async ({callId, name, detail}) => {
  */
 export const createIncomingCallAlert = ringtonePlayer => {
   const displayPromisesByCallId = new Map();
+  let audibleCallId = null;
 
   return {
     show: call => {
       if (call.isCallWaiting) {
         Vibration.vibrate(CALL_WAITING_VIBRATION_PATTERN_MS);
       } else {
+        audibleCallId = call.callId;
         ringtonePlayer.play(call.ringtoneId, {shouldVibrate: true});
       }
       const displayPromise = displayNotification(call);
@@ -73,7 +75,9 @@ export const createIncomingCallAlert = ringtonePlayer => {
         return;
       }
       displayPromisesByCallId.delete(callId);
-      ringtonePlayer.stop();
+      if (callId === audibleCallId) {
+        ringtonePlayer.stop();
+      }
       // A cancellation that overtook the display would leave the alert on screen.
       await Promise.allSettled([displayPromise]);
       await notifee.cancelNotification(`${NOTIFICATION_KIND}:${callId}`);

@@ -62,6 +62,25 @@ test('does not ring into an ongoing call', async () => {
   expect(ringtonePlayer.play).not.toHaveBeenCalled();
 });
 
+test('stops the ringtone with its call', async () => {
+  const {alert, ringtonePlayer} = createAlert();
+  await alert.show(CALL);
+
+  await alert.hide(CALL.callId);
+
+  expect(ringtonePlayer.stop).toHaveBeenCalledTimes(1);
+});
+
+test('keeps ringing for the first caller when a second one hangs up', async () => {
+  const {alert, ringtonePlayer} = createAlert();
+  await alert.show(CALL);
+  await alert.show({...CALL, callId: 'call-2', isCallWaiting: true});
+
+  await alert.hide('call-2');
+
+  expect(ringtonePlayer.stop).not.toHaveBeenCalled();
+});
+
 test('cancels an alert only after it was displayed', async () => {
   const {alert} = createAlert();
 

@@ -62,7 +62,22 @@ const addListeners = listenersByEvent => {
  */
 export const createSystemCalls = ({incomingCallAlert, ringtonePlayer}) => {
   const isAndroid = Platform.OS === 'android';
+  // The system creates a call asynchronously, and drops reports about it until then.
+  // This holds the last state report of each such call, to repeat on its creation.
+  const earlyReportsByCallId = new Map();
   let settings = null;
+
+  const sendStateReport = (callId, sendReport) => {
+    if (earlyReportsByCallId.has(callId)) {
+      earlyReportsByCallId.set(callId, sendReport);
+    }
+    sendReport();
+  };
+
+  const handleCallCreated = ({callUUID}) => {
+    earlyReportsByCallId.get(callUUID)?.();
+    earlyReportsByCallId.delete(callUUID);
+  };
 
   return {
     configure: async preferences => {
@@ -73,6 +88,7 @@ export const createSystemCalls = ({incomingCallAlert, ringtonePlayer}) => {
 
     reportIncoming: async call => {
       const {callId, handle, name, hasVideo} = call;
+      earlyReportsByCallId.set(callId, null);
       RNCallKeep.displayIncomingCall(
         callId,
         handle,
@@ -89,25 +105,30 @@ export const createSystemCalls = ({incomingCallAlert, ringtonePlayer}) => {
       }
     },
 
-    reportOutgoing: ({callId, handle, name, hasVideo}) =>
+    reportOutgoing: ({callId, handle, name, hasVideo}) => {
+      earlyReportsByCallId.set(callId, null);
       RNCallKeep.startCall(
         callId,
         handle,
         name,
         getHandleType(handle),
         hasVideo,
-      ),
+      );
+    },
 
     reportAnswered: async callId => {
-      RNCallKeep.answerIncomingCall(callId);
-      RNCallKeep.setCurrentCallActive(callId);
+      sendStateReport(callId, () => {
+        RNCallKeep.answerIncomingCall(callId);
+        RNCallKeep.setCurrentCallActive(callId);
+      });
       await incomingCallAlert.hide(callId);
     },
 
-    reportConnected: callId => {
-      RNCallKeep.reportConnectedOutgoingCallWithUUID(callId);
-      RNCallKeep.setCurrentCallActive(callId);
-    },
+    reportConnected: callId =>
+      sendStateReport(callId, () => {
+        RNCallKeep.reportConnectedOutgoingCallWithUUID(callId);
+        RNCallKeep.setCurrentCallActive(callId);
+      }),
 
     reportRenamed: ({callId, handle, name}) =>
       RNCallKeep.updateDisplay(callId, name, handle, IOS_CAPABILITIES),
@@ -123,13 +144,16 @@ export const createSystemCalls = ({incomingCallAlert, ringtonePlayer}) => {
 
     /** @param {'failed'|'ended'|'missed'|'answeredElsewhere'} reason */
     reportEnded: async (callId, reason) => {
-      RNCallKeep.reportEndCallWithUUID(callId, END_REASON_CODES[reason]);
+      sendStateReport(callId, () =>
+        RNCallKeep.reportEndCallWithUUID(callId, END_REASON_CODES[reason]),
+      );
       await incomingCallAlert.hide(callId);
     },
 
     subscribe: handlers => {
       const removeAlertListener = incomingCallAlert.subscribe(handlers);
       const removeListeners = addListeners({
+        didReceiveStartCallAction: handleCallCreated,
         answerCall: ({callUUID}) => handlers.onAnswer(callUUID),
         endCall: ({callUUID}) => handlers.onEnd(callUUID),
         didToggleHoldCallAction: ({callUUID, hold}) =>
@@ -141,8 +165,12 @@ export const createSystemCalls = ({incomingCallAlert, ringtonePlayer}) => {
           RTCAudioSession.audioSessionDidActivate(),
         // iOS throws when a listener names an event that its module does not emit.
         ...(isAndroid
-          ? {silenceIncomingCall: () => ringtonePlayer.stop()}
+          ? {
+              showIncomingCallUi: handleCallCreated,
+              silenceIncomingCall: () => ringtonePlayer.stop(),
+            }
           : {
+              didDisplayIncomingCall: handleCallCreated,
               didDeactivateAudioSession: () =>
                 RTCAudioSession.audioSessionDidDeactivate(),
               didResetProvider: () => handlers.onReset(),

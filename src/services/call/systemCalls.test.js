@@ -8,7 +8,9 @@ jest.mock('react-native-webrtc', () => ({
 const NATIVE_METHODS = [
   'addListener',
   'removeListeners',
+  '_startCallActionEventListenerAdded',
   'setup',
+  'startCall',
   'displayIncomingCall',
   'answerIncomingCall',
   'setCurrentCallActive',
@@ -94,6 +96,39 @@ test('hides the alert of a call that ends', async () => {
 
   expect(incomingCallAlert.hide).toHaveBeenCalledWith('call-1');
 });
+
+test('repeats a connection that was reported before the system created the call', () => {
+  const {systemCalls, nativeModule, emitEvent} = loadAdapter('android');
+  const unsubscribe = systemCalls.subscribe({});
+  systemCalls.reportOutgoing(CALL);
+  systemCalls.reportConnected('call-1');
+  nativeModule.setCurrentCallActive.mockClear();
+
+  emitEvent('RNCallKeepDidReceiveStartCallAction', {callUUID: 'call-1'});
+  unsubscribe();
+
+  expect(nativeModule.setCurrentCallActive).toHaveBeenCalledWith('call-1');
+});
+
+test.each([
+  ['android', 'RNCallKeepShowIncomingCallUi'],
+  ['ios', 'RNCallKeepDidDisplayIncomingCall'],
+])(
+  'repeats an end that was reported before %s created the call',
+  async (platform, creationEvent) => {
+    const {systemCalls, nativeModule, emitEvent} = loadAdapter(platform);
+    const unsubscribe = systemCalls.subscribe({});
+    await systemCalls.configure(PREFERENCES);
+    await systemCalls.reportIncoming(CALL);
+    await systemCalls.reportEnded('call-1', 'missed');
+    nativeModule.reportEndCallWithUUID.mockClear();
+
+    emitEvent(creationEvent, {callUUID: 'call-1'});
+    unsubscribe();
+
+    expect(nativeModule.reportEndCallWithUUID).toHaveBeenCalledTimes(1);
+  },
+);
 
 test('does not report a mute to Android, which would undo it at the next route change', () => {
   const {systemCalls, nativeModule} = loadAdapter('android');

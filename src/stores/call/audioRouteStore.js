@@ -1,6 +1,12 @@
 import {createStore} from 'zustand/vanilla';
 import {selectCurrentCall} from './callSelectors';
 
+/** Also true when a video call connects: the system drops a route selected before it created the call. */
+const isVideoStarting = (call, previousCall) =>
+  Boolean(call?.isVideo) &&
+  (!previousCall?.isVideo ||
+    (previousCall.state === 'ringing' && call.state === 'active'));
+
 /** Where the call's audio plays, and the screen behaviour that follows from it. */
 export const createAudioRouteStore = ({services, onDispose}, {calls}) => {
   const {audioRouting} = services;
@@ -41,9 +47,12 @@ export const createAudioRouteStore = ({services, onDispose}, {calls}) => {
     const isVideo = Boolean(call?.isVideo);
     if (isVideo !== Boolean(previousCall?.isVideo)) {
       audioRouting.setKeepScreenOn(isVideo);
-      if (isVideo && store.getState().routeType === 'earpiece') {
-        store.getState().selectRouteType('speaker');
-      }
+    }
+    if (
+      isVideoStarting(call, previousCall) &&
+      store.getState().routeType === 'earpiece'
+    ) {
+      store.getState().selectRouteType('speaker');
     }
     if (previousCall && !call) {
       store.setState({routeType: 'earpiece'});
