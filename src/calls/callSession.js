@@ -1,7 +1,7 @@
 import {createCallConnection} from './callConnection';
 import {rateQuality, readQualitySample} from './callQuality';
 
-/** The server keeps a call for 30 s without media. This ends it when that news cannot arrive. */
+/** The server keeps a call for 30 s without media. This ends it when the server's event cannot arrive. */
 export const RECONNECT_TIMEOUT_MS = 35_000;
 export const QUALITY_INTERVAL_MS = 2000;
 

@@ -4,10 +4,10 @@ const TICK_INTERVAL_MS = 1000;
 
 /** Returns the whole seconds since startMs, and renders again each second. */
 export const useElapsedSeconds = startMs => {
-  const [, renderAgain] = useReducer(tickCount => tickCount + 1, 0);
+  const [, forceRender] = useReducer(tickCount => tickCount + 1, 0);
 
   useEffect(() => {
-    const timer = setInterval(renderAgain, TICK_INTERVAL_MS);
+    const timer = setInterval(forceRender, TICK_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [startMs]);
 

@@ -29,7 +29,7 @@ const CallControls = ({call, onKeypadPress}) => {
 
   const isHeld = call.state === 'held';
   const isEstablished = call.state === 'active' || isHeld;
-  const canHandOver = isEstablished && call.participants.length === 2;
+  const canTransferOrPark = isEstablished && call.participants.length === 2;
   const canInvite =
     isEstablished &&
     (!call.isConference || getOwnParticipant(call).isOrganizer);
@@ -96,13 +96,13 @@ const CallControls = ({call, onKeypadPress}) => {
         <CallTile
           label="Transfer"
           icon="arrow-redo"
-          disabled={!canHandOver}
+          disabled={!canTransferOrPark}
           onPress={() => navigation.navigate('CallTransfer', {callId: call.id})}
         />
         <CallTile
           label="Park"
           icon={PARK_ICON}
-          disabled={!canHandOver}
+          disabled={!canTransferOrPark}
           onPress={parking.runAction}
         />
         <CallTile

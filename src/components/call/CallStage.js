@@ -15,7 +15,7 @@ import ParticipantList from './ParticipantList';
 import VideoStage, {getRemoteVideos} from './VideoStage';
 
 const VideoCallStage = ({call, title, ...videoProps}) => {
-  const [showsPeople, setShowsPeople] = useState(false);
+  const [showsParticipants, setShowsParticipants] = useState(false);
 
   return (
     <>
@@ -34,12 +34,12 @@ const VideoCallStage = ({call, title, ...videoProps}) => {
           <Chip
             icon="people"
             label={formatCount(call.participants.length, 'person', 'people')}
-            isSelected={showsPeople}
-            onPress={() => setShowsPeople(!showsPeople)}
+            isSelected={showsParticipants}
+            onPress={() => setShowsParticipants(!showsParticipants)}
           />
         )}
       </View>
-      {showsPeople ? (
+      {showsParticipants ? (
         <ParticipantList call={call} />
       ) : (
         <VideoStage call={call} {...videoProps} />

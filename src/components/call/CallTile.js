@@ -1,6 +1,5 @@
 import clsx from 'clsx';
 import {View} from 'react-native';
-
 import Icon from '../Icon';
 import Touchable from '../Touchable';
 import Typography from '../Typography';
@@ -16,7 +15,6 @@ const CallTile = ({label, icon, isActive, ...touchableProps}) => {
       aria-checked={isActive}
       className={clsx(
         'flex-1 items-center justify-center gap-1 rounded-tile border-2',
-
         isActive
           ? 'border-link bg-primary-soft'
           : 'border-control-background bg-control-background',

@@ -1,7 +1,7 @@
+import {View} from 'react-native';
 import {useElapsedSeconds} from '../../hooks/useElapsedSeconds';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {useIsOffline, useStore, useStores} from '../../hooks/useRuntime';
-import {View} from 'react-native';
 import {describeCallParty} from '../../utils/callParty';
 import {joinDetails} from '../../utils/joinDetails';
 import {formatTimer} from '../../utils/formatTime';

@@ -11,7 +11,6 @@ import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import SettingRow from '../../components/SettingRow';
 import SwitchRow from '../../components/SwitchRow';
-
 import Typography from '../../components/Typography';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useRegion} from '../../hooks/useRegion';
@@ -33,9 +32,7 @@ const NumberForm = () => {
       <PhoneField
         label="Mobile number"
         icon="phone-portrait-outline"
-
         autoComplete="tel"
-
         value={number}
         hint="We’ll call it once to check that it’s yours."
         error={error && getErrorMessage(error)}

@@ -5,7 +5,6 @@ import CallHeading from '../../components/call/CallHeading';
 import PulsingRings from '../../components/call/PulsingRings';
 import RingingNote from '../../components/call/RingingNote';
 import RoundCallButton from '../../components/call/RoundCallButton';
-
 import ScreenContainer from '../../components/ScreenContainer';
 import Typography from '../../components/Typography';
 import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';

@@ -35,13 +35,15 @@ export const createAudioRouteStore = ({services, onDispose}, {calls}) => {
     },
   }));
 
-  const applyScreenBehaviour = () => {
+  const updateProximitySensor = () => {
     const call = getCurrentCall();
-    const isAtEar = store.getState().routeType === 'earpiece';
-    audioRouting.setProximityEnabled(Boolean(call) && isAtEar && !call.isVideo);
+    const isEarpiece = store.getState().routeType === 'earpiece';
+    audioRouting.setProximityEnabled(
+      Boolean(call) && isEarpiece && !call.isVideo,
+    );
   };
 
-  const followCalls = (state, previousState) => {
+  const handleCallsChange = (state, previousState) => {
     const call = selectCurrentCall(state);
     const previousCall = selectCurrentCall(previousState);
     const isVideo = Boolean(call?.isVideo);
@@ -57,15 +59,15 @@ export const createAudioRouteStore = ({services, onDispose}, {calls}) => {
     if (previousCall && !call) {
       store.setState({routeType: 'earpiece'});
     }
-    applyScreenBehaviour();
+    updateProximitySensor();
   };
 
-  onDispose(calls.subscribe(followCalls));
+  onDispose(calls.subscribe(handleCallsChange));
   onDispose(
     audioRouting.subscribe(routeType => {
       if (getCurrentCall()) {
         store.setState({routeType});
-        applyScreenBehaviour();
+        updateProximitySensor();
       }
     }),
   );

@@ -85,7 +85,7 @@ export const createCallMediaStore = (context, {calls, camera}) => {
     }
   };
 
-  const followCalls = state => {
+  const handleCallsChange = state => {
     [...sessionsByCallId.keys()]
       .filter(callId => !state.callsById[callId])
       .forEach(closeSession);
@@ -112,7 +112,7 @@ export const createCallMediaStore = (context, {calls, camera}) => {
         (sessionsByCallId.get(id) ?? openSession(id)).recoverConnection(),
       );
 
-  onDispose(calls.subscribe(followCalls));
+  onDispose(calls.subscribe(handleCallsChange));
   onDispose(camera.subscribe(applyCamera));
   onDispose(socket.subscribe('call:offer', handleOffer));
   onDispose(socket.subscribe('call:list', recoverConnections));

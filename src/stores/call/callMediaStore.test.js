@@ -7,7 +7,6 @@ import {selectCurrentCall} from './callSelectors';
 import {
   createCallTestContext,
   createSnapshot,
-  flushPromises,
 } from './testing/createCallTestContext';
 
 jest.useFakeTimers();

@@ -94,7 +94,7 @@ export const createCameraStore = ({socket, services, onDispose}, {calls}) => {
     };
   });
 
-  const followCalls = state => {
+  const handleCallsChange = state => {
     const {callId, stopVideo} = store.getState();
     if (callId && selectCurrentCall(state)?.id !== callId) {
       stopVideo(callId);
@@ -112,7 +112,7 @@ export const createCameraStore = ({socket, services, onDispose}, {calls}) => {
       .forEach(call => calls.getState().announceVideo(call.id, false));
 
   onDispose(socket.subscribe('call:list', retractStaleVideo));
-  onDispose(calls.subscribe(followCalls));
+  onDispose(calls.subscribe(handleCallsChange));
   onDispose(() => store.getState().stopVideo(null));
 
   return store;

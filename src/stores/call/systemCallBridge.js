@@ -94,7 +94,7 @@ export const connectSystemCalls = (context, {calls}) => {
     reportChanges(call, previous ?? {...report, ...initialState}, report);
   };
 
-  const followCalls = (state, previousState) => {
+  const handleCallsChange = (state, previousState) => {
     if (selectHasCall(state) && !selectHasCall(previousState)) {
       context.stores.recording.getState().interruptRecording();
       context.stores.playback.getState().stopPlayback();
@@ -139,7 +139,7 @@ export const connectSystemCalls = (context, {calls}) => {
 
   applySettings(session.getState());
   onDispose(session.subscribe(applySettings));
-  onDispose(calls.subscribe(followCalls));
+  onDispose(calls.subscribe(handleCallsChange));
   onDispose(
     systemCalls.subscribe({
       onAnswer: callId => calls.getState().acceptCall(callId),
