@@ -26,7 +26,8 @@ const createSettings = ({ringtoneId, showInRecents}) => ({
   ios: {
     appName: 'Ringwell',
     handleType: ['number', 'generic'],
-    maximumCallGroups: '3',
+    // The server allows 4 connected calls, and one more can ring.
+    maximumCallGroups: '5',
     maximumCallsPerCallGroup: '1',
     ringtoneSound: `${getRingtoneResourceName(ringtoneId)}.wav`,
     includesCallsInRecents: showInRecents,
