@@ -106,6 +106,7 @@ func (a *App) addMailDeliveryJob() error {
 		Port:     a.Config.SMTPPort,
 		Username: a.Config.SMTPUsername,
 		Password: a.Config.SMTPPassword,
+		CAFile:   a.Config.SMTPCAFile,
 		From:     a.Config.MailFrom,
 	})
 	if err != nil {

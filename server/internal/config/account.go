@@ -9,6 +9,7 @@ type AccountConfig struct {
 	SMTPPort     int    `env:"SMTP_PORT" envDefault:"587"`
 	SMTPUsername string `env:"SMTP_USERNAME"`
 	SMTPPassword string `env:"SMTP_PASSWORD"`
+	SMTPCAFile   string `env:"SMTP_CA_FILE"`
 	MailFrom     string `env:"MAIL_FROM"`
 
 	GoogleIOSClientID     string `env:"GOOGLE_IOS_CLIENT_ID"`

@@ -10,6 +10,8 @@ import (
 
 	"github.com/google/uuid"
 	gomail "github.com/wneessen/go-mail"
+
+	"ringwell/internal/tlsconfig"
 )
 
 const (
@@ -23,6 +25,8 @@ type SMTPOptions struct {
 	Port     int
 	Username string
 	Password string
+	// CAFile is a PEM file that replaces the system's certificate authorities, or empty.
+	CAFile string
 	// From is an address with an optional display name.
 	From string
 }
@@ -34,13 +38,17 @@ type Sender struct {
 	fromDomain string
 }
 
-// NewSender returns a Sender that requires TLS, unless options.Host is a loopback address.
+// NewSender returns a Sender that requires TLS, unless options.Host is a loopback address and options.CAFile is empty.
 func NewSender(options SMTPOptions) (*Sender, error) {
 	from, err := netmail.ParseAddress(options.From)
 	if err != nil {
 		return nil, fmt.Errorf("sender address %q is invalid: %w", options.From, err)
 	}
-	client, err := gomail.NewClient(options.Host, buildClientOptions(options)...)
+	tlsConfig, err := tlsconfig.NewClient(options.Host, options.CAFile)
+	if err != nil {
+		return nil, err
+	}
+	client, err := gomail.NewClient(options.Host, append(buildClientOptions(options), gomail.WithTLSConfig(tlsConfig))...)
 	if err != nil {
 		return nil, fmt.Errorf("configure SMTP client: %w", err)
 	}
@@ -52,7 +60,7 @@ func buildClientOptions(options SMTPOptions) []gomail.Option {
 	switch {
 	case options.Port == implicitTLSPort:
 		clientOptions = append(clientOptions, gomail.WithSSL())
-	case isLoopback(options.Host):
+	case isLoopback(options.Host) && options.CAFile == "":
 		clientOptions = append(clientOptions, gomail.WithTLSPolicy(gomail.NoTLS))
 	default:
 		clientOptions = append(clientOptions, gomail.WithTLSPolicy(gomail.TLSMandatory))
@@ -60,8 +68,10 @@ func buildClientOptions(options SMTPOptions) []gomail.Option {
 	if options.Username == "" {
 		return clientOptions
 	}
+	// SMTPAuthAutoDiscover prefers NTLM and CRAM-MD5, which servers advertise also for accounts that cannot
+	// use them, and never selects PLAIN on loopback.
 	return append(clientOptions,
-		gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover),
+		gomail.WithOpportunisticSMTPAuth(gomail.SMTPAuthPlain, gomail.SMTPAuthLogin),
 		gomail.WithUsername(options.Username),
 		gomail.WithPassword(options.Password),
 	)
