@@ -61,12 +61,12 @@ func ListExtensions(ctx context.Context, db *gorm.DB, organizationID uuid.UUID) 
 	return listExtensionSummaries(ctx, db, "extensions.organization_id = ?", organizationID)
 }
 
-func listExtensionSummaries(ctx context.Context, db *gorm.DB, condition string, id uuid.UUID) (summaries []ExtensionSummary, err error) {
+func listExtensionSummaries(ctx context.Context, db *gorm.DB, condition string, arguments ...any) (summaries []ExtensionSummary, err error) {
 	err = db.WithContext(ctx).Table("extensions").
 		Select("extensions.id, number, owner_user_id, users.email AS owner_email, departments.name AS department_name").
 		Joins("JOIN users ON users.id = owner_user_id").
 		Joins("LEFT JOIN departments ON departments.id = coalesce(extensions.department_id, users.department_id)").
-		Where(condition, id).Order(extensionOrder).Scan(&summaries).Error
+		Where(condition, arguments...).Order(extensionOrder).Scan(&summaries).Error
 	return summaries, err
 }
 
@@ -92,24 +92,6 @@ func saveExtension(ctx context.Context, tx *gorm.DB, organization Organization, 
 		return err
 	}
 	return repairDefaultExtension(ctx, tx, extension.OwnerUserID)
-}
-
-// insertExtensions gives user the validated numbers. The first becomes the default if user has none.
-func insertExtensions(ctx context.Context, tx *gorm.DB, user *User, numbers []string) error {
-	for _, number := range numbers {
-		extension := Extension{OrganizationID: user.OrganizationID, Number: number, OwnerUserID: user.ID}
-		if err := gorm.G[Extension](tx).Create(ctx, &extension); err != nil {
-			return fmt.Errorf("insert extension %s: %w", number, err)
-		}
-		if user.DefaultExtensionID != nil {
-			continue
-		}
-		user.DefaultExtensionID = &extension.ID
-		if err := setDefaultExtension(ctx, tx, user.ID, &extension.ID); err != nil {
-			return err
-		}
-	}
-	return nil
 }
 
 // repairDefaultExtension keeps the default extension of userID among those they own.

@@ -9,15 +9,10 @@ import (
 
 	"gorm.io/gorm"
 
-	"ringwell/internal/apperror"
-	"ringwell/internal/auth"
 	"ringwell/internal/organization"
 )
 
 const outcomeFailed organization.ImportOutcome = "failed"
-
-// errDryRun rolls back the transaction of a dry run.
-var errDryRun = errors.New("dry run")
 
 type importUsersCommand struct {
 	OrganizationFlag
@@ -41,18 +36,33 @@ func (c importUsersCommand) Run(ctx context.Context, environment *Environment) e
 	if err != nil {
 		return err
 	}
-	importer := userImporter{auth: environment.Auth, tenant: tenant, shouldInvite: !c.NoInvitations, lineNumbersByEmail: map[string]int{}}
-	var results []rowResult
-	err = environment.DB.Transaction(func(tx *gorm.DB) error {
-		if results, err = importer.importRows(ctx, tx, rows); err == nil && c.DryRun {
-			return errDryRun
-		}
-		return err
-	})
-	if err != nil && !errors.Is(err, errDryRun) {
+	userImport, err := organization.StartUserImport(ctx, environment.DB, tenant, listUserFields(rows))
+	if err != nil {
 		return err
 	}
+	results := addRows(userImport, rows)
+	if !c.DryRun {
+		if err := c.saveImport(ctx, environment, tenant, userImport); err != nil {
+			return fmt.Errorf("import saved nothing: %w", err)
+		}
+	}
 	return c.printResults(environment, results)
+}
+
+func (c importUsersCommand) saveImport(
+	ctx context.Context, environment *Environment, tenant organization.Organization, userImport *organization.UserImport,
+) error {
+	return environment.DB.Transaction(func(tx *gorm.DB) error {
+		if err := userImport.Save(ctx, tx); err != nil || c.NoInvitations {
+			return err
+		}
+		for _, user := range userImport.ListNewUsers() {
+			if err := environment.Auth.EnqueueInvitation(ctx, tx, tenant, user); err != nil {
+				return err
+			}
+		}
+		return nil
+	})
 }
 
 func readUserFile(path string) ([]userRow, error) {
@@ -98,43 +108,40 @@ func (r rowResult) formatCells() []string {
 	return []string{strconv.Itoa(r.lineNumber), string(r.outcome), r.email, r.details}
 }
 
-type userImporter struct {
-	auth               *auth.Service
-	tenant             organization.Organization
-	shouldInvite       bool
-	lineNumbersByEmail map[string]int
-}
-
-func (i userImporter) importRows(ctx context.Context, tx *gorm.DB, rows []userRow) ([]rowResult, error) {
-	results := make([]rowResult, len(rows))
+func listUserFields(rows []userRow) []organization.UserFields {
+	fields := make([]organization.UserFields, len(rows))
 	for index, row := range rows {
-		result, err := i.importRow(ctx, tx, row)
-		if err != nil {
-			return nil, fmt.Errorf("import stopped at line %d and saved nothing: %w", row.lineNumber, err)
-		}
-		results[index] = result
+		fields[index] = row.fields
 	}
-	return results, nil
+	return fields
 }
 
-// importRow reports a fault of the row in the result, and returns an error only for a fault of the database.
-func (i userImporter) importRow(ctx context.Context, tx *gorm.DB, row userRow) (rowResult, error) {
+func addRows(userImport *organization.UserImport, rows []userRow) []rowResult {
+	results := make([]rowResult, len(rows))
+	lineNumbersByEmail := map[string]int{}
+	for index, row := range rows {
+		email := organization.NormalizeEmail(row.fields.Email)
+		if firstLineNumber, isDuplicate := lineNumbersByEmail[email]; isDuplicate && row.err == nil {
+			row.err = fmt.Errorf("email repeats line %d", firstLineNumber)
+		}
+		results[index] = addRow(userImport, row)
+		if results[index].outcome != outcomeFailed {
+			lineNumbersByEmail[email] = row.lineNumber
+		}
+	}
+	return results
+}
+
+func addRow(userImport *organization.UserImport, row userRow) rowResult {
 	if row.err != nil {
-		return buildFailure(row, row.err.Error()), nil
+		return buildFailure(row, row.err.Error())
 	}
-	if firstLineNumber, isDuplicate := i.lineNumbersByEmail[organization.NormalizeEmail(row.fields.Email)]; isDuplicate {
-		return buildFailure(row, fmt.Sprintf("email repeats line %d", firstLineNumber)), nil
+	user, outcome, err := userImport.Add(row.fields)
+	if err != nil {
+		return buildFailure(row, err.Error())
 	}
-	user, outcome, err := organization.ImportUser(ctx, tx, i.tenant, row.fields)
-	if rowErr, isRowError := errors.AsType[*apperror.Error](err); isRowError {
-		return buildFailure(row, rowErr.Message), nil
-	}
-	if err == nil && outcome == organization.OutcomeCreated && i.shouldInvite {
-		err = i.auth.EnqueueInvitation(ctx, tx, i.tenant, user)
-	}
-	i.lineNumbersByEmail[user.Email] = row.lineNumber
 	details := fmt.Sprintf("%s, extensions %s, department %q", user.Name, formatList(row.fields.ExtensionNumbers), row.fields.DepartmentName)
-	return rowResult{lineNumber: row.lineNumber, outcome: outcome, email: user.Email, details: details}, err
+	return rowResult{lineNumber: row.lineNumber, outcome: outcome, email: user.Email, details: details}
 }
 
 // buildFailure quotes the address, which is unvalidated and could hold terminal control characters.

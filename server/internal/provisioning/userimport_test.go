@@ -1,6 +1,7 @@
 package provisioning_test
 
 import (
+	"fmt"
 	"os"
 	"path/filepath"
 	"strings"
@@ -54,6 +55,37 @@ func TestImport_CreatesUsersWithTheirDepartmentAndExtensions(t *testing.T) {
 	s.mustRun(s.writeCSV(csvHeader + zoeRow))
 
 	require.Equal(t, []string{"Zoë Ng | zoe@northwind.example | Sales | 203,305 | active"}, s.listRows("user list"))
+}
+
+func TestImport_MakesTheFirstExtensionTheDefault(t *testing.T) {
+	s := startShell(t)
+
+	s.mustRun(s.writeCSV(csvHeader + "Zoë Ng,zoe@northwind.example,Sales,305 203"))
+
+	var defaultNumbers []string
+	require.NoError(t, s.DB.Table("users").Joins("JOIN extensions ON extensions.id = default_extension_id").Pluck("number", &defaultNumbers).Error)
+	require.Equal(t, []string{"305"}, defaultNumbers)
+}
+
+func TestImport_CreatesOneDepartmentForNamesThatDifferInCase(t *testing.T) {
+	s := startShell(t)
+
+	s.mustRun(s.writeCSV(csvHeader + zoeRow + "Al Ng,al@northwind.example,SALES,204"))
+
+	require.Equal(t, []string{"Sales | 2"}, s.listRows("department list"))
+}
+
+func TestImport_SavesMoreRowsThanOneStatementHolds(t *testing.T) {
+	const rowCount = 1001
+	s := startShell(t)
+	rows := make([]string, rowCount)
+	for index := range rows {
+		rows[index] = fmt.Sprintf("User,user%d@northwind.example,Sales,%d", index, 20_000+index)
+	}
+
+	s.mustRun(s.writeCSV(csvHeader+strings.Join(rows, "\n")) + " --no-invitations")
+
+	require.Len(t, s.listRows("extension list"), rowCount)
 }
 
 func TestImport_DryRunSavesNothing(t *testing.T) {
