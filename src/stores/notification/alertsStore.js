@@ -16,6 +16,7 @@ export const createAlertsStore = context =>
     const {cache, services, session, socket, stores, onDispose} = context;
     const {notifier, errorReporter} = services;
     let badgeCount = null;
+    let isDisposed = false;
 
     const saveTargets = targetsById => {
       set({targetsById});
@@ -55,6 +56,7 @@ export const createAlertsStore = context =>
       const {name} = getParty(stores, region, notification.sender);
       const alert = describeAlert(notification, name);
       if (
+        isDisposed ||
         isTargetSeen(alert.target, stores) ||
         isTargetOnScreen(alert.target, context)
       ) {
@@ -73,6 +75,7 @@ export const createAlertsStore = context =>
     );
 
     onDispose(() => {
+      isDisposed = true;
       cancelAlerts(() => true);
       setBadgeCount(0);
     });

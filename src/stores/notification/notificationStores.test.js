@@ -81,6 +81,18 @@ const startStores = async ({isActive = false, storage} = {}) => {
 };
 
 describe('alerts', () => {
+  test('shows nothing from a catch-up that ends after sign-out', async () => {
+    const app = await startStores();
+    app.api.notifications.listMissed.mockImplementation(async () => {
+      app.dispose();
+      return {notifications: [MESSAGE], checkedAt: CHECKED_AT};
+    });
+
+    await app.synchronize();
+
+    expect(app.listAlerts()).toEqual([]);
+  });
+
   test('shows a message under its sender’s name', async () => {
     const app = await startStores();
 
