@@ -5,6 +5,10 @@ const createTokenStorage = key => ({
   readToken: async () => localStorage.getItem(key),
   writeToken: async token => localStorage.setItem(key, token),
   removeToken: async () => localStorage.removeItem(key),
+  readPendingSignOuts: async () =>
+    JSON.parse(localStorage.getItem(`${key}:signOuts`)) ?? [],
+  writePendingSignOuts: async signOuts =>
+    localStorage.setItem(`${key}:signOuts`, JSON.stringify(signOuts)),
 });
 
 export const createAccountServices = ({phoneId, serverUrl}) => ({

@@ -1,3 +1,6 @@
+import noop from 'lodash/noop';
+import {createClient} from '../createClient';
+
 /** @typedef {import('../schema').components['schemas']} Schemas */
 
 export const createSessionApi = client => ({
@@ -41,14 +44,14 @@ export const createSessionApi = client => ({
   /** @returns {Promise<Schemas['SignInResult']>} */
   renewSession: async () => (await client.post('/auth/renew')).data,
 
-  /** Takes the token because the app has already discarded it. A refusal is not an error. */
-  signOut: async token =>
-    (
-      await client.post('/auth/logout', undefined, {
-        headers: {Authorization: `Bearer ${token}`},
-        validateStatus: null,
-      })
-    ).data,
+  /** Revokes the session of credentials, {serverUrl, token}, whoever is signed in by now. */
+  signOut: async credentials => {
+    const endedSessionClient = createClient({
+      getCredentials: () => credentials,
+      onSessionRejected: noop,
+    });
+    return (await endedSessionClient.post('/auth/logout')).data;
+  },
 
   /**
    * @param {Schemas['UserUpdate']} changes

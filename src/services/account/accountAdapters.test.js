@@ -31,6 +31,10 @@ test('reads an empty keychain as no token', async () => {
   expect(await tokenStorage.readToken()).toBeNull();
 });
 
+test('reads an empty keychain as no pending sign-outs', async () => {
+  expect(await tokenStorage.readPendingSignOuts()).toEqual([]);
+});
+
 test('stores the token where a locked phone can read it', async () => {
   await tokenStorage.writeToken('token');
 

@@ -5,6 +5,7 @@ import {ApiError} from '../../api/ApiError';
 import {parseServerUrl} from '../../utils/account/serverUrl';
 import {createSessionPersistence} from './sessionPersistence';
 import {createSignInActions} from './signInActions';
+import {createSignOutQueue} from './signOutQueue';
 
 /**
  * Holds who is signed in, and opens and closes that user's scope.
@@ -23,6 +24,7 @@ export const createSessionStore = ({
   createStore((set, get) => {
     const {reportError} = services.errorReporter;
     const persistence = createSessionPersistence(services);
+    const {enqueueSignOut} = createSignOutQueue({sessionApi, services});
     let scope = null;
     let scopeClosing = null;
     let isStarting = false;
@@ -130,8 +132,10 @@ export const createSessionStore = ({
     /** Erases the user's data without waiting for the server, so it also works offline. */
     const signOut = async () => {
       if (scope) {
-        sessionApi.signOut(get().token).catch(reportError);
-        await closeScope({keepOutbox: false, notice: null});
+        await Promise.all([
+          enqueueSignOut(pick(get(), ['serverUrl', 'token'])),
+          closeScope({keepOutbox: false, notice: null}),
+        ]);
       }
     };
 

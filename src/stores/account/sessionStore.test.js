@@ -10,6 +10,7 @@ const NETWORK_ERROR = new ApiError({code: 'network_error'});
 
 const createServices = () => {
   let storedToken = null;
+  let pendingSignOuts = [];
   return createFakeServices({
     device: {platform: 'ios', name: 'iPhone'},
     fileSystem: {
@@ -24,6 +25,8 @@ const createServices = () => {
       readToken: jest.fn(async () => storedToken),
       writeToken: async token => (storedToken = token),
       removeToken: async () => (storedToken = null),
+      readPendingSignOuts: async () => pendingSignOuts,
+      writePendingSignOuts: async signOuts => (pendingSignOuts = signOuts),
     },
   });
 };
@@ -201,6 +204,52 @@ describe('signing out', () => {
 
     expect(await getBensCache(app).listKeys()).toEqual([]);
     expect(app.services.fileSystem.deleteOutboxFiles).toHaveBeenCalled();
+  });
+});
+
+describe('after an offline sign-out', () => {
+  const signOutAndRelaunch = async () => {
+    const app = await launchSignedIn();
+    app.sessionApi.signOut.mockRejectedValue(NETWORK_ERROR);
+    await app.signOut();
+    return launchApp(app.services);
+  };
+
+  const reconnect = ({services}) =>
+    services.connectivity.subscribe.mock.lastCall[0]({isConnected: true});
+
+  test('revokes that session, not the next user’s, when the network returns', async () => {
+    const app = await signOutAndRelaunch();
+    app.sessionApi.signInWithPassword.mockResolvedValue(MEI);
+    await app.signIn({});
+
+    await reconnect(app);
+
+    expect(app.sessionApi.signOut.mock.calls).toEqual([
+      [{serverUrl: 'https://ringwell.test', token: BEN.token}],
+    ]);
+  });
+
+  test('erases the token once the server has revoked it', async () => {
+    const app = await signOutAndRelaunch();
+
+    await reconnect(app);
+
+    expect(await app.services.tokenStorage.readPendingSignOuts()).toEqual([]);
+  });
+
+  test.each([
+    ['unauthorized', 0],
+    ['server_unavailable', 1],
+  ])('after the error %s, keeps %i tokens', async (code, expectedCount) => {
+    const app = await signOutAndRelaunch();
+    app.sessionApi.signOut.mockRejectedValue(new ApiError({code}));
+
+    await reconnect(app);
+
+    expect(await app.services.tokenStorage.readPendingSignOuts()).toHaveLength(
+      expectedCount,
+    );
   });
 });
 
