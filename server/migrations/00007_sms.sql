@@ -25,7 +25,8 @@ CREATE TABLE text_submissions (
 CREATE INDEX text_submissions_pending_idx ON text_submissions (protocol, id) WHERE next_attempt_at IS NOT NULL;
 CREATE INDEX text_submissions_predecessors_idx ON text_submissions (company_number, id) WHERE next_attempt_at IS NOT NULL;
 CREATE INDEX text_submissions_message_id_idx ON text_submissions (message_id);
-CREATE INDEX text_submissions_carrier_message_ids_idx ON text_submissions USING gin (carrier_message_ids);
+-- Every receipt reads this index, and would also scan its whole pending list.
+CREATE INDEX text_submissions_carrier_message_ids_idx ON text_submissions USING gin (carrier_message_ids) WITH (fastupdate = off);
 
 -- Final outcomes from the carrier. One may arrive before the response that tells us its carrier_message_id.
 CREATE TABLE text_receipts (

@@ -4,7 +4,6 @@ package realtime
 import (
 	"context"
 	"log/slog"
-	"maps"
 	"slices"
 	"sync"
 	"time"
@@ -50,7 +49,7 @@ func NewHub(bus *events.Bus, logger *slog.Logger, observeFrame func(frameType st
 	}
 	events.Deliveries.Subscribe(bus, hub.Deliver)
 	events.SessionsEnded.Subscribe(bus, hub.closeSessions)
-	events.Interrupted.Subscribe(bus, func(struct{}) { hub.RequestResync(hub.ListUserIDs()) })
+	events.Interrupted.Subscribe(bus, func(struct{}) { hub.requestResync() })
 	return hub
 }
 
@@ -83,16 +82,12 @@ func deliverTo(sockets []*Socket, delivery events.Delivery) {
 	}
 }
 
-// RequestResync asks the devices of userIDs that are connected to this node to catch up.
-func (h *Hub) RequestResync(userIDs []uuid.UUID) {
-	h.Deliver(events.Delivery{UserIDs: userIDs, Frame: []byte(resyncFrame)})
-}
-
-// ListUserIDs returns the users who have a socket on this node.
-func (h *Hub) ListUserIDs() []uuid.UUID {
-	h.mutex.RLock()
-	defer h.mutex.RUnlock()
-	return slices.Collect(maps.Keys(h.socketsByUser))
+// requestResync asks every device that is connected to this node to catch up.
+func (h *Hub) requestResync() {
+	frame := []byte(resyncFrame)
+	for _, socket := range h.listSockets() {
+		socket.enqueue(frame)
+	}
 }
 
 // ListActors returns the actor of each socket on this node.

@@ -155,13 +155,20 @@ func TestFrameAtTheLimit_IsHandled(t *testing.T) {
 	require.NotEmpty(t, testutil.Receive[string](t, socket, "echo"))
 }
 
-func TestOversizedFrame_NamesTheLimitAndClosesOnlyItsSocket(t *testing.T) {
+func TestOversizedFrame_NamesTheLimit(t *testing.T) {
+	socket := startNode(t).connect(t, benPhone)
+
+	socket.SendRaw(t, buildEchoFrame(realtime.MaxFrameBytes+1))
+
+	require.Contains(t, testutil.Receive[apitypes.Error](t, socket, "error").Message, "131072 bytes")
+}
+
+func TestOversizedFrame_ClosesOnlyItsSocket(t *testing.T) {
 	n := startNode(t)
 	socket, other := n.connect(t, benPhone), n.connect(t, benTablet)
 
 	socket.SendRaw(t, buildEchoFrame(realtime.MaxFrameBytes+1))
 
-	require.Contains(t, testutil.Receive[apitypes.Error](t, socket, "error").Message, "131072 bytes")
 	require.Equal(t, websocket.CloseMessageTooBig, socket.WaitForClose(t))
 	require.Empty(t, other.Drain(t))
 }
@@ -219,15 +226,23 @@ func TestInterruptedBus_AsksEveryClientToResynchronize(t *testing.T) {
 	require.Len(t, socket.Drain(t, "resync"), 1)
 }
 
-func TestClose_TellsClientsToReconnectAndWaitsForDisconnectHooks(t *testing.T) {
-	var disconnectCount atomic.Int32
-	n := startNode(t, func(hub *realtime.Hub) {
-		hub.OnDisconnect(func(context.Context, auth.Actor) { disconnectCount.Add(1) })
-	})
+func TestClose_TellsClientsToReconnect(t *testing.T) {
+	n := startNode(t)
 	socket := n.connect(t, benPhone)
 
 	n.Close()
 
-	require.EqualValues(t, 1, disconnectCount.Load())
 	require.Equal(t, websocket.CloseServiceRestart, socket.WaitForClose(t))
+}
+
+func TestClose_WaitsForDisconnectHooks(t *testing.T) {
+	var disconnectCount atomic.Int32
+	n := startNode(t, func(hub *realtime.Hub) {
+		hub.OnDisconnect(func(context.Context, auth.Actor) { disconnectCount.Add(1) })
+	})
+	n.connect(t, benPhone)
+
+	n.Close()
+
+	require.EqualValues(t, 1, disconnectCount.Load())
 }

@@ -31,8 +31,8 @@ const (
 	maxRetryDelay = time.Minute
 )
 
-// office is a server with one user, to whom the company number routes.
-type office struct {
+// fixture is a server with one user, to whom the company number routes.
+type fixture struct {
 	*testutil.Server
 	t             testing.TB
 	carrier       *textcarrier.Carrier
@@ -41,118 +41,118 @@ type office struct {
 	companyNumber string
 }
 
-// startOffice returns an office that is bound to a stand-in carrier.
-func startOffice(t testing.TB, options ...testutil.Option) *office {
+// startFixture returns a fixture that is bound to a stand-in carrier.
+func startFixture(t testing.TB, options ...testutil.Option) *fixture {
 	t.Helper()
 	carrier, err := textcarrier.Start(slog.New(slog.DiscardHandler))
 	require.NoError(t, err)
 	t.Cleanup(carrier.Close)
 	configure := func(setup *testutil.Setup) { carrier.Configure(&setup.Config.SMSConfig) }
-	o := startOfficeWithoutCarrier(t, append([]testutil.Option{configure}, options...)...)
-	o.carrier = carrier
-	o.waitForLink()
-	return o
+	f := startFixtureWithoutCarrier(t, append([]testutil.Option{configure}, options...)...)
+	f.carrier = carrier
+	f.waitForLink()
+	return f
 }
 
-func startOfficeWithoutCarrier(t testing.TB, options ...testutil.Option) *office {
+func startFixtureWithoutCarrier(t testing.TB, options ...testutil.Option) *fixture {
 	t.Helper()
 	server := testutil.StartServer(t, options...)
 	accounts := accounttest.CreateOrganization(t, server.DB, 1)
 	user := accounts.Users[0]
-	return &office{Server: server, t: t, user: user, client: server.SignIn(t, user), companyNumber: accounts.AddCompanyNumber(t, user).E164}
+	return &fixture{Server: server, t: t, user: user, client: server.SignIn(t, user), companyNumber: accounts.AddCompanyNumber(t, user).E164}
 }
 
 func withoutMMS(setup *testutil.Setup) {
 	setup.Config.MM4RelayAddress = ""
 }
 
-func (o *office) waitForLink() {
-	if o.MM4Address != nil {
-		o.carrier.SetServerMM4Address(o.MM4Address.String())
+func (f *fixture) waitForLink() {
+	if f.MM4Address != nil {
+		f.carrier.SetServerMM4Address(f.MM4Address.String())
 	}
-	testutil.WaitUntil(o.t, "the SMPP link is up", o.SMS.IsBound)
+	testutil.WaitUntil(f.t, "the SMPP link is up", f.SMS.IsBound)
 }
 
-func (o *office) restart() {
-	o.Restart(o.t)
-	o.waitForLink()
+func (f *fixture) restart() {
+	f.Restart(f.t)
+	f.waitForLink()
 }
 
 // beginOutage returns when the link has failed and waits for its first retry.
-func (o *office) beginOutage() {
-	o.carrier.SetDown(true)
-	testutil.WaitUntil(o.t, "the link waits to reconnect", func() bool { return !o.SMS.IsBound() && o.FakeClock.HasTimer(time.Second) })
+func (f *fixture) beginOutage() {
+	f.carrier.SetDown(true)
+	testutil.WaitUntil(f.t, "the link waits to reconnect", func() bool { return !f.SMS.IsBound() && f.FakeClock.HasTimer(time.Second) })
 }
 
-func (o *office) endOutage() {
-	o.carrier.SetDown(false)
-	testutil.WaitUntil(o.t, "the link is up again", func() bool {
-		o.FakeClock.Advance(time.Second)
-		return o.SMS.IsBound()
+func (f *fixture) endOutage() {
+	f.carrier.SetDown(false)
+	testutil.WaitUntil(f.t, "the link is up again", func() bool {
+		f.FakeClock.Advance(time.Second)
+		return f.SMS.IsBound()
 	})
-	o.runOutboxAfter(maxRetryDelay)
+	f.runOutboxAfter(maxRetryDelay)
 }
 
 // runOutbox returns when every due row has had its attempt.
-func (o *office) runOutbox() {
-	require.NoError(o.t, o.Jobs.RunNow(o.t.Context(), app.SubmitSMSJob))
-	if o.Config.IsMMSEnabled() {
-		require.NoError(o.t, o.Jobs.RunNow(o.t.Context(), app.SubmitMMSJob))
+func (f *fixture) runOutbox() {
+	require.NoError(f.t, f.Jobs.RunNow(f.t.Context(), app.SubmitSMSJob))
+	if f.Config.IsMMSEnabled() {
+		require.NoError(f.t, f.Jobs.RunNow(f.t.Context(), app.SubmitMMSJob))
 	}
 }
 
-func (o *office) runOutboxAfter(delay time.Duration) {
-	o.runOutbox()
-	o.FakeClock.Advance(delay)
-	o.runOutbox()
+func (f *fixture) runOutboxAfter(delay time.Duration) {
+	f.runOutbox()
+	f.FakeClock.Advance(delay)
+	f.runOutbox()
 }
 
-func (o *office) sweepAfter(delay time.Duration) {
-	o.runOutbox()
-	o.FakeClock.Advance(delay)
-	require.NoError(o.t, o.Jobs.RunNow(o.t.Context(), app.SweepTextsJob))
+func (f *fixture) sweepAfter(delay time.Duration) {
+	f.runOutbox()
+	f.FakeClock.Advance(delay)
+	require.NoError(f.t, f.Jobs.RunNow(f.t.Context(), app.SweepTextsJob))
 }
 
-func (o *office) openThread(numbers ...string) uuid.UUID {
-	request := apitypes.OpenSmsConversationRequest{CompanyNumber: o.companyNumber, ExternalNumbers: numbers}
-	return testutil.Decode[apitypes.Conversation](o.t, o.client.Post(o.t, "/conversations/sms", request), http.StatusOK).ID
+func (f *fixture) openThread(numbers ...string) uuid.UUID {
+	request := apitypes.OpenSmsConversationRequest{CompanyNumber: f.companyNumber, ExternalNumbers: numbers}
+	return testutil.Decode[apitypes.Conversation](f.t, f.client.Post(f.t, "/conversations/sms", request), http.StatusOK).ID
 }
 
-func (o *office) buildText(body string, numbers ...string) apitypes.SendMessageRequest {
-	return apitypes.SendMessageRequest{ConversationID: o.openThread(numbers...), ClientID: uuid.New(), Kind: apitypes.MessageKindText, Body: body}
+func (f *fixture) buildText(body string, numbers ...string) apitypes.SendMessageRequest {
+	return apitypes.SendMessageRequest{ConversationID: f.openThread(numbers...), ClientID: uuid.New(), Kind: apitypes.MessageKindText, Body: body}
 }
 
-func (o *office) send(request apitypes.SendMessageRequest) apitypes.Message {
-	return testutil.Decode[apitypes.Message](o.t, o.client.Post(o.t, "/messages", request), http.StatusOK)
+func (f *fixture) send(request apitypes.SendMessageRequest) apitypes.Message {
+	return testutil.Decode[apitypes.Message](f.t, f.client.Post(f.t, "/messages", request), http.StatusOK)
 }
 
 // sendText returns after the text's first attempt.
-func (o *office) sendText(body string, numbers ...string) apitypes.Message {
-	message := o.send(o.buildText(body, numbers...))
-	o.runOutbox()
+func (f *fixture) sendText(body string, numbers ...string) apitypes.Message {
+	message := f.send(f.buildText(body, numbers...))
+	f.runOutbox()
 	return message
 }
 
-func (o *office) sendPicture(content []byte, numbers ...string) apitypes.Message {
-	file, err := o.Files.Store(o.t.Context(), files.Upload{
-		OrganizationID: o.user.OrganizationID, UploaderID: &o.user.ID, Name: "site.png", Content: bytes.NewReader(content),
+func (f *fixture) sendPicture(content []byte, numbers ...string) apitypes.Message {
+	file, err := f.Files.Store(f.t.Context(), files.Upload{
+		OrganizationID: f.user.OrganizationID, UploaderID: &f.user.ID, Name: "site.png", Content: bytes.NewReader(content),
 	})
-	require.NoError(o.t, err)
-	request := o.buildText("", numbers...)
+	require.NoError(f.t, err)
+	request := f.buildText("", numbers...)
 	request.Kind, request.AttachmentKeys = apitypes.MessageKindImage, []uuid.UUID{file.ID}
-	message := o.send(request)
-	o.runOutbox()
+	message := f.send(request)
+	f.runOutbox()
 	return message
 }
 
-func (o *office) resend(message apitypes.Message) {
-	o.client.Post(o.t, "/messages/"+message.ID.String()+"/resend", nil).RequireStatus(o.t, http.StatusOK)
-	o.runOutbox()
+func (f *fixture) resend(message apitypes.Message) {
+	f.client.Post(f.t, "/messages/"+message.ID.String()+"/resend", nil).RequireStatus(f.t, http.StatusOK)
+	f.runOutbox()
 }
 
 // getDelivery returns the status for number, followed by ": " and the reason if there is one.
-func (o *office) getDelivery(message apitypes.Message, number string) string {
-	current := testutil.Decode[apitypes.Message](o.t, o.client.Get(o.t, "/messages/"+message.ID.String()), http.StatusOK)
+func (f *fixture) getDelivery(message apitypes.Message, number string) string {
+	current := testutil.Decode[apitypes.Message](f.t, f.client.Get(f.t, "/messages/"+message.ID.String()), http.StatusOK)
 	for _, delivery := range current.Deliveries {
 		if delivery.E164 == number && delivery.Reason != "" {
 			return string(delivery.Status) + ": " + delivery.Reason
@@ -163,14 +163,14 @@ func (o *office) getDelivery(message apitypes.Message, number string) string {
 	return ""
 }
 
-func (o *office) waitForDelivery(message apitypes.Message, number, expected string) {
-	o.t.Helper()
-	testutil.WaitUntil(o.t, "the delivery is "+expected, func() bool { return o.getDelivery(message, number) == expected })
+func (f *fixture) waitForDelivery(message apitypes.Message, number, expected string) {
+	f.t.Helper()
+	testutil.WaitUntil(f.t, "the delivery is "+expected, func() bool { return f.getDelivery(message, number) == expected })
 }
 
 // listCarrierBodies returns what the carrier took for delivery to number.
-func (o *office) listCarrierBodies(number string) (bodies []string) {
-	for _, text := range o.carrier.ListTexts(number) {
+func (f *fixture) listCarrierBodies(number string) (bodies []string) {
+	for _, text := range f.carrier.ListTexts(number) {
 		if !text.IsFromCustomer {
 			bodies = append(bodies, text.Body)
 		}
@@ -178,9 +178,9 @@ func (o *office) listCarrierBodies(number string) (bodies []string) {
 	return bodies
 }
 
-func (o *office) listCustomerMessages(numbers ...string) (messages []apitypes.Message) {
-	response := o.client.Get(o.t, "/conversations/"+o.openThread(numbers...).String()+"/messages")
-	for _, message := range testutil.Decode[apitypes.MessagePage](o.t, response, http.StatusOK).Messages {
+func (f *fixture) listCustomerMessages(numbers ...string) (messages []apitypes.Message) {
+	response := f.client.Get(f.t, "/conversations/"+f.openThread(numbers...).String()+"/messages")
+	for _, message := range testutil.Decode[apitypes.MessagePage](f.t, response, http.StatusOK).Messages {
 		if message.Kind != apitypes.MessageKindSystem && len(message.Deliveries) == 0 {
 			messages = append(messages, message)
 		}
@@ -188,27 +188,27 @@ func (o *office) listCustomerMessages(numbers ...string) (messages []apitypes.Me
 	return messages
 }
 
-func (o *office) listCustomerBodies(numbers ...string) (bodies []string) {
-	for _, message := range o.listCustomerMessages(numbers...) {
+func (f *fixture) listCustomerBodies(numbers ...string) (bodies []string) {
+	for _, message := range f.listCustomerMessages(numbers...) {
 		bodies = append(bodies, message.Body)
 	}
 	return bodies
 }
 
-func (o *office) receiveText(from, body string) {
-	require.NoError(o.t, o.carrier.SendText(o.t.Context(), textcarrier.Text{From: from, To: []string{o.companyNumber}, Body: body}))
+func (f *fixture) receiveText(from, body string) {
+	require.NoError(f.t, f.carrier.SendText(f.t.Context(), textcarrier.Text{From: from, To: []string{f.companyNumber}, Body: body}))
 }
 
-func (o *office) buildDeliveries(body string) []*pdu.DeliverSM {
+func (f *fixture) buildDeliveries(body string) []*pdu.DeliverSM {
 	const reference = 7
-	deliveries, err := textcarrier.NewDeliveries(dana, o.companyNumber, body, reference)
-	require.NoError(o.t, err)
+	deliveries, err := textcarrier.NewDeliveries(dana, f.companyNumber, body, reference)
+	require.NoError(f.t, err)
 	return deliveries
 }
 
-func (o *office) deliver(deliveries ...*pdu.DeliverSM) {
+func (f *fixture) deliver(deliveries ...*pdu.DeliverSM) {
 	for _, delivery := range deliveries {
-		require.NoError(o.t, o.carrier.SendPDU(o.t.Context(), smpp.Encode(delivery)))
+		require.NoError(f.t, f.carrier.SendPDU(f.t.Context(), smpp.Encode(delivery)))
 	}
 }
 

@@ -57,19 +57,19 @@ func TestInteropSMPP_ExchangesTextsAndReceiptsWithNetSMPP(t *testing.T) {
 	} {
 		t.Run(name, func(t *testing.T) {
 			smsc := startPeer(t, "perl", "testdata/smsc.pl")
-			o := startOfficeWithoutCarrier(t, func(setup *testutil.Setup) {
+			f := startFixtureWithoutCarrier(t, func(setup *testutil.Setup) {
 				settings := &setup.Config.SMSConfig
 				settings.SMPPAddress, settings.SMPPSystemID, settings.SMPPPassword, settings.SMPPUsesTLS = smsc.address, "ringwell", "secret", false
 			})
 
-			message := o.sendText(expected.Text, dana)
+			message := f.sendText(expected.Text, dana)
 
 			var actual submission
 			require.NoError(t, smsc.output.Decode(&actual))
 			require.Equal(t, expected, actual)
-			o.waitForDelivery(message, dana, "delivered")
-			testutil.WaitUntil(t, "the echo arrives", func() bool { return len(o.listCustomerBodies(dana)) > 0 })
-			require.Equal(t, []string{expected.Text}, o.listCustomerBodies(dana))
+			f.waitForDelivery(message, dana, "delivered")
+			testutil.WaitUntil(t, "the echo arrives", func() bool { return len(f.listCustomerBodies(dana)) > 0 })
+			require.Equal(t, []string{expected.Text}, f.listCustomerBodies(dana))
 		})
 	}
 }
@@ -78,16 +78,16 @@ func TestInteropMM4_ExchangesAGroupPictureWithAiosmtpdOverSTARTTLS(t *testing.T)
 	certificateFile := testutil.WriteCertificate(t)
 	// Debian installs aiosmtpd for its own interpreter, which need not be the first on PATH.
 	mmsc := startPeer(t, cmp.Or(os.Getenv("PYTHON"), "/usr/bin/python3"), "testdata/mmsc.py", certificateFile)
-	o := startOffice(t, func(setup *testutil.Setup) {
+	f := startFixture(t, func(setup *testutil.Setup) {
 		settings := &setup.Config.SMSConfig
 		settings.MM4RelayAddress, settings.MM4UsesTLS, settings.SMSCarrierCAFile = mmsc.address, true, certificateFile
 		settings.MM4CertificateFile, settings.MM4KeyFile = certificateFile, certificateFile
 	})
-	_, err := fmt.Fprintln(mmsc.input, o.MM4Address.(*net.TCPAddr).Port)
+	_, err := fmt.Fprintln(mmsc.input, f.MM4Address.(*net.TCPAddr).Port)
 	require.NoError(t, err)
 	picture := createNoisePicture(t, 40, 30)
 
-	message := o.sendPicture(picture, dana, luis)
+	message := f.sendPicture(picture, dana, luis)
 
 	type mail struct {
 		MessageType, From string
@@ -97,10 +97,10 @@ func TestInteropMM4_ExchangesAGroupPictureWithAiosmtpdOverSTARTTLS(t *testing.T)
 	var actual mail
 	require.NoError(t, mmsc.output.Decode(&actual))
 	expectedRecipients := []string{dana + "/TYPE=PLMN@carrier.test", luis + "/TYPE=PLMN@carrier.test"}
-	require.Equal(t, mail{"MM4_forward.REQ", o.companyNumber + "/TYPE=PLMN@ringwell.test", expectedRecipients, picture}, actual)
-	require.Equal(t, []string{"delivered", "delivered"}, []string{o.getDelivery(message, dana), o.getDelivery(message, luis)})
-	replies := o.listCustomerMessages(dana, luis)
+	require.Equal(t, mail{"MM4_forward.REQ", f.companyNumber + "/TYPE=PLMN@ringwell.test", expectedRecipients, picture}, actual)
+	require.Equal(t, []string{"delivered", "delivered"}, []string{f.getDelivery(message, dana), f.getDelivery(message, luis)})
+	replies := f.listCustomerMessages(dana, luis)
 	require.Len(t, replies, 2)
-	require.Equal(t, picture, o.client.Get(t, "/files/"+replies[0].AttachmentKeys[0].String()).Body)
+	require.Equal(t, picture, f.client.Get(t, "/files/"+replies[0].AttachmentKeys[0].String()).Body)
 	require.Equal(t, "Très bien, à demain", replies[1].Body)
 }

@@ -21,14 +21,10 @@ func (s *Service) submitMultimedia(ctx context.Context, row *submission) error {
 		return s.finish(ctx, row, outcomeQueued)
 	}
 	message, err := s.buildForwardRequest(ctx, row)
-	if errors.Is(err, errPictureUnusable) {
-		s.Logger.Warn("MMS picture is unusable", "messageId", row.MessageID, "error", err)
-		return s.finish(ctx, row, newFailure(reasonTooLarge))
+	if err != nil {
+		return s.handlePictureError(ctx, row, err)
 	}
-	var refused []string
-	if err == nil {
-		refused, err = s.MM4.Send(ctx, message, recipients, func() error { return s.markSubmitting(ctx, row) })
-	}
+	refused, err := s.MM4.Send(ctx, message, recipients, func() error { return s.markSubmitting(ctx, row) })
 	for _, recipient := range refused {
 		if err := s.failRecipient(ctx, row, recipient, reasonInvalidNumber); err != nil {
 			return err
@@ -38,6 +34,15 @@ func (s *Service) submitMultimedia(ctx context.Context, row *submission) error {
 		return s.handleSendError(ctx, row, err)
 	}
 	return s.finish(ctx, row, outcomeSent)
+}
+
+// handlePictureError never postpones row, since that would delay its recipients' later MMS for up to queueTimeout.
+func (s *Service) handlePictureError(ctx context.Context, row *submission, err error) error {
+	s.Logger.Warn("load MMS picture", "messageId", row.MessageID, "error", err)
+	if errors.Is(err, errPictureTooLarge) {
+		return s.finish(ctx, row, newFailure(reasonTooLarge))
+	}
+	return s.finish(ctx, row, newFailure(reasonUnknown))
 }
 
 func (s *Service) handleSendError(ctx context.Context, row *submission, err error) error {

@@ -55,6 +55,10 @@ func (submission) TableName() string {
 	return "text_submissions"
 }
 
+func (row *submission) isAcceptedBySMSC() bool {
+	return row.Protocol == protocolSMPP && len(row.CarrierMessageIDs) == row.SegmentCount
+}
+
 // EnqueueText implements chat.TextCarrier. Without MM4, each member of a group gets a separate SMS.
 func (s *Service) EnqueueText(ctx context.Context, tx *gorm.DB, text chat.OutboundText) error {
 	thread, err := gorm.G[chat.Conversation](tx).Select("external_numbers").Where("id = ?", text.ConversationID).Take(ctx)
@@ -92,62 +96,6 @@ func (s *Service) CountQueued(ctx context.Context) (int64, error) {
 func MarkQueuedUnconfirmed(ctx context.Context, db *gorm.DB) error {
 	_, err := gorm.G[submission](db).Where("next_attempt_at IS NOT NULL").Update(ctx, "is_submitting", true)
 	return err
-}
-
-// submitDue claims the due rows that scope selects, oldest first, and passes each to submit. A row waits
-// for every earlier one to the same recipient, which keeps their order across retries and nodes.
-func (s *Service) submitDue(
-	ctx context.Context, canSubmit func() bool, scope func(*gorm.DB) *gorm.DB, submit func(context.Context, *submission) error,
-) error {
-	for ctx.Err() == nil && canSubmit() {
-		// Shutdown does not interrupt a claimed row, whose outcome would then be unknown.
-		rowContext := context.WithoutCancel(ctx)
-		row, err := jobs.ClaimNext[submission](rowContext, s.DB, s.Clock.Now(), claimDuration, scope, selectFirstPerRecipient)
-		if err != nil || row == nil {
-			return err
-		}
-		switch {
-		case row.IsSubmitting:
-			err = s.finish(rowContext, row, outcomeUnconfirmed)
-		case s.Clock.Now().Sub(row.CreatedAt) >= queueTimeout && !row.isAcceptedBySMSC():
-			err = s.finish(rowContext, row, newFailure(reasonExpired))
-		default:
-			err = submit(rowContext, row)
-		}
-		if err != nil {
-			return fmt.Errorf("submit text %d: %w", row.ID, err)
-		}
-	}
-	return nil
-}
-
-func (row *submission) isAcceptedBySMSC() bool {
-	return row.Protocol == protocolSMPP && len(row.CarrierMessageIDs) == row.SegmentCount
-}
-
-// selectFirstPerRecipient uses OFFSET 0 to keep the subquery an index lookup per candidate. As a join, it
-// reads the whole backlog for each claim until the table's statistics have caught up with an outage.
-func selectFirstPerRecipient(query *gorm.DB) *gorm.DB {
-	return query.Order("id").Where(`NOT EXISTS (
-		SELECT FROM text_submissions earlier
-		WHERE earlier.next_attempt_at IS NOT NULL AND earlier.id < text_submissions.id
-			AND earlier.company_number = text_submissions.company_number AND earlier.protocol = text_submissions.protocol
-			AND earlier.recipients && text_submissions.recipients
-		OFFSET 0)`)
-}
-
-func selectProtocol(selected protocol) func(*gorm.DB) *gorm.DB {
-	return func(query *gorm.DB) *gorm.DB { return query.Where("protocol = ?", selected) }
-}
-
-// finishStaleSubmissions reports interrupted and expired rows, also while the link is down.
-func (s *Service) finishStaleSubmissions(ctx context.Context) error {
-	selectStale := func(query *gorm.DB) *gorm.DB {
-		return query.Where("is_submitting OR created_at <= ?", s.Clock.Now().Add(-queueTimeout))
-	}
-	return s.submitDue(ctx, func() bool { return true }, selectStale, func(ctx context.Context, row *submission) error {
-		return s.finish(ctx, row, outcomeSent)
-	})
 }
 
 // markSubmitting commits the intent to write a segment. A row that is claimed with this mark is never sent again.

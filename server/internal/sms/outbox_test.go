@@ -14,166 +14,166 @@ import (
 )
 
 func TestText_ReachesTheCarrierFromTheCompanyNumber(t *testing.T) {
-	o := startOffice(t)
+	f := startFixture(t)
 
-	o.sendText("Your order is ready", dana)
+	f.sendText("Your order is ready", dana)
 
-	texts := o.carrier.ListTexts(dana)
+	texts := f.carrier.ListTexts(dana)
 	require.Len(t, texts, 1)
-	require.Equal(t, []string{o.companyNumber, "Your order is ready"}, []string{texts[0].From, texts[0].Body})
+	require.Equal(t, []string{f.companyNumber, "Your order is ready"}, []string{texts[0].From, texts[0].Body})
 }
 
 func TestText_RetriedAfterARestartAWeekLaterIsSubmittedOnce(t *testing.T) {
-	o := startOffice(t)
-	request := o.buildText("See you Monday", dana)
-	first := o.send(request)
-	o.waitForDelivery(first, dana, "delivered")
-	o.restart()
-	o.sweepAfter(7*24*time.Hour + time.Minute)
+	f := startFixture(t)
+	request := f.buildText("See you Monday", dana)
+	first := f.send(request)
+	f.waitForDelivery(first, dana, "delivered")
+	f.restart()
+	f.sweepAfter(7*24*time.Hour + time.Minute)
 
-	second := o.send(request)
-	o.runOutbox()
+	second := f.send(request)
+	f.runOutbox()
 
 	require.Equal(t, first.ID, second.ID)
-	require.Equal(t, []string{"See you Monday"}, o.listCarrierBodies(dana))
+	require.Equal(t, []string{"See you Monday"}, f.listCarrierBodies(dana))
 }
 
 func TestComment_NeverReachesTheCarrier(t *testing.T) {
-	o := startOffice(t)
-	request := o.buildText("She still owes us for March", dana)
+	f := startFixture(t)
+	request := f.buildText("She still owes us for March", dana)
 	request.Kind = apitypes.MessageKindComment
 
-	o.send(request)
-	o.send(request)
-	o.runOutbox()
+	f.send(request)
+	f.send(request)
+	f.runOutbox()
 
-	require.Empty(t, o.carrier.ListTexts(dana))
+	require.Empty(t, f.carrier.ListTexts(dana))
 }
 
 func TestTextsQueuedDuringAnOutage_GoOutInOrder(t *testing.T) {
-	o := startOffice(t)
-	o.beginOutage()
+	f := startFixture(t)
+	f.beginOutage()
 	expected := []string{"First", strings.Repeat("Second ", 50) + "!", "Third"}
 	for _, body := range expected {
-		o.sendText(body, dana)
+		f.sendText(body, dana)
 	}
 
-	o.endOutage()
+	f.endOutage()
 
-	require.Equal(t, expected, o.listCarrierBodies(dana))
+	require.Equal(t, expected, f.listCarrierBodies(dana))
 }
 
 func TestTextQueuedForADay_ExpiresUnsent(t *testing.T) {
-	o := startOffice(t)
-	o.beginOutage()
-	message := o.sendText("We close in an hour", dana)
+	f := startFixture(t)
+	f.beginOutage()
+	message := f.sendText("We close in an hour", dana)
 
-	o.sweepAfter(24 * time.Hour)
-	o.endOutage()
+	f.sweepAfter(24 * time.Hour)
+	f.endOutage()
 
-	require.Equal(t, "undelivered: expired", o.getDelivery(message, dana))
-	require.Empty(t, o.listCarrierBodies(dana))
+	require.Equal(t, "undelivered: expired", f.getDelivery(message, dana))
+	require.Empty(t, f.listCarrierBodies(dana))
 }
 
 func TestThrottledText_IsRetriedBeforeLaterTextsToItsRecipient(t *testing.T) {
-	o := startOffice(t)
-	o.carrier.SetOutcome(dana, textcarrier.Throttled)
-	o.sendText("First", dana)
-	o.carrier.SetOutcome(dana, textcarrier.Delivered)
-	o.sendText("Second", dana)
+	f := startFixture(t)
+	f.carrier.SetOutcome(dana, textcarrier.Throttled)
+	f.sendText("First", dana)
+	f.carrier.SetOutcome(dana, textcarrier.Delivered)
+	f.sendText("Second", dana)
 
-	o.runOutboxAfter(maxRetryDelay)
+	f.runOutboxAfter(maxRetryDelay)
 
-	require.Equal(t, []string{"First", "Second"}, o.listCarrierBodies(dana))
+	require.Equal(t, []string{"First", "Second"}, f.listCarrierBodies(dana))
 }
 
 func TestPostponedText_DoesNotDelayOtherRecipients(t *testing.T) {
-	o := startOffice(t)
-	o.carrier.SetOutcome(dana, textcarrier.Throttled)
-	o.sendText("For Dana", dana)
+	f := startFixture(t)
+	f.carrier.SetOutcome(dana, textcarrier.Throttled)
+	f.sendText("For Dana", dana)
 
-	o.sendText("For Luis", luis)
+	f.sendText("For Luis", luis)
 
-	require.Equal(t, []string{"For Luis"}, o.listCarrierBodies(luis))
+	require.Equal(t, []string{"For Luis"}, f.listCarrierBodies(luis))
 }
 
 func TestRefusedNumber_IsUndeliveredWithTheReason(t *testing.T) {
-	o := startOffice(t)
-	o.carrier.SetOutcome(dana, textcarrier.Rejected)
+	f := startFixture(t)
+	f.carrier.SetOutcome(dana, textcarrier.Rejected)
 
-	message := o.sendText("Hello", dana)
+	message := f.sendText("Hello", dana)
 
-	require.Equal(t, "undelivered: invalid_number", o.getDelivery(message, dana))
+	require.Equal(t, "undelivered: invalid_number", f.getDelivery(message, dana))
 }
 
 // sendUnansweredText drops the link after the carrier has taken the text and before it responds.
-func sendUnansweredText(o *office) apitypes.Message {
-	o.carrier.SetOutcome(dana, textcarrier.Unanswered)
-	message := o.send(o.buildText("Hello", dana))
-	testutil.WaitUntil(o.t, "the carrier has the text", func() bool { return len(o.listCarrierBodies(dana)) == 1 })
-	o.beginOutage()
-	o.carrier.SetOutcome(dana, textcarrier.Delivered)
-	o.endOutage()
+func sendUnansweredText(f *fixture) apitypes.Message {
+	f.carrier.SetOutcome(dana, textcarrier.Unanswered)
+	message := f.send(f.buildText("Hello", dana))
+	testutil.WaitUntil(f.t, "the carrier has the text", func() bool { return len(f.listCarrierBodies(dana)) == 1 })
+	f.beginOutage()
+	f.carrier.SetOutcome(dana, textcarrier.Delivered)
+	f.endOutage()
 	return message
 }
 
 func TestUnansweredText_IsUnconfirmedAndNotSentAgain(t *testing.T) {
-	o := startOffice(t)
+	f := startFixture(t)
 
-	message := sendUnansweredText(o)
+	message := sendUnansweredText(f)
 
-	require.Equal(t, "unconfirmed", o.getDelivery(message, dana))
-	require.Len(t, o.listCarrierBodies(dana), 1)
+	require.Equal(t, "unconfirmed", f.getDelivery(message, dana))
+	require.Len(t, f.listCarrierBodies(dana), 1)
 }
 
 func TestUnconfirmedText_IsSentAgainWhenTheUserAsks(t *testing.T) {
-	o := startOffice(t)
-	message := sendUnansweredText(o)
+	f := startFixture(t)
+	message := sendUnansweredText(f)
 
-	o.resend(message)
+	f.resend(message)
 
-	o.waitForDelivery(message, dana, "delivered")
-	require.Len(t, o.listCarrierBodies(dana), 2)
+	f.waitForDelivery(message, dana, "delivered")
+	require.Len(t, f.listCarrierBodies(dana), 2)
 }
 
 func TestTextInterruptedByACrash_IsUnconfirmedAndNotSentAgain(t *testing.T) {
-	o := startOffice(t)
-	o.beginOutage()
-	message := o.sendText("Hello", dana)
-	require.NoError(t, o.DB.Exec("UPDATE text_submissions SET is_submitting = true").Error)
+	f := startFixture(t)
+	f.beginOutage()
+	message := f.sendText("Hello", dana)
+	require.NoError(t, f.DB.Exec("UPDATE text_submissions SET is_submitting = true").Error)
 
-	o.endOutage()
+	f.endOutage()
 
-	require.Equal(t, "unconfirmed", o.getDelivery(message, dana))
-	require.Empty(t, o.listCarrierBodies(dana))
+	require.Equal(t, "unconfirmed", f.getDelivery(message, dana))
+	require.Empty(t, f.listCarrierBodies(dana))
 }
 
 func TestQueuedText_IsDroppedWhenTheCustomerOptsOutMeanwhile(t *testing.T) {
-	o := startOffice(t)
-	o.carrier.SetOutcome(dana, textcarrier.Throttled)
-	message := o.sendText("Half price today", dana)
-	o.carrier.SetOutcome(dana, textcarrier.Delivered)
-	o.receiveText(dana, "STOP")
+	f := startFixture(t)
+	f.carrier.SetOutcome(dana, textcarrier.Throttled)
+	message := f.sendText("Half price today", dana)
+	f.carrier.SetOutcome(dana, textcarrier.Delivered)
+	f.receiveText(dana, "STOP")
 
-	o.runOutboxAfter(maxRetryDelay)
+	f.runOutboxAfter(maxRetryDelay)
 
-	require.Equal(t, "undelivered: opted_out", o.getDelivery(message, dana))
-	require.Empty(t, o.listCarrierBodies(dana))
+	require.Equal(t, "undelivered: opted_out", f.getDelivery(message, dana))
+	require.Empty(t, f.listCarrierBodies(dana))
 }
 
 func TestGroupText_GoesSeparatelyWithoutMMS(t *testing.T) {
-	o := startOffice(t, withoutMMS)
+	f := startFixture(t, withoutMMS)
 
-	o.sendText("Hello both", dana, luis)
+	f.sendText("Hello both", dana, luis)
 
-	require.Equal(t, []string{dana}, o.carrier.ListTexts(dana)[0].To)
-	require.Equal(t, []string{luis}, o.carrier.ListTexts(luis)[0].To)
+	require.Equal(t, []string{dana}, f.carrier.ListTexts(dana)[0].To)
+	require.Equal(t, []string{luis}, f.carrier.ListTexts(luis)[0].To)
 }
 
 func TestCapabilities_ReportTheConfiguredLinks(t *testing.T) {
-	o := startOffice(t, withoutMMS)
+	f := startFixture(t, withoutMMS)
 
-	user := testutil.Decode[apitypes.User](t, o.client.Get(t, "/me"), http.StatusOK)
+	user := testutil.Decode[apitypes.User](t, f.client.Get(t, "/me"), http.StatusOK)
 
 	require.True(t, user.Capabilities.Sms)
 	require.False(t, user.Capabilities.Mms)

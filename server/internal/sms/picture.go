@@ -24,7 +24,7 @@ const (
 	jpegQuality       = 80
 )
 
-var errPictureUnusable = errors.New("picture cannot be reduced to MM4_MAX_PICTURE_BYTES")
+var errPictureTooLarge = errors.New("picture cannot be reduced to MM4_MAX_PICTURE_BYTES")
 
 // loadPicture returns the file unchanged if carriers accept it, and otherwise as a smaller JPEG.
 // The attachment has a neutral name, since the original may be internal to the team.
@@ -41,7 +41,7 @@ func (s *Service) loadPicture(ctx context.Context, fileID uuid.UUID) (picture mm
 		return mm4.Attachment{Name: "picture" + extension, ContentType: file.ContentType, Content: content}, err
 	}
 	if file.Width*file.Height > maxPicturePixels {
-		return mm4.Attachment{}, fmt.Errorf("%w: it has more than %d pixels", errPictureUnusable, maxPicturePixels)
+		return mm4.Attachment{}, fmt.Errorf("%w: it has more than %d pixels", errPictureTooLarge, maxPicturePixels)
 	}
 	content, err := reducePicture(blob, s.MaxPictureBytes)
 	return mm4.Attachment{Name: "picture.jpg", ContentType: "image/jpeg", Content: content}, err
@@ -51,7 +51,7 @@ func (s *Service) loadPicture(ctx context.Context, fileID uuid.UUID) (picture mm
 func reducePicture(source io.Reader, maxBytes int64) ([]byte, error) {
 	original, err := imaging.Decode(source, imaging.AutoOrientation(true))
 	if err != nil {
-		return nil, fmt.Errorf("%w: %w", errPictureUnusable, err)
+		return nil, fmt.Errorf("decode picture: %w", err)
 	}
 	for longEdge := maxLongEdgePixels; longEdge >= minLongEdgePixels; longEdge = longEdge * 3 / 4 {
 		scaled := imaging.Fit(original, longEdge, longEdge, imaging.Linear)
@@ -64,5 +64,5 @@ func reducePicture(source io.Reader, maxBytes int64) ([]byte, error) {
 			return encoded.Bytes(), nil
 		}
 	}
-	return nil, errPictureUnusable
+	return nil, errPictureTooLarge
 }

@@ -1,8 +1,8 @@
 package sms
 
 import (
+	"cmp"
 	"context"
-	"errors"
 	"fmt"
 	"slices"
 	"time"
@@ -63,15 +63,17 @@ func (s *Service) storeReceipt(ctx context.Context, received receipt) error {
 	if err := gorm.G[receipt](s.DB).Create(ctx, &received); err != nil {
 		return fmt.Errorf("store receipt: %w", err)
 	}
-	// A carrier may reuse an id, so the newest submission takes the receipt.
-	row, err := gorm.G[submission](s.DB).Where("carrier_message_ids @> ARRAY[?::text]", received.CarrierMessageID).Last(ctx)
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return nil
-	}
+	// With ORDER BY id and LIMIT 1, the planner would scan the primary key instead of the index on carrier_message_ids.
+	rows, err := gorm.G[submission](s.DB).Where("carrier_message_ids @> ARRAY[?::text]", received.CarrierMessageID).Find(ctx)
 	if err != nil {
 		return fmt.Errorf("find submission of receipt: %w", err)
 	}
-	return s.reportOutcomes(ctx, &row, outcomeQueued, func(*gorm.DB) error { return nil })
+	if len(rows) == 0 {
+		return nil
+	}
+	// A carrier may reuse an id, so the newest submission takes the receipt.
+	newest := slices.MaxFunc(rows, func(first, second submission) int { return cmp.Compare(first.ID, second.ID) })
+	return s.reportOutcomes(ctx, &newest, outcomeQueued, func(*gorm.DB) error { return nil })
 }
 
 // reportOutcomes runs save and updates the message's deliveries in one transaction.

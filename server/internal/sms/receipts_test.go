@@ -12,60 +12,60 @@ import (
 
 var twoSegmentBody = strings.Repeat("a", 161)
 
-func sendPendingText(o *office, body string) (message apitypes.Message, carrierMessageIDs []string) {
-	o.carrier.SetOutcome(dana, textcarrier.Pending)
-	message = o.sendText(body, dana)
-	return message, o.carrier.ListTexts(dana)[0].CarrierMessageIDs
+func sendPendingText(f *fixture, body string) (message apitypes.Message, carrierMessageIDs []string) {
+	f.carrier.SetOutcome(dana, textcarrier.Pending)
+	message = f.sendText(body, dana)
+	return message, f.carrier.ListTexts(dana)[0].CarrierMessageIDs
 }
 
 func TestText_StaysSentUntilEverySegmentIsDelivered(t *testing.T) {
-	o := startOffice(t)
-	message, ids := sendPendingText(o, twoSegmentBody)
-	o.deliver(textcarrier.NewReceipt(ids[1], "DELIVRD"))
-	require.Equal(t, "sent", o.getDelivery(message, dana))
+	f := startFixture(t)
+	message, ids := sendPendingText(f, twoSegmentBody)
+	f.deliver(textcarrier.NewReceipt(ids[1], "DELIVRD"))
+	require.Equal(t, "sent", f.getDelivery(message, dana))
 
-	o.deliver(textcarrier.NewReceipt(ids[0], "DELIVRD"))
+	f.deliver(textcarrier.NewReceipt(ids[0], "DELIVRD"))
 
-	require.Equal(t, "delivered", o.getDelivery(message, dana))
+	require.Equal(t, "delivered", f.getDelivery(message, dana))
 }
 
 func TestText_IsUndeliveredWhenOneSegmentIs(t *testing.T) {
-	o := startOffice(t)
-	message, ids := sendPendingText(o, twoSegmentBody)
+	f := startFixture(t)
+	message, ids := sendPendingText(f, twoSegmentBody)
 
-	o.deliver(textcarrier.NewReceipt(ids[0], "DELIVRD"), textcarrier.NewReceipt(ids[1], "EXPIRED"))
+	f.deliver(textcarrier.NewReceipt(ids[0], "DELIVRD"), textcarrier.NewReceipt(ids[1], "EXPIRED"))
 
-	require.Equal(t, "undelivered: expired", o.getDelivery(message, dana))
+	require.Equal(t, "undelivered: expired", f.getDelivery(message, dana))
 }
 
 func TestUndeliveredText_StaysUndeliveredAfterALateAcceptance(t *testing.T) {
-	o := startOffice(t)
-	message, ids := sendPendingText(o, "Hello")
+	f := startFixture(t)
+	message, ids := sendPendingText(f, "Hello")
 
-	o.deliver(textcarrier.NewReceipt(ids[0], "UNDELIV"), textcarrier.NewReceipt(ids[0], "ACCEPTD"))
+	f.deliver(textcarrier.NewReceipt(ids[0], "UNDELIV"), textcarrier.NewReceipt(ids[0], "ACCEPTD"))
 
-	require.Equal(t, "undelivered: unreachable", o.getDelivery(message, dana))
+	require.Equal(t, "undelivered: unreachable", f.getDelivery(message, dana))
 }
 
 func TestResentText_IgnoresLateReceiptsOfItsFirstAttempt(t *testing.T) {
-	o := startOffice(t)
-	message, ids := sendPendingText(o, twoSegmentBody)
-	o.deliver(textcarrier.NewReceipt(ids[0], "UNDELIV"))
-	o.resend(message)
+	f := startFixture(t)
+	message, ids := sendPendingText(f, twoSegmentBody)
+	f.deliver(textcarrier.NewReceipt(ids[0], "UNDELIV"))
+	f.resend(message)
 
-	o.deliver(textcarrier.NewReceipt(ids[1], "UNDELIV"))
+	f.deliver(textcarrier.NewReceipt(ids[1], "UNDELIV"))
 
-	require.Equal(t, "sent", o.getDelivery(message, dana))
+	require.Equal(t, "sent", f.getDelivery(message, dana))
 }
 
 func TestReceiptThatPrecedesTheResponse_IsApplied(t *testing.T) {
-	o := startOffice(t)
-	o.carrier.SetOutcome(dana, textcarrier.Throttled)
-	message := o.sendText("Hello", dana)
-	o.deliver(textcarrier.NewReceipt("early", "DELIVRD"))
+	f := startFixture(t)
+	f.carrier.SetOutcome(dana, textcarrier.Throttled)
+	message := f.sendText("Hello", dana)
+	f.deliver(textcarrier.NewReceipt("early", "DELIVRD"))
 
-	require.NoError(t, o.DB.Exec("UPDATE text_submissions SET carrier_message_ids = '{early}'").Error)
-	o.runOutboxAfter(maxRetryDelay)
+	require.NoError(t, f.DB.Exec("UPDATE text_submissions SET carrier_message_ids = '{early}'").Error)
+	f.runOutboxAfter(maxRetryDelay)
 
-	require.Equal(t, "delivered", o.getDelivery(message, dana))
+	require.Equal(t, "delivered", f.getDelivery(message, dana))
 }

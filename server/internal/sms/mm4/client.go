@@ -13,8 +13,8 @@ import (
 	"github.com/emersion/go-smtp"
 )
 
-// SendTimeout limits one call of Client.Send.
-const SendTimeout = time.Minute
+// sendTimeout limits one call of Client.Send.
+const sendTimeout = time.Minute
 
 var (
 	// ErrUnconfirmed means that the whole mail was written and the carrier did not answer.
@@ -41,7 +41,7 @@ func (c Client) Send(ctx context.Context, m Message, recipients []string, before
 	if err != nil {
 		return nil, errors.Join(ErrRejected, err)
 	}
-	ctx, cancel := context.WithTimeout(ctx, SendTimeout)
+	ctx, cancel := context.WithTimeout(ctx, sendTimeout)
 	defer cancel()
 	client, err := c.connect(ctx)
 	if err != nil {
