@@ -23,7 +23,7 @@ func TestDecodeWAV_ReadsWhatEncodeWAVWrote(t *testing.T) {
 }
 
 func TestDecodeWAV_RefusesATruncatedFile(t *testing.T) {
-	file := audio.Beep().EncodeWAV()
+	file := audio.GenerateBeep().EncodeWAV()
 
 	_, err := audio.DecodeWAV(file[:len(file)-2])
 
@@ -46,7 +46,7 @@ func TestDownsample_KeepsSpeechAndRemovesWhatWouldAlias(t *testing.T) {
 }
 
 func TestDownsample_GivesTheSameResultFrameByFrame(t *testing.T) {
-	clip := audio.Beep()
+	clip := audio.GenerateBeep()
 	var downsampler audio.Downsampler
 	var joined []int16
 

@@ -25,8 +25,8 @@ func CountSamples(duration time.Duration) int {
 	return int(duration * WidebandRate / time.Second)
 }
 
-// Silence returns a silent clip.
-func Silence(duration time.Duration) Clip {
+// GenerateSilence returns a silent clip.
+func GenerateSilence(duration time.Duration) Clip {
 	return make(Clip, CountSamples(duration))
 }
 

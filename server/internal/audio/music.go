@@ -45,7 +45,7 @@ func GenerateHoldMusic() Clip {
 func generateNote(midiNote int) Clip {
 	const concertPitchHz, concertPitchNote, semitonesPerOctave = 440, 69, 12
 	frequencyHz := concertPitchHz * math.Exp2(float64(midiNote-concertPitchNote)/semitonesPerOctave)
-	note := Silence(noteDuration)
+	note := GenerateSilence(noteDuration)
 	for index := range note {
 		attack := min(1, float64(index)/float64(CountSamples(noteAttack)))
 		remaining := 1 - float64(index)/float64(len(note))

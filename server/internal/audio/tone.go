@@ -11,7 +11,7 @@ const toneAmplitude = 4000
 
 // GenerateTone returns the sum of sine waves at frequenciesHz.
 func GenerateTone(duration time.Duration, frequenciesHz ...float64) Clip {
-	clip := Silence(duration)
+	clip := GenerateSilence(duration)
 	for index := range clip {
 		var sum float64
 		for _, frequencyHz := range frequenciesHz {
@@ -22,14 +22,14 @@ func GenerateTone(duration time.Duration, frequenciesHz ...float64) Clip {
 	return clip
 }
 
-// Beep returns the signal that precedes a recording.
-func Beep() Clip {
+// GenerateBeep returns the signal that precedes a recording.
+func GenerateBeep() Clip {
 	return GenerateTone(400*time.Millisecond, 1000)
 }
 
 // GenerateRingback returns one cycle of the North American ringback cadence.
 func GenerateRingback() Clip {
-	return slices.Concat(GenerateTone(2*time.Second, 440, 480), Silence(4*time.Second))
+	return slices.Concat(GenerateTone(2*time.Second, 440, 480), GenerateSilence(4*time.Second))
 }
 
 func sampleSine(frequencyHz float64, sampleIndex int) float64 {

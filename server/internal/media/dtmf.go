@@ -36,7 +36,8 @@ var (
 	dtmfColumnFrequenciesHz = [...]float64{1209, 1336, 1477, 1633}
 )
 
-// SendDigits queues DTMF digits (0-9, *, #, A-D) on an RTP leg. A comma pauses for 2 s; other characters are skipped.
+// SendDigits queues DTMF digits (0-9, *, #, A-D) on an RTP leg. A comma or a semicolon pauses for 2 s.
+// Other characters are skipped.
 func (e *Engine) SendDigits(legID uuid.UUID, digits string) {
 	if session, isFound := findEndpoint[*RTPSession](e, legID); isFound {
 		session.mutex.Lock()
@@ -58,7 +59,7 @@ type digitSender struct {
 }
 
 func (s *digitSender) enqueueDigits(digits string) {
-	for _, digit := range digits {
+	for _, digit := range strings.ReplaceAll(digits, ";", string(dtmfPause)) {
 		if (digit == dtmfPause || strings.ContainsRune(dtmfDigits, digit)) && len(s.queue) < maxQueuedDigits {
 			s.queue = append(s.queue, digit)
 		}

@@ -111,16 +111,16 @@ func TestDigitFrame_GeneratesBothTonesOfTheKey(t *testing.T) {
 	assert.ElementsMatch(t, []int{770, 1480}, audiotest.DetectFrequencies(new(audio.Upsampler).Upsample(samples)))
 }
 
-func TestDigitSender_PausesTwoSecondsForAComma(t *testing.T) {
+func TestDigitSender_PausesTwoSecondsForEachCommaOrSemicolon(t *testing.T) {
 	var sender digitSender
-	sender.enqueueDigits(",1")
+	sender.enqueueDigits(",;1")
 	idleFrameCount := 0
 
 	for _, isPressed := sender.advanceFrame(); !isPressed; _, isPressed = sender.advanceFrame() {
 		idleFrameCount++
 	}
 
-	assert.Equal(t, 100, idleFrameCount)
+	assert.Equal(t, 200, idleFrameCount)
 }
 
 func TestRecording_PlacesAudioByTheServersClockWhenTimestampsJump(t *testing.T) {

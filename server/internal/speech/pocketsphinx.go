@@ -38,7 +38,7 @@ func NewPocketsphinx() (Engine, error) {
 // normalizes each utterance by the ones before it, so a click or line noise at the start of a
 // recording would otherwise garble the first sentence.
 func recognizePrimed(ctx context.Context, clip audio.Clip) ([]word, error) {
-	priming := append(collectSpeech(clip, primingDuration), audio.Silence(primingPause)...)
+	priming := append(collectSpeech(clip, primingDuration), audio.GenerateSilence(primingPause)...)
 	primedWords, err := runPocketsphinx(ctx, slices.Concat(priming, clip))
 	var words []word
 	for _, primed := range primedWords {

@@ -91,7 +91,7 @@ func TestVosk_StopsWaitingWhenTheContextEnds(t *testing.T) {
 func TestVosk_IsNotAskedAboutSilence(t *testing.T) {
 	engine := startVosk(t, func(*websocket.Conn) { t.Error("the engine connected") })
 
-	phrases, err := engine.Recognize(t.Context(), speech.Request{Clip: audio.Silence(time.Second)})
+	phrases, err := engine.Recognize(t.Context(), speech.Request{Clip: audio.GenerateSilence(time.Second)})
 
 	require.NoError(t, err)
 	assert.Empty(t, phrases)

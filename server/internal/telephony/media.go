@@ -95,9 +95,9 @@ func (a *mediaAdapter) PlayGreeting(legID, ownerID uuid.UUID) {
 func (a *mediaAdapter) playClip(legID uuid.UUID, prompt audio.Prompt, clip audio.Clip) {
 	switch prompt {
 	case audio.PromptVoicemailGreeting, audio.PromptRecordGreeting:
-		clip = slices.Concat(clip, audio.Beep())
+		clip = slices.Concat(clip, audio.GenerateBeep())
 	case audio.PromptPressOneToAccept, audio.PromptEnterVerificationCode:
-		clip = slices.Concat(clip, audio.Silence(2*time.Second))
+		clip = slices.Concat(clip, audio.GenerateSilence(2*time.Second))
 	}
 	a.engine.PlayClip(legID, string(prompt), clip)
 }

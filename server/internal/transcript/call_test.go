@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"ringwell/internal/apitypes"
 	"ringwell/internal/media/mediatest"
@@ -111,6 +112,23 @@ func TestTranscript_StoresALongCallInPartsWhileItLasts(t *testing.T) {
 		return f.Server.DB.Table("transcript_segments").Count(&segmentCount).Error == nil && segmentCount == 4
 	})
 	assert.Equal(t, apitypes.TranscriptStatusPending, getTranscript(t, mei.Client, mei.callID).Status)
+}
+
+func TestTranscript_SurvivesADatabaseOutageAtTheEndOfTheCall(t *testing.T) {
+	f := enableTranscription(t, calltest.Start(t, withToneEngine))
+	mei, _ := connectColleagues(t, f)
+	// The next two writes of a transcript fail with the error of a PostgreSQL server that is shutting down.
+	require.NoError(t, f.Server.DB.Exec(`
+		CREATE SEQUENCE write_count;
+		CREATE FUNCTION fail_first_writes() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
+			IF nextval('write_count') <= 2 THEN RAISE admin_shutdown; END IF;
+			RETURN NULL;
+		END $$;
+		CREATE TRIGGER outage BEFORE INSERT ON transcripts EXECUTE FUNCTION fail_first_writes()`).Error)
+
+	mei.End(t, mei.callID)
+
+	assert.Len(t, mei.waitForTranscript(t, f.Server).Segments, 2)
 }
 
 func TestTranscript_CoversACallThatAShutdownEnded(t *testing.T) {

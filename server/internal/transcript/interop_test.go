@@ -56,9 +56,9 @@ func synthesizeSpeech(t testing.TB, sentences ...string) (speech audio.Clip) {
 		require.NoError(t, err)
 		clip, err := audio.DecodeWAV(file)
 		require.NoError(t, err)
-		speech = slices.Concat(speech, audio.Silence(time.Second), clip)
+		speech = slices.Concat(speech, audio.GenerateSilence(time.Second), clip)
 	}
-	return append(speech, audio.Silence(time.Second)...)
+	return append(speech, audio.GenerateSilence(time.Second)...)
 }
 
 // transcribeOutsideCall has Ben speak over Opus and the customer over G.711, and returns the text by speaker.

@@ -55,11 +55,3 @@ type recording struct {
 
 // TableName implements schema.Tabler.
 func (recording) TableName() string { return "transcript_recordings" }
-
-// getOptionalID returns nil for uuid.Nil.
-func getOptionalID(id uuid.UUID) *uuid.UUID {
-	if id == uuid.Nil {
-		return nil
-	}
-	return &id
-}

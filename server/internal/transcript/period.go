@@ -14,6 +14,7 @@ import (
 
 	"ringwell/internal/apitypes"
 	"ringwell/internal/database"
+	"ringwell/internal/optional"
 )
 
 const (
@@ -67,7 +68,7 @@ func (s *Service) registerPeriod(ctx context.Context, period *period) error {
 	})
 }
 
-// submitPeriod stores the audio of a period that has ended, and makes its jobs due.
+// submitPeriod stores the audio of a period that has ended, and makes its jobs due. It may be repeated after an error.
 func (s *Service) submitPeriod(ctx context.Context, period *period) error {
 	// The rows come first, so that no blob exists without a job that deletes it.
 	if err := s.registerPeriod(ctx, period); err != nil {
@@ -76,7 +77,7 @@ func (s *Service) submitPeriod(ctx context.Context, period *period) error {
 	var errs []error
 	for _, speaker := range period.speakers {
 		// A job whose audio could not be stored still becomes due, and fails its transcripts.
-		_, err := s.blobs.Write(speaker.recordingID, speaker.audio)
+		_, err := s.blobs.Write(speaker.recordingID, bytes.NewReader(speaker.audio.Bytes()))
 		errs = append(errs, err)
 	}
 	_, err := gorm.G[recording](s.db).Where("id = ANY(?)", period.listRecordingIDs()).Update(ctx, "next_attempt_at", s.clock.Now())
@@ -101,7 +102,7 @@ func (p *period) createRecordings() []recording {
 	var recordings []recording
 	for _, speaker := range p.speakers {
 		recordings = append(recordings, recording{
-			ID: speaker.recordingID, OrganizationID: p.organizationID, SpeakerUserID: getOptionalID(speaker.userID), SpeakerNumber: speaker.number,
+			ID: speaker.recordingID, OrganizationID: p.organizationID, SpeakerUserID: optional.OmitZero(speaker.userID), SpeakerNumber: speaker.number,
 			StartedAt: p.startedAt, Format: speaker.format, NextAttemptAt: p.startedAt.Add(abandonedPeriodDelay),
 		})
 	}

@@ -3,19 +3,25 @@ package transcript
 import (
 	"bytes"
 	"context"
+	"errors"
 	"slices"
 	"sync"
 	"time"
 
 	"github.com/google/uuid"
 
+	"ringwell/internal/apperror"
 	"ringwell/internal/clock"
+	"ringwell/internal/database"
 	"ringwell/internal/eventqueue"
+	"ringwell/internal/jobs"
 	"ringwell/internal/media"
 )
 
-// storageTimeout bounds one write of a period, which nothing else cancels.
+// storageTimeout bounds one attempt to write a period, which nothing else cancels.
 const storageTimeout = time.Minute
+
+var storageBackoff = jobs.Backoff{Initial: 200 * time.Millisecond, Max: 5 * time.Second}
 
 // Participant is an answered leg of a bridge.
 type Participant struct {
@@ -31,6 +37,8 @@ type Recorder struct {
 	service *Service
 	engine  *media.Engine
 	writes  *eventqueue.Queue[storageWrite]
+	// closing is closed by Close, after which a write is not retried.
+	closing chan struct{}
 
 	mutex    sync.Mutex
 	captures map[uuid.UUID]*capture
@@ -51,7 +59,9 @@ type storageWrite struct {
 
 // NewRecorder returns a Recorder for the legs of engine.
 func (s *Service) NewRecorder(engine *media.Engine) *Recorder {
-	return &Recorder{service: s, engine: engine, captures: make(map[uuid.UUID]*capture), writes: eventqueue.New(s.runStorageWrite)}
+	recorder := &Recorder{service: s, engine: engine, captures: make(map[uuid.UUID]*capture), closing: make(chan struct{})}
+	recorder.writes = eventqueue.New(recorder.runStorageWrite)
+	return recorder
 }
 
 // UpdateBridge declares who hears each other in bridgeID from now on. It is idempotent and does no I/O.
@@ -65,8 +75,9 @@ func (r *Recorder) UpdateBridge(organizationID, bridgeID uuid.UUID, participants
 	}
 }
 
-// Close ends every recording and waits until its audio is stored.
+// Close ends every recording and waits until its audio is stored. Call it once.
 func (r *Recorder) Close() {
+	close(r.closing)
 	r.mutex.Lock()
 	for bridgeID, current := range r.captures {
 		r.replaceCapture(current.period.organizationID, bridgeID, nil)
@@ -123,10 +134,23 @@ func (r *Recorder) stopCapture(current *capture) {
 	}
 }
 
-func (s *Service) runStorageWrite(pending storageWrite) {
-	ctx, cancel := context.WithTimeout(context.Background(), storageTimeout)
-	defer cancel()
-	if err := pending.write(ctx, pending.period); err != nil {
-		s.logger.Error("store call recording", "organization_id", pending.period.organizationID, "error", err)
+// runStorageWrite waits out a database outage, since the audio exists nowhere else.
+func (r *Recorder) runStorageWrite(pending storageWrite) {
+	for attemptCount := 1; ; attemptCount++ {
+		ctx, cancel := context.WithTimeout(context.Background(), storageTimeout)
+		err := pending.write(ctx, pending.period)
+		cancel()
+		if err == nil {
+			return
+		}
+		r.service.logger.Error("store call recording", "organization_id", pending.period.organizationID, "attempt_count", attemptCount, "error", err)
+		if !errors.Is(database.ClassifyError(err), apperror.ErrUnavailable) {
+			return
+		}
+		select {
+		case <-time.After(storageBackoff.GetDelay(attemptCount)):
+		case <-r.closing:
+			return
+		}
 	}
 }

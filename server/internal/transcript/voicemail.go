@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"ringwell/internal/apitypes"
 	"ringwell/internal/audio"
 )
 
@@ -22,14 +23,18 @@ type Voicemail struct {
 	Clip         audio.Clip
 }
 
-// SubmitVoicemail gives the missed call a pending transcript of voicemail.
+// SubmitVoicemail gives the missed call a pending transcript of voicemail. It is idempotent.
 func (s *Service) SubmitVoicemail(ctx context.Context, voicemail Voicemail) error {
+	finishedCount, err := gorm.G[Transcript](s.db).Where("call_id = ? AND status <> ?", voicemail.CallID, apitypes.TranscriptStatusPending).Count(ctx, "*")
+	if err != nil || finishedCount > 0 {
+		return err
+	}
 	return s.submitPeriod(ctx, &period{
 		organizationID: voicemail.OrganizationID,
 		startedAt:      s.clock.Now(),
 		listeners:      []listener{{callID: voicemail.CallID, userID: voicemail.UserID}},
 		speakers: []*speaker{{
-			recordingID: uuid.New(), userID: voicemail.CallerUserID, number: voicemail.CallerNumber,
+			recordingID: voicemail.CallID, userID: voicemail.CallerUserID, number: voicemail.CallerNumber,
 			format: formatWAV, audio: bytes.NewBuffer(voicemail.Clip.EncodeWAV()),
 		}},
 	})

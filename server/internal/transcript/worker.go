@@ -14,6 +14,7 @@ import (
 	"ringwell/internal/audio"
 	"ringwell/internal/jobs"
 	"ringwell/internal/media"
+	"ringwell/internal/optional"
 	"ringwell/internal/speech"
 )
 
@@ -74,9 +75,8 @@ func (s *Service) recognizeRecording(ctx context.Context, claimed *recording) ([
 	if err != nil {
 		return nil, err
 	}
-	request := speech.Request{OrganizationID: claimed.OrganizationID, SpeakerNumber: claimed.SpeakerNumber, Clip: clip}
-	if claimed.SpeakerUserID != nil {
-		request.SpeakerUserID = *claimed.SpeakerUserID
+	request := speech.Request{
+		OrganizationID: claimed.OrganizationID, SpeakerUserID: optional.GetValue(claimed.SpeakerUserID), SpeakerNumber: claimed.SpeakerNumber, Clip: clip,
 	}
 	ctx, cancel := context.WithTimeout(ctx, recognitionTimeout)
 	defer cancel()

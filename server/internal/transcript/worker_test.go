@@ -35,10 +35,11 @@ var (
 
 // voicemailFixture is a server on which a customer has left one voicemail.
 type voicemailFixture struct {
-	server *testutil.Server
-	owner  *testutil.Client
-	socket *testutil.Socket
-	callID uuid.UUID
+	server    *testutil.Server
+	owner     *testutil.Client
+	socket    *testutil.Socket
+	callID    uuid.UUID
+	voicemail transcript.Voicemail
 }
 
 func leaveVoicemail(t *testing.T, options ...testutil.Option) voicemailFixture {
@@ -47,9 +48,10 @@ func leaveVoicemail(t *testing.T, options ...testutil.Option) voicemailFixture {
 	accounts := accounttest.CreateOrganization(t, server.DB, 1)
 	owner := calltest.Connect(t, server, accounts.Users[0], 0)
 	f := voicemailFixture{server: server, owner: owner.Client, socket: owner.Socket, callID: uuid.New()}
-	require.NoError(t, server.Transcripts.SubmitVoicemail(t.Context(), transcript.Voicemail{
+	f.voicemail = transcript.Voicemail{
 		OrganizationID: accounts.Organization.ID, CallID: f.callID, UserID: owner.User.ID, CallerNumber: calltest.CustomerNumber, Clip: voicemailClip,
-	}))
+	}
+	require.NoError(t, server.Transcripts.SubmitVoicemail(t.Context(), f.voicemail))
 	return f
 }
 
@@ -92,6 +94,15 @@ func TestSubmitVoicemail_GivesATranscriptWithTheCallerAndASummary(t *testing.T) 
 	assert.Equal(t, apitypes.Transcript{
 		ID: found.ID, CallID: f.callID, Status: apitypes.TranscriptStatusReady, Segments: segments, Summary: &text, SummarySegments: segments,
 	}, found)
+}
+
+func TestSubmitVoicemail_AddsNothingWhenRepeated(t *testing.T) {
+	f := leaveVoicemail(t, withToneEngine)
+	first := f.runWorker(t, 0)
+
+	require.NoError(t, f.server.Transcripts.SubmitVoicemail(t.Context(), f.voicemail))
+
+	assert.Equal(t, first, f.runWorker(t, 0))
 }
 
 func TestWorker_TellsTheOwnerWhenTheTranscriptIsReady(t *testing.T) {

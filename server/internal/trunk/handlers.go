@@ -31,7 +31,7 @@ func (t *Trunk) registerHandlers() {
 func (t *Trunk) requireCarrier(handle sipgo.RequestHandler) sipgo.RequestHandler {
 	return func(request *sip.Request, transaction sip.ServerTransaction) {
 		switch {
-		case !t.isCarrierAddress(request.Source()):
+		case !isInNetworks(request.Source(), t.settings.CarrierNetworks):
 			t.refuseRequest(request, transaction, statusForbidden, errors.New("source is not in SIP_CARRIER_NETWORKS"))
 		case request.From() == nil || request.To() == nil || request.CallID() == nil || request.CSeq() == nil:
 			t.refuseRequest(request, transaction, statusBadRequest, errors.New("a From, To, Call-ID or CSeq header is missing"))
@@ -41,9 +41,9 @@ func (t *Trunk) requireCarrier(handle sipgo.RequestHandler) sipgo.RequestHandler
 	}
 }
 
-func (t *Trunk) isCarrierAddress(source string) bool {
+func isInNetworks(source string, networks []netip.Prefix) bool {
 	address, err := netip.ParseAddrPort(source)
-	return err == nil && slices.ContainsFunc(t.settings.CarrierNetworks, func(network netip.Prefix) bool {
+	return err == nil && slices.ContainsFunc(networks, func(network netip.Prefix) bool {
 		return network.Contains(address.Addr().Unmap())
 	})
 }

@@ -8,6 +8,7 @@ import (
 	"net"
 	"net/netip"
 	"sync"
+	"time"
 
 	"github.com/emiago/sipgo"
 
@@ -19,6 +20,8 @@ import (
 const (
 	transportUDP = "UDP"
 	transportTLS = "TLS"
+
+	unlistedConnectionTimeout = 10 * time.Second
 )
 
 // signalingListener is the socket on which the carrier reaches the trunk.
@@ -46,16 +49,26 @@ func listenSignaling(settings config.Trunk) (signalingListener, error) {
 	if err != nil {
 		return nil, fmt.Errorf("listen on SIP_LISTEN_ADDRESS: %w", err)
 	}
-	return tlsListener{listener}, nil
+	return tlsListener{Listener: listener, carrierNetworks: settings.CarrierNetworks}, nil
 }
 
 type tlsListener struct {
 	net.Listener
+	carrierNetworks config.Networks
+}
+
+// Accept gives a connection from outside the carrier's networks just the time to be refused.
+func (l tlsListener) Accept() (net.Conn, error) {
+	conn, err := l.Listener.Accept()
+	if err != nil || isInNetworks(conn.RemoteAddr().String(), l.carrierNetworks) {
+		return conn, err
+	}
+	return conn, conn.SetDeadline(time.Now().Add(unlistedConnectionTimeout))
 }
 
 func (l tlsListener) getTransport() string             { return transportTLS }
 func (l tlsListener) getAddress() net.Addr             { return l.Addr() }
-func (l tlsListener) serve(server *sipgo.Server) error { return server.ServeTLS(l.Listener) }
+func (l tlsListener) serve(server *sipgo.Server) error { return server.ServeTLS(l) }
 func (l tlsListener) waitUntilServing()                {}
 
 // udpListener detects its first read, before which sipgo cannot send from the socket.

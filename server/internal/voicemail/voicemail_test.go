@@ -97,7 +97,7 @@ func TestVoicemail_AppearsUnheardInTheHistory(t *testing.T) {
 func TestVoicemail_DiscardsAHangUpAtTheTone(t *testing.T) {
 	f := calltest.Start(t)
 
-	storeMissedCall(t, f, apitypes.CallEndReasonNoAnswer, audio.Silence(300*time.Millisecond))
+	storeMissedCall(t, f, apitypes.CallEndReasonNoAnswer, audio.GenerateSilence(300*time.Millisecond))
 
 	assert.Nil(t, f.Ben.ListHistory(t).Calls[0].Voicemail)
 }
