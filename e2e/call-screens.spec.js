@@ -89,3 +89,30 @@ test('video turned off leaves the other side’s screen', async ({openPhone}) =>
 
   await expect(video).toHaveCount(0);
 });
+
+test('an open sheet does not cover a ringing call', async ({openPhone}) => {
+  const {organization, rosa} = await openOffice(openPhone, 1);
+  await openTab(rosa, 'Settings');
+  await getSwitch(rosa, 'Do not disturb').click();
+  await expect(getButton(rosa, /^For 1 hour/)).toBeVisible();
+
+  await placeCustomerCall(organization, DANA);
+
+  await acceptCall(rosa);
+  await expect(getButton(rosa, /^For 1 hour/)).toHaveCount(0);
+});
+
+test('an open dialog is hidden during a call, and returns after it', async ({
+  openPhone,
+}) => {
+  const {organization, rosa} = await openOffice(openPhone, 1);
+  await openTab(rosa, 'Settings');
+  await getButton(rosa, 'Sign out').click();
+  await expect(rosa.getByRole('alertdialog')).toBeVisible();
+
+  await placeCustomerCall(organization, DANA);
+  await acceptCall(rosa);
+  await getButton(rosa, 'End call').click();
+
+  await expect(rosa.getByRole('alertdialog')).toBeVisible();
+});

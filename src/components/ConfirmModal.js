@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {ScrollView, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useScheme} from '../hooks/useColors';
@@ -7,7 +8,10 @@ import Typography from './Typography';
 
 const TRANSITION_MS = 150;
 
-/** A dialog with one confirming action. children, such as a field, go above the buttons. */
+/**
+ * A dialog with one confirming action. children, such as a field, go above the buttons.
+ * It is hidden while another screen, such as a ringing call, is above its own.
+ */
 const ConfirmModal = ({
   isVisible,
   title,
@@ -21,7 +25,7 @@ const ConfirmModal = ({
   children,
 }) => (
   <Modal
-    isVisible={isVisible}
+    isVisible={useIsFocused() && isVisible}
     avoidKeyboard
     statusBarTranslucent
     animationIn="fadeIn"

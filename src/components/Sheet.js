@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
 import {Platform, useWindowDimensions, View} from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
@@ -27,15 +28,17 @@ const Sheet = ({isVisible, contentHeight = Infinity, onClose, children}) => {
     windowHeight * MAX_WINDOW_FRACTION,
   );
   const wasVisibleRef = useRef(false);
+  // A modal covers every screen, so it must close when another opens, such as a ringing call.
+  const isOpen = useIsFocused() && isVisible;
 
   useEffect(() => {
-    if (isVisible) {
+    if (isOpen) {
       sheetRef.current.open();
     } else if (wasVisibleRef.current) {
       sheetRef.current.close();
     }
-    wasVisibleRef.current = isVisible;
-  }, [isVisible, height]);
+    wasVisibleRef.current = isOpen;
+  }, [isOpen, height]);
 
   const handleClose = () => {
     wasVisibleRef.current = false;
