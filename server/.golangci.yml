@@ -48,7 +48,7 @@ linters:
           deny:
             - {pkg: ringwell/internal/, desc: plumbing does not import domain packages}
         call-state-machine:
-          files: ['**/internal/call/*.go', '!$test']
+          files: ['**/internal/call/*.go', '**/internal/call/pbx/*.go', '!$test']
           deny:
             - {pkg: github.com/pion/, desc: the call state machine reaches WebRTC through the media package}
             - {pkg: github.com/emiago/, desc: the call state machine reaches SIP through the trunk package}
