@@ -29,7 +29,7 @@ const (
 	clockTicksPerSecond = 100
 )
 
-var callCounts = flag.String("calls", "160,240,320", "comma-separated numbers of simultaneous calls")
+var callCounts = flag.String("calls", "160,200,240,320", "comma-separated numbers of simultaneous calls")
 
 // stream records when each frame reached one phone.
 type stream struct {
