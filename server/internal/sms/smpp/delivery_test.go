@@ -76,6 +76,18 @@ func TestDelivery_RefusesAnUnknownDataCoding(t *testing.T) {
 	require.ErrorIs(t, err, ErrRefused)
 }
 
+func TestDelivery_ReadsACodingWithAMessageClass(t *testing.T) {
+	for dataCoding, content := range map[byte]string{0xF1: "hi", 0x10: "hi", 0x19: "\x00h\x00i"} {
+		handler, err := dispatchEncoded(encodeDelivery(t, 0, dataCoding, content, nil))
+		require.NoError(t, err)
+
+		text, err := DecodeText(handler.segment.DataCoding, handler.segment.Content)
+
+		require.NoError(t, err)
+		require.Equal(t, "hi", text, "data_coding %#x", dataCoding)
+	}
+}
+
 func TestReceipt_IsReadFromItsText(t *testing.T) {
 	handler, err := dispatchEncoded(encodeDelivery(t, 0x04, 0, "id:00AB12 sub:001 dlvrd:000 stat:UNDELIV err:001 text:id:9 stat:DELIVRD", nil))
 

@@ -62,6 +62,7 @@ func (s *Session) acceptDelivery(packet Packet) data.CommandStatusType {
 }
 
 func dispatchDelivery(ctx context.Context, packet Packet, handler Handler) error {
+	removeMessageClass(packet.content[headerBytes:])
 	decoded, err := packet.Decode()
 	delivery, ok := decoded.(*pdu.DeliverSM)
 	if !ok {
