@@ -38,20 +38,29 @@ const createCachePath = async (cacheKey, name) => {
   return `${directory}/${toSafeFileName(name)}`;
 };
 
-const downloadToPath = async ({url, token, path, signal, onProgress}) => {
-  const {jobId, promise} = downloadFile({
-    fromUrl: url,
-    toFile: path,
-    headers: {Authorization: `Bearer ${token}`},
-    cacheable: false,
-    progressInterval: PROGRESS_INTERVAL_MS,
-    progress: ({bytesWritten, contentLength}) =>
-      onProgress?.(bytesWritten / contentLength),
+const runDownload = ({url, token, path, signal, onProgress}) =>
+  new Promise((resolve, reject) => {
+    const {jobId, promise} = downloadFile({
+      fromUrl: url,
+      toFile: path,
+      headers: {Authorization: `Bearer ${token}`},
+      cacheable: false,
+      progressInterval: PROGRESS_INTERVAL_MS,
+      progress: ({bytesWritten, contentLength}) =>
+        onProgress?.(bytesWritten / contentLength),
+      // On iOS an interrupted download that could be resumed leaves promise pending.
+      resumable: () => reject(new Error(`Download of ${url} was interrupted`)),
+    });
+    signal?.addEventListener('abort', () => stopDownload(jobId));
+    promise.then(resolve, reject);
   });
-  signal?.addEventListener('abort', () => stopDownload(jobId));
-  const {statusCode} = await promise;
+
+const downloadToPath = async request => {
+  const {statusCode} = await runDownload(request);
   if (statusCode !== HTTP_OK) {
-    throw new Error(`Download of ${url} failed with status ${statusCode}`);
+    throw new Error(
+      `Download of ${request.url} failed with status ${statusCode}`,
+    );
   }
 };
 

@@ -52,6 +52,15 @@ test('keeps a name with path separators inside the cache', async () => {
   );
 });
 
+test('rejects a download that iOS interrupts as resumable', async () => {
+  downloadFile.mockImplementation(({resumable}) => {
+    resumable();
+    return {jobId: 7, promise: new Promise(() => {})};
+  });
+
+  await expect(download()).rejects.toThrow('was interrupted');
+});
+
 test('does not cache an error response', async () => {
   respondWith(404);
 
