@@ -19,6 +19,10 @@ const SAMPLE_COUNT = 20;
 const CHAT_COUNT = 30;
 const MESSAGE_COUNT = 200;
 const CHAT_TITLE = `Project ${CHAT_COUNT}`;
+const SCREENFUL_OF_TEXTS = Array.from(
+  {length: 15},
+  (_, index) => `Message ${MESSAGE_COUNT - index}`,
+);
 
 /** The newest of Ben's 30 chats has a full cache of 200 messages. */
 const openFilledPhone = async openPhone => {
@@ -47,19 +51,24 @@ const openFilledPhone = async openPhone => {
   return page;
 };
 
-/** Runs in the page: times from the next click to the end of the first frame that shows text. */
-const startTimer = text => {
-  const isShown = () =>
-    [...document.querySelectorAll('article')].some(
-      element =>
-        element.textContent === text &&
-        element.checkVisibility({opacityProperty: true}),
+/** Runs in the page: times from the next click to the end of the first frame that shows all texts. */
+const startTimer = texts => {
+  const isShown = () => {
+    const bubbles = [...document.querySelectorAll('article')];
+    return texts.every(text =>
+      bubbles
+        .find(bubble => bubble.textContent === text)
+        ?.checkVisibility({opacityProperty: true}),
     );
+  };
+  // A timeout would also wait for the tasks that were queued before the frame.
+  const runAfterFrame = callback =>
+    window.scheduler.postTask(callback, {priority: 'user-blocking'});
   window.timerResult = new Promise(resolve => {
     const checkFrame = startMs =>
       requestAnimationFrame(() =>
         isShown()
-          ? setTimeout(() => resolve(performance.now() - startMs))
+          ? runAfterFrame(() => resolve(performance.now() - startMs))
           : checkFrame(startMs),
       );
     addEventListener('click', ({timeStamp}) => checkFrame(timeStamp), {
@@ -69,8 +78,8 @@ const startTimer = text => {
   });
 };
 
-const measureClickMs = async (page, locator, text) => {
-  await page.evaluate(startTimer, text);
+const measureClickMs = async (page, locator, texts) => {
+  await page.evaluate(startTimer, texts);
   await locator.click();
   return page.evaluate(() => window.timerResult);
 };
@@ -104,7 +113,7 @@ test('opening a cached thread', async ({openPhone}) => {
     const durationMs = await measureClickMs(
       page,
       getChatRow(page, CHAT_TITLE),
-      `Message ${MESSAGE_COUNT}`,
+      SCREENFUL_OF_TEXTS,
     );
     await expect(getBubble(page, `Message ${MESSAGE_COUNT}`)).toBeInViewport();
     await pressButton(page, 'Back');
@@ -118,11 +127,9 @@ test('showing a sent message', async ({openPhone}) => {
 
   await collectSamples('Sent message appears', async index => {
     await getComposer(page).fill(`Sample ${index}`);
-    const durationMs = await measureClickMs(
-      page,
-      getButton(page, 'Send'),
+    const durationMs = await measureClickMs(page, getButton(page, 'Send'), [
       `Sample ${index}`,
-    );
+    ]);
     await expect(page.getByText('Sending…')).toHaveCount(0);
     return durationMs;
   });

@@ -1,7 +1,8 @@
 import {FlashList} from '@shopify/flash-list';
-import {useCallback, useEffect, useState} from 'react';
+import {useCallback, useEffect} from 'react';
 import {View} from 'react-native';
 import {useFeedScroll} from '../../../hooks/chat/useFeedScroll';
+import {useHasElapsed} from '../../../hooks/chat/useHasElapsed';
 import {useStore, useStores} from '../../../hooks/useRuntime';
 import Button from '../../Button';
 import IconButton from '../../IconButton';
@@ -13,6 +14,8 @@ const PAGING_THRESHOLD_SCREENS = 1.5;
 // By default the first screen is filled two rows per layout pass.
 const FIRST_DRAW_OPTIONS = {initialDrawBatchSize: 20};
 const DRAW_DISTANCE = 250;
+// Rows outside the viewport are not rendered during the screen's transition.
+const OFFSCREEN_DRAW_DELAY_MS = 500;
 const POSITIONING = {startRenderingFromBottom: true};
 const INITIAL_SCROLL_PARAMS = {viewOffset: -120};
 
@@ -37,18 +40,6 @@ const PagingIndicator = ({conversationId, onRetry}) => {
       )}
     </View>
   );
-};
-
-const useHighlightKey = initialKey => {
-  const [highlightKey, setHighlightKey] = useState(initialKey);
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setHighlightKey(null),
-      HIGHLIGHT_DURATION_MS,
-    );
-    return () => clearTimeout(timer);
-  }, []);
-  return highlightKey;
 };
 
 /** Calls `onQueued` when the user adds a message of this conversation to the outbox. */
@@ -82,10 +73,13 @@ const MessageList = ({
   onJumpToLatest,
 }) => {
   const {messages} = useStores();
-
-  const highlightKey = useHighlightKey(start.highlightKey);
+  const startsAtEnd = start.index === undefined;
+  const isHighlightExpired = useHasElapsed(HIGHLIGHT_DURATION_MS);
+  const highlightKey = isHighlightExpired ? null : start.highlightKey;
+  const drawsOffscreenRows =
+    useHasElapsed(OFFSCREEN_DRAW_DELAY_MS) || !startsAtEnd;
   const {isAtStart, isFarFromEnd, followEnd, onLayout, listProps} =
-    useFeedScroll({startsAtEnd: start.index === undefined, hasNewer});
+    useFeedScroll({startsAtEnd, hasNewer});
 
   const loadOlder = useCallback(
     () => messages.getState().loadOlder(conversationId),
@@ -123,9 +117,9 @@ const MessageList = ({
         renderItem={renderItem}
         initialScrollIndex={start.index}
         initialScrollIndexParams={
-          start.index === undefined ? undefined : INITIAL_SCROLL_PARAMS
+          startsAtEnd ? undefined : INITIAL_SCROLL_PARAMS
         }
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={drawsOffscreenRows ? DRAW_DISTANCE : 0}
         overrideProps={FIRST_DRAW_OPTIONS}
         maintainVisibleContentPosition={POSITIONING}
         keyboardDismissMode="interactive"

@@ -1,12 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
-import {useCallback, useState} from 'react';
+import {memo, useCallback, useState} from 'react';
+import {shallow} from 'zustand/vanilla/shallow';
 import {useConversation} from '../../../hooks/chat/useConversation';
 import ConversationRow from './ConversationRow';
 import ConversationSheet from './ConversationSheet';
 
 // Otherwise the list would follow a row that a new message moves to the top.
 const FIXED_SCROLL_OFFSET = {disabled: true};
+const DRAW_DISTANCE = 250;
 
 const getKey = ({id}) => id;
 
@@ -40,6 +42,7 @@ const ConversationList = ({conversations}) => {
         data={conversations}
         keyExtractor={getKey}
         renderItem={renderItem}
+        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       />
       {menuConversation && (
@@ -53,4 +56,7 @@ const ConversationList = ({conversations}) => {
   );
 };
 
-export default ConversationList;
+// A draft or a queued message rebuilds the array without changing its items.
+export default memo(ConversationList, (previous, next) =>
+  shallow(previous.conversations, next.conversations),
+);

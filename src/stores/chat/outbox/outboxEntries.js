@@ -31,11 +31,19 @@ export const createEntryTable = ({cache, services}, store) => {
       .catch(services.errorReporter.reportError);
   };
 
-  const putEntries = entries =>
-    saveEntries({
-      ...store.getState().entries,
-      ...Object.fromEntries(entries.map(entry => [entry.clientId, entry])),
-    });
+  const mergeEntries = entries => ({
+    ...store.getState().entries,
+    ...Object.fromEntries(entries.map(entry => [entry.clientId, entry])),
+  });
+
+  const putEntries = entries => saveEntries(mergeEntries(entries));
+
+  /** Skips an entry that was confirmed or discarded meanwhile. */
+  const applyChanges = (entries, changes) =>
+    entries
+      .map(({clientId}) => getEntry(clientId))
+      .filter(Boolean)
+      .map(entry => ({...entry, ...changes}));
 
   return {
     getEntry,
@@ -48,14 +56,14 @@ export const createEntryTable = ({cache, services}, store) => {
           entry.conversationId === conversationId && entry.status === 'sending',
       ),
 
-    /** Skips an entry that was confirmed or discarded meanwhile. */
     updateEntries: (entries, changes) =>
-      putEntries(
-        entries
-          .map(({clientId}) => getEntry(clientId))
-          .filter(Boolean)
-          .map(entry => ({...entry, ...changes})),
-      ),
+      putEntries(applyChanges(entries, changes)),
+
+    /** Needs no write, because every entry read from the cache is saved. */
+    markSaved: entries =>
+      store.setState({
+        entries: mergeEntries(applyChanges(entries, {isSaved: true})),
+      }),
 
     deleteEntry: clientId =>
       saveEntries(omit(store.getState().entries, clientId)),

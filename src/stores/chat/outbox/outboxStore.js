@@ -25,7 +25,7 @@ export const createOutboxStore = context => {
   const enqueueEntries = async entries => {
     entries.forEach(entry => sender.startTimeout(entry));
     await table.putEntries(entries);
-    table.updateEntries(entries, {isSaved: true});
+    table.markSaved(entries);
     sender.sendNext(entries[0].conversationId);
   };
 
@@ -36,7 +36,6 @@ export const createOutboxStore = context => {
 
   const storeFile = async entry => {
     await services.fileSystem.saveOutboxFile(entry.clientId, entry.file.uri);
-
     return withStoredFile(entry);
   };
 
@@ -125,6 +124,9 @@ export const createOutboxStore = context => {
     /** Resends the entry, after its failed predecessors that were not rejected. */
     retryEntry: clientId => {
       const entry = table.getEntry(clientId);
+      if (!entry) {
+        return;
+      }
       const queue = table.listEntries();
       const entries = queue
         .slice(0, queue.indexOf(entry))

@@ -164,3 +164,14 @@ test('resends after a fault of the server', async () => {
 
   expect(listStoredBodies(phone)).toEqual(['Refused']);
 });
+
+test('ignores Retry for a message that was confirmed meanwhile', async () => {
+  const phone = await createTestPhone();
+  const clientId = sendText(phone, 'On my way');
+  await flushPromises();
+
+  phone.stores.outbox.getState().retryEntry(clientId);
+  await flushPromises();
+
+  expect(phone.listSentFrames('message:send')).toHaveLength(1);
+});
