@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {useAttachmentActions} from '../../hooks/chat/useAttachmentActions';
 import {useStore} from '../../hooks/useRuntime';
 import {formatFileSize} from '../../utils/chat/describeChat';
+import {joinDetails} from '../../utils/joinDetails';
 import IconTile from '../IconTile';
 import Touchable from '../Touchable';
 import Typography from '../Typography';
@@ -22,7 +23,7 @@ const FileAttachment = ({
   const isDownloading = progress !== undefined;
   const description = isDownloading
     ? `Downloading ${Math.round(progress * 100)}% · Tap to cancel`
-    : [formatFileSize(sizeBytes), detail].filter(Boolean).join(' · ');
+    : joinDetails(formatFileSize(sizeBytes), detail);
 
   const handlePress = () => {
     if (isDownloading) {

@@ -1,8 +1,7 @@
 import {View} from 'react-native';
+import {useRejoin} from '../../hooks/chat/useRejoin';
 import {useViewer} from '../../hooks/chat/useViewer';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useStore} from '../../hooks/useRuntime';
-
 import {
   CONVERSATION_NOUNS,
   listOtherUserIds,
@@ -33,13 +32,7 @@ const ThreadFooter = ({conversation}) => {
       type === 'direct' &&
       state.colleaguesById[otherUserId]?.isActive === false,
   );
-  const joinConversation = useStore(
-    'conversations',
-    state => state.joinConversation,
-  );
-  const {runAction: rejoin, isPending} = useAsyncAction(() =>
-    joinConversation(id),
-  );
+  const {rejoin, isPending} = useRejoin(id);
 
   if (isDeactivated) {
     return (

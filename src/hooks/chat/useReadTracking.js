@@ -10,16 +10,17 @@ export const useReadTracking = conversationId => {
   useFocusEffect(
     useCallback(() => {
       const {conversations, messages, recording, playback} = stores;
+      const getLastMessage = state =>
+        state.conversationsById[conversationId].lastMessage;
+      // A cached thread lacks the newest messages until its catch-up succeeds.
+      const isLastMessageLoaded = () =>
+        messages.getState().threadsById[conversationId]?.cursor >=
+        (getLastMessage(conversations.getState())?.sequenceNumber ?? 0);
       const markReadIfShown = () => {
-        if (
-          appState.isActive() &&
-          messages.getState().threadsById[conversationId]
-        ) {
+        if (appState.isActive() && isLastMessageLoaded()) {
           conversations.getState().markRead(conversationId);
         }
       };
-      const getLastMessage = state =>
-        state.conversationsById[conversationId].lastMessage;
 
       conversations.getState().activateConversation(conversationId);
       markReadIfShown();

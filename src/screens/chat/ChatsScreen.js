@@ -13,7 +13,6 @@ import {useStore} from '../../hooks/useRuntime';
 
 const ChatsScreen = () => {
   const navigation = useNavigation();
-
   const [openMenu, setOpenMenu] = useState(null);
   const markAllRead = useStore('conversations', state => state.markAllRead);
 

@@ -12,8 +12,8 @@ import SwitchRow from '../../components/SwitchRow';
 import Typography from '../../components/Typography';
 import {useConversation} from '../../hooks/chat/useConversation';
 import {useConversationSubtitle} from '../../hooks/chat/useConversationSubtitle';
+import {useRejoin} from '../../hooks/chat/useRejoin';
 import {useViewer} from '../../hooks/chat/useViewer';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useStores} from '../../hooks/useRuntime';
 import {isActiveMember} from '../../stores/chat/conversationSelectors';
 import {
@@ -53,12 +53,9 @@ const ThreadInfoScreen = ({navigation, route}) => {
   const {conversationId} = route.params;
   const conversation = useConversation(conversationId);
   const {type, membership} = conversation;
-  const {setPinned, setMuted, joinConversation} =
-    useStores().conversations.getState();
+  const {setPinned, setMuted} = useStores().conversations.getState();
   const [isLeaving, setIsLeaving] = useState(false);
-  const {runAction: rejoin, isPending} = useAsyncAction(() =>
-    joinConversation(conversationId),
-  );
+  const {rejoin, isPending} = useRejoin(conversationId);
   const isActive = isActiveMember(conversation);
   const canEdit = isActive && (type === 'group' || type === 'channel');
 

@@ -80,6 +80,19 @@ test('opening a thread marks it read', async () => {
   expect(phone.server.getConversation().membership.unreadCount).toBe(0);
 });
 
+test('a message whose catch-up failed stays unread', async () => {
+  const phone = await renderThread();
+  phone.disconnect();
+  phone.server.appendMessage({body: 'Missed'});
+
+  await act(() => {
+    phone.failNextRequest(phone.context.api.messages.listChanges);
+    return phone.connect();
+  });
+
+  expect(phone.server.getConversation().membership.unreadCount).toBe(1);
+});
+
 test('a text over 1,600 characters cannot be sent', async () => {
   await renderThread({conversationFields: SMS_THREAD});
 

@@ -1,6 +1,7 @@
 /** Keyed timeouts that are all cleared when the user's stores are disposed. */
 export const createTimers = onDispose => {
   const timersByKey = new Map();
+  let isDisposed = false;
 
   const clearTimer = key => {
     clearTimeout(timersByKey.get(key));
@@ -9,6 +10,9 @@ export const createTimers = onDispose => {
 
   /** Replaces the timer that is running for `key`, if any. */
   const startTimer = (key, delayMs, callback) => {
+    if (isDisposed) {
+      return;
+    }
     clearTimer(key);
     const handleTimeout = () => {
       timersByKey.delete(key);
@@ -17,7 +21,10 @@ export const createTimers = onDispose => {
     timersByKey.set(key, setTimeout(handleTimeout, delayMs));
   };
 
-  onDispose(() => timersByKey.forEach(timer => clearTimeout(timer)));
+  onDispose(() => {
+    isDisposed = true;
+    timersByKey.forEach(timer => clearTimeout(timer));
+  });
 
   return {startTimer, clearTimer, hasTimer: key => timersByKey.has(key)};
 };

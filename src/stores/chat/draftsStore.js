@@ -3,10 +3,12 @@ import {createStore} from 'zustand/vanilla';
 import {createCoalescedTask} from '../createCoalescedTask';
 
 const CACHE_KEY = 'drafts';
+// Far above what can be sent. A larger paste could make the cache value unreadable.
+export const MAX_DRAFT_LENGTH = 50000;
 
 /**
- * `edit` is `{messageId, text, originalText, isComment}` while a sent message is edited; the
- * unsent `text` waits behind it.
+ * `edit` is `{messageId, text, originalText, isComment}` while a sent message is
+ * edited; the unsent `text` waits behind it.
  */
 export const EMPTY_DRAFT = {
   text: '',
@@ -48,7 +50,8 @@ export const createDraftsStore = ({cache, services, stores}) =>
       hydrate: async () =>
         set({draftsById: (await cache.readItem(CACHE_KEY)) ?? {}}),
 
-      setText: (id, text) => {
+      setText: (id, inputText) => {
+        const text = inputText.slice(0, MAX_DRAFT_LENGTH);
         const {edit} = getDraft(id);
         updateDraft(id, edit ? {edit: {...edit, text}} : {text});
       },

@@ -1,4 +1,4 @@
-import {EMPTY_DRAFT, selectDraft} from './draftsStore';
+import {EMPTY_DRAFT, MAX_DRAFT_LENGTH, selectDraft} from './draftsStore';
 import {CONVERSATION_ID} from './testing/createFakeChatServer';
 import {createTestPhone, flushPromises} from './testing/createTestPhone';
 
@@ -89,4 +89,12 @@ test('keeps an edit that could not be saved', async () => {
   ).rejects.toMatchObject({code: 'network_error'});
 
   expect(getDraft(phone).edit.text).toBe('Fixed');
+});
+
+test('bounds a pasted text that is far too long to send', async () => {
+  const phone = await createTestPhone();
+
+  getDrafts(phone).setText(CONVERSATION_ID, 'a'.repeat(3000000));
+
+  expect(getDraft(phone).text).toHaveLength(MAX_DRAFT_LENGTH);
 });

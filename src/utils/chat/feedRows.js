@@ -69,10 +69,13 @@ const isSameGroup = (a, b) =>
   isSameDay(a.sentAt, b.sentAt) &&
   Date.parse(b.sentAt) - Date.parse(a.sentAt) < MAX_GROUP_GAP_MS;
 
+const getMessageKey = ({id, senderId, clientId}) =>
+  clientId ? `${senderId}:${clientId}` : id;
+
 const createRow = (messages, previous, next) => {
   const [first] = messages;
   return {
-    key: first.clientId ? `${first.senderId}:${first.clientId}` : first.id,
+    key: getMessageKey(first),
     messages,
     startsDay: !previous || !isSameDay(previous.sentAt, first.sentAt),
     startsGroup: !isSameGroup(previous, first),
@@ -119,6 +122,16 @@ export const findRowIndex = (rows, {messageId, sequenceNumber}) =>
         : message.sequenceNumber === sequenceNumber,
     ),
   );
+
+/**
+ * The version of `message` in `rows`, where a queued one may have been stored
+ * since. A deleted one is skipped, so that its closing dialog keeps its text.
+ */
+export const findCurrentMessage = (rows, message) =>
+  rows
+    .flatMap(row => row.messages)
+    .filter(other => !other.deletedAt)
+    .find(other => getMessageKey(other) === getMessageKey(message)) ?? message;
 
 /**
  * Locates the first unread row as `{index, rowKey, count, label}`. `rowKey` is

@@ -2,8 +2,11 @@ import {useCallback, useMemo, useState} from 'react';
 import {useFeedPosition} from '../../../hooks/chat/useFeedPosition';
 import {useFeedRows} from '../../../hooks/chat/useFeedRows';
 import {useStore, useStores} from '../../../hooks/useRuntime';
-
-import {findRowIndex, findUnreadDivider} from '../../../utils/chat/feedRows';
+import {
+  findCurrentMessage,
+  findRowIndex,
+  findUnreadDivider,
+} from '../../../utils/chat/feedRows';
 import EmptyState from '../../EmptyState';
 import ListState from '../../ListState';
 import MessageList from './MessageList';
@@ -93,7 +96,7 @@ const MessageFeed = ({conversation, target}) => {
       />
       {messageMenu && (
         <MessageSheet
-          message={messageMenu.subject}
+          message={findCurrentMessage(feed.rows, messageMenu.subject)}
           isVisible={messageMenu.isVisible}
           onClose={messageMenu.onClose}
         />

@@ -6,7 +6,6 @@ import {
   describeSystemEvent,
   getSenderName,
 } from '../../../utils/chat/describeChat';
-
 import {formatClockTime, formatDayLabel} from '../../../utils/formatTime';
 import PartyAvatar from '../../contact/PartyAvatar';
 import Typography from '../../Typography';

@@ -21,32 +21,35 @@ const StatusLine = ({text, isFailure = false, trailingIcon, action}) => {
   return (
     <View
       testID="message-status"
-      className="max-w-full flex-row items-start gap-1 px-1.5 pt-1">
-      {isFailure && (
-        <Icon name="alert-circle" size={13} color={color} style={styles.icon} />
-      )}
-      <Typography
-        variant="caption"
-        color={color}
-
-        className="shrink">
-        {text}
-      </Typography>
-      {action && (
-        <Typography aria-hidden variant="caption" color={color}>
-          ·
-        </Typography>
-      )}
-      {trailingIcon && (
-        <View accessible role="img" aria-label={trailingIcon.label}>
+      className="max-w-full flex-row flex-wrap justify-end gap-x-1 px-1.5 pt-1">
+      <View className="max-w-full flex-row items-start gap-1">
+        {isFailure && (
           <Icon
-            name={trailingIcon.name}
+            name="alert-circle"
             size={13}
             color={color}
             style={styles.icon}
           />
-        </View>
-      )}
+        )}
+        <Typography variant="caption" color={color} className="shrink">
+          {text}
+        </Typography>
+        {action && (
+          <Typography aria-hidden variant="caption" color={color}>
+            ·
+          </Typography>
+        )}
+        {trailingIcon && (
+          <View accessible role="img" aria-label={trailingIcon.label}>
+            <Icon
+              name={trailingIcon.name}
+              size={13}
+              color={color}
+              style={styles.icon}
+            />
+          </View>
+        )}
+      </View>
       {action && (
         <Touchable hitSlop={HIT_SLOP} onPress={() => action.onPress()}>
           <Typography

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useNumberActions} from '../../../hooks/chat/useNumberActions';
+import {useRejoin} from '../../../hooks/chat/useRejoin';
 import {useViewer} from '../../../hooks/chat/useViewer';
-import {useAsyncAction} from '../../../hooks/useAsyncAction';
 import {useStores} from '../../../hooks/useRuntime';
 import {isActiveMember} from '../../../stores/chat/conversationSelectors';
 import {
@@ -18,9 +18,7 @@ const ConversationSheet = ({conversation, isVisible, onClose}) => {
   const {conversations} = useStores();
   const getNumberActions = useNumberActions();
   const [isLeaving, setIsLeaving] = useState(false);
-  const {runAction: rejoin} = useAsyncAction(() =>
-    conversations.getState().joinConversation(id),
-  );
+  const {rejoin} = useRejoin(id);
   const isActive = isActiveMember(conversation);
 
   const actions = [

@@ -4,6 +4,7 @@ import {
   hasExternalNumbers,
 } from '../conversationSelectors';
 import {createCoalescedTask} from '../../createCoalescedTask';
+import {createRetryScheduler} from '../createRetryScheduler';
 import {applyLiveMessage, requiresRefetch} from './conversationRecord';
 import {createMembershipActions} from './membershipActions';
 import {createRecordTable} from './recordTable';
@@ -26,6 +27,7 @@ export const createConversationsStore = context => {
   }));
   const table = createRecordTable(context, store);
   const membershipActions = createMembershipActions(context, table);
+  const scheduleRetry = createRetryScheduler(context);
 
   const listRecentIds = () =>
     Object.values(store.getState().conversationsById)
@@ -53,6 +55,7 @@ export const createConversationsStore = context => {
       saveConversation(await api.conversations.getConversation(id));
     } catch (error) {
       setConversationError(id, error);
+      scheduleRetry(id, error, () => refreshConversation(id));
     }
   });
 
@@ -81,6 +84,7 @@ export const createConversationsStore = context => {
       store.setState({isLoaded: true});
     } catch (loadError) {
       store.setState({loadError});
+      scheduleRetry('list', loadError, synchronize);
     }
     await Promise.all([
       membershipActions.flushPendingChanges(),

@@ -1,6 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 import {buildFeedRows, findRowIndex} from '../../../utils/chat/feedRows';
 import {createCoalescedTask} from '../../createCoalescedTask';
+import {createRetryScheduler} from '../createRetryScheduler';
 import {createThreadLoader} from './threadLoader';
 import {applyLiveMessage} from './threadWindow';
 
@@ -15,6 +16,7 @@ export const createMessagesStore = context => {
   const loader = createThreadLoader(context, store, retainedIds);
   const latestRevisions = new Map();
   const requestQueues = new Map();
+  const scheduleRetry = createRetryScheduler(context);
 
   const getConversation = id =>
     stores.conversations.getState().conversationsById[id];
@@ -29,11 +31,19 @@ export const createMessagesStore = context => {
     }
   };
 
+  /** A thread that is not on screen catches up when it is next opened. */
+  const handleLoadError = (id, error) => {
+    setLoadError(id, error);
+    if (retainedIds.has(id)) {
+      scheduleRetry(id, error, () => synchronizeThread(id));
+    }
+  };
+
   /** Runs `request` after the conversation's earlier ones. Never rejects. */
   const enqueueRequest = (id, request) => {
     const queue = (requestQueues.get(id) ?? Promise.resolve())
       .then(request)
-      .catch(error => setLoadError(id, error));
+      .catch(error => handleLoadError(id, error));
     requestQueues.set(id, queue);
     return queue;
   };

@@ -3,6 +3,7 @@ import {
   applyCatchUp,
   createWindow,
   extendWindow,
+  toCacheValue,
   trimWindow,
 } from './threadWindow';
 
@@ -40,7 +41,7 @@ export const createThreadLoader = (context, store, retainedIds) => {
     if (!thread.hasNewer) {
       cacheableThreads.set(id, getThread(id));
       scheduleWrite(getCacheKey(id), () =>
-        trimWindow(cacheableThreads.get(id)),
+        toCacheValue(cacheableThreads.get(id)),
       );
     }
   };

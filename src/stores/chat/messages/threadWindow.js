@@ -9,11 +9,11 @@
  * @property {number} visibleAfterSequenceNumber The membership's value when
  *   the window was loaded. A different value invalidates the window.
  */
+import takeRight from 'lodash/takeRight';
 import {toQuote} from '../../../utils/chat/messages';
+import {takeWithinCacheLimit} from '../cacheLimit';
 
 export const MAX_CACHED_MESSAGE_COUNT = 200;
-// Keeps one cache value below the 2 MB that AsyncStorage can read on Android.
-const MAX_CACHED_BODY_LENGTH = 400000;
 
 const isInRange = ({messages, hasOlder, hasNewer}, {sequenceNumber}) =>
   !(hasOlder && sequenceNumber < messages[0]?.sequenceNumber) &&
@@ -93,18 +93,16 @@ export const applyLiveMessage = (thread, message) => {
   };
 };
 
-/** Keeps the newest messages that fit one cache value. */
-export const trimWindow = thread => {
-  let bodyLength = 0;
-  const messages = thread.messages
-    .slice(-MAX_CACHED_MESSAGE_COUNT)
-    .reverse()
-    .filter(({body = ''}) => {
-      bodyLength += body.length;
-      return bodyLength <= MAX_CACHED_BODY_LENGTH;
-    })
-    .reverse();
-  return messages.length === thread.messages.length
+const keepNewest = (thread, count) =>
+  count >= thread.messages.length
     ? thread
-    : {...thread, messages, hasOlder: true};
+    : {...thread, messages: takeRight(thread.messages, count), hasOlder: true};
+
+export const trimWindow = thread =>
+  keepNewest(thread, MAX_CACHED_MESSAGE_COUNT);
+
+/** Keeps the newest messages that fit one cache value. */
+export const toCacheValue = thread => {
+  const newestFirst = [...trimWindow(thread).messages].reverse();
+  return keepNewest(thread, takeWithinCacheLimit(newestFirst).length);
 };

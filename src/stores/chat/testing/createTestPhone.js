@@ -132,6 +132,12 @@ export const createTestPhone = async ({
     await flushPromises();
   };
 
+  /** The next call of `request`, an API function, fails while the socket stays open. */
+  phone.failNextRequest = request => {
+    phone.stores.connection.setState({status: 'online'});
+    request.mockRejectedValueOnce(new ApiError({code: 'network_error'}));
+  };
+
   /** Loses everything that is in flight. */
   phone.disconnect = () => {
     phone.context.socket.isOpen = false;

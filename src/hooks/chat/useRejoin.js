@@ -1,0 +1,10 @@
+import {useAsyncAction} from '../useAsyncAction';
+import {useStores} from '../useRuntime';
+
+export const useRejoin = conversationId => {
+  const {conversations} = useStores();
+  const {runAction, isPending} = useAsyncAction(() =>
+    conversations.getState().joinConversation(conversationId),
+  );
+  return {rejoin: runAction, isPending};
+};
