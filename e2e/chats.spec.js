@@ -14,46 +14,26 @@ const {
   openChat,
   openChatInfo,
   pressButton,
-  sendMessage,
   startChat,
 } = require('./support/chatActions');
 const {
   createChannel,
   createDirectChat,
   createGroup,
-  fillConversation,
   listMessages,
   postAttachment,
   postMessage,
 } = require('./support/chatApi');
+const {openDirectThread} = require('./support/openDirectThread');
 const {expect, setAirplaneMode, test} = require('./support/fixtures');
 const {createOrganization, requestServer} = require('./support/serverApi');
 
-/** Mei has written to Ben, whose phone shows their thread. */
-const openDirectThread = async openPhone => {
+const swipeUnreadChat = async (openPhone, distance) => {
   const [, ben, mei] = (await createOrganization()).users;
-  const chat = await createDirectChat(mei, ben);
-  const firstMessage = await postMessage(mei, chat, 'Hello Ben');
+  await postMessage(mei, await createDirectChat(mei, ben), 'Lunch?');
   const page = await openPhone(ben);
-  await openChat(page, 'Mei Tanaka');
-  await expect(getBubble(page, 'Hello Ben')).toBeVisible();
-  return {page, chat, ben, mei, firstMessage};
-};
-
-/** Ben has read "Message 1" to "Message <count>" from Mei. */
-const openLongThread = async (openPhone, count, prepareChat) => {
-  const [, ben, mei] = (await createOrganization()).users;
-  const chat = await createDirectChat(mei, ben);
-  const prepared = await prepareChat?.(mei, chat);
-  await fillConversation(chat, count, mei);
-  await postMessage(mei, chat, {
-    body: 'Latest',
-    replyToMessageId: prepared?.id,
-  });
-  await requestServer('POST', '/conversations/read-all', {user: ben, body: {}});
-  const page = await openPhone(ben);
-  await openChat(page, 'Mei Tanaka');
-  await expect(getBubble(page, 'Latest')).toBeInViewport();
+  await dragSideways(page, getChatRow(page, 'Mei Tanaka'), distance);
+  await page.mouse.up();
   return page;
 };
 
@@ -92,25 +72,18 @@ test.describe('the list', () => {
       .toEqual([0, 0, 0]);
   });
 
-  test('swipes pin a chat and mark it read, without opening it', async ({
-    openPhone,
-  }) => {
-    const [rosa, ben, mei] = (await createOrganization()).users;
-    await postMessage(
-      rosa,
-      await createDirectChat(rosa, ben),
-      'Parcel for you',
-    );
-    await postMessage(mei, await createDirectChat(mei, ben), 'Lunch?');
-    const page = await openPhone(ben);
+  test('a swipe to the left pins a chat', async ({openPhone}) => {
+    const page = await swipeUnreadChat(openPhone, -140);
 
-    await dragSideways(page, getChatRow(page, 'Rosa Alvarez'), -140);
-    await page.mouse.up();
-    await expect(getChatRow(page, 'Rosa Alvarez')).toHaveAccessibleName(
+    await expect(getChatRow(page, 'Mei Tanaka')).toHaveAccessibleName(
       /1 unread, pinned/,
     );
-    await dragSideways(page, getChatRow(page, 'Mei Tanaka'), 140);
-    await page.mouse.up();
+  });
+
+  test('a swipe to the right marks a chat read, without opening it', async ({
+    openPhone,
+  }) => {
+    const page = await swipeUnreadChat(openPhone, 140);
 
     await expect(getChatRow(page, 'Mei Tanaka')).toHaveAccessibleName(
       /^Mei Tanaka, Lunch/,
@@ -219,6 +192,17 @@ test.describe('attachments', () => {
     ).toHaveCount(10);
   });
 
+  test('a photo from the camera is sent', async ({openPhone}) => {
+    const {page, chat, mei} = await openDirectThread(openPhone);
+
+    await attachFiles(page, 'Camera', await createPictures(page, 1));
+    await pressButton(page, 'Send');
+
+    await expect
+      .poll(() => listAttachments(mei, chat))
+      .toMatchObject([{width: 640, height: 480}]);
+  });
+
   test('a double tap zooms a photo in the viewer', async ({openPhone}) => {
     const {page, chat, mei} = await openDirectThread(openPhone);
     const [picture] = await createPictures(page, 1);
@@ -320,86 +304,5 @@ test.describe('the thread', () => {
 
     await expect(page.getByRole('article')).toHaveText(['Meet at 4 (edited)']);
     await expect(page.getByText('Message deleted')).toBeVisible();
-  });
-
-  test('a reply and a reaction refer to their message', async ({openPhone}) => {
-    const {page, chat, ben, mei, firstMessage} =
-      await openDirectThread(openPhone);
-
-    await chooseMessageAction(page, 'Hello Ben', 'React with 👍');
-    await chooseMessageAction(page, 'Hello Ben', 'Reply');
-    await expect(page.getByText('Replying to Mei Tanaka')).toBeVisible();
-    await sendMessage(page, 'Hello Mei');
-
-    await expect
-      .poll(() => listMessages(mei, chat))
-      .toMatchObject([
-        {reactions: [{emoji: '👍', userIds: [ben.id]}]},
-        {replyToMessageId: firstMessage.id},
-      ]);
-  });
-
-  test('shows who is typing', async ({openPhone}) => {
-    const {page, mei} = await openDirectThread(openPhone);
-    const meiPage = await openPhone(mei);
-    await openChat(meiPage, 'Ben Okafor');
-
-    await getComposer(meiPage).fill('One more thing');
-
-    await expect(page.getByText('Mei is typing…')).toBeVisible();
-  });
-
-  test('a thread of 10,000 messages mounts under 60 rows, also after paging back', async ({
-    openPhone,
-  }) => {
-    const page = await openLongThread(openPhone, 10000);
-    const initialRowCount = await page.getByTestId('message-row').count();
-
-    await expect(async () => {
-      await page
-        .getByTestId('message-list')
-        .evaluate(list => (list.scrollTop -= 1500));
-      await expect(
-        getBubble(page, /^Message 9[0-7]\d\d$/).first(),
-      ).toBeAttached({timeout: 200});
-    }).toPass({intervals: [0]});
-    const pagedRowCount = await page.getByTestId('message-row').count();
-
-    expect(Math.max(initialRowCount, pagedRowCount)).toBeLessThan(60);
-  });
-
-  test('loading older messages does not move the feed', async ({openPhone}) => {
-    const page = await openLongThread(openPhone, 300);
-    const list = page.getByTestId('message-list');
-    const pageRequest = new Promise(resolve =>
-      page.route(/beforeSequenceNumber/, resolve, {times: 1}),
-    );
-    await list.hover();
-    await page.mouse.wheel(0, -5000);
-    const anchor = getBubble(page, /^Message 256$/);
-    await expect(anchor).toBeInViewport();
-    await expect.poll(() => list.evaluate(({scrollTop}) => scrollTop)).toBe(0);
-    const {y: expectedY} = await anchor.boundingBox();
-
-    await (await pageRequest).continue();
-
-    await expect(getBubble(page, /^Message 250$/)).toBeAttached();
-    await expect
-      .poll(async () => (await anchor.boundingBox()).y)
-      .toBeCloseTo(expectedY, -0.5);
-  });
-
-  test('a quote opens its message far back, and the feed jumps to the latest again', async ({
-    openPhone,
-  }) => {
-    const page = await openLongThread(openPhone, 500, (mei, chat) =>
-      postMessage(mei, chat, 'The gate code is 4471'),
-    );
-
-    await page.getByRole('button', {name: /The gate code is 4471/}).click();
-    await expect(getBubble(page, 'The gate code is 4471')).toBeInViewport();
-    await pressButton(page, 'Jump to latest');
-
-    await expect(getBubble(page, 'Latest')).toBeInViewport();
   });
 });

@@ -50,7 +50,7 @@ const confirmDialog = (page, label) =>
     .getByRole('button', {name: label, exact: true})
     .click();
 
-/** source is 'Photos' or 'File'; each of files is {name, mimeType, buffer}. */
+/** source is 'Photos', 'Camera' or 'File'; each of files is {name, mimeType, buffer}. */
 const attachFiles = async (page, source, files) => {
   await pressButton(page, 'Attach');
   const fileChooser = page.waitForEvent('filechooser');

@@ -1,32 +1,33 @@
 const {randomUUID} = require('node:crypto');
 const {requestServer} = require('./serverApi');
 
-const post = (user, path, body) => requestServer('POST', path, {user, body});
+const sendPost = (user, path, body) =>
+  requestServer('POST', path, {user, body});
 
 const createDirectChat = (user, colleague) =>
-  post(user, '/conversations/direct', {userId: colleague.id});
+  sendPost(user, '/conversations/direct', {userId: colleague.id});
 
 const createGroup = (user, title, members) =>
-  post(user, '/conversations/group', {
+  sendPost(user, '/conversations/group', {
     title,
     userIds: members.map(({id}) => id),
   });
 
 const joinConversation = (user, {id}) =>
-  post(user, `/conversations/${id}/join`);
+  sendPost(user, `/conversations/${id}/join`);
 
 const createChannel = async (user, fields, members = []) => {
-  const channel = await post(user, '/channels', fields);
+  const channel = await sendPost(user, '/channels', fields);
   await Promise.all(members.map(member => joinConversation(member, channel)));
   return channel;
 };
 
 const createSmsThread = (user, companyNumber, externalNumbers) =>
-  post(user, '/conversations/sms', {companyNumber, externalNumbers});
+  sendPost(user, '/conversations/sms', {companyNumber, externalNumbers});
 
 /** content is a text, or the fields of a SendMessageRequest. */
 const postMessage = (user, conversation, content) =>
-  post(user, '/messages', {
+  sendPost(user, '/messages', {
     conversationId: conversation.id,
     clientId: randomUUID(),
     kind: 'text',
@@ -37,7 +38,7 @@ const postMessage = (user, conversation, content) =>
 const postAttachment = async (user, conversation, file, content) => {
   const form = new FormData();
   form.append('file', new Blob([file.buffer]), file.name);
-  const {key} = await post(
+  const {key} = await sendPost(
     user,
     `/files?name=${encodeURIComponent(file.name)}`,
     form,

@@ -1,0 +1,136 @@
+const {
+  chooseMessageAction,
+  getBubble,
+  getButton,
+  getComposer,
+  openChat,
+  pressButton,
+  pressLong,
+  sendMessage,
+} = require('./support/chatActions');
+const {
+  createDirectChat,
+  fillConversation,
+  listMessages,
+  postMessage,
+} = require('./support/chatApi');
+const {expect, setAirplaneMode, test} = require('./support/fixtures');
+const {openDirectThread} = require('./support/openDirectThread');
+const {createOrganization, requestServer} = require('./support/serverApi');
+
+/** Ben has read "Message 1" to "Message <count>" from Mei. */
+const openLongThread = async (openPhone, count, prepareChat) => {
+  const [, ben, mei] = (await createOrganization()).users;
+  const chat = await createDirectChat(mei, ben);
+  const prepared = await prepareChat?.(mei, chat);
+  await fillConversation(chat, count, mei);
+  await postMessage(mei, chat, {
+    body: 'Latest',
+    replyToMessageId: prepared?.id,
+  });
+  await requestServer('POST', '/conversations/read-all', {user: ben, body: {}});
+  const page = await openPhone(ben);
+  await openChat(page, 'Mei Tanaka');
+  await expect(getBubble(page, 'Latest')).toBeInViewport();
+  return page;
+};
+
+test('a reaction refers to its message', async ({openPhone}) => {
+  const {page, chat, ben, mei} = await openDirectThread(openPhone);
+
+  await chooseMessageAction(page, 'Hello Ben', 'React with 👍');
+
+  await expect
+    .poll(() => listMessages(mei, chat))
+    .toMatchObject([{reactions: [{emoji: '👍', userIds: [ben.id]}]}]);
+});
+
+test('a reply refers to its message', async ({openPhone}) => {
+  const {page, chat, mei, firstMessage} = await openDirectThread(openPhone);
+
+  await chooseMessageAction(page, 'Hello Ben', 'Reply');
+  await expect(page.getByText('Replying to Mei Tanaka')).toBeVisible();
+  await sendMessage(page, 'Hello Mei');
+
+  await expect
+    .poll(() => listMessages(mei, chat))
+    .toMatchObject([{}, {replyToMessageId: firstMessage.id}]);
+});
+
+test('the open actions of a queued message update when it is sent', async ({
+  openPhone,
+}) => {
+  const {page} = await openDirectThread(openPhone);
+  await setAirplaneMode(page, true);
+  await sendMessage(page, 'On my way');
+  await pressLong(getBubble(page, 'On my way'));
+  await expect(getButton(page, 'Delete')).toBeVisible();
+
+  await setAirplaneMode(page, false);
+
+  await expect(getButton(page, 'Edit')).toBeVisible();
+});
+
+test('shows who is typing', async ({openPhone}) => {
+  const {page, mei} = await openDirectThread(openPhone);
+  const meiPage = await openPhone(mei);
+  await openChat(meiPage, 'Ben Okafor');
+
+  await getComposer(meiPage).fill('One more thing');
+
+  await expect(page.getByText('Mei is typing…')).toBeVisible();
+});
+
+test('a thread of 10,000 messages mounts under 60 rows, also after paging back', async ({
+  openPhone,
+}) => {
+  const page = await openLongThread(openPhone, 10000);
+  const initialRowCount = await page.getByTestId('message-row').count();
+
+  await expect(async () => {
+    await page
+      .getByTestId('message-list')
+      .evaluate(list => (list.scrollTop -= 1500));
+    await expect(getBubble(page, /^Message 9[0-7]\d\d$/).first()).toBeAttached({
+      timeout: 200,
+    });
+  }).toPass({intervals: [0]});
+  const pagedRowCount = await page.getByTestId('message-row').count();
+
+  expect(Math.max(initialRowCount, pagedRowCount)).toBeLessThan(60);
+});
+
+test('loading older messages does not move the feed', async ({openPhone}) => {
+  const page = await openLongThread(openPhone, 300);
+  const list = page.getByTestId('message-list');
+  const pageRequest = new Promise(resolve =>
+    page.route(/beforeSequenceNumber/, resolve, {times: 1}),
+  );
+  await list.hover();
+  await page.mouse.wheel(0, -5000);
+  const anchor = getBubble(page, /^Message 256$/);
+  await expect(anchor).toBeInViewport();
+  await expect.poll(() => list.evaluate(({scrollTop}) => scrollTop)).toBe(0);
+  const {y: expectedY} = await anchor.boundingBox();
+
+  await (await pageRequest).continue();
+
+  await expect(getBubble(page, /^Message 250$/)).toBeAttached();
+  await expect
+    .poll(async () => (await anchor.boundingBox()).y)
+    .toBeCloseTo(expectedY, -0.5);
+});
+
+test('a quote opens its message far back, and the feed jumps to the latest again', async ({
+  openPhone,
+}) => {
+  const page = await openLongThread(openPhone, 500, (mei, chat) =>
+    postMessage(mei, chat, 'The gate code is 4471'),
+  );
+
+  await page.getByRole('button', {name: /The gate code is 4471/}).click();
+  await expect(getBubble(page, 'The gate code is 4471')).toBeInViewport();
+  await pressButton(page, 'Jump to latest');
+
+  await expect(getBubble(page, 'Latest')).toBeInViewport();
+});
