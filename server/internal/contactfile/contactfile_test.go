@@ -46,6 +46,12 @@ func TestRead_ReportsAnUndeclaredCharacterSet(t *testing.T) {
 	require.ErrorIs(t, readEntries(t, buildVCard("3.0", "FN:Zo\xeb"))[0].Err, contactfile.ErrEncoding)
 }
 
+func TestRead_ReportsACardWithTooManyLines(t *testing.T) {
+	content := buildVCard("3.0", slices.Repeat([]string{"TEL:1"}, 1001)...)
+
+	require.ErrorIs(t, readEntries(t, content)[0].Err, contactfile.ErrMalformed)
+}
+
 func TestRead_UnfoldsAndUnescapesValues(t *testing.T) {
 	card := readCard(t, buildVCard("3.0", "FN:Dana", `NOTE:Gate\, then left\;\nri`, ` ng twice \\o/`))
 

@@ -13,6 +13,9 @@ import (
 // fieldLabel is Apple's property for a custom label, which Google and Android also read.
 const fieldLabel = "X-ABLABEL"
 
+// maxCardLineCount bounds the memory of one card, since go-vcard allocates a map for each line.
+const maxCardLineCount = 1000
+
 var typesByLabel = map[string]string{
 	"Mobile": "CELL", "Work": "WORK", "Home": "HOME", "Main": "MAIN", "Fax": "FAX", "Pager": "PAGER", defaultLabel: "VOICE",
 }
@@ -48,6 +51,10 @@ func readVCards(text string) iter.Seq[Entry] {
 }
 
 func (p *pendingCard) addLine(line string) {
+	if len(p.lines) == maxCardLineCount {
+		p.err = ErrMalformed
+		return
+	}
 	upgraded, err := upgradeLine(line)
 	if err != nil {
 		p.err = err
