@@ -2,6 +2,7 @@ import {
   formatIncompletePhoneNumber,
   getCountryCallingCode,
   parsePhoneNumberFromString,
+  PhoneNumber,
 } from 'libphonenumber-js';
 import memoize from 'lodash/memoize';
 import EMERGENCY_PATTERNS from './emergencyPatterns.json';
@@ -25,6 +26,9 @@ const isEmergencyNumber = (digits, region) =>
   region in EMERGENCY_PATTERNS &&
   new RegExp(`^(?:${EMERGENCY_PATTERNS[region]})$`).test(digits);
 
+// Lengths are checked by calling code, as on the server: Canada's own plan admits any 7 digits.
+const hasPossibleLength = e164 => new PhoneNumber(e164).isPossible();
+
 /** Returns {e164, postDialDigits} for a number that is possible with its area code, or null. */
 export const parsePhoneNumber = (input, region) => {
   const {dialed, postDialDigits} = splitPostDialDigits(input);
@@ -33,7 +37,8 @@ export const parsePhoneNumber = (input, region) => {
     extract: false,
   });
   if (
-    !number?.isPossible() ||
+    !number ||
+    !hasPossibleLength(number.number) ||
     number.ext ||
     !POST_DIAL_PATTERN.test(postDialDigits)
   ) {

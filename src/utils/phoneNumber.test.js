@@ -24,6 +24,10 @@ test.each(['', '555-0143', 'hello', '+1202555014399', '2025550143,abc'])(
   },
 );
 
+test('rejects a Canadian number without its area code', () => {
+  expect(parsePhoneNumber('555-0143', 'CA')).toBeNull();
+});
+
 test.each([
   ['911', 'US', 'emergency'],
   ['988', 'US', 'emergency'],

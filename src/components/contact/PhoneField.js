@@ -26,7 +26,8 @@ const PhoneField = ({value, onChangeText, ...fieldProps}) => {
   return (
     <TextField
       value={masked.value}
-      onChangeText={masked.onChangeText}
+      // The mask would drop full-width digits.
+      onChangeText={text => masked.onChangeText(text.normalize('NFKC'))}
       inputMode="tel"
       autoComplete="off"
       maxLength={MAX_INPUT_LENGTH}
