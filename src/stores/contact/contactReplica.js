@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import range from 'lodash/range';
+import {createCoalescedTask} from '../createCoalescedTask';
 
 const CURSOR_KEY = 'contacts:cursor';
 // Android cannot read a value over about 2 MB, so the contacts are spread over several keys.
@@ -31,10 +32,38 @@ export const createContactReplica = cache => {
     }
   };
 
+  const writeChangedBuckets = async () => {
+    const buckets = [...changedBuckets];
+    changedBuckets.clear();
+    const contactsByBucket = groupBy([...contactsById.values()], ({id}) =>
+      getBucket(id),
+    );
+    try {
+      await Promise.all(
+        buckets.map(bucket =>
+          cache.writeItem(getBucketKey(bucket), contactsByBucket[bucket] ?? []),
+        ),
+      );
+    } catch (error) {
+      buckets.forEach(bucket => changedBuckets.add(bucket));
+      throw error;
+    }
+  };
+
+  /** Writes the cursor last, so an interrupted or failed write only repeats some changes. */
+  const writeCache = createCoalescedTask(async () => {
+    const cursor = throughRevision;
+    if (changedBuckets.size > 0) {
+      await writeChangedBuckets();
+    }
+    await cache.writeItem(CURSOR_KEY, cursor);
+  });
+
   return {
     contactsById,
     putContact,
     removeContact,
+    writeCache,
     getRevision: () => throughRevision,
 
     applyChanges: changes => {
@@ -57,21 +86,6 @@ export const createContactReplica = cache => {
         .forEach(contact => contactsById.set(contact.id, contact));
       throughRevision = cursor;
       return true;
-    },
-
-    /** Writes the cursor last, so an interrupted write only repeats some changes. */
-    writeCache: async () => {
-      const cursor = throughRevision;
-      const contactsByBucket =
-        changedBuckets.size > 0
-          ? groupBy([...contactsById.values()], ({id}) => getBucket(id))
-          : {};
-      const writes = [...changedBuckets].map(bucket =>
-        cache.writeItem(getBucketKey(bucket), contactsByBucket[bucket] ?? []),
-      );
-      changedBuckets.clear();
-      await Promise.all(writes);
-      await cache.writeItem(CURSOR_KEY, cursor);
     },
   };
 };

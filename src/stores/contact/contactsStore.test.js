@@ -95,6 +95,17 @@ test('shows cached contacts after a restart without a request', async () => {
   expect(api.listChanges).not.toHaveBeenCalled();
 });
 
+test('caches contacts again after a failed storage write', async () => {
+  jest
+    .spyOn(context.services.storage, 'setItem')
+    .mockRejectedValueOnce(new Error('storage is full'));
+  const store = await openSynchronizedStore(buildContact());
+
+  await store.getState().synchronize();
+
+  expect(listNames(await openStore())).toEqual(['Dana']);
+});
+
 test('removes a revoked contact from the cache', async () => {
   const contact = buildContact();
   const store = await openSynchronizedStore(contact);
