@@ -95,32 +95,44 @@ test('acceptance 10: a contact shared with the organization appears under Shared
   await expect(getRow(benPage, 'Dana Reed')).toBeVisible();
 });
 
-test('a contact shared with one colleague is read-only, and disappears when revoked', async ({
-  openPhone,
-}) => {
-  const [rosa, ben, mei] = (await createOrganization()).users;
-  await createContact(rosa);
-  const [rosaPage, benPage] = await Promise.all([
-    openPhone(rosa),
-    openPhone(ben),
-  ]);
-  const toggleShareWithBen = async () => {
-    await chooseSheetAction(rosaPage, 'Share', 'Chosen colleagues');
-    await rosaPage.getByRole('checkbox', {name: ben.name}).click();
-    await pressButton(rosaPage, 'Save');
+test.describe('a contact shared with one colleague', () => {
+  const toggleShare = async (page, colleague) => {
+    await chooseSheetAction(page, 'Share', 'Chosen colleagues');
+    await page.getByRole('checkbox', {name: colleague.name}).click();
+    await pressButton(page, 'Save');
   };
 
-  await openProfile(rosaPage, 'Personal', 'Dana Reed');
-  await toggleShareWithBen();
-  await openProfile(benPage, 'Shared', 'Dana Reed');
-  await expect(
-    benPage.getByText(`From ${rosa.name}`, {exact: true}),
-  ).toBeVisible();
-  await expect(getButton(benPage, 'Edit')).toHaveCount(0);
-  expect(await listContacts(mei)).toEqual([]);
+  /** Rosa shares a contact with Ben, and both open its profile. */
+  const shareWithBen = async openPhone => {
+    const [rosa, ben, mei] = (await createOrganization()).users;
+    await createContact(rosa);
+    const [rosaPage, benPage] = await Promise.all([
+      openPhone(rosa),
+      openPhone(ben),
+    ]);
+    await openProfile(rosaPage, 'Personal', 'Dana Reed');
+    await toggleShare(rosaPage, ben);
+    await openProfile(benPage, 'Shared', 'Dana Reed');
+    return {rosa, ben, mei, rosaPage, benPage};
+  };
 
-  await toggleShareWithBen();
-  await expect(benPage.getByText('Contact unavailable')).toBeVisible();
+  test('reaches only that colleague, read-only', async ({openPhone}) => {
+    const {rosa, mei, benPage} = await shareWithBen(openPhone);
+
+    await expect(
+      benPage.getByText(`From ${rosa.name}`, {exact: true}),
+    ).toBeVisible();
+    await expect(getButton(benPage, 'Edit')).toHaveCount(0);
+    expect(await listContacts(mei)).toEqual([]);
+  });
+
+  test('disappears when revoked', async ({openPhone}) => {
+    const {ben, rosaPage, benPage} = await shareWithBen(openPhone);
+
+    await toggleShare(rosaPage, ben);
+
+    await expect(benPage.getByText('Contact unavailable')).toBeVisible();
+  });
 });
 
 test('an offline edit is sent on reconnecting, and merges with a colleague’s', async ({
@@ -145,23 +157,33 @@ test('an offline edit is sent on reconnecting, and merges with a colleague’s',
     .toMatchObject([{company: 'Harbor Dental', notes: 'Prefers mornings'}]);
 });
 
-test('an invalid number is explained, and leaving asks before discarding it', async ({
-  openPhone,
-}) => {
-  const page = await openPhone((await createOrganization()).users[0]);
-  await openSegment(page, 'Personal');
-  await pressButton(page, 'Add a contact');
-  await getField(page, 'Phone').fill('555-0143');
+test.describe('an invalid number in the editor', () => {
+  const saveInvalidNumber = async openPhone => {
+    const page = await openPhone((await createOrganization()).users[0]);
+    await openSegment(page, 'Personal');
+    await pressButton(page, 'Add a contact');
+    await getField(page, 'Phone').fill('555-0143');
+    await pressButton(page, 'Save');
+    return page;
+  };
 
-  await pressButton(page, 'Save');
-  await expect(
-    page.getByText('Enter the full number with its area code'),
-  ).toBeVisible();
-  await pressButton(page, 'Back');
+  test('is explained', async ({openPhone}) => {
+    const page = await saveInvalidNumber(openPhone);
 
-  await expect(
-    page.getByRole('alertdialog', {name: 'Discard changes?'}),
-  ).toBeVisible();
+    await expect(
+      page.getByText('Enter the full number with its area code'),
+    ).toBeVisible();
+  });
+
+  test('is not discarded without a question', async ({openPhone}) => {
+    const page = await saveInvalidNumber(openPhone);
+
+    await pressButton(page, 'Back');
+
+    await expect(
+      page.getByRole('alertdialog', {name: 'Discard changes?'}),
+    ).toBeVisible();
+  });
 });
 
 test('an import adds contacts and names the row that it skipped', async ({

@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import {formatExtensions} from '../utils/contact/directory';
 import {listNumberOptions} from '../utils/contact/pickerOptions';
 import {formatPhoneNumber} from '../utils/phoneNumber';
+import {useSearchableContacts} from './contact/useSearchableContacts';
 import {useRegion} from './useRegion';
 import {useStore} from './useRuntime';
 
@@ -11,7 +12,7 @@ import {useStore} from './useRuntime';
  */
 export const useContactMatches = (query, limit) => {
   const colleagues = useStore('colleagues', state => state.activeColleagues);
-  const contacts = useStore('contacts', state => state.contacts);
+  const contacts = useSearchableContacts();
   const region = useRegion();
   return useMemo(() => {
     if (query === '') {

@@ -1,10 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, useMemo} from 'react';
 import {useStore} from '../../hooks/useRuntime';
-import {
-  filterColleagues,
-  groupByDepartment,
-} from '../../utils/contact/directory';
+import {groupByDepartment} from '../../utils/contact/directory';
+import {filterColleagues} from '../../utils/contact/directorySearch';
 import EmptyState from '../EmptyState';
 import CallButton from './CallButton';
 import ColleagueRow from './ColleagueRow';

@@ -1,12 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, useMemo} from 'react';
-import {useSession, useStore} from '../../hooks/useRuntime';
+import {useSearchableContacts} from '../../hooks/contact/useSearchableContacts';
+import {useSession} from '../../hooks/useRuntime';
 import {
   getContactName,
   getDialString,
   getOwnership,
 } from '../../utils/contact/contactFields';
-import {filterContacts, groupByInitial} from '../../utils/contact/directory';
+import {groupByInitial} from '../../utils/contact/directory';
+import {filterContacts} from '../../utils/contact/directorySearch';
 import EmptyState from '../EmptyState';
 import CallButton from './CallButton';
 import ContactRow from './ContactRow';
@@ -66,7 +68,7 @@ const DialableContactRow = memo(({contact, query}) => {
 /** The user's own contacts (scope 'personal'), or everything shared with them ('shared'). */
 const ContactList = ({scope, query}) => {
   const userId = useSession(state => state.user?.id);
-  const allContacts = useStore('contacts', state => state.contacts);
+  const allContacts = useSearchableContacts();
   const isFiltered = query.trim() !== '';
   const contacts = useMemo(
     () =>

@@ -12,23 +12,26 @@ import Icon from '../Icon';
 import ListRow from '../ListRow';
 import MatchedText from './MatchedText';
 
-/** Returns the number, address or note that matches query, or else the first number or address. */
-const findDetail = (contact, query, region) => {
-  const values = [
-    ...contact.phones.map(phone => formatContactPhone(phone, region)),
-    ...contact.emails,
-  ];
+/** Returns the number, address or note that matches query, unless the name and company already do. */
+const findMatchingDetail = (contact, query, region) => {
   if (
     query === '' ||
     matchesQuery(`${getContactName(contact)} ${contact.company}`, query)
   ) {
-    return values[0];
+    return undefined;
   }
-  const note = matchesQuery(contact.notes, query)
-    ? createExcerpt(contact.notes, query)
-    : undefined;
-  return values.find(value => matchesQuery(value, query)) ?? note ?? values[0];
+  const value = [
+    ...contact.phones.map(phone => formatContactPhone(phone, region)),
+    ...contact.emails,
+  ].find(text => matchesQuery(text, query));
+  if (value === undefined && matchesQuery(contact.notes, query)) {
+    return createExcerpt(contact.notes, query);
+  }
+  return value;
 };
+
+const getDefaultDetail = ({phones: [phone], emails: [email]}, region) =>
+  phone ? formatContactPhone(phone, region) : email;
 
 /** A contact with its company and number. Other props go to ListRow. */
 const ContactRow = ({contact, query = '', ...rowProps}) => {
@@ -44,7 +47,11 @@ const ContactRow = ({contact, query = '', ...rowProps}) => {
   const origin = isReceived
     ? `From ${ownerName ?? 'a colleague'}`
     : contact.company !== name && contact.company;
-  const details = joinDetails(origin, findDetail(contact, query, region));
+  const details = joinDetails(
+    origin,
+    findMatchingDetail(contact, query, region) ??
+      getDefaultDetail(contact, region),
+  );
 
   return (
     <ListRow

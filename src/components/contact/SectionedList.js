@@ -7,6 +7,9 @@ import SectionIndex from './SectionIndex';
 // A filtered list must start at its first match, not stay on the row that was visible.
 const POSITION_OPTIONS = {disabled: true};
 
+// Each query redraws every mounted row, so few are kept beyond the viewport.
+const DRAW_DISTANCE = 200;
+
 const flattenSections = sections =>
   sections
     .filter(({items}) => items.length > 0)
@@ -56,6 +59,7 @@ const SectionedList = ({
         <FlashList
           ref={listRef}
           data={rows}
+          drawDistance={DRAW_DISTANCE}
           keyExtractor={getKey}
           getItemType={getItemType}
           renderItem={({item}) =>

@@ -5,6 +5,6 @@ export const useCopyText = () => {
   const {clipboard} = useServices();
   return text => {
     clipboard.copyText(text);
-    showToast('Copied');
+    showToast('Copied', {tone: 'success'});
   };
 };

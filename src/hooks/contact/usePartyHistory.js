@@ -1,8 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useEffect, useRef} from 'react';
+import {isConversationWith} from '../../stores/contact/cachedActivity';
 import {usePagedList} from '../usePagedList';
 import {useIsOffline, useStore} from '../useRuntime';
-import {isConversationWith} from '../../stores/contact/cachedActivity';
 
 /** Returns a value that changes with each call, and with each message to or from party. */
 const useActivityVersion = party => {

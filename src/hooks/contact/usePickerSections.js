@@ -2,11 +2,12 @@ import {useMemo} from 'react';
 import {buildPickerSections} from '../../utils/contact/pickerOptions';
 import {useRegion} from '../useRegion';
 import {useStore} from '../useRuntime';
+import {useSearchableContacts} from './useSearchableContacts';
 
 /** Returns the sections of PeoplePicker, which are rebuilt only when their content changes. */
 export const usePickerSections = options => {
   const colleagues = useStore('colleagues', state => state.activeColleagues);
-  const contacts = useStore('contacts', state => state.contacts);
+  const contacts = useSearchableContacts();
   const contactsById = useStore('contacts', state => state.contactsById);
   const groups = useStore('contactGroups', state => state.groups);
   const region = useRegion();

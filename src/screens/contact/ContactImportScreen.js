@@ -67,6 +67,7 @@ const ContactImportScreen = ({navigation}) => {
       {result ? <ImportSummary result={result} /> : <ImportInstructions />}
       {error && (
         <Banner
+          className="mx-4 my-2"
           tone="danger"
           icon="alert-circle-outline"
           title="Couldn’t import this file"

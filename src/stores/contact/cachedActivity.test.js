@@ -1,5 +1,6 @@
 import {createStore} from 'zustand/vanilla';
-import {listCachedHistory, searchCache} from './cachedActivity';
+import {listCachedHistory} from './listCachedHistory';
+import {searchCache} from './searchCache';
 
 const DANA_NUMBER = '+12025550143';
 

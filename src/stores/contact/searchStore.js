@@ -1,6 +1,7 @@
 import {createStore} from 'zustand/vanilla';
-import {filterColleagues} from '../../utils/contact/directory';
-import {includesPeople, listCachedHistory, searchCache} from './cachedActivity';
+import {filterColleagues} from '../../utils/contact/directorySearch';
+import {listCachedHistory} from './listCachedHistory';
+import {includesPeople, searchCache} from './searchCache';
 
 const CACHE_KEY = 'recentSearches';
 const MAX_RECENT_QUERY_COUNT = 6;

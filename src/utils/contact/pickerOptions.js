@@ -1,10 +1,11 @@
 import uniqBy from 'lodash/uniqBy';
 import {formatCount} from '../formatCount';
+import {joinDetails} from '../joinDetails';
 import {classifyNumber, formatPhoneNumber} from '../phoneNumber';
 import {matchesQuery} from '../searchText';
 import {getContactName} from './contactFields';
-import {filterColleagues, filterContacts, groupByDepartment} from './directory';
-import {joinDetails} from '../joinDetails';
+import {groupByDepartment} from './directory';
+import {filterColleagues, filterContacts} from './directorySearch';
 
 /**
  * An option is {key, name, avatarId, parties} plus one of colleague, contact or detail.

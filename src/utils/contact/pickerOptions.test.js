@@ -46,11 +46,14 @@ test('a group stands for the mobile numbers of its remaining contacts', () => {
   expect(listParties('groups', '')).toEqual([{e164: MOBILE_NUMBER}]);
 });
 
-test('offers a typed number only once it is complete', () => {
-  expect(listParties('numbers', '202 555')).toEqual([]);
+test('offers a typed number once it is complete', () => {
   expect(listParties('numbers', '202 555 0199')).toEqual([
     {e164: '+12025550199'},
   ]);
+});
+
+test('omits an incomplete typed number', () => {
+  expect(listParties('numbers', '202 555')).toEqual([]);
 });
 
 test('finds a colleague by extension', () => {
