@@ -14,7 +14,7 @@ paths:
           schema: {type: string, format: uuid}
         - name: limit
           in: query
-          description: Defaults to 200.
+          description: Defaults to 100.
           schema: {type: integer, minimum: 1, maximum: 500}
       responses:
         '200':

@@ -28,7 +28,7 @@ func (a *App) wireChat() error {
 		return err
 	}
 	a.Handlers.ChatHandlers = httpapi.ChatHandlers{Chat: a.Chat, Files: a.Files}
-	a.Handlers.ChatHandlers.RegisterFrames(a.Hub)
+	a.Handlers.RegisterFrames(a.Hub)
 	a.Hub.OnCheck(a.Chat.SendRecentRevisions)
 	return a.Jobs.Schedule(DeleteExpiredFilesJob, "@every 10m", a.Files.DeleteExpired)
 }

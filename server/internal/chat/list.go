@@ -12,7 +12,7 @@ import (
 	"ringwell/internal/database"
 )
 
-const defaultConversationPageSize = 200
+const defaultConversationPageSize = 100
 
 const conversationColumns = membershipColumns + `,
 	type, title, description, company_number, external_numbers, member_count,

@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"bufio"
 	"context"
 	"errors"
 	"fmt"
@@ -19,7 +20,8 @@ import (
 const (
 	filePartName = "file"
 	// maxUploadBodyBytes leaves room for the multipart framing around the largest file.
-	maxUploadBodyBytes = files.MaxSizeBytes + 64<<10
+	maxUploadBodyBytes  = files.MaxSizeBytes + 64<<10
+	downloadBufferBytes = 1 << 20
 )
 
 func (h *ChatHandlers) UploadFile(ctx context.Context, request apitypes.UploadFileRequestObject) (apitypes.UploadFileResponseObject, error) {
@@ -69,22 +71,37 @@ func (r fileResponse) VisitDownloadFileResponse(writer http.ResponseWriter) erro
 	header.Set(echo.HeaderContentDisposition, mime.FormatMediaType("attachment", map[string]string{"filename": r.file.Name}))
 	header.Set(echo.HeaderContentSecurityPolicy, "default-src 'none'; sandbox")
 	header.Set("ETag", fmt.Sprintf("%q", r.file.ID))
-	content := &errorRecordingReader{ReadSeeker: r.blob}
+	content := newDownloadReader(r.blob)
 	http.ServeContent(writer, r.request, "", time.Time{}, content)
 	return errors.Join(content.err, r.blob.Close())
 }
 
-// errorRecordingReader keeps the error that http.ServeContent discards, so that a modified chunk is logged.
-// The client sees a body that ends before its Content-Length.
-type errorRecordingReader struct {
-	io.ReadSeeker
+// downloadReader reads a blob in large blocks: age allocates 64 KiB per read, which at the 32 KiB reads
+// of http.ServeContent is twice the file's size in garbage.
+type downloadReader struct {
+	blob     *files.Blob
+	buffered *bufio.Reader
+	// err is kept because http.ServeContent discards it. After a modified chunk it is logged,
+	// and the client sees a body that ends before its Content-Length.
 	err error
 }
 
-func (r *errorRecordingReader) Read(buffer []byte) (int, error) {
-	byteCount, err := r.ReadSeeker.Read(buffer)
+func newDownloadReader(blob *files.Blob) *downloadReader {
+	return &downloadReader{blob: blob, buffered: bufio.NewReaderSize(blob, int(min(blob.Size(), downloadBufferBytes)))}
+}
+
+func (r *downloadReader) Read(buffer []byte) (int, error) {
+	byteCount, err := r.buffered.Read(buffer)
 	if err != nil && !errors.Is(err, io.EOF) {
 		r.err = err
 	}
 	return byteCount, err
+}
+
+func (r *downloadReader) Seek(offset int64, whence int) (int64, error) {
+	if whence == io.SeekCurrent {
+		offset -= int64(r.buffered.Buffered())
+	}
+	r.buffered.Reset(r.blob)
+	return r.blob.Seek(offset, whence)
 }
