@@ -549,7 +549,7 @@ paths:
           schema: {type: string, format: uuid}
         - name: limit
           in: query
-          description: Defaults to 200.
+          description: Defaults to 100.
           schema: {type: integer, minimum: 1, maximum: 500}
       responses:
         '200':
@@ -2027,7 +2027,7 @@ components:
         isPublic: {type: boolean}
         participantIds:
           x-go-name: ParticipantIDs
-          description: The active members. Empty for a channel, whose members come from listConversationMembers.
+          description: The active members. Empty after a removal, and for a channel, whose members come from listConversationMembers.
           type: array
           items: {type: string, format: uuid}
         memberCount: {type: integer}

@@ -293,7 +293,7 @@ components:
         isPublic: {type: boolean}
         participantIds:
           x-go-name: ParticipantIDs
-          description: The active members. Empty for a channel, whose members come from listConversationMembers.
+          description: The active members. Empty after a removal, and for a channel, whose members come from listConversationMembers.
           type: array
           items: {type: string, format: uuid}
         memberCount: {type: integer}

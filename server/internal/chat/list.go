@@ -17,7 +17,7 @@ const defaultConversationPageSize = 100
 const conversationColumns = membershipColumns + `,
 	type, title, description, company_number, external_numbers, member_count,
 	(SELECT id FROM list_visible_messages(memberships) ORDER BY sequence_number DESC LIMIT 1) AS last_message_id,
-	CASE WHEN type <> 'channel' THEN ARRAY(
+	CASE WHEN type <> 'channel' AND memberships.state <> 'removed' THEN ARRAY(
 		SELECT user_id FROM memberships AS members
 		WHERE members.conversation_id = conversations.id AND members.state = 'active' ORDER BY joined_at, user_id
 	) END AS participant_ids,

@@ -37,6 +37,8 @@ func (s *Service) JoinConversation(ctx context.Context, actor auth.Actor, conver
 		membership, err := getMembership(t.db, conversationID, actor.UserID)
 		isFirstChannelJoin := errors.Is(err, ErrConversationNotFound) && t.conversation.Type == typeChannel
 		switch {
+		case membership.hasLeftWhilePending():
+			return t.restorePendingMember(membership)
 		case isFirstChannelJoin || membership.State == stateLeft:
 			return t.join(actor.UserID)
 		case membership.State == stateRemoved:
@@ -85,12 +87,12 @@ func (s *Service) AddMembers(
 		if err != nil || len(addedIDs) == 0 {
 			return err
 		}
-		// Anyone may open an SMS thread, so its members cannot grant more history than they see themselves.
-		var historyStart int64
 		if t.conversation.Type == typeSMS {
-			historyStart = membership.VisibleAfterSequenceNumber
+			err = t.activateTeammates(ctx, membership, addedIDs)
+		} else {
+			err = t.activateMembers(addedIDs, 0)
 		}
-		if err := t.activateMembers(addedIDs, historyStart); err != nil {
+		if err != nil {
 			return err
 		}
 		return t.recordMemberEvent(actor.UserID, apitypes.SystemEvent{Type: apitypes.SystemEventTypeMembersAdded, UserIDs: addedIDs})

@@ -129,6 +129,15 @@ func TestRemoveMember_RequiresNewInvitation(t *testing.T) {
 	team.mei.post(buildConversationPath(groupID, "/join"), nil).RequireError(t, http.StatusForbidden, "invitation_required")
 }
 
+func TestRemoveMember_HidesParticipants(t *testing.T) {
+	team := startTeam(t)
+	groupID := team.ben.createGroup(team.mei, team.rosa)
+
+	team.ben.removeMember(groupID, team.mei)
+
+	require.Empty(t, team.mei.getConversation(groupID).ParticipantIDs)
+}
+
 func TestRemoveMember_ThenAddingShowsOnlyLaterMessages(t *testing.T) {
 	team := startTeam(t)
 	groupID := team.ben.createGroup(team.mei)

@@ -51,6 +51,12 @@ func (t *transaction) deactivateMember(userID uuid.UUID, state membershipState) 
 	return t.saveMemberChange([]uuid.UUID{userID})
 }
 
+// restorePendingMember undoes leaving for a user who never wrote, so that rejoining does not replace a first text.
+func (t *transaction) restorePendingMember(membership Membership) error {
+	t.publishConversation(t.conversation.ID, []uuid.UUID{membership.UserID})
+	return t.db.Model(&membership).Updates(Membership{State: statePending, Version: membership.Version + 1}).Error
+}
+
 // saveMemberChange recounts the members and tells the clients. In a channel it tells only changedUserIDs,
 // since a join would otherwise make thousands of devices fetch the conversation.
 func (t *transaction) saveMemberChange(changedUserIDs []uuid.UUID) error {

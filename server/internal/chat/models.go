@@ -67,6 +67,11 @@ func (m Membership) hasLeft() bool {
 	return m.State == stateLeft || m.State == stateRemoved
 }
 
+// hasLeftWhilePending relies on every other member who left having seen at least one system line.
+func (m Membership) hasLeftWhilePending() bool {
+	return m.State == stateLeft && m.VisibleThroughSequenceNumber == 0
+}
+
 // messageColumns is what a read selects: every column that is sent to clients.
 const messageColumns = `id, conversation_id, sequence_number, revision, sender_id, sender_number, client_id,
 	kind, body, file_id, reply_to_message_id, details, sent_at, edited_at, deleted_at`

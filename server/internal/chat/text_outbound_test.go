@@ -57,6 +57,18 @@ func TestOpenThread_ShowsOthersNothingBeforeTheirFirstText(t *testing.T) {
 	require.Equal(t, []string{"First text", "Reply"}, team.rosa.readBodies(threadID))
 }
 
+func TestOpenThread_LeavingAndRejoiningDoesNotReplaceFirstText(t *testing.T) {
+	team := startTextingTeam(t)
+	threadID := team.openThread(team.rosa, danaNumber)
+	team.rosa.leave(threadID)
+	team.rosa.join(threadID)
+	team.receiveText(danaNumber, "For the route")
+
+	team.rosa.sendText(threadID, "First text")
+
+	require.Equal(t, []string{"First text"}, team.rosa.readBodies(threadID))
+}
+
 func TestAddTeammate_ShowsEarlierHistory(t *testing.T) {
 	team := startTextingTeam(t)
 	team.receiveText(danaNumber, "Earlier")
@@ -76,6 +88,16 @@ func TestAddTeammate_GrantsNoHistoryThatAdderCannotSee(t *testing.T) {
 	team.rosa.addMembers(threadID, omar)
 
 	require.Empty(t, omar.readBodies(threadID))
+}
+
+func TestAddTeammate_ShowsRouteMemberHistoryThatAdderCannotSee(t *testing.T) {
+	team := startTextingTeam(t)
+	team.ben.sendText(team.openThread(team.ben, danaNumber), "Earlier")
+	threadID := team.openThread(team.rosa, danaNumber)
+
+	team.rosa.addMembers(threadID, team.mei)
+
+	require.Equal(t, []string{"Earlier"}, team.mei.readBodies(threadID))
 }
 
 func TestSendText_QueuesBodyForEveryExternalNumber(t *testing.T) {

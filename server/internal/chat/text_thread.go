@@ -12,6 +12,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"ringwell/internal/apitypes"
+	"ringwell/internal/apperror"
 	"ringwell/internal/auth"
 	"ringwell/internal/organization"
 	"ringwell/internal/phonenumber"
@@ -98,6 +99,24 @@ func (t *transaction) enterTextThread(ctx context.Context, userID uuid.UUID, com
 	// The zero bounds make the visible range empty.
 	pending := Membership{ConversationID: t.conversation.ID, UserID: userID, State: statePending, LastReadAt: t.now, JoinedAt: t.now}
 	return t.db.Clauses(clause.OnConflict{DoNothing: true}).Create(&pending).Error
+}
+
+// activateTeammates adds userIDs to the locked SMS thread. Anyone may open one, so a user
+// outside its route gets no more history than adder sees.
+func (t *transaction) activateTeammates(ctx context.Context, adder Membership, userIDs []uuid.UUID) error {
+	companyNumber, err := organization.FindCompanyNumber(ctx, t.db, t.conversation.CompanyNumber)
+	var routeUserIDs []uuid.UUID
+	if err == nil {
+		routeUserIDs, err = listRouteUserIDs(ctx, t.db, companyNumber)
+	}
+	if err != nil && !errors.Is(err, apperror.ErrNotFound) {
+		return err
+	}
+	unroutedIDs := excludeIDs(userIDs, routeUserIDs...)
+	if err := t.activateMembers(unroutedIDs, adder.VisibleAfterSequenceNumber); err != nil {
+		return err
+	}
+	return t.activateMembers(excludeIDs(userIDs, unroutedIDs...), 0)
 }
 
 func listRouteUserIDs(ctx context.Context, db *gorm.DB, companyNumber organization.CompanyNumber) ([]uuid.UUID, error) {

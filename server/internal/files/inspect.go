@@ -43,14 +43,14 @@ func getImageSize(content io.ReaderAt) (width, height int) {
 	if err != nil {
 		return 0, 0
 	}
-	if format == "jpeg" && GetJPEGOrientation(content) >= firstTransposedOrientation {
+	if format == "jpeg" && getJPEGOrientation(content) >= firstTransposedOrientation {
 		return config.Height, config.Width
 	}
 	return config.Width, config.Height
 }
 
-// GetJPEGOrientation returns the EXIF orientation of content, from 1 to 8. It is 1 when the tag is absent or unreadable.
-func GetJPEGOrientation(content io.ReaderAt) int {
+// getJPEGOrientation returns the EXIF orientation of content, from 1 to 8. It is 1 when the tag is absent or unreadable.
+func getJPEGOrientation(content io.ReaderAt) int {
 	orientation := 1
 	_, err := imagemeta.Decode(imagemeta.Options{
 		R:               io.NewSectionReader(content, 0, maxHeaderSize),
