@@ -86,21 +86,26 @@ func (s *Service) limitFailures(ctx context.Context, limits []attemptLimit, sign
 	if err != nil {
 		return Session{}, err
 	}
+	return session, s.refundAttempt(ctx, limits)
+}
+
+func (s *Service) refundAttempt(ctx context.Context, limits []attemptLimit) error {
 	for _, limit := range limits {
 		_, err := gorm.G[attemptCounter](s.db).
 			Where("key_hash = ? AND attempt_count > 0", limit.getKeyHash()).
 			Update(ctx, "attempt_count", gorm.Expr("attempt_count - 1"))
 		if err != nil {
-			return Session{}, fmt.Errorf("refund attempt: %w", err)
+			return fmt.Errorf("refund attempt: %w", err)
 		}
 	}
-	return session, nil
+	return nil
 }
 
 // countAttempt increments each limit's counter, and stops with apperror.ErrRateLimited at the first that is exhausted.
+// It then refunds the earlier limits, so that retries on one account do not exhaust its address.
 func (s *Service) countAttempt(ctx context.Context, limits ...attemptLimit) error {
 	now := s.clock.Now()
-	for _, limit := range limits {
+	for index, limit := range limits {
 		counter, err := gorm.G[attemptCounter](s.db).Raw(`
 			INSERT INTO attempt_counters AS counter (attempt_count, key_hash, email_hash, expires_at) VALUES (1, ?, ?, ?)
 			ON CONFLICT (key_hash) DO UPDATE SET
@@ -111,6 +116,9 @@ func (s *Service) countAttempt(ctx context.Context, limits ...attemptLimit) erro
 			return fmt.Errorf("count attempt: %w", err)
 		}
 		if counter.AttemptCount > limit.maxCount {
+			if err := s.refundAttempt(ctx, limits[:index]); err != nil {
+				return err
+			}
 			return apperror.ErrRateLimited.
 				WithMessagef("attempts exceed the limit of %d per %.0f minutes", limit.maxCount, attemptWindow.Minutes()).
 				WithRetryAfter(counter.ExpiresAt.Sub(now))

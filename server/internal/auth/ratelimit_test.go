@@ -75,6 +75,17 @@ func TestRateLimit_OneAddressCannotLockAnAccount(t *testing.T) {
 	f.requireSignedInAsBen(f.postQRCode(f.issueQRCode()))
 }
 
+func TestRateLimit_OneAccountCannotLockAnAddress(t *testing.T) {
+	f := startFixture(t)
+	for range maxFailuresPerAddress {
+		require.Error(t, f.guessQRCode("colleague@example.com", "192.0.2.1"))
+	}
+
+	_, err := f.Auth.SignInWithQRCode(t.Context(), f.issueQRCode(), auth.Client{Address: "192.0.2.1"})
+
+	require.NoError(t, err)
+}
+
 func TestRateLimit_CountsAnAccountAcrossAddresses(t *testing.T) {
 	f := startFixture(t)
 	for index := range maxFailuresPerAccount {
