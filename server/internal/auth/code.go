@@ -17,6 +17,8 @@ import (
 // ErrInvalidCode is the one answer for a garbled, unknown, used, cancelled or expired code.
 var ErrInvalidCode = apperror.New(apperror.KindInvalid, "invalid_code", "code is invalid or expired")
 
+const insertBatchSize = 1000
+
 type codePurpose string
 
 const (
@@ -37,12 +39,24 @@ type oneTimeCode struct {
 
 // issueCode stores record under a new random code, and returns that code.
 func issueCode(ctx context.Context, db *gorm.DB, record oneTimeCode) (string, error) {
-	code := rand.Text()
-	record.CodeHash = hashText(code)
-	if err := gorm.G[oneTimeCode](db).Create(ctx, &record); err != nil {
-		return "", fmt.Errorf("insert %s code: %w", record.Purpose, err)
+	codes, err := issueCodes(ctx, db, []oneTimeCode{record})
+	if err != nil {
+		return "", err
 	}
-	return code, nil
+	return codes[0], nil
+}
+
+// issueCodes stores each of records under a new random code, and returns the codes in the same order.
+func issueCodes(ctx context.Context, db *gorm.DB, records []oneTimeCode) ([]string, error) {
+	codes := make([]string, len(records))
+	for index := range records {
+		codes[index] = rand.Text()
+		records[index].CodeHash = hashText(codes[index])
+	}
+	if err := gorm.G[oneTimeCode](db).CreateInBatches(ctx, &records, insertBatchSize); err != nil {
+		return nil, fmt.Errorf("insert codes: %w", err)
+	}
+	return codes, nil
 }
 
 // findCode returns the record of an unexpired code without consuming it.

@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"unicode/utf8"
 
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"ringwell/internal/apperror"
@@ -71,43 +70,4 @@ func (s *Service) HashPassword(ctx context.Context, password string) (string, er
 		return "", ErrPasswordLength
 	}
 	return s.hasher.hashPassword(ctx, password)
-}
-
-// FindPasswordLinkUser returns the user for whom code was issued. It does not consume code, because
-// mail scanners open links before the recipient does.
-func (s *Service) FindPasswordLinkUser(ctx context.Context, code string) (organization.User, error) {
-	record, err := s.findCode(ctx, purposePassword, code)
-	if err != nil {
-		return organization.User{}, err
-	}
-	return gorm.G[organization.User](s.db).Where("id = ?", record.UserID).Take(ctx)
-}
-
-// SetPassword consumes code, stores password for its user and signs out all their devices.
-func (s *Service) SetPassword(ctx context.Context, code, password string) error {
-	user, err := s.FindPasswordLinkUser(ctx, code)
-	if err != nil {
-		return err
-	}
-	passwordHash, err := s.HashPassword(ctx, password)
-	if err != nil {
-		return err
-	}
-	return s.revokeAccessAfter(ctx, user.ID, func(tx *gorm.DB) error {
-		if err := s.consumeCode(ctx, tx, purposePassword, code); err != nil {
-			return err
-		}
-		if err := clearAccountAttempts(ctx, tx, user.Email); err != nil {
-			return err
-		}
-		return organization.SetPasswordHash(ctx, tx, user.ID, passwordHash)
-	})
-}
-
-// UnlinkIdentities removes the single sign-on bindings of userID, so that the next sign-in binds again.
-func (s *Service) UnlinkIdentities(ctx context.Context, userID uuid.UUID) error {
-	return s.revokeAccessAfter(ctx, userID, func(tx *gorm.DB) error {
-		_, err := gorm.G[identityBinding](tx).Where("user_id = ?", userID).Delete(ctx)
-		return err
-	})
 }

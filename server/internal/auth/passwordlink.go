@@ -63,13 +63,25 @@ func (s *Service) enqueueResetMail(ctx context.Context, tx *gorm.DB, user organi
 	})
 }
 
-// EnqueueInvitation queues the mail that lets user, a member of tenant, choose a first password.
-func (s *Service) EnqueueInvitation(ctx context.Context, tx *gorm.DB, tenant organization.Organization, user organization.User) error {
-	link, err := s.IssuePasswordLink(ctx, tx, user.ID, InvitationLinkLifetime)
+// EnqueueInvitations queues the mail that lets each of users, members of tenant, choose a first password.
+func (s *Service) EnqueueInvitations(ctx context.Context, tx *gorm.DB, tenant organization.Organization, users ...organization.User) error {
+	records := make([]oneTimeCode, len(users))
+	for index, user := range users {
+		records[index] = s.buildPasswordCode(user.ID, InvitationLinkLifetime)
+	}
+	codes, err := issueCodes(ctx, tx, records)
 	if err != nil {
 		return err
 	}
-	return s.mailQueue.Enqueue(ctx, tx, mail.Message{
+	messages := make([]mail.Message, len(users))
+	for index, user := range users {
+		messages[index] = s.buildInvitation(tenant, user, codes[index])
+	}
+	return s.mailQueue.Enqueue(ctx, tx, messages...)
+}
+
+func (s *Service) buildInvitation(tenant organization.Organization, user organization.User, code string) mail.Message {
+	return mail.Message{
 		To:      user.Email,
 		Subject: fmt.Sprintf("Join %s on Ringwell", tenant.Name),
 		Paragraphs: []string{
@@ -77,17 +89,56 @@ func (s *Service) EnqueueInvitation(ctx context.Context, tx *gorm.DB, tenant org
 			fmt.Sprintf("%s uses Ringwell for calls, customer texts and team chat, and your account is ready.", tenant.Name),
 			fmt.Sprintf("Choose a password, then sign in to the Ringwell app as %s. Your server address is %s", user.Email, s.publicURL),
 		},
-		Action:   &mail.Action{Label: "Choose your password", URL: link},
+		Action:   &mail.Action{Label: "Choose your password", URL: s.formatPasswordLink(code)},
 		Footnote: "The link works once, for 7 days. After that, tap “Forgot password” in the app to get a new one.",
 		Lifetime: InvitationLinkLifetime,
-	})
+	}
 }
 
 // IssuePasswordLink returns a single-use URL at which userID can set a password during lifetime.
 func (s *Service) IssuePasswordLink(ctx context.Context, db *gorm.DB, userID uuid.UUID, lifetime time.Duration) (string, error) {
-	code, err := issueCode(ctx, db, oneTimeCode{Purpose: purposePassword, UserID: &userID, ExpiresAt: s.clock.Now().Add(lifetime)})
+	code, err := issueCode(ctx, db, s.buildPasswordCode(userID, lifetime))
 	if err != nil {
 		return "", err
 	}
-	return s.publicURL + PasswordPagePath + "?code=" + code, nil
+	return s.formatPasswordLink(code), nil
+}
+
+func (s *Service) buildPasswordCode(userID uuid.UUID, lifetime time.Duration) oneTimeCode {
+	return oneTimeCode{Purpose: purposePassword, UserID: &userID, ExpiresAt: s.clock.Now().Add(lifetime)}
+}
+
+func (s *Service) formatPasswordLink(code string) string {
+	return s.publicURL + PasswordPagePath + "?code=" + code
+}
+
+// FindPasswordLinkUser returns the user for whom code was issued. It does not consume code, because
+// mail scanners open links before the recipient does.
+func (s *Service) FindPasswordLinkUser(ctx context.Context, code string) (organization.User, error) {
+	record, err := s.findCode(ctx, purposePassword, code)
+	if err != nil {
+		return organization.User{}, err
+	}
+	return gorm.G[organization.User](s.db).Where("id = ?", record.UserID).Take(ctx)
+}
+
+// SetPassword consumes code, stores password for its user and signs out all their devices.
+func (s *Service) SetPassword(ctx context.Context, code, password string) error {
+	user, err := s.FindPasswordLinkUser(ctx, code)
+	if err != nil {
+		return err
+	}
+	passwordHash, err := s.HashPassword(ctx, password)
+	if err != nil {
+		return err
+	}
+	return s.revokeAccessAfter(ctx, user.ID, func(tx *gorm.DB) error {
+		if err := s.consumeCode(ctx, tx, purposePassword, code); err != nil {
+			return err
+		}
+		if err := clearAccountAttempts(ctx, tx, user.Email); err != nil {
+			return err
+		}
+		return organization.SetPasswordHash(ctx, tx, user.ID, passwordHash)
+	})
 }

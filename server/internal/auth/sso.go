@@ -151,3 +151,11 @@ func bindIdentity(ctx context.Context, tx *gorm.DB, userID uuid.UUID, verified i
 	}
 	return nil
 }
+
+// UnlinkIdentities removes the single sign-on bindings of userID, so that the next sign-in binds again.
+func (s *Service) UnlinkIdentities(ctx context.Context, userID uuid.UUID) error {
+	return s.revokeAccessAfter(ctx, userID, func(tx *gorm.DB) error {
+		_, err := gorm.G[identityBinding](tx).Where("user_id = ?", userID).Delete(ctx)
+		return err
+	})
+}

@@ -1,6 +1,7 @@
 package mail
 
 import (
+	"cmp"
 	"context"
 	"crypto/aes"
 	"crypto/cipher"
@@ -19,6 +20,8 @@ import (
 
 // JobName is the name of the delivery job.
 const JobName = "deliver mail"
+
+const insertBatchSize = 1000
 
 const (
 	defaultLifetime = 3 * 24 * time.Hour
@@ -64,19 +67,22 @@ func (q *Queue) AddDeliveryJob(runner *jobs.Runner, sender *Sender) {
 	})
 }
 
-// Enqueue stores message in the caller's transaction tx. Call Wake after the commit.
-func (q *Queue) Enqueue(ctx context.Context, tx *gorm.DB, message Message) error {
-	plaintext, err := json.Marshal(message)
-	if err != nil {
-		return fmt.Errorf("encode mail: %w", err)
-	}
-	lifetime := message.Lifetime
-	if lifetime == 0 {
-		lifetime = defaultLifetime
-	}
+// Enqueue stores messages in the caller's transaction tx. Call Wake after the commit.
+func (q *Queue) Enqueue(ctx context.Context, tx *gorm.DB, messages ...Message) error {
 	now := q.clock.Now()
-	row := queuedMail{EncryptedMessage: q.cipher.Seal(nil, nil, plaintext, nil), NextAttemptAt: now, ExpiresAt: now.Add(lifetime)}
-	if err := gorm.G[queuedMail](tx).Create(ctx, &row); err != nil {
+	rows := make([]queuedMail, len(messages))
+	for index, message := range messages {
+		plaintext, err := json.Marshal(message)
+		if err != nil {
+			return fmt.Errorf("encode mail: %w", err)
+		}
+		rows[index] = queuedMail{
+			EncryptedMessage: q.cipher.Seal(nil, nil, plaintext, nil),
+			NextAttemptAt:    now,
+			ExpiresAt:        now.Add(cmp.Or(message.Lifetime, defaultLifetime)),
+		}
+	}
+	if err := gorm.G[queuedMail](tx).CreateInBatches(ctx, &rows, insertBatchSize); err != nil {
 		return fmt.Errorf("insert mail: %w", err)
 	}
 	return nil

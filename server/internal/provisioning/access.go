@@ -48,7 +48,7 @@ func (c inviteUserCommand) Run(ctx context.Context, environment *Environment) er
 		return err
 	}
 	err = environment.DB.Transaction(func(tx *gorm.DB) error {
-		return environment.Auth.EnqueueInvitation(ctx, tx, tenant, user)
+		return environment.Auth.EnqueueInvitations(ctx, tx, tenant, user)
 	})
 	if err != nil {
 		return err

@@ -56,12 +56,7 @@ func (c importUsersCommand) saveImport(
 		if err := userImport.Save(ctx, tx); err != nil || c.NoInvitations {
 			return err
 		}
-		for _, user := range userImport.ListNewUsers() {
-			if err := environment.Auth.EnqueueInvitation(ctx, tx, tenant, user); err != nil {
-				return err
-			}
-		}
-		return nil
+		return environment.Auth.EnqueueInvitations(ctx, tx, tenant, userImport.ListNewUsers()...)
 	})
 }
 

@@ -4,16 +4,21 @@ import (
 	"fmt"
 	"os"
 	"path/filepath"
+	"regexp"
 	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
+
+	"ringwell/internal/testutil"
 )
 
 const (
 	csvHeader = "name,email,department,extensions\n"
 	zoeRow    = "Zoë Ng,zoe@northwind.example,Sales,203 305\n"
 )
+
+var linkCodePattern = regexp.MustCompile(`code=(\w+)`)
 
 // writeCSV returns the command line that imports content.
 func (s *shell) writeCSV(content string) string {
@@ -96,6 +101,21 @@ func TestImport_DryRunSavesNothing(t *testing.T) {
 	require.Empty(t, s.listRows("user list"))
 	require.Empty(t, s.listRows("department list"))
 	require.Zero(t, s.countQueuedMails())
+}
+
+func TestImport_MailsEachUserTheirOwnLink(t *testing.T) {
+	mailbox, withInbox := testutil.StartInbox(t)
+	s := startShell(t, withInbox)
+
+	s.mustRun(s.writeCSV(csvHeader + "Ben," + benEmail + ",,201\nMei," + meiEmail + ",,202"))
+	s.MailQueue.Wake()
+
+	for _, email := range []string{benEmail, meiEmail} {
+		code := linkCodePattern.FindStringSubmatch(testutil.WaitForMail(t, mailbox, email, 1).Text)[1]
+		user, err := s.Auth.FindPasswordLinkUser(t.Context(), code)
+		require.NoError(t, err)
+		require.Equal(t, email, user.Email)
+	}
 }
 
 func TestImport_IsIdempotent(t *testing.T) {

@@ -45,7 +45,7 @@ func (c createUserCommand) Run(ctx context.Context, environment *Environment) er
 		if user, err = organization.CreateUser(ctx, tx, tenant, fields); err != nil || c.NoInvitation {
 			return err
 		}
-		return environment.Auth.EnqueueInvitation(ctx, tx, tenant, user)
+		return environment.Auth.EnqueueInvitations(ctx, tx, tenant, user)
 	})
 	if err != nil {
 		return err
