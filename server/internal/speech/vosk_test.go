@@ -37,7 +37,9 @@ func startVosk(t *testing.T, converse func(*websocket.Conn)) speech.Engine {
 func readMessage(t *testing.T, socket *websocket.Conn) string {
 	t.Helper()
 	_, message, err := socket.ReadMessage()
-	assert.NoError(t, err)
+	if !assert.NoError(t, err) {
+		return ""
+	}
 	return string(message)
 }
 
