@@ -1,13 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useCopyText} from '../../hooks/useCopyText';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
-import {
-  useIsOffline,
-  useServices,
-  useStore,
-  useStores,
-} from '../../hooks/useRuntime';
+import {useIsOffline, useStore, useStores} from '../../hooks/useRuntime';
 import {useStartCall} from '../../hooks/useStartCall';
 import {
   describeCallParty,
@@ -23,7 +19,7 @@ const CallRecordActions = ({record, isVisible, onClose}) => {
   const navigation = useNavigation();
   const startCall = useStartCall();
   const resolveParty = usePartyResolver();
-  const {clipboard} = useServices();
+  const copyNumber = useCopyText('Number copied');
   const {blockNumber, unblockNumber} = useStores().blockList.getState();
   const [isConfirmingBlock, setIsConfirmingBlock] = useState(false);
 
@@ -40,10 +36,6 @@ const CallRecordActions = ({record, isVisible, onClose}) => {
     description: 'Unavailable until you reconnect',
   };
 
-  const copying = useAsyncAction(async () => {
-    await clipboard.copyText(e164 ?? extension);
-    showToast('Number copied', {tone: 'success'});
-  });
   const blocking = useAsyncAction(async () => {
     await (isBlocked ? unblockNumber : blockNumber)(e164);
     setIsConfirmingBlock(false);
@@ -71,7 +63,7 @@ const CallRecordActions = ({record, isVisible, onClose}) => {
     (e164 || extension) && {
       label: 'Copy number',
       icon: 'copy-outline',
-      onPress: copying.runAction,
+      onPress: () => copyNumber(e164 ?? extension),
     },
     e164 &&
       !isContact && {

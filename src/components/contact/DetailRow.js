@@ -1,4 +1,4 @@
-import {useCopyText} from '../../hooks/contact/useCopyText';
+import {useCopyText} from '../../hooks/useCopyText';
 import SettingRow from '../SettingRow';
 
 /** One value of a profile. A long press copies it; so does a tap when there is no onPress. */

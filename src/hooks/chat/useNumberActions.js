@@ -1,12 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {showToast} from '../../utils/showToast';
 import {usePartyResolver} from '../usePartyResolver';
-import {useServices} from '../useRuntime';
+import {useCopyText} from '../useCopyText';
 
 /** Returns the action-sheet entries that copy a number or save it as a contact. */
 export const useNumberActions = () => {
   const navigation = useNavigation();
-  const {clipboard} = useServices();
+  const copyNumber = useCopyText('Number copied');
   const resolveParty = usePartyResolver();
 
   return e164 => {
@@ -16,10 +15,7 @@ export const useNumberActions = () => {
         label: 'Copy number',
         description: formattedNumber,
         icon: 'copy-outline',
-        onPress: () => {
-          clipboard.copyText(e164);
-          showToast('Number copied', {tone: 'success'});
-        },
+        onPress: () => copyNumber(e164),
       },
       !contact && {
         label: 'Create contact',

@@ -3,12 +3,13 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {useAttachmentActions} from '../../../hooks/chat/useAttachmentActions';
 import {useViewer} from '../../../hooks/chat/useViewer';
-import {useServices, useStores} from '../../../hooks/useRuntime';
+import {useCopyText} from '../../../hooks/useCopyText';
+import {useStores} from '../../../hooks/useRuntime';
 import {describeDelivery} from '../../../utils/chat/deliveries';
 import {describeContent, getSenderName} from '../../../utils/chat/describeChat';
 import {getMessagePermissions, toQuote} from '../../../utils/chat/messages';
 import {formatDayAndTime} from '../../../utils/formatTime';
-import {showErrorToast, showToast} from '../../../utils/showToast';
+import {showErrorToast} from '../../../utils/showToast';
 import ActionSheet from '../../ActionSheet';
 import ConfirmModal from '../../ConfirmModal';
 import Touchable from '../../Touchable';
@@ -73,7 +74,7 @@ const DeliveryList = ({deliveries = []}) => {
 const MessageSheet = ({message, isVisible, onClose}) => {
   const {id, conversationId, clientId, body, attachment} = message;
   const stores = useStores();
-  const {clipboard} = useServices();
+  const copyText = useCopyText();
   const viewer = useViewer();
   const {isActive} = useThreadContext();
   const {shareAttachment} = useAttachmentActions();
@@ -85,11 +86,6 @@ const MessageSheet = ({message, isVisible, onClose}) => {
   );
   const {startReply, startEdit} = stores.drafts.getState();
   const {retryEntry, discardEntries} = stores.outbox.getState();
-
-  const handleCopy = () => {
-    clipboard.copyText(body);
-    showToast('Copied', {tone: 'success'});
-  };
 
   const handleDelete = () => {
     setIsDeleting(false);
@@ -111,7 +107,11 @@ const MessageSheet = ({message, isVisible, onClose}) => {
       icon: 'arrow-undo-outline',
       onPress: () => startReply(conversationId, toQuote(message)),
     },
-    Boolean(body) && {label: 'Copy', icon: 'copy-outline', onPress: handleCopy},
+    Boolean(body) && {
+      label: 'Copy',
+      icon: 'copy-outline',
+      onPress: () => copyText(body),
+    },
     attachment?.key && {
       label: 'Share or save',
       icon: 'share-outline',
