@@ -37,8 +37,8 @@ test('an added member gets the group', async ({openPhone}) => {
   await page.getByRole('checkbox', {name: /Rosa Alvarez/}).click();
   await pressButton(page, 'Add');
 
+  await expect.poll(() => listChatTitles(rosa)).toEqual(['Quarter close']);
   await expect(getButton(page, 'Remove Rosa Alvarez')).toBeVisible();
-  expect(await listChatTitles(rosa)).toEqual(['Quarter close']);
 });
 
 test('a removed member is told so in place of the composer', async ({

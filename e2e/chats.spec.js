@@ -296,6 +296,8 @@ test.describe('the thread', () => {
     await chooseMessageAction(meiPage, 'Meet at 3', 'Edit');
     await getComposer(meiPage).fill('Meet at 4');
     await pressButton(meiPage, 'Save edit');
+    await expect(getBubble(meiPage, 'Meet at 4')).toBeVisible();
+    await expect(getButton(meiPage, 'Save edit')).toBeHidden();
     await chooseMessageAction(meiPage, 'Hello Ben', 'Delete');
     await confirmDialog(meiPage, 'Delete');
     await expect(meiPage.getByText('Message deleted')).toBeVisible();

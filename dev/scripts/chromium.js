@@ -22,7 +22,9 @@ const getLaunchOptions = () => {
       'chromium is not on PATH: install it, or set CHROMIUM_PATH to its executable',
     );
   }
-  return {executablePath, args: CHROMIUM_ARGUMENTS};
+  // Without a UTF-8 locale, Chromium discards a download's non-ASCII name.
+  const env = {...process.env, LC_ALL: 'C.UTF-8'};
+  return {executablePath, args: CHROMIUM_ARGUMENTS, env};
 };
 
 module.exports = {getLaunchOptions};

@@ -1,6 +1,5 @@
 const {expect} = require('./fixtures');
 
-const LONG_PRESS_MS = 700;
 const PICTURE_HUES = [210, 35, 130, 260, 5, 180, 55, 310, 95, 230, 20];
 
 const getButton = (page, name) => page.getByRole('button', {name, exact: true});
@@ -18,7 +17,14 @@ const getComposer = page =>
     name: /^(Message|Text message|Internal comment)$/,
   });
 
-const pressLong = locator => locator.click({delay: LONG_PRESS_MS});
+/** Holds locator until its sheet opens: on a busy machine a fixed delay can end first. */
+const pressLong = async locator => {
+  const page = locator.page();
+  await locator.hover();
+  await page.mouse.down();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.mouse.up();
+};
 
 const openChat = async (page, title) => {
   await getChatRow(page, title).click();
