@@ -1,6 +1,6 @@
 import {Asset} from 'expo-asset';
 import {errorReporter} from '../../../src/services/errorReporter';
-import {getRingtone} from '../../../src/utils/ringtones';
+import {getRingtone} from '../../../src/utils/call/ringtones';
 
 const ASSETS_BY_RINGTONE_ID = {
   chime: require('../../../assets/ringtones/ringtone_chime.wav'),

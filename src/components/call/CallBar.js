@@ -5,7 +5,7 @@ import {
   selectCurrentCall,
   selectRingingCall,
 } from '../../stores/call/callSelectors';
-import {describeCall} from '../../utils/callParty';
+import {describeCall} from '../../utils/call/callParty';
 import Icon from '../Icon';
 import Touchable from '../Touchable';
 import Typography from '../Typography';

@@ -12,7 +12,7 @@ import {
   selectCurrentCall,
   selectRingingCall,
 } from '../../stores/call/callSelectors';
-import {getEndNotice} from '../../utils/callText';
+import {getEndNotice} from '../../utils/call/callText';
 import {showErrorToast, showToast} from '../../utils/showToast';
 import PermissionModal from '../PermissionModal';
 

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
+import {useIsCompactHeight} from '../../hooks/call/useIsCompactHeight';
 import Typography from '../Typography';
 
 /** The centred name and detail line of the ringing and in-call screens. */

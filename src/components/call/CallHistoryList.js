@@ -2,7 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {isSameDay} from 'date-fns/isSameDay';
 import {useCallback, useMemo, useState} from 'react';
 import {View} from 'react-native';
-import {useClearMissedCalls} from '../../hooks/useClearMissedCalls';
+import {useClearMissedCalls} from '../../hooks/call/useClearMissedCalls';
 import {useIsOffline, useStore} from '../../hooks/useRuntime';
 import {getErrorMessage} from '../../utils/errorMessages';
 import {formatDayLabel} from '../../utils/formatTime';

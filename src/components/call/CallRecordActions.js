@@ -9,7 +9,7 @@ import {
   describeCallParty,
   describeRecord,
   getCallBackTargets,
-} from '../../utils/callParty';
+} from '../../utils/call/callParty';
 import {showToast} from '../../utils/showToast';
 import ActionSheet from '../ActionSheet';
 import ConfirmModal from '../ConfirmModal';

@@ -1,5 +1,5 @@
 import {usePartyResolver} from '../../hooks/usePartyResolver';
-import {describeRecord} from '../../utils/callParty';
+import {describeRecord} from '../../utils/call/callParty';
 import {joinDetails} from '../../utils/joinDetails';
 import {formatDayAndTime, formatDuration} from '../../utils/formatTime';
 import Avatar from '../Avatar';

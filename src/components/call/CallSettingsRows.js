@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useSession, useStore} from '../../hooks/useRuntime';
-import {getRingtone} from '../../utils/ringtones';
+import {getRingtone} from '../../utils/call/ringtones';
 import Card from '../Card';
 import SettingRow from '../SettingRow';
 import SwitchRow from '../SwitchRow';

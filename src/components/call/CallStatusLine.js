@@ -1,6 +1,6 @@
 import {useStore} from '../../hooks/useRuntime';
 import {selectCallMedia} from '../../stores/call/callMediaStore';
-import {getCallStatus} from '../../utils/callText';
+import {getCallStatus} from '../../utils/call/callText';
 import Typography from '../Typography';
 import CallTimer from './CallTimer';
 

@@ -1,4 +1,4 @@
-import {useElapsedSeconds} from '../../hooks/useElapsedSeconds';
+import {useElapsedSeconds} from '../../hooks/call/useElapsedSeconds';
 import {formatTimer} from '../../utils/formatTime';
 
 /** The text of a running timer, for use inside a Typography. */

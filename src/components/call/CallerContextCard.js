@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {useLoadedValue} from '../../hooks/useLoadedValue';
+import {useLoadedValue} from '../../hooks/call/useLoadedValue';
 import {useStore} from '../../hooks/useRuntime';
 import {formatDayLabel, formatDuration} from '../../utils/formatTime';
 import Typography from '../Typography';

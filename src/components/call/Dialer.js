@@ -3,7 +3,7 @@ import clsx from 'clsx';
 import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
+import {useIsCompactHeight} from '../../hooks/call/useIsCompactHeight';
 import {useRegion} from '../../hooks/useRegion';
 import {
   useIsOffline,
@@ -12,7 +12,7 @@ import {
   useStores,
 } from '../../hooks/useRuntime';
 import {useStartCall} from '../../hooks/useStartCall';
-import {extractDialString} from '../../utils/dialString';
+import {extractDialString} from '../../utils/call/dialString';
 import {getErrorMessage} from '../../utils/errorMessages';
 import {classifyNumber, formatPartialNumber} from '../../utils/phoneNumber';
 import IconButton from '../IconButton';

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useContactMatches} from '../../hooks/useContactMatches';
+import {useContactMatches} from '../../hooks/call/useContactMatches';
 import {joinDetails} from '../../utils/joinDetails';
 import Button from '../Button';
 import Typography from '../Typography';

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
+import {useIsCompactHeight} from '../../hooks/call/useIsCompactHeight';
 import {useStores} from '../../hooks/useRuntime';
 import {
   getOtherParticipants,

@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {useStore, useStores} from '../../hooks/useRuntime';
-import {describeCall} from '../../utils/callParty';
+import {describeCall} from '../../utils/call/callParty';
 import Avatar from '../Avatar';
 import Button from '../Button';
 import Chip from '../Chip';

@@ -1,8 +1,8 @@
 import {View} from 'react-native';
-import {useElapsedSeconds} from '../../hooks/useElapsedSeconds';
+import {useElapsedSeconds} from '../../hooks/call/useElapsedSeconds';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {useIsOffline, useStore, useStores} from '../../hooks/useRuntime';
-import {describeCallParty} from '../../utils/callParty';
+import {describeCallParty} from '../../utils/call/callParty';
 import {joinDetails} from '../../utils/joinDetails';
 import {formatTimer} from '../../utils/formatTime';
 import ChipRow from '../ChipRow';

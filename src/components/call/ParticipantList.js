@@ -4,7 +4,7 @@ import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {useStore, useStores} from '../../hooks/useRuntime';
 import {selectCallMedia} from '../../stores/call/callMediaStore';
 import {getOwnParticipant} from '../../stores/call/callSelectors';
-import {describeCallParty} from '../../utils/callParty';
+import {describeCallParty} from '../../utils/call/callParty';
 import {joinDetails} from '../../utils/joinDetails';
 import Avatar from '../Avatar';
 import Card from '../Card';

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {useStores} from '../../hooks/useRuntime';
-import {describeCall} from '../../utils/callParty';
+import {describeCall} from '../../utils/call/callParty';
 import CallStatusLine from './CallStatusLine';
 import DialedDigits from './DialedDigits';
 import Keypad from './Keypad';

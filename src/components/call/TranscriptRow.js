@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import {memo} from 'react';
 import {View} from 'react-native';
-import {formatSegmentTime} from '../../utils/transcriptText';
+import {formatSegmentTime} from '../../utils/call/transcriptText';
 import HighlightedText from '../HighlightedText';
 import Typography from '../Typography';
 

@@ -2,7 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {useDeferredValue, useEffect, useMemo, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {useSession} from '../../hooks/useRuntime';
-import {searchSegments} from '../../utils/transcriptText';
+import {searchSegments} from '../../utils/call/transcriptText';
 import TranscriptRow from './TranscriptRow';
 import TranscriptSearchBar from './TranscriptSearchBar';
 

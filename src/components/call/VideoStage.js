@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {useServices, useStore, useStores} from '../../hooks/useRuntime';
 import {selectCallMedia} from '../../stores/call/callMediaStore';
-import {describeCallParty} from '../../utils/callParty';
+import {describeCallParty} from '../../utils/call/callParty';
 import IconButton from '../IconButton';
 import Pill from '../Pill';
 

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {useTranscript} from '../../hooks/useTranscript';
+import {useTranscript} from '../../hooks/call/useTranscript';
 import Button from '../Button';
 import SectionHeader from '../SectionHeader';
 import Typography from '../Typography';

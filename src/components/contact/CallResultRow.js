@@ -1,6 +1,6 @@
 import {usePartyResolver} from '../../hooks/usePartyResolver';
-import {describeRecord} from '../../utils/callParty';
-import {getRecordSummary} from '../../utils/callText';
+import {describeRecord} from '../../utils/call/callParty';
+import {getRecordSummary} from '../../utils/call/callText';
 import {formatListTime, formatTimer} from '../../utils/formatTime';
 import {joinDetails} from '../../utils/joinDetails';
 import {createExcerpt, matchesQuery} from '../../utils/searchText';

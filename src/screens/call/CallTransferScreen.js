@@ -2,10 +2,10 @@ import {useState} from 'react';
 import ActionSheet from '../../components/ActionSheet';
 import PeoplePicker from '../../components/contact/PeoplePicker';
 import ScreenContainer from '../../components/ScreenContainer';
-import {useCallablePeople} from '../../hooks/useCallablePeople';
+import {useCallablePeople} from '../../hooks/call/useCallablePeople';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {useStore, useStores} from '../../hooks/useRuntime';
-import {describeCall, describeCallParty} from '../../utils/callParty';
+import {describeCall, describeCallParty} from '../../utils/call/callParty';
 
 const TransferSheet = ({call, target, isVisible, onClose}) => {
   const {transferCall, startConsultation} = useStores().calls.getState();

@@ -9,7 +9,7 @@ import EndCallButton from '../../components/call/EndCallButton';
 import OtherCallCard from '../../components/call/OtherCallCard';
 import ToneKeypad from '../../components/call/ToneKeypad';
 import ScreenContainer from '../../components/ScreenContainer';
-import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
+import {useIsCompactHeight} from '../../hooks/call/useIsCompactHeight';
 import {useStore} from '../../hooks/useRuntime';
 import {
   selectCurrentCall,

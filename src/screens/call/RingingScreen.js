@@ -7,14 +7,14 @@ import RingingNote from '../../components/call/RingingNote';
 import RoundCallButton from '../../components/call/RoundCallButton';
 import ScreenContainer from '../../components/ScreenContainer';
 import Typography from '../../components/Typography';
-import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
+import {useIsCompactHeight} from '../../hooks/call/useIsCompactHeight';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {useStore, useStores} from '../../hooks/useRuntime';
 import {
   selectCurrentCall,
   selectRingingCall,
 } from '../../stores/call/callSelectors';
-import {describeCall, describeCallParty} from '../../utils/callParty';
+import {describeCall, describeCallParty} from '../../utils/call/callParty';
 
 const RETURN_NOTES = {
   transfer_failed: 'Your transfer wasn’t answered',

@@ -4,9 +4,9 @@ import Icon from '../../components/Icon';
 import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import SettingRow from '../../components/SettingRow';
-import {useRingtonePreview} from '../../hooks/useRingtonePreview';
+import {useRingtonePreview} from '../../hooks/call/useRingtonePreview';
 import {useSession} from '../../hooks/useRuntime';
-import {getRingtone, RINGTONES} from '../../utils/ringtones';
+import {getRingtone, RINGTONES} from '../../utils/call/ringtones';
 import {showErrorToast} from '../../utils/showToast';
 
 const RingtoneScreen = () => {

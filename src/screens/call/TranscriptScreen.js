@@ -7,16 +7,16 @@ import EmptyState from '../../components/EmptyState';
 import ListState from '../../components/ListState';
 import ScreenContainer from '../../components/ScreenContainer';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {useCallRecord} from '../../hooks/useCallRecord';
+import {useCallRecord} from '../../hooks/call/useCallRecord';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {useServices} from '../../hooks/useRuntime';
-import {useTranscript} from '../../hooks/useTranscript';
-import {describeRecord} from '../../utils/callParty';
+import {useTranscript} from '../../hooks/call/useTranscript';
+import {describeRecord} from '../../utils/call/callParty';
 import {
   formatTranscriptText,
   getTranscriptFileName,
   nameSpeakers,
-} from '../../utils/transcriptText';
+} from '../../utils/call/transcriptText';
 
 const EMPTY_STATES = {
   pending: {

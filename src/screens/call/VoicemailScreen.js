@@ -13,11 +13,11 @@ import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import SettingRow from '../../components/SettingRow';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {useCallRecord} from '../../hooks/useCallRecord';
+import {useCallRecord} from '../../hooks/call/useCallRecord';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {useIsOffline, useStores} from '../../hooks/useRuntime';
 import {useStartCall} from '../../hooks/useStartCall';
-import {describeRecord, getCallBackTargets} from '../../utils/callParty';
+import {describeRecord, getCallBackTargets} from '../../utils/call/callParty';
 
 const VoicemailDetails = ({record}) => {
   const navigation = useNavigation();

@@ -1,6 +1,6 @@
 import {Platform} from 'react-native';
 import InCallManager from 'react-native-incall-manager';
-import {getRingtoneResourceName} from '../../utils/ringtones';
+import {getRingtoneResourceName} from '../../utils/call/ringtones';
 
 const VIBRATION_COUNT = 15;
 // incall-manager plays a pattern once, so it spans the whole ring timeout.

@@ -5,7 +5,7 @@ import RNCallKeep, {
   CONSTANTS,
 } from 'react-native-callkeep';
 import {RTCAudioSession} from 'react-native-webrtc';
-import {getRingtoneResourceName} from '../../utils/ringtones';
+import {getRingtoneResourceName} from '../../utils/call/ringtones';
 
 const END_REASON_CODES = {
   failed: CONSTANTS.END_CALL_REASONS.FAILED,

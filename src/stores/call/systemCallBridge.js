@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
-import {describeCall} from '../../utils/callParty';
+import {describeCall} from '../../utils/call/callParty';
 import {getParty} from '../../utils/party';
 import {UNCONFIRMED_VERSION} from './callRegistry';
 import {

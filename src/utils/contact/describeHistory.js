@@ -1,6 +1,6 @@
 import {describeContent} from '../chat/describeChat';
-import {formatPartyList} from '../callParty';
-import {getRecordSummary} from '../callText';
+import {formatPartyList} from '../call/callParty';
+import {getRecordSummary} from '../call/callText';
 import {formatDayAndTime, formatDuration, formatTimer} from '../formatTime';
 import {joinDetails} from '../joinDetails';
 import {getFirstName} from '../names';

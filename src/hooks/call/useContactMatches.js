@@ -1,10 +1,10 @@
 import {useMemo} from 'react';
-import {formatExtensions} from '../utils/contact/directory';
-import {listNumberOptions} from '../utils/contact/pickerOptions';
-import {formatPhoneNumber} from '../utils/phoneNumber';
-import {useSearchableContacts} from './contact/useSearchableContacts';
-import {useRegion} from './useRegion';
-import {useStore} from './useRuntime';
+import {formatExtensions} from '../../utils/contact/directory';
+import {listNumberOptions} from '../../utils/contact/pickerOptions';
+import {formatPhoneNumber} from '../../utils/phoneNumber';
+import {useSearchableContacts} from '../contact/useSearchableContacts';
+import {useRegion} from '../useRegion';
+import {useStore} from '../useRuntime';
 
 /**
  * Returns up to limit colleagues and contact numbers that match dialed digits, each as

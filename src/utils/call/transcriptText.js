@@ -1,6 +1,6 @@
 import {format} from 'date-fns/format';
-import {formatTimer} from './formatTime';
-import {findMatchRanges} from './searchText';
+import {formatTimer} from '../formatTime';
+import {findMatchRanges} from '../searchText';
 
 // One shared value lets the rows without a match skip rendering while the user types.
 const NO_RANGES = [];

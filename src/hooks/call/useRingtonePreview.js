@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
-import {selectHasCall} from '../stores/call/callSelectors';
-import {useServices, useStores} from './useRuntime';
+import {selectHasCall} from '../../stores/call/callSelectors';
+import {useServices, useStores} from '../useRuntime';
 
 const PREVIEW_DURATION_MS = 3800;
 

@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {useStore} from './useRuntime';
+import {useStore} from '../useRuntime';
 
 /** Returns {transcript, error, reload} for callId, and follows the transcript while it is pending. */
 export const useTranscript = callId => {

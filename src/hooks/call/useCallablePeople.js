@@ -1,4 +1,4 @@
-import {useSession} from './useRuntime';
+import {useSession} from '../useRuntime';
 
 /** Returns the PeoplePicker props that offer everyone whom the user can call, except parties. */
 export const useCallablePeople = parties => {

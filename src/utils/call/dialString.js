@@ -1,4 +1,4 @@
-import {classifyNumber} from './phoneNumber';
+import {classifyNumber} from '../phoneNumber';
 
 /** Returns what the keypad would hold for pasted text, or '' when it is no number. */
 export const extractDialString = (text, region) => {

@@ -1,5 +1,5 @@
 import {useLoadedValue} from './useLoadedValue';
-import {useStore} from './useRuntime';
+import {useStore} from '../useRuntime';
 
 /** Returns {record, error, reload} for a history row, which may be older than the loaded pages. */
 export const useCallRecord = callId => {

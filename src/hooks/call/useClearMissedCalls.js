@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useSyncExternalStore} from 'react';
-import {useServices, useStore} from './useRuntime';
+import {useServices, useStore} from '../useRuntime';
 
 /** Clears the missed-call badge while the user is looking at the screen that calls this hook. */
 export const useClearMissedCalls = () => {

@@ -1,5 +1,5 @@
-import {joinDetails} from './joinDetails';
-import {getFirstName} from './names';
+import {joinDetails} from '../joinDetails';
+import {getFirstName} from '../names';
 
 const MAX_LISTED_NAME_COUNT = 3;
 

@@ -1,5 +1,5 @@
-import {formatDuration, formatTimer} from './formatTime';
-import {joinDetails} from './joinDetails';
+import {formatDuration, formatTimer} from '../formatTime';
+import {joinDetails} from '../joinDetails';
 
 const END_NOTICES = {
   remote_hung_up: {message: 'Call ended'},
