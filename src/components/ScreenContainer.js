@@ -49,13 +49,14 @@ const ScreenBody = ({isScrollable, bottomInset, children}) =>
 /**
  * Wraps every screen: safe areas, status bar, call bar, header and keyboard avoidance.
  * A tab screen gets the large header, any other a Back button with title or headerContent.
- * A scrollable screen has the 16 pt margins. A call screen is dark and has no header.
+ * A scrollable screen has the 16 pt margins. A call screen is dark and has no header or call bar.
  */
 const ScreenContainer = ({
   title,
   headerContent,
   headerRight,
   isCallScreen = false,
+  isDark = isCallScreen,
   hasHeader = !isCallScreen,
   isGrouped = false,
   isScrollable = false,
@@ -63,39 +64,38 @@ const ScreenContainer = ({
 }) => {
   const insets = useSafeAreaInsets();
   const inheritedScheme = useScheme();
-  const scheme = isCallScreen ? 'dark' : inheritedScheme;
+  const scheme = isDark ? 'dark' : inheritedScheme;
   const isTabScreen = useContext(BottomTabBarHeightContext) !== undefined;
   const isSignedIn = useStores() !== null;
 
-  return (
-    <ThemeScope scheme={scheme}>
-      <View
-        className={
-          isGrouped ? 'flex-1 bg-grouped-background' : 'flex-1 bg-background'
-        }
-        style={{
-          paddingTop: insets.top,
-          paddingLeft: insets.left,
-          paddingRight: insets.right,
-        }}>
-        <FocusedStatusBar scheme={scheme} />
-        {isSignedIn && !isCallScreen && <CallBar />}
-        {hasHeader && (
-          <ScreenHeader
-            title={title}
-            isLarge={isTabScreen}
-            content={headerContent}
-            right={headerRight}
-          />
-        )}
-        <ScreenBody
-          isScrollable={isScrollable}
-          bottomInset={isTabScreen ? 0 : insets.bottom}>
-          {children}
-        </ScreenBody>
-      </View>
-    </ThemeScope>
+  const screen = (
+    <View
+      className={
+        isGrouped ? 'flex-1 bg-grouped-background' : 'flex-1 bg-background'
+      }
+      style={{
+        paddingTop: insets.top,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      }}>
+      <FocusedStatusBar scheme={scheme} />
+      {isSignedIn && !isCallScreen && <CallBar />}
+      {hasHeader && (
+        <ScreenHeader
+          title={title}
+          isLarge={isTabScreen}
+          content={headerContent}
+          right={headerRight}
+        />
+      )}
+      <ScreenBody
+        isScrollable={isScrollable}
+        bottomInset={isTabScreen ? 0 : insets.bottom}>
+        {children}
+      </ScreenBody>
+    </View>
   );
+  return isDark ? <ThemeScope scheme={scheme}>{screen}</ThemeScope> : screen;
 };
 
 const styles = StyleSheet.create({
