@@ -5,16 +5,14 @@ import {
 } from '../../utils/chat/limits';
 import {showToast} from '../../utils/showToast';
 import {useAsyncAction} from '../useAsyncAction';
-import {useServices, useStore} from '../useRuntime';
+import {useServices, useStores} from '../useRuntime';
 
-/** Picks photos or a file. Photos wait in `images` until the user sends them. */
-export const useAttachmentPickers = conversationId => {
-  const {imagePicker, filePicker, fileSystem, permissions, errorReporter} =
-    useServices();
-  const submitFiles = useStore('drafts', state => state.submitFiles);
-  const [images, setImages] = useState([]);
+/** Adds photos to a draft that has `imageCount` of them, or sends a file. */
+export const useAttachmentPickers = (conversationId, imageCount) => {
+  const {imagePicker, filePicker, permissions} = useServices();
+  const {drafts} = useStores();
   const [isCameraRefused, setIsCameraRefused] = useState(false);
-  const remainingCount = MAX_IMAGES_PER_SEND - images.length;
+  const remainingCount = MAX_IMAGES_PER_SEND - imageCount;
 
   const showImageLimit = () =>
     showToast(`You can send up to ${MAX_IMAGES_PER_SEND} photos at a time.`, {
@@ -31,7 +29,9 @@ export const useAttachmentPickers = conversationId => {
     if (pickedImages.length > remainingCount) {
       showImageLimit();
     }
-    setImages([...images, ...pickedImages.slice(0, remainingCount)]);
+    await drafts
+      .getState()
+      .addImages(conversationId, pickedImages.slice(0, remainingCount));
   };
 
   const takePhoto = async () => {
@@ -45,20 +45,15 @@ export const useAttachmentPickers = conversationId => {
     if (file?.sizeBytes > MAX_FILE_SIZE_BYTES) {
       showToast('File too large. The limit is 100 MB.', {tone: 'error'});
     } else if (file) {
-      await submitFiles(conversationId, [file], {kind: 'file'});
+      await drafts.getState().submitFile(conversationId, file);
     }
   };
 
   const {runAction: runPicker} = useAsyncAction(pick => pick());
 
   return {
-    images,
     isCameraRefused,
     dismissCameraNotice: () => setIsCameraRefused(false),
-    removeImage: image => {
-      setImages(images.filter(other => other !== image));
-      fileSystem.deleteFile(image.uri).catch(errorReporter.reportError);
-    },
     pickImages: () =>
       runPicker(() =>
         addImages(() =>
@@ -67,11 +62,5 @@ export const useAttachmentPickers = conversationId => {
       ),
     takePhoto: () => runPicker(() => addImages(takePhoto)),
     pickFile: () => runPicker(sendFile),
-    sendImages: async () => {
-      if (images.length > 0) {
-        await submitFiles(conversationId, images, {kind: 'image'});
-        setImages([]);
-      }
-    },
   };
 };

@@ -1,4 +1,4 @@
-import {selectDraft} from '../../stores/chat/draftsStore';
+import {selectDraft} from '../../stores/chat/drafts/draftTable';
 import {describeLength, getComposerRules} from '../../utils/chat/composerRules';
 import {findMentionedUserIds} from '../../utils/chat/mentions';
 import {showErrorToast} from '../../utils/showToast';
@@ -17,16 +17,16 @@ export const useComposer = conversation => {
   const capabilities = useSession(
     state => state.user?.capabilities ?? NO_CAPABILITIES,
   );
-  const pickers = useAttachmentPickers(id);
+  const pickers = useAttachmentPickers(id, draft.images.length);
   const mentionCandidates = useMentionCandidates(conversation);
   const {text, isComment} = draft.edit ?? draft;
   const rules = getComposerRules(conversation, isComment, capabilities);
   const counter = describeLength(text, rules);
-  const hasImages = pickers.images.length > 0 && !draft.edit;
+  const hasImages = draft.images.length > 0 && !draft.edit;
 
   const {runAction: submit, isPending} = useAsyncAction(async () => {
     if (hasImages) {
-      await pickers.sendImages();
+      await drafts.getState().submitImages(id);
     }
     await drafts
       .getState()
@@ -64,10 +64,12 @@ export const useComposer = conversation => {
     rules,
     counter,
     pickers,
+    hasImages,
     mentionCandidates,
     canSubmit: (hasImages || text.trim() !== '') && !isRefused && !isPending,
     submit,
     changeText,
     setCommentMode,
+    removeImage: image => drafts.getState().removeImages(id, [image]),
   };
 };

@@ -1,4 +1,4 @@
-import {selectDraft} from '../../stores/chat/draftsStore';
+import {selectDraft} from '../../stores/chat/drafts/draftTable';
 import {describeContent, describePreview} from '../../utils/chat/describeChat';
 import {toPendingMessage} from '../../utils/chat/feedRows';
 import {useStore} from '../useRuntime';
@@ -23,9 +23,8 @@ export const useConversationPreview = conversation => {
   const imageCount = useStore('messages', state =>
     countAlbumImages(state.threadsById[id], lastMessage?.albumId),
   );
-  const hasRecording = useStore('recording', state => id in state.previewsById);
 
-  if (hasRecording) {
+  if (draft.recording) {
     return {alert: 'Draft', text: 'Voice message'};
   }
   if (draft.text.trim()) {

@@ -1,22 +1,14 @@
 import {Buffer} from 'node:buffer';
 import {randomUUID} from 'node:crypto';
 import times from 'lodash/times';
-import {CACHE_WRITE_DELAY_MS} from './createThrottledWriter';
 import {MAX_CACHED_MESSAGE_COUNT} from './messages/threadWindow';
-import {createTestPhone} from './testing/createTestPhone';
+import {MAX_VALUE_SIZE_BYTES, createTestPhone} from './testing/createTestPhone';
 
 jest.useFakeTimers();
-
-const MAX_VALUE_SIZE_BYTES = 2000000;
 
 const createIds = count => times(count, () => randomUUID());
 
 const getSizeBytes = value => Buffer.byteLength(JSON.stringify(value));
-
-const relaunchOffline = async phone => {
-  await jest.advanceTimersByTimeAsync(CACHE_WRITE_DELAY_MS);
-  await phone.launch();
-};
 
 test.each([
   ['very long messages', {body: '語'.repeat(10000)}],
@@ -28,7 +20,7 @@ test.each([
   const phone = await createTestPhone();
   times(MAX_CACHED_MESSAGE_COUNT, () => phone.server.appendMessage(message));
 
-  await relaunchOffline(phone);
+  await phone.relaunchOffline();
 
   expect(getSizeBytes(phone.getThread())).toBeLessThan(MAX_VALUE_SIZE_BYTES);
 });
@@ -46,7 +38,7 @@ test('keeps the cache of many large groups below 2 MB', async () => {
   });
   await phone.connect();
 
-  await relaunchOffline(phone);
+  await phone.relaunchOffline();
 
   expect(
     getSizeBytes(phone.stores.conversations.getState().conversationsById),

@@ -1,4 +1,3 @@
-import omit from 'lodash/omit';
 import {createStore} from 'zustand/vanilla';
 import {MAX_RECORDING_MS} from '../../utils/chat/limits';
 import {buildWaveform} from '../../utils/chat/waveform';
@@ -9,23 +8,25 @@ export const MIN_RECORDING_MS = 700;
 const IDLE = {conversationId: null, durationMs: 0, levels: []};
 
 /**
- * Records one voice message at a time. However a recording ends, it waits in
- * `previewsById` until the user sends or discards it.
+ * Records one voice message at a time. However a recording ends, it becomes
+ * part of the conversation's draft, until the user sends or discards it.
  */
 export const createRecordingStore = ({services, stores, onDispose}) =>
   createStore((set, get) => {
+    const {audioRecorder, fileSystem, errorReporter} = services;
     let recorderStart = null;
 
-    const savePreview = (conversationId, preview) =>
-      set(({previewsById}) => ({
-        previewsById: {...previewsById, [conversationId]: preview},
-      }));
+    const stopRecorder = async () => {
+      set(IDLE);
+      await recorderStart;
+      return audioRecorder.stop();
+    };
 
-    const removePreview = conversationId => {
-      stores.playback.getState().stopPlayback();
-      set(({previewsById}) => ({
-        previewsById: omit(previewsById, conversationId),
-      }));
+    const cancelRecording = async () => {
+      if (get().conversationId) {
+        const {uri} = await stopRecorder();
+        await fileSystem.deleteFile(uri);
+      }
     };
 
     /** Resolves to true when the recording was too short to keep. */
@@ -34,45 +35,44 @@ export const createRecordingStore = ({services, stores, onDispose}) =>
       if (!conversationId) {
         return false;
       }
-      set(IDLE);
-      await recorderStart;
-      const file = await services.audioRecorder.stop();
       if (durationMs < MIN_RECORDING_MS) {
-        await services.fileSystem.deleteFile(file.uri);
+        await cancelRecording();
         return true;
       }
-      savePreview(conversationId, {
-        file,
+      await stores.drafts.getState().saveRecording(conversationId, {
+        file: await stopRecorder(),
         durationSec: Math.round(Math.min(durationMs, MAX_RECORDING_MS) / 1000),
         waveform: buildWaveform(levels),
       });
       return false;
     };
 
+    const interruptRecording = () =>
+      finishRecording().catch(errorReporter.reportError);
+
     const handleProgress = ({durationMs, level}) => {
       if (get().conversationId) {
         set(({levels}) => ({durationMs, levels: [...levels, level]}));
       }
       if (durationMs >= MAX_RECORDING_MS) {
-        finishRecording();
+        interruptRecording();
       }
     };
 
     const startRecorder = async () => {
       await stores.playback.getState().stopPlayback();
-      await services.audioRecorder.start({onProgress: handleProgress});
+      await audioRecorder.start({onProgress: handleProgress});
     };
 
-    onDispose(finishRecording);
+    onDispose(() => cancelRecording().catch(errorReporter.reportError));
     onDispose(
-      services.appState.subscribe(isActive => isActive || finishRecording()),
+      services.appState.subscribe(isActive => isActive || interruptRecording()),
     );
 
     return {
       ...IDLE,
-      previewsById: {},
       finishRecording,
-      interruptRecording: finishRecording,
+      interruptRecording,
 
       startRecording: async conversationId => {
         set({...IDLE, conversationId});
@@ -83,26 +83,6 @@ export const createRecordingStore = ({services, stores, onDispose}) =>
           set(IDLE);
           throw error;
         }
-      },
-
-      sendPreview: async conversationId => {
-        const preview = get().previewsById[conversationId];
-        const {file, ...audio} = preview;
-        removePreview(conversationId);
-        try {
-          await stores.drafts
-            .getState()
-            .submitFiles(conversationId, [file], {kind: 'audio', ...audio});
-        } catch (error) {
-          savePreview(conversationId, preview);
-          throw error;
-        }
-      },
-
-      discardPreview: conversationId => {
-        const {file} = get().previewsById[conversationId];
-        removePreview(conversationId);
-        return services.fileSystem.deleteFile(file.uri);
       },
     };
   });

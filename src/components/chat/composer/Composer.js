@@ -4,7 +4,6 @@ import {ScrollView, View} from 'react-native';
 import {useComposer} from '../../../hooks/chat/useComposer';
 import {useStore} from '../../../hooks/useRuntime';
 import {insertMention} from '../../../utils/chat/mentions';
-import DiscardChangesModal from '../../DiscardChangesModal';
 import IconButton from '../../IconButton';
 import Input from '../../Input';
 import Typography from '../../Typography';
@@ -39,16 +38,14 @@ const LengthCounter = ({counter}) =>
 const Composer = ({conversation}) => {
   const {id, type} = conversation;
   const composer = useComposer(conversation);
-  const {draft, text, rules, pickers} = composer;
+  const {draft, text, rules, pickers, hasImages} = composer;
   const isRecording = useStore(
     'recording',
     state => state.conversationId === id,
   );
-  const preview = useStore('recording', state => state.previewsById[id]);
   const inputRef = useRef(null);
   const [cursorIndex, setCursorIndex] = useState(Infinity);
   const subjectId = draft.edit?.messageId ?? draft.replyTo?.id;
-  const hasImages = pickers.images.length > 0;
   const showsRecordButton =
     isRecording || (rules.canRecord && !text && !hasImages && !draft.edit);
 
@@ -64,11 +61,11 @@ const Composer = ({conversation}) => {
     inputRef.current.focus();
   };
 
-  if (preview) {
+  if (draft.recording && !draft.edit) {
     return (
       <View className="border-t border-border">
         <DraftContext conversationId={id} draft={draft} />
-        <RecordingPreview conversationId={id} preview={preview} />
+        <RecordingPreview conversationId={id} recording={draft.recording} />
       </View>
     );
   }
@@ -90,7 +87,7 @@ const Composer = ({conversation}) => {
         <TextingNotice conversation={conversation} rules={rules} />
         <DraftContext conversationId={id} draft={draft} />
         {hasImages && (
-          <ImageTray images={pickers.images} onRemove={pickers.removeImage} />
+          <ImageTray images={draft.images} onRemove={composer.removeImage} />
         )}
         {type === 'sms_group' && !draft.edit && (
           <SmsModeSwitch
@@ -136,7 +133,6 @@ const Composer = ({conversation}) => {
         )}
       </View>
       <LengthCounter counter={composer.counter} />
-      {hasImages && <DiscardChangesModal hasChanges />}
     </View>
   );
 };

@@ -18,7 +18,7 @@ const ImageTray = ({images, onRemove}) => (
       contentContainerClassName="gap-2 px-3">
       {images.map((image, index) => (
         <View
-          key={image.uri}
+          key={image.id}
           className="h-[72px] w-[72px] overflow-hidden rounded-control bg-control-background">
           <AttachmentImage attachment={image} />
           <Touchable

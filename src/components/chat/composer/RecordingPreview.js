@@ -6,9 +6,9 @@ import AudioPlayer from '../AudioPlayer';
 
 const RecordingPreview = ({
   conversationId,
-  preview: {file, durationSec, waveform},
+  recording: {file, durationSec, waveform},
 }) => {
-  const {sendPreview, discardPreview} = useStores().recording.getState();
+  const {submitRecording, discardRecording} = useStores().drafts.getState();
   const {runAction} = useAsyncAction(action => action(conversationId));
 
   return (
@@ -18,7 +18,7 @@ const RecordingPreview = ({
         color="danger"
         icon="trash-outline"
         label="Discard recording"
-        onPress={() => runAction(discardPreview)}
+        onPress={() => runAction(discardRecording)}
       />
       <View className="flex-1 rounded-[22px] bg-control-background">
         <AudioPlayer
@@ -33,7 +33,7 @@ const RecordingPreview = ({
         variant="primary"
         icon="arrow-up"
         label="Send"
-        onPress={() => runAction(sendPreview)}
+        onPress={() => runAction(submitRecording)}
       />
     </View>
   );

@@ -1,4 +1,3 @@
-import {CACHE_WRITE_DELAY_MS} from '../createThrottledWriter';
 import {COLLEAGUE_ID, CONVERSATION_ID} from '../testing/createFakeChatServer';
 import {createTestPhone, flushPromises} from '../testing/createTestPhone';
 
@@ -116,9 +115,8 @@ test('marks all read offline, covering only what this device had', async () => {
 test('sends a pin that was made offline after a restart', async () => {
   const phone = await createTestPhone({isOnline: false});
   await phone.stores.conversations.getState().setPinned(CONVERSATION_ID, true);
-  await jest.advanceTimersByTimeAsync(CACHE_WRITE_DELAY_MS);
 
-  await phone.launch();
+  await phone.relaunchOffline();
   await phone.connect();
 
   expect(phone.server.getConversation().membership.pinned).toBe(true);
@@ -126,9 +124,8 @@ test('sends a pin that was made offline after a restart', async () => {
 
 test('lists cached conversations without a request', async () => {
   const phone = await createPhoneWithUnread(1);
-  await jest.advanceTimersByTimeAsync(CACHE_WRITE_DELAY_MS);
 
-  await phone.launch();
+  await phone.relaunchOffline();
 
   expect(phone.getConversation().lastMessage.body).toBe('Message 1');
   expect(

@@ -1,4 +1,3 @@
-import {CACHE_WRITE_DELAY_MS} from '../createThrottledWriter';
 import {CONVERSATION_ID} from '../testing/createFakeChatServer';
 import {createTestPhone, flushPromises} from '../testing/createTestPhone';
 import {MAX_CACHED_MESSAGE_COUNT} from './threadWindow';
@@ -19,11 +18,6 @@ const loadWholeHistory = async phone => {
   while (phone.getThread().hasOlder) {
     await phone.stores.messages.getState().loadOlder(CONVERSATION_ID);
   }
-};
-
-const relaunchOffline = async phone => {
-  await jest.advanceTimersByTimeAsync(CACHE_WRITE_DELAY_MS);
-  await phone.launch();
 };
 
 test('shows 250 missed messages and a live one that precedes the catch-up, once each and in order', async () => {
@@ -138,7 +132,7 @@ test('returns to the newest messages offline after opening an old one', async ()
 test('keeps a thread readable after a restart without a connection', async () => {
   const phone = await createPhoneWithHistory(2);
 
-  await relaunchOffline(phone);
+  await phone.relaunchOffline();
 
   expect(listBodies(phone.listBubbles())).toEqual(['Message 1', 'Message 2']);
 });
@@ -147,7 +141,7 @@ test('caches only the newest 200 messages', async () => {
   const phone = await createPhoneWithHistory(300);
   await loadWholeHistory(phone);
 
-  await relaunchOffline(phone);
+  await phone.relaunchOffline();
 
   expect(phone.getThread().messages).toHaveLength(MAX_CACHED_MESSAGE_COUNT);
 });

@@ -1,8 +1,12 @@
+import keyBy from 'lodash/keyBy';
 import omit from 'lodash/omit';
+import sortBy from 'lodash/sortBy';
+import {createCacheCollection} from '../createCacheCollection';
 
 /**
  * @typedef {object} OutboxEntry
  * @property {string} clientId Makes every resend idempotent.
+ * @property {number} index Increases in the order of sending.
  * @property {string} conversationId
  * @property {object} content The other fields of `SendMessageRequest`.
  * @property {object} [replyTo] The quote shown until the server sends its own.
@@ -15,28 +19,37 @@ import omit from 'lodash/omit';
  * @property {boolean} isSaved Only a saved entry is shown and sent.
  */
 
-const CACHE_KEY = 'outbox';
+// A forced sign-out keeps the keys that start with `outbox`.
+const CACHE_LAYOUT = {
+  keyPrefix: 'outbox:message:',
+  legacyKey: 'outbox',
+  convertLegacyValue: entries =>
+    keyBy(
+      entries.map((entry, index) => ({...entry, index})),
+      'clientId',
+    ),
+};
 
 /** Reads and writes `store.entries`, whose key order is the order of sending. */
-export const createEntryTable = ({cache, services}, store) => {
+export const createEntryTable = (context, store) => {
+  const collection = createCacheCollection(context, CACHE_LAYOUT);
+
   const getEntry = clientId => store.getState().entries[clientId];
 
   const listEntries = () => Object.values(store.getState().entries);
 
-  const saveEntries = entries => {
-    store.setState({entries});
-    // A full disk must not also stop the message from reaching the server.
-    return cache
-      .writeItem(CACHE_KEY, Object.values(entries))
-      .catch(services.errorReporter.reportError);
+  const showEntries = entries =>
+    store.setState(state => ({
+      entries: {...state.entries, ...keyBy(entries, 'clientId')},
+    }));
+
+  /** Never rejects: a full disk must not stop a message from being sent. */
+  const putEntries = entries => {
+    showEntries(entries);
+    return Promise.all(
+      entries.map(entry => collection.writeItem(entry.clientId, entry)),
+    );
   };
-
-  const mergeEntries = entries => ({
-    ...store.getState().entries,
-    ...Object.fromEntries(entries.map(entry => [entry.clientId, entry])),
-  });
-
-  const putEntries = entries => saveEntries(mergeEntries(entries));
 
   /** Skips an entry that was confirmed or discarded meanwhile. */
   const applyChanges = (entries, changes) =>
@@ -48,7 +61,17 @@ export const createEntryTable = ({cache, services}, store) => {
   return {
     getEntry,
     listEntries,
-    putEntries,
+    showEntries,
+
+    appendEntries: entries => {
+      const firstIndex = (listEntries().at(-1)?.index ?? -1) + 1;
+      return putEntries(
+        entries.map((entry, offset) => ({
+          ...entry,
+          index: firstIndex + offset,
+        })),
+      );
+    },
 
     listSending: conversationId =>
       listEntries().filter(
@@ -60,15 +83,15 @@ export const createEntryTable = ({cache, services}, store) => {
       putEntries(applyChanges(entries, changes)),
 
     /** Needs no write, because every entry read from the cache is saved. */
-    markSaved: entries =>
-      store.setState({
-        entries: mergeEntries(applyChanges(entries, {isSaved: true})),
-      }),
+    markSaved: entries => showEntries(applyChanges(entries, {isSaved: true})),
 
-    deleteEntry: clientId =>
-      saveEntries(omit(store.getState().entries, clientId)),
+    deleteEntry: clientId => {
+      store.setState(({entries}) => ({entries: omit(entries, clientId)}));
+      return collection.removeItem(clientId);
+    },
 
-    readCachedEntries: async () => (await cache.readItem(CACHE_KEY)) ?? [],
+    readCachedEntries: async () =>
+      sortBy(Object.values(await collection.readItems()), 'index'),
   };
 };
 

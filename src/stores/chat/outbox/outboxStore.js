@@ -1,5 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 import {createId} from '../../../utils/createId';
+import {createFileStorage} from '../createFileStorage';
 import {createEntryTable} from './outboxEntries';
 import {SEND_TIMEOUT_MS, createOutboxSender} from './outboxSender';
 
@@ -15,37 +16,30 @@ const createEntry = (conversationId, fields) => ({
 
 const isRejected = entry => entry.error?.isRetryable === false;
 
+const isSameAlbum = (a, b) =>
+  Boolean(a.content.albumId) && a.content.albumId === b.content.albumId;
+
 /** Holds each outgoing message until the server has confirmed it. */
 export const createOutboxStore = context => {
   const {socket, services, stores, userId} = context;
   const store = createStore(() => ({entries: {}, uploadProgressById: {}}));
   const table = createEntryTable(context, store);
   const sender = createOutboxSender(context, store, table);
+  const {storeFiles, locateFile, deleteStoredFiles} =
+    createFileStorage(context);
 
   const enqueueEntries = async entries => {
     entries.forEach(entry => sender.startTimeout(entry));
-    await table.putEntries(entries);
+    await table.appendEntries(entries);
     table.markSaved(entries);
     sender.sendNext(entries[0].conversationId);
-  };
-
-  const withStoredFile = async entry => {
-    const uri = await services.fileSystem.getOutboxFileUri(entry.clientId);
-    return {...entry, file: {...entry.file, uri}};
-  };
-
-  const storeFile = async entry => {
-    await services.fileSystem.saveOutboxFile(entry.clientId, entry.file.uri);
-    return withStoredFile(entry);
   };
 
   const removeEntry = entry => {
     table.deleteEntry(entry.clientId);
     sender.stopSending(entry);
     if (entry.file) {
-      services.fileSystem
-        .deleteOutboxFile(entry.clientId)
-        .catch(services.errorReporter.reportError);
+      deleteStoredFiles([entry.file]);
     }
   };
 
@@ -62,7 +56,9 @@ export const createOutboxStore = context => {
       status: isExpired ? 'failed' : cached.status,
       isSaved: true,
     };
-    return entry.file ? withStoredFile(entry) : entry;
+    return entry.file
+      ? {...entry, file: await locateFile({...entry.file, id: entry.clientId})}
+      : entry;
   };
 
   socket.subscribe('message:status', event => {
@@ -77,7 +73,7 @@ export const createOutboxStore = context => {
     hydrate: async () => {
       const cachedEntries = await table.readCachedEntries();
       const entries = await Promise.all(cachedEntries.map(restoreEntry));
-      table.putEntries(entries);
+      table.showEntries(entries);
       for (const entry of entries.filter(({status}) => status === 'sending')) {
         const elapsedMs = Math.max(0, Date.now() - entry.queuedAtMs);
         sender.startTimeout(entry, SEND_TIMEOUT_MS - elapsedMs);
@@ -101,27 +97,26 @@ export const createOutboxStore = context => {
     },
 
     /**
-     * Queues one message per LocalFile, in order, and takes over the files.
+     * Queues one message per LocalFile, in order, with a copy of the file.
      * `content` is `{kind}`, plus `durationSec` and `waveform` for audio.
      */
     sendFiles: async (conversationId, files, content, replyTo) => {
       const albumId = files.length > 1 ? createId() : undefined;
-      const entries = files.map((file, index) =>
+      const entries = (await storeFiles(files)).map((file, index) =>
         createEntry(conversationId, {
+          clientId: file.id,
           content: {...content, albumId},
           file,
           replyTo: index === 0 ? replyTo : undefined,
         }),
       );
-      await enqueueEntries(await Promise.all(entries.map(storeFile)));
-      files.forEach(({uri}) =>
-        services.fileSystem
-          .deleteFile(uri)
-          .catch(services.errorReporter.reportError),
-      );
+      await enqueueEntries(entries);
     },
 
-    /** Resends the entry, after its failed predecessors that were not rejected. */
+    /**
+     * Resends the entry after its failed predecessors. A rejected predecessor is
+     * resent only with a photo of the same album, which shares one Retry.
+     */
     retryEntry: clientId => {
       const entry = table.getEntry(clientId);
       if (!entry) {
@@ -131,7 +126,8 @@ export const createOutboxStore = context => {
       const entries = queue
         .slice(0, queue.indexOf(entry))
         .filter(other => other.conversationId === entry.conversationId)
-        .filter(other => other.status === 'failed' && !isRejected(other))
+        .filter(other => other.status === 'failed')
+        .filter(other => !isRejected(other) || isSameAlbum(other, entry))
         .concat(entry);
       table.updateEntries(entries, {
         status: 'sending',

@@ -151,3 +151,15 @@ test('keeps queued files at a forced sign-out', async () => {
     phone.context.services.fileSystem.deleteOutboxFiles,
   ).not.toHaveBeenCalled();
 });
+
+test('resends a whole rejected album in order on Retry', async () => {
+  const phone = await createPhoneUploading(2);
+  const error = new ApiError({code: 'storage_full', status: 409});
+  await failUpload(phone, error);
+  await failUpload(phone, error);
+
+  await retryLastEntry(phone);
+  await finishUploads(phone);
+
+  expect(listStoredKeys(phone)).toEqual(['1.jpg', '2.jpg']);
+});

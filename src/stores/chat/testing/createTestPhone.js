@@ -1,3 +1,4 @@
+import {Buffer} from 'node:buffer';
 import mapValues from 'lodash/mapValues';
 import {ApiError} from '../../../api/ApiError';
 import {
@@ -7,19 +8,41 @@ import {
 } from '../../../testing/createTestContext';
 import {buildFeedRows, toPendingMessage} from '../../../utils/chat/feedRows';
 import {createChatStores} from '..';
+import {CACHE_WRITE_DELAY_MS} from '../createThrottledWriter';
+import {selectDraft} from '../drafts/draftTable';
 import {CONVERSATION_ID, createFakeChatServer} from './createFakeChatServer';
+
+export const MAX_VALUE_SIZE_BYTES = 2000000;
 
 /** Runs every promise callback that is ready. Requires fake timers. */
 export const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
-const createFakeDeviceServices = storage => ({
+/** Fails to read a value over 2 MB, as Android does. */
+const createAndroidStorage = () => {
+  const storage = createMemoryStorage();
+  return {
+    ...storage,
+    getItem: async key => {
+      const value = await storage.getItem(key);
+      if (Buffer.byteLength(value ?? '') > MAX_VALUE_SIZE_BYTES) {
+        throw new Error(
+          `Value of ${key} exceeds ${MAX_VALUE_SIZE_BYTES} bytes`,
+        );
+      }
+      return value;
+    },
+  };
+};
+
+const createFakeDeviceServices = ({storage, storedFileIds, launchCount}) => ({
   storage,
   fileSystem: {
     createUploadPart: async file => file,
-    saveOutboxFile: jest.fn(async () => {}),
-    getOutboxFileUri: async key => `file:///outbox/${key}`,
-    deleteOutboxFile: jest.fn(async () => {}),
-    deleteOutboxFiles: jest.fn(async () => {}),
+    saveOutboxFile: jest.fn(async id => storedFileIds.add(id)),
+    // iOS can move the app's directory between launches.
+    getOutboxFileUri: async id => `file:///launch-${launchCount}/${id}`,
+    deleteOutboxFile: jest.fn(async id => storedFileIds.delete(id)),
+    deleteOutboxFiles: jest.fn(async () => storedFileIds.clear()),
     deleteFile: jest.fn(async () => {}),
     downloadFile: jest.fn(async () => 'file:///cache/download'),
   },
@@ -47,8 +70,14 @@ export const createTestPhone = async ({
   conversationFields,
   isOnline = true,
 } = {}) => {
-  const storage = createMemoryStorage();
-  const phone = {isDelayed: false, inFlight: [], uploads: []};
+  const phone = {
+    storage: createAndroidStorage(),
+    storedFileIds: new Set(),
+    launchCount: 0,
+    isDelayed: false,
+    inFlight: [],
+    uploads: [],
+  };
 
   const transmit = packet =>
     phone.isDelayed
@@ -104,9 +133,10 @@ export const createTestPhone = async ({
   /** Starts the app offline, with what an earlier run has stored. */
   phone.launch = async () => {
     phone.context?.dispose();
+    phone.launchCount += 1;
     const context = createTestContext({
       api: createApi(),
-      services: createFakeDeviceServices(storage),
+      services: createFakeDeviceServices(phone),
       isOnline: false,
     });
     const {send} = context.socket;
@@ -124,6 +154,12 @@ export const createTestPhone = async ({
     phone.stores = Object.assign(context.stores, createChatStores(context));
     await Promise.all(runOnStores('hydrate'));
     await flushPromises();
+  };
+
+  /** Launches again once the throttled cache writes have run. */
+  phone.relaunchOffline = async () => {
+    await jest.advanceTimersByTimeAsync(CACHE_WRITE_DELAY_MS);
+    await phone.launch();
   };
 
   phone.connect = async () => {
@@ -149,6 +185,9 @@ export const createTestPhone = async ({
 
   phone.getThread = () =>
     phone.stores.messages.getState().threadsById[CONVERSATION_ID];
+
+  phone.getDraft = () =>
+    selectDraft(CONVERSATION_ID)(phone.stores.drafts.getState());
 
   phone.listEntries = () =>
     Object.values(phone.stores.outbox.getState().entries);

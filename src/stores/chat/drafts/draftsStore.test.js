@@ -1,11 +1,11 @@
-import {EMPTY_DRAFT, MAX_DRAFT_LENGTH, selectDraft} from './draftsStore';
-import {CONVERSATION_ID} from './testing/createFakeChatServer';
-import {createTestPhone, flushPromises} from './testing/createTestPhone';
+import {CONVERSATION_ID} from '../testing/createFakeChatServer';
+import {createTestPhone, flushPromises} from '../testing/createTestPhone';
+import {MAX_DRAFT_LENGTH} from './draftsStore';
+import {EMPTY_DRAFT} from './draftTable';
 
 jest.useFakeTimers();
 
 const getDrafts = phone => phone.stores.drafts.getState();
-const getDraft = phone => selectDraft(CONVERSATION_ID)(getDrafts(phone));
 
 const createPhoneWithComment = async () => {
   const phone = await createTestPhone();
@@ -20,7 +20,7 @@ test('restores the text and comment mode after the app is killed', async () => {
 
   await phone.launch();
 
-  expect(getDraft(phone)).toMatchObject({
+  expect(phone.getDraft()).toMatchObject({
     text: 'Booked with dispatch',
     isComment: true,
   });
@@ -33,7 +33,7 @@ test('stores an empty draft, still in comment mode, after a send', async () => {
   await flushPromises();
   await phone.launch();
 
-  expect(getDraft(phone)).toEqual({...EMPTY_DRAFT, isComment: true});
+  expect(phone.getDraft()).toEqual({...EMPTY_DRAFT, isComment: true});
 });
 
 test('keeps a comment a comment on Retry after the mode was switched off', async () => {
@@ -57,7 +57,7 @@ test('switches to comment mode for a reply to a comment', async () => {
     kind: 'comment',
   });
 
-  expect(getDraft(phone).isComment).toBe(true);
+  expect(phone.getDraft().isComment).toBe(true);
 });
 
 test('keeps the unsent text while another message is edited', async () => {
@@ -70,7 +70,7 @@ test('keeps the unsent text while another message is edited', async () => {
 
   await getDrafts(phone).submitDraft(CONVERSATION_ID);
 
-  expect(getDraft(phone)).toMatchObject({
+  expect(phone.getDraft()).toMatchObject({
     text: 'Booked with dispatch',
     edit: null,
   });
@@ -88,7 +88,7 @@ test('keeps an edit that could not be saved', async () => {
     getDrafts(phone).submitDraft(CONVERSATION_ID),
   ).rejects.toMatchObject({code: 'network_error'});
 
-  expect(getDraft(phone).edit.text).toBe('Fixed');
+  expect(phone.getDraft().edit.text).toBe('Fixed');
 });
 
 test('bounds a pasted text that is far too long to send', async () => {
@@ -96,5 +96,5 @@ test('bounds a pasted text that is far too long to send', async () => {
 
   getDrafts(phone).setText(CONVERSATION_ID, 'a'.repeat(3000000));
 
-  expect(getDraft(phone).text).toHaveLength(MAX_DRAFT_LENGTH);
+  expect(phone.getDraft().text).toHaveLength(MAX_DRAFT_LENGTH);
 });
