@@ -1,9 +1,15 @@
-const FORMAT_VERSION = 1;
+import {
+  createJsonStorage,
+  isChunkKey,
+  serializeValue,
+} from './createJsonStorage';
+
 const OUTBOX_KEY_PREFIX = 'outbox';
 
 /** Creates the JSON cache of one user. Operations run in call order. */
 export const createCache = (storage, userId) => {
   const keyPrefix = `user:${userId}:`;
+  const jsonStorage = createJsonStorage(storage);
   let lastOperation = Promise.resolve();
   let isClosed = false;
 
@@ -16,7 +22,7 @@ export const createCache = (storage, userId) => {
   const enqueueWrite = operation =>
     isClosed ? Promise.resolve() : enqueueOperation(operation);
 
-  const listKeys = async () =>
+  const listStoredKeys = async () =>
     (await storage.getAllKeys())
       .filter(key => key.startsWith(keyPrefix))
       .map(key => key.slice(keyPrefix.length));
@@ -24,25 +30,26 @@ export const createCache = (storage, userId) => {
   return {
     /** Resolves to null when key is absent. */
     readItem: key =>
-      enqueueOperation(async () => {
-        const json = await storage.getItem(keyPrefix + key);
-        return json === null ? null : JSON.parse(json).value;
-      }),
+      enqueueOperation(() => jsonStorage.readValue(keyPrefix + key)),
 
     writeItem: (key, value) => {
-      const json = JSON.stringify({version: FORMAT_VERSION, value});
-      return enqueueWrite(() => storage.setItem(keyPrefix + key, json));
+      const json = serializeValue(value);
+      return enqueueWrite(() => jsonStorage.writeJson(keyPrefix + key, json));
     },
 
-    removeItem: key => enqueueWrite(() => storage.removeItem(keyPrefix + key)),
+    removeItem: key =>
+      enqueueWrite(() => jsonStorage.removeValue(keyPrefix + key)),
 
-    listKeys: () => enqueueOperation(listKeys),
+    listKeys: () =>
+      enqueueOperation(async () =>
+        (await listStoredKeys()).filter(key => !isChunkKey(key)),
+      ),
 
     /** Removes the user's items and drops later writes, so a late response restores nothing. */
     eraseItems: ({keepOutbox}) => {
       isClosed = true;
       return enqueueOperation(async () => {
-        const keys = (await listKeys()).filter(
+        const keys = (await listStoredKeys()).filter(
           key => !(keepOutbox && key.startsWith(OUTBOX_KEY_PREFIX)),
         );
         await storage.removeMany(keys.map(key => keyPrefix + key));

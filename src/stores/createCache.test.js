@@ -1,6 +1,8 @@
 import {createMemoryStorage} from '../testing/createTestContext';
 import {createCache} from './createCache';
 
+const LONG_TEXT = 'a'.repeat(3000000);
+
 test('reads back a written value', async () => {
   const cache = createCache(createMemoryStorage(), 'ben');
 
@@ -25,6 +27,33 @@ test('keeps only the outbox when erased with keepOutbox', async () => {
   await cache.eraseItems({keepOutbox: true});
 
   expect(await cache.listKeys()).toEqual(['outbox']);
+});
+
+test('keeps a long outbox whole when erased with keepOutbox', async () => {
+  const cache = createCache(createMemoryStorage(), 'ben');
+  cache.writeItem('outbox', LONG_TEXT);
+
+  await cache.eraseItems({keepOutbox: true});
+
+  expect(await cache.readItem('outbox')).toBe(LONG_TEXT);
+});
+
+test('erases the chunks of a long item', async () => {
+  const storage = createMemoryStorage();
+  const cache = createCache(storage, 'ben');
+  cache.writeItem('colleagues', LONG_TEXT);
+
+  await cache.eraseItems({keepOutbox: false});
+
+  expect(await storage.getAllKeys()).toEqual([]);
+});
+
+test('lists a long item under one key', async () => {
+  const cache = createCache(createMemoryStorage(), 'ben');
+
+  cache.writeItem('colleagues', LONG_TEXT);
+
+  expect(await cache.listKeys()).toEqual(['colleagues']);
 });
 
 test('drops a write that arrives after erasure', async () => {

@@ -3,7 +3,7 @@ import range from 'lodash/range';
 import {createCoalescedTask} from '../createCoalescedTask';
 
 const CURSOR_KEY = 'contacts:cursor';
-// Android cannot read a value over about 2 MB, so the contacts are spread over several keys.
+// The contacts are spread over several keys, so that a change rewrites only some of them.
 const BUCKET_COUNT = 32;
 
 const getBucket = contactId =>
