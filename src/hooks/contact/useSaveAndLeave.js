@@ -1,13 +1,13 @@
-import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useAsyncAction} from '../useAsyncAction';
+import {useCloseScreen} from '../useCloseScreen';
 
 /**
- * Runs save, and goes back once it has succeeded. The screen is left on the render after
- * isSaved turns true, so that DiscardChangesModal has let go by then.
+ * Runs save, and closes the screen once it has succeeded. It closes on the render after isSaved
+ * turns true, when DiscardChangesModal no longer prevents that.
  */
 export const useSaveAndLeave = save => {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const [isSaved, setIsSaved] = useState(false);
   const {runAction, isPending} = useAsyncAction(async () => {
     await save();
@@ -16,9 +16,9 @@ export const useSaveAndLeave = save => {
 
   useEffect(() => {
     if (isSaved) {
-      navigation.goBack();
+      closeScreen();
     }
-  }, [isSaved, navigation]);
+  }, [isSaved, closeScreen]);
 
   return {runSave: runAction, isSaving: isPending || isSaved, isSaved};
 };

@@ -3,11 +3,13 @@ import BlockModal from '../../components/contact/BlockModal';
 import PeoplePicker from '../../components/contact/PeoplePicker';
 import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {useStore} from '../../hooks/useRuntime';
 
 /** Blocks a typed number, or the contact that the chosen number belongs to. */
-const BlockNumberScreen = ({navigation}) => {
+const BlockNumberScreen = () => {
+  const closeScreen = useCloseScreen();
   const resolveParty = usePartyResolver();
   const entries = useStore('blockList', state => state.entries);
   const [target, setTarget] = useState({});
@@ -30,7 +32,7 @@ const BlockNumberScreen = ({navigation}) => {
       <BlockModal
         isVisible={isConfirming}
         {...target}
-        onBlocked={() => navigation.goBack()}
+        onBlocked={closeScreen}
         onClose={() => setIsConfirming(false)}
       />
     </ScreenContainer>

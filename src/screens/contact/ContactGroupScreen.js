@@ -9,6 +9,7 @@ import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import Typography from '../../components/Typography';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useIsOffline, useStore} from '../../hooks/useRuntime';
 import {MAX_SMS_RECIPIENT_COUNT} from '../../utils/chat/limits';
 import {listGroupContacts} from '../../utils/contact/contactFields';
@@ -23,11 +24,12 @@ const ContactGroupScreen = ({navigation, route}) => {
   );
   const deleteGroup = useStore('contactGroups', state => state.deleteGroup);
   const {contacts, contactsById} = useStore('contacts', state => state);
+  const closeScreen = useCloseScreen();
   const isOffline = useIsOffline();
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useAsyncAction(async () => {
     await deleteGroup(groupId).finally(() => setIsConfirming(false));
-    navigation.goBack();
+    closeScreen();
   });
 
   if (!group) {
@@ -70,6 +72,7 @@ const ContactGroupScreen = ({navigation, route}) => {
         {
           icon: 'trash',
           label: 'Delete',
+          isDestructive: true,
           disabled: isOffline,
           onPress: () => setIsConfirming(true),
         },
