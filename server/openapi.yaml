@@ -344,6 +344,7 @@ paths:
       - $ref: '#/components/parameters/CallId'
     post:
       operationId: answerCall
+      x-survives-database-outage: true
       summary: Answer on this device
       description: >-
         Holds the device's active call. The loser of a race gets call_not_found or invalid_call_state.
@@ -364,6 +365,7 @@ paths:
       - $ref: '#/components/parameters/CallId'
     post:
       operationId: endCall
+      x-survives-database-outage: true
       summary: Decline, cancel, hang up or leave
       description: >-
         Does nothing when the call has ended or is on another device.
@@ -376,6 +378,7 @@ paths:
       - $ref: '#/components/parameters/CallId'
     patch:
       operationId: updateCallControls
+      x-survives-database-outage: true
       summary: Change hold, mute or video
       description: >-
         Resuming holds the device's other active call.
@@ -396,6 +399,7 @@ paths:
       - $ref: '#/components/parameters/CallId'
     post:
       operationId: sendCallDigits
+      x-survives-database-outage: true
       summary: Send DTMF digits to the outside parties
       requestBody:
         required: true
@@ -445,7 +449,7 @@ paths:
       operationId: retrieveParkedCall
       summary: Take a parked call on this device
       description: >-
-        `callId` is that of the ParkSlot. Errors: call_already_retrieved.
+        `callId` is that of the ParkSlot. Errors: call_already_retrieved, and call_not_found once the parked party has hung up.
       requestBody:
         required: true
         content:
@@ -484,6 +488,7 @@ paths:
       - {name: participantId, in: path, required: true, schema: {type: string, format: uuid}}
     delete:
       operationId: removeCallParticipant
+      x-survives-database-outage: true
       summary: Remove a participant or cancel an invitation
       description: >-
         Errors: not_organizer.
@@ -496,6 +501,7 @@ paths:
       - $ref: '#/components/parameters/CallId'
     post:
       operationId: mergeCalls
+      x-survives-database-outage: true
       summary: Merge the device's other call into this one
       description: >-
         The other call ends with the reason `merged`.
@@ -516,6 +522,7 @@ paths:
       - $ref: '#/components/parameters/CallId'
     post:
       operationId: endConference
+      x-survives-database-outage: true
       summary: End the conference for every participant
       description: >-
         Errors: not_organizer.

@@ -10,6 +10,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"ringwell/internal/clock"
 	"ringwell/internal/config"
 	"ringwell/internal/media"
 	"ringwell/internal/trunk"
@@ -75,7 +76,9 @@ func Start(settings config.Trunk, logger *slog.Logger) (*Carrier, error) {
 	if err != nil {
 		return nil, err
 	}
-	carrier.trunk, err = trunk.New(trunk.Options{Settings: settings, Engine: carrier.engine, Logger: logger, OnEvent: carrier.handleTrunkEvent})
+	carrier.trunk, err = trunk.New(trunk.Options{
+		Settings: settings, Engine: carrier.engine, Logger: logger, Clock: clock.System{}, OnEvent: carrier.handleTrunkEvent,
+	})
 	if err != nil {
 		return nil, errors.Join(err, carrier.engine.Close())
 	}

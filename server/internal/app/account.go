@@ -55,6 +55,11 @@ func (a *App) Authenticate(ctx context.Context, token string) (auth.Actor, error
 	return a.Auth.Authenticate(ctx, token)
 }
 
+// AuthenticateDespiteOutage resolves the bearer token of a command for a call in progress.
+func (a *App) AuthenticateDespiteOutage(ctx context.Context, token string) (auth.Actor, error) {
+	return a.Auth.AuthenticateDespiteOutage(ctx, token)
+}
+
 func (a *App) wireAccount() error {
 	if err := a.createAccountServices(); err != nil {
 		return err

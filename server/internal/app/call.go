@@ -20,6 +20,9 @@ import (
 	"ringwell/internal/voicemail"
 )
 
+// CallCheckJobName is the name of the job that ends the calls of revoked sessions and lapsed plans.
+const CallCheckJobName = "check call sessions"
+
 // CallOptions holds what a caller may replace in the call area.
 type CallOptions struct {
 	// GetCallTimeouts returns the timeouts of an organization. Nil selects pbx.GetDefaultTimeouts.
@@ -88,10 +91,15 @@ func (a *App) wireTelephony() (err error) {
 	a.OnShutdown(a.Telephony.Close)
 	a.Metrics.AddFlag("telephony_running", "Whether this node runs the calls.", a.Telephony.IsRunning)
 	a.Metrics.AddGauge("call_legs", "Ringing and connected call legs on this node.", func() float64 { return float64(a.Telephony.CountLegs()) })
-	// A call needs no socket, and its socket may be on another node, so the hub's own check is not enough.
-	return a.Jobs.Schedule("check call sessions", "@every "+realtime.CheckInterval.String(), func(ctx context.Context) error {
-		return a.closeEndedSessions(ctx, a.Telephony.ListActors())
-	})
+	return a.Jobs.Schedule(CallCheckJobName, "@every "+realtime.CheckInterval.String(), a.endUnauthorizedCalls)
+}
+
+// endUnauthorizedCalls completes the hub's own check: a call needs no socket, and one between outside parties has no session.
+func (a *App) endUnauthorizedCalls(ctx context.Context) error {
+	if err := a.Telephony.EndLapsedCalls(ctx); err != nil {
+		return err
+	}
+	return a.closeEndedSessions(ctx, a.Telephony.ListActors())
 }
 
 func (a *App) startTelephony(ctx context.Context) (*telephony.Supervisor, error) {

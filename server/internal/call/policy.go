@@ -52,3 +52,14 @@ func (d *directory) selectCallerID(ctx context.Context, userID uuid.UUID, caller
 	}
 	return "", ErrInvalidCallerID
 }
+
+// FilterLapsedOrganizations returns those of organizationIDs that have no active plan.
+func (s *Service) FilterLapsedOrganizations(ctx context.Context, organizationIDs []uuid.UUID) ([]uuid.UUID, error) {
+	var lapsedIDs []uuid.UUID
+	err := s.db.WithContext(ctx).Model(&organization.Organization{}).
+		Where("id IN ? AND subscription_status <> ?", organizationIDs, organization.SubscriptionActive).Pluck("id", &lapsedIDs).Error
+	if err != nil {
+		return nil, fmt.Errorf("check plans of %d organizations: %w", len(organizationIDs), err)
+	}
+	return lapsedIDs, nil
+}

@@ -23,7 +23,11 @@ func authenticate(operations operationTable, authenticator Authenticator) echo.M
 			request := c.Request()
 			scope := requestScope{echoContext: c}
 			if matched := operations.find(c); matched != nil && !matched.isPublic {
-				if scope.actor, err = authenticator.Authenticate(request.Context(), getBearerToken(c)); err != nil {
+				resolveActor := authenticator.Authenticate
+				if matched.survivesOutage {
+					resolveActor = authenticator.AuthenticateDespiteOutage
+				}
+				if scope.actor, err = resolveActor(request.Context(), getBearerToken(c)); err != nil {
 					return err
 				}
 			}

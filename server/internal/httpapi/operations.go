@@ -11,13 +11,17 @@ import (
 	"ringwell"
 )
 
-const streamsBodyExtension = "x-streams-body"
+const (
+	streamsBodyExtension    = "x-streams-body"
+	survivesOutageExtension = "x-survives-database-outage"
+)
 
 // operation is what the middleware needs to know about one operation of the contract.
 type operation struct {
-	route       *routers.Route
-	isPublic    bool
-	streamsBody bool
+	route          *routers.Route
+	isPublic       bool
+	streamsBody    bool
+	survivesOutage bool
 }
 
 type routeKey struct {
@@ -38,9 +42,10 @@ func loadOperations() (operationTable, error) {
 	for path, pathItem := range contract.Paths.Map() {
 		for method, definition := range pathItem.Operations() {
 			operations[routeKey{method, toEchoPath.Replace(path)}] = &operation{
-				route:       &routers.Route{Spec: contract, Path: path, PathItem: pathItem, Method: method, Operation: removeSecurity(*definition)},
-				isPublic:    definition.Security != nil && len(*definition.Security) == 0,
-				streamsBody: definition.Extensions[streamsBodyExtension] == true,
+				route:          &routers.Route{Spec: contract, Path: path, PathItem: pathItem, Method: method, Operation: removeSecurity(*definition)},
+				isPublic:       definition.Security != nil && len(*definition.Security) == 0,
+				streamsBody:    definition.Extensions[streamsBodyExtension] == true,
+				survivesOutage: definition.Extensions[survivesOutageExtension] == true,
 			}
 		}
 	}

@@ -29,6 +29,8 @@ type Handlers struct {
 // Authenticator resolves a bearer token to its actor.
 type Authenticator interface {
 	Authenticate(ctx context.Context, token string) (auth.Actor, error)
+	// AuthenticateDespiteOutage serves the operations that have x-survives-database-outage.
+	AuthenticateDespiteOutage(ctx context.Context, token string) (auth.Actor, error)
 }
 
 // NewEcho returns a router with the error mapping and no routes.

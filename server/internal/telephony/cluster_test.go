@@ -63,7 +63,7 @@ func TestInteropCluster_KeepsTheErrorCodeOfAForwardedCommand(t *testing.T) {
 
 	response := c.Ben.Post(t, "/parked-calls/"+uuid.NewString()+"/retrieve", apitypes.NewCallRequest{ID: uuid.New()})
 
-	response.RequireError(t, http.StatusConflict, "call_already_retrieved")
+	response.RequireError(t, http.StatusNotFound, "call_not_found")
 }
 
 func TestInteropCluster_AnnouncesPresenceToAnotherNode(t *testing.T) {

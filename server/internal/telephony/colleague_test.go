@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"ringwell/internal/apitypes"
+	"ringwell/internal/app"
 	"ringwell/internal/call/pbx"
 	"ringwell/internal/media/mediatest"
 	"ringwell/internal/organization"
@@ -85,8 +86,19 @@ func TestCall_EndsWhenADeactivatedUserHasNoSocket(t *testing.T) {
 	f.Ben.Socket.Close()
 	require.NoError(t, organization.SetUserActive(t.Context(), f.Server.DB, f.Ben.User.User, false))
 
-	require.NoError(t, f.Server.Jobs.RunNow(t.Context(), "check call sessions"))
+	require.NoError(t, f.Server.Jobs.RunNow(t.Context(), app.CallCheckJobName))
 
 	ended := f.Mei.WaitForState(t, callID, apitypes.CallStateEnded)
 	assert.Equal(t, new(apitypes.CallEndReasonRemoteHungUp), ended.EndReason)
+}
+
+func TestAnswerCall_RefusesASessionThatHasSignedOut(t *testing.T) {
+	f := calltest.Start(t)
+	f.Mei.StartCall(t, f.Ben.ToTarget())
+	callID := f.Ben.WaitForRing(t).ID
+	f.Ben.Post(t, "/auth/logout", nil).RequireStatus(t, http.StatusNoContent)
+
+	response := f.Ben.Post(t, calltest.GetPath(callID, "/answer"), apitypes.AnswerCallRequest{})
+
+	response.RequireStatus(t, http.StatusUnauthorized)
 }

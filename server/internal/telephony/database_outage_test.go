@@ -3,6 +3,7 @@ package telephony_test
 import (
 	"context"
 	"fmt"
+	"net/http"
 	"testing"
 	"time"
 
@@ -52,6 +53,77 @@ func TestDatabaseOutage_KeepsTheAudioOfACall(t *testing.T) {
 
 	mediatest.WaitForFrequencies(t, c.customerPhone, calltest.BenToneHz)
 	mediatest.WaitForFrequencies(t, c.rosaPhone, calltest.MeiToneHz)
+}
+
+func TestDatabaseOutage_LetsAUserHangUp(t *testing.T) {
+	f := calltest.Start(t)
+	meiCallID := f.Mei.StartCall(t, f.Ben.ToTarget())
+	benCallID := f.Ben.Answer(t)
+	endOutage := startDatabaseOutage(t, f)
+	defer endOutage()
+
+	f.Ben.End(t, benCallID)
+
+	assert.Equal(t, new(apitypes.CallEndReasonRemoteHungUp), f.Mei.WaitForState(t, meiCallID, apitypes.CallStateEnded).EndReason)
+}
+
+func TestDatabaseOutage_LetsAUserHoldACall(t *testing.T) {
+	f := calltest.Start(t)
+	f.Mei.StartCall(t, f.Ben.ToTarget())
+	callID := f.Ben.Answer(t)
+	endOutage := startDatabaseOutage(t, f)
+	defer endOutage()
+
+	held := f.Ben.SetHeld(t, callID, true)
+
+	assert.Equal(t, apitypes.CallStateHeld, held.State)
+}
+
+func TestDatabaseOutage_LetsAUserAnswerACallThatRings(t *testing.T) {
+	f := calltest.Start(t)
+	meiCallID := f.Mei.StartCall(t, f.Ben.ToTarget())
+	endOutage := startDatabaseOutage(t, f)
+	defer endOutage()
+
+	f.Ben.Answer(t)
+
+	f.Mei.WaitForState(t, meiCallID, apitypes.CallStateActive)
+}
+
+func TestDatabaseOutage_RefusesToParkACallThatNobodyCouldRetrieve(t *testing.T) {
+	f := calltest.Start(t)
+	f.Mei.StartCall(t, f.Ben.ToTarget())
+	callID := f.Ben.Answer(t)
+	endOutage := startDatabaseOutage(t, f)
+	defer endOutage()
+
+	response := f.Ben.Post(t, calltest.GetPath(callID, "/park"), nil)
+
+	response.RequireStatus(t, http.StatusServiceUnavailable)
+}
+
+func TestDatabaseOutage_RefusesACommandWithAnInvalidToken(t *testing.T) {
+	f := calltest.Start(t)
+	callID := f.Mei.StartCall(t, f.Ben.ToTarget())
+	endOutage := startDatabaseOutage(t, f)
+	defer endOutage()
+
+	response := testutil.NewRemoteClient(f.Server.URL, "invalid").Post(t, calltest.GetPath(callID, "/end"), nil)
+
+	response.RequireStatus(t, http.StatusUnauthorized)
+}
+
+func TestStalledDatabase_LetsAUserHangUp(t *testing.T) {
+	t.Parallel()
+	f := calltest.Start(t)
+	callID := f.Mei.StartCall(t, f.Ben.ToTarget())
+	lock := f.Server.DB.Begin()
+	defer lock.Rollback()
+	require.NoError(t, lock.Exec("LOCK TABLE sessions").Error)
+
+	f.Mei.End(t, callID)
+
+	assert.Zero(t, f.Server.Telephony.CountLegs())
 }
 
 func TestDatabaseOutage_IsFollowedByTheHistoryOfACallThatEndedInIt(t *testing.T) {

@@ -62,6 +62,20 @@ func (s *Supervisor) ListActors() []auth.Actor {
 	return nil
 }
 
+// EndLapsedCalls ends the calls on this node of every organization whose plan has lapsed.
+func (s *Supervisor) EndLapsedCalls(ctx context.Context) error {
+	runtime := s.runtime.Load()
+	if runtime == nil {
+		return nil
+	}
+	lapsedIDs, err := runtime.calls.FilterLapsedOrganizations(ctx, runtime.machine.ListOrganizationIDs())
+	if err != nil {
+		return err
+	}
+	runtime.machine.EndOrganizationCalls(lapsedIDs)
+	return nil
+}
+
 // Close ends the calls of this node and gives up the lease.
 func (s *Supervisor) Close(ctx context.Context) error {
 	s.cancel()

@@ -54,6 +54,7 @@ func (a *trunkAdapter) start(ctx context.Context, machine *pbx.Machine, engine *
 		Settings: a.options.Settings.Trunk,
 		Engine:   engine,
 		Logger:   a.options.Logger,
+		Clock:    a.options.Clock,
 		OnEvent: func(event trunk.Event) {
 			<-started
 			a.handleEvent(context.WithoutCancel(ctx), event)

@@ -40,7 +40,7 @@ func connectCustomer(t *testing.T) customerCall {
 func TestHold_SeparatesTheAudioOfBothParties(t *testing.T) {
 	c := connectCustomer(t)
 
-	c.Rosa.Do(t, http.MethodPatch, calltest.GetPath(c.callID, "/controls"), apitypes.CallControlsRequest{IsHeld: new(true)}).RequireStatus(t, http.StatusOK)
+	c.Rosa.SetHeld(t, c.callID, true)
 
 	mediatest.WaitForFrequencies(t, c.rosaPhone)
 	testutil.WaitUntil(t, "the customer hears music in place of Rosa", func() bool {

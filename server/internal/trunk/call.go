@@ -103,14 +103,12 @@ func (c *call) finishSignaling() {
 // runEstablished enforces the limits of an answered call, and sends BYE unless the carrier already has.
 func (c *call) runEstablished() {
 	settings := c.trunk.settings
-	durationLimit := time.NewTimer(settings.MaxCallDuration)
+	durationLimit := c.trunk.clock.AfterFunc(settings.MaxCallDuration, func() { c.end(ReasonDurationLimit) })
 	defer durationLimit.Stop()
 	idleChecks := time.NewTicker(settings.RTPTimeout / rtpTimeoutCheckCount)
 	defer idleChecks.Stop()
 	for {
 		select {
-		case <-durationLimit.C:
-			c.end(ReasonDurationLimit)
 		case <-idleChecks.C:
 			if c.negotiation.isIdleFor(settings.RTPTimeout) {
 				c.end(ReasonMediaTimeout)

@@ -3,12 +3,12 @@ package trunk_test
 import (
 	"log/slog"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 	"go.uber.org/goleak"
 
+	"ringwell/internal/clock"
 	"ringwell/internal/config"
 	"ringwell/internal/media/mediatest"
 	"ringwell/internal/trunk"
@@ -31,6 +31,7 @@ func TestMain(m *testing.M) {
 type testTrunk struct {
 	*trunk.Trunk
 	engine *mediatest.Engine
+	clock  *clock.Fake
 	events mediatest.EventLog[trunk.Event]
 }
 
@@ -44,10 +45,11 @@ func createSettingsPair(t *testing.T) (company, carrier config.Trunk) {
 func startTrunk(t *testing.T, settings config.Trunk) *testTrunk {
 	t.Helper()
 	require.NoError(t, settings.Validate())
-	started := &testTrunk{engine: mediatest.StartEngine(t)}
+	started := &testTrunk{engine: mediatest.StartEngine(t), clock: clock.NewFake()}
 	var err error
 	started.Trunk, err = trunk.New(trunk.Options{
-		Settings: settings, Engine: started.engine.Engine, Logger: slog.New(slog.NewTextHandler(t.Output(), nil)), OnEvent: started.events.Append,
+		Settings: settings, Engine: started.engine.Engine, Logger: slog.New(slog.NewTextHandler(t.Output(), nil)),
+		Clock: started.clock, OnEvent: started.events.Append,
 	})
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, started.Close()) })
@@ -108,8 +110,4 @@ func startAnsweredCall(t *testing.T, changes ...func(*config.Trunk)) testCall {
 
 func disableEncryption(settings *config.Trunk) {
 	settings.IsEncryptionDisabled = true
-}
-
-func limitCallDuration(settings *config.Trunk) {
-	settings.MaxCallDuration = 300 * time.Millisecond
 }

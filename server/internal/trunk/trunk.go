@@ -14,6 +14,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"ringwell/internal/clock"
 	"ringwell/internal/config"
 	"ringwell/internal/eventqueue"
 	"ringwell/internal/media"
@@ -29,6 +30,8 @@ type Options struct {
 	Settings config.Trunk
 	Engine   *media.Engine
 	Logger   *slog.Logger
+	// Clock measures SIP_MAX_CALL_DURATION. The protocol timers follow the system.
+	Clock clock.Clock
 	// OnEvent receives events in order on one goroutine. It may call any Trunk method except Close.
 	OnEvent func(Event)
 }
@@ -39,6 +42,7 @@ type Trunk struct {
 	settings config.Trunk
 	engine   *media.Engine
 	logger   *slog.Logger
+	clock    clock.Clock
 	agent    *userAgent
 	events   *eventqueue.Queue[Event]
 
@@ -65,6 +69,7 @@ func New(options Options) (*Trunk, error) {
 		settings:      options.Settings,
 		engine:        options.Engine,
 		logger:        options.Logger,
+		clock:         options.Clock,
 		agent:         agent,
 		events:        eventqueue.New(options.OnEvent),
 		callsByLegID:  make(map[uuid.UUID]*call),

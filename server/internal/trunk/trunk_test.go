@@ -13,6 +13,7 @@ import (
 	"ringwell/internal/media"
 	"ringwell/internal/media/mediatest"
 	"ringwell/internal/trunk"
+	"ringwell/internal/trunk/trunktest"
 )
 
 func TestDial_PresentsTheCompanyNumberAndName(t *testing.T) {
@@ -190,17 +191,30 @@ func TestHangUp_EndsAnAnsweredCallFromTheCallee(t *testing.T) {
 	call.company.waitForEnd(t, call.companyLegID, trunk.ReasonHungUp)
 }
 
-func TestTrunk_EndsACallAtTheDurationLimit(t *testing.T) {
+func (tt *testTrunk) advanceToDurationLimit(t *testing.T) {
+	t.Helper()
+	require.Eventually(t, func() bool { return tt.clock.HasTimer(trunktest.MaxCallDuration) }, mediatest.Timeout, mediatest.PollInterval)
+	tt.clock.Advance(trunktest.MaxCallDuration)
+}
+
+func TestTrunk_EndsAnOutboundCallAtTheDurationLimit(t *testing.T) {
 	t.Parallel()
-	companySettings, carrierSettings := createSettingsPair(t)
-	limitCallDuration(&companySettings)
-	company, carrier := startTrunk(t, companySettings), startTrunk(t, carrierSettings)
-	legID := company.dialCustomer()
+	call := startAnsweredCall(t)
 
-	carrier.Answer(carrier.waitForIncoming(t).LegID)
+	call.company.advanceToDurationLimit(t)
 
-	company.waitForEnd(t, legID, trunk.ReasonDurationLimit)
-	carrier.waitForEnd(t, carrier.waitForIncoming(t).LegID, trunk.ReasonHungUp)
+	call.company.waitForEnd(t, call.companyLegID, trunk.ReasonDurationLimit)
+	call.carrier.waitForEnd(t, call.carrierLegID, trunk.ReasonHungUp)
+}
+
+func TestTrunk_EndsAnInboundCallAtTheDurationLimit(t *testing.T) {
+	t.Parallel()
+	call := startAnsweredCall(t)
+
+	call.carrier.advanceToDurationLimit(t)
+
+	call.carrier.waitForEnd(t, call.carrierLegID, trunk.ReasonDurationLimit)
+	call.company.waitForEnd(t, call.companyLegID, trunk.ReasonHungUp)
 }
 
 func TestClose_HangsUpCallsInProgress(t *testing.T) {

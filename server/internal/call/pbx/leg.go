@@ -51,6 +51,7 @@ type leg struct {
 
 	wasConference bool
 	wasVideo      bool
+	wasParked     bool
 	peers         []Peer
 	emitted       emittedState
 }

@@ -33,6 +33,7 @@ func (m *Machine) Park(call CallRef) (apitypes.ParkSlot, error) {
 			ParkedBy: parker.party.ToAPI(),
 			ParkedAt: m.clock.Now(),
 		}
+		parked.wasParked = true
 		m.occupyParkSlot(parker, slot)
 		return nil
 	})
@@ -50,10 +51,12 @@ type RetrieveCommand struct {
 func (m *Machine) Retrieve(command RetrieveCommand) (apitypes.CallSnapshot, error) {
 	return m.runNewCallCommand(command.NewCall, func() (*leg, error) {
 		parked := m.legs[command.ParkedCallID]
-		if parked == nil || !parked.isParked() || parked.bridge.organization.ID != command.Actor.OrganizationID {
-			return nil, ErrAlreadyRetrieved.WithMessagef("call %s is not parked", command.ParkedCallID)
-		}
-		if parked.party.isSameAs(command.Caller) {
+		switch {
+		case parked == nil || !parked.wasParked || parked.bridge.organization.ID != command.Actor.OrganizationID:
+			return nil, ErrCallNotFound.WithMessagef("parked call %s does not exist or has ended", command.ParkedCallID)
+		case !parked.isParked():
+			return nil, ErrAlreadyRetrieved.WithMessagef("call %s is no longer parked", command.ParkedCallID)
+		case parked.party.isSameAs(command.Caller):
 			return nil, ErrCannotCallSelf
 		}
 		retriever := m.addLeg(parked.bridge, &leg{id: command.CallID, party: command.Caller})

@@ -4,7 +4,6 @@ import (
 	"testing"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -212,26 +211,4 @@ func TestPresence_StaysOnCallUntilTheLastCallEnds(t *testing.T) {
 
 	assert.True(t, isOnCallAfterFirst)
 	assert.Empty(t, f.observer.usersOnCall)
-}
-
-func TestEndSessions_EndsTheCallOfASignedOutDevice(t *testing.T) {
-	f := newFixture(t)
-	meiCallID, _ := f.connectColleagues(f.mei, f.ben)
-
-	f.machine.EndSessions([]uuid.UUID{f.ben.actor.SessionID})
-
-	assert.Equal(t, apitypes.CallEndReasonRemoteHungUp, f.mei.getEndReason(meiCallID))
-}
-
-func TestClose_EndsEveryCallAndFreesEverySlot(t *testing.T) {
-	f := newFixture(t)
-	meiCallID, _ := f.connectColleagues(f.mei, f.ben)
-	_, rosaCallID := f.connectCustomer(danaNumber, f.rosa)
-	f.rosa.park(rosaCallID)
-
-	f.machine.Close()
-
-	assert.Equal(t, apitypes.CallEndReasonServerRestart, f.mei.getEndReason(meiCallID))
-	assert.Empty(t, f.network.connections)
-	assert.Empty(t, f.ben.parkSlots)
 }

@@ -33,3 +33,28 @@ func (m *Machine) EndSessions(sessionIDs []uuid.UUID) {
 		}
 	})
 }
+
+// ListOrganizationIDs returns each organization that has a call.
+func (m *Machine) ListOrganizationIDs() []uuid.UUID {
+	m.mutex.Lock()
+	defer m.mutex.Unlock()
+	var organizationIDs []uuid.UUID
+	for _, l := range m.legs {
+		if !slices.Contains(organizationIDs, l.bridge.organization.ID) {
+			organizationIDs = append(organizationIDs, l.bridge.organization.ID)
+		}
+	}
+	return organizationIDs
+}
+
+// EndOrganizationCalls ends every call of organizationIDs, including those that have no device in them.
+func (m *Machine) EndOrganizationCalls(organizationIDs []uuid.UUID) {
+	m.update(func() {
+		// The loop does not visit the entries that closeBridge deletes.
+		for _, l := range m.legs {
+			if slices.Contains(organizationIDs, l.bridge.organization.ID) {
+				m.closeBridge(l.bridge, apitypes.CallEndReasonSignedOut)
+			}
+		}
+	})
+}

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
+	"ringwell/internal/clock"
 	"ringwell/internal/config"
 	"ringwell/internal/media/mediatest"
 	"ringwell/internal/trunk"
@@ -26,7 +27,7 @@ func startCarrier(t testing.TB, settings config.Trunk) *Carrier {
 	carrier := &Carrier{Engine: mediatest.StartEngine(t)}
 	var err error
 	carrier.Trunk, err = trunk.New(trunk.Options{
-		Settings: settings, Engine: carrier.Engine.Engine, Logger: slog.New(slog.DiscardHandler), OnEvent: carrier.Events.Append,
+		Settings: settings, Engine: carrier.Engine.Engine, Logger: slog.New(slog.DiscardHandler), Clock: clock.System{}, OnEvent: carrier.Events.Append,
 	})
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, carrier.Close()) })

@@ -87,6 +87,13 @@ func (d *Device) End(t testing.TB, callID uuid.UUID) {
 	d.Post(t, GetPath(callID, "/end"), nil).RequireStatus(t, http.StatusNoContent)
 }
 
+// SetHeld holds or resumes callID, and returns its snapshot.
+func (d *Device) SetHeld(t testing.TB, callID uuid.UUID, isHeld bool) apitypes.CallSnapshot {
+	t.Helper()
+	response := d.Do(t, http.MethodPatch, GetPath(callID, "/controls"), apitypes.CallControlsRequest{IsHeld: &isHeld})
+	return testutil.Decode[apitypes.CallSnapshot](t, response, http.StatusOK)
+}
+
 // ConnectMedia answers the next offer with a new phone.
 func (d *Device) ConnectMedia(t testing.TB) *mediatest.Phone {
 	t.Helper()

@@ -19,6 +19,9 @@ import (
 	"ringwell/internal/config"
 )
 
+// MaxCallDuration is the duration limit of every trunk that this package configures.
+const MaxCallDuration = 4 * time.Hour
+
 // LoopbackIP is the address of every trunk that this package configures.
 var LoopbackIP = netip.MustParseAddr("127.0.0.1")
 
@@ -40,7 +43,7 @@ func CreateSettingsPair(directory string) (company, carrier config.Trunk, err er
 		CAFile:          certificateFile,
 		RTPTimeout:      time.Minute,
 		MaxCalls:        100,
-		MaxCallDuration: 4 * time.Hour,
+		MaxCallDuration: MaxCallDuration,
 	}
 	carrier = company
 	company.ListenAddress, company.Address = addresses[0], addresses[1].String()
