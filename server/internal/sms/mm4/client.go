@@ -99,8 +99,7 @@ func writeData(client *smtp.Client, content []byte) error {
 		return err
 	}
 	err = writer.Close()
-	var reply *smtp.SMTPError
-	if err != nil && !errors.As(err, &reply) {
+	if _, isReply := errors.AsType[*smtp.SMTPError](err); err != nil && !isReply {
 		return fmt.Errorf("%w: %w", ErrUnconfirmed, err)
 	}
 	return classifyReply(err)

@@ -14,6 +14,7 @@ import (
 
 const (
 	maxPartCount = 50
+	// maxTextBytes bounds Message.Text. A text part that does not fit becomes an attachment.
 	maxTextBytes = 64 << 10
 	// layoutContentType is the slide layout that phones add. It holds no content of its own.
 	layoutContentType = "application/smil"
@@ -23,9 +24,10 @@ const (
 var addressPattern = regexp.MustCompile(`(?:"[^"]*"|[^,"])+`)
 
 // Decode parses the mail in reader. Several text parts are joined with line breaks.
+// A refused mail is a lost text, so whatever can be read is accepted.
 func Decode(reader io.Reader) (Message, error) {
 	entity, err := message.Read(reader)
-	if err != nil {
+	if err != nil && !message.IsUnknownCharset(err) {
 		return Message{}, fmt.Errorf("parse mail header: %w", err)
 	}
 	decoded := decodeHeader(entity.Header)
@@ -33,7 +35,8 @@ func Decode(reader io.Reader) (Message, error) {
 		return Message{}, fmt.Errorf("%s and %s are required", headerMessageType, headerMessageID)
 	}
 	if len(decoded.To) > maxRecipientCount {
-		return Message{}, fmt.Errorf("header has more than %d recipients", maxRecipientCount)
+		// The envelope still names the local recipients.
+		decoded.To = nil
 	}
 	if decoded.Type != ForwardRequest {
 		return decoded, nil
@@ -43,7 +46,7 @@ func Decode(reader io.Reader) (Message, error) {
 		if partCount++; partCount > maxPartCount {
 			return fmt.Errorf("mail has more than %d parts", maxPartCount)
 		}
-		if err != nil {
+		if err != nil && !message.IsUnknownCharset(err) {
 			return err
 		}
 		return decoded.addPart(part)
@@ -85,9 +88,9 @@ func parseMessageType(value string) MessageType {
 }
 
 func (m *Message) addPart(part *message.Entity) error {
-	contentType, parameters, err := part.Header.ContentType()
-	if err != nil || strings.HasPrefix(contentType, "multipart/") || contentType == layoutContentType {
-		return err
+	contentType, parameters := getContentType(part.Header)
+	if strings.HasPrefix(contentType, "multipart/") || contentType == layoutContentType {
+		return nil
 	}
 	content, err := io.ReadAll(part.Body)
 	if err != nil {
@@ -96,17 +99,23 @@ func (m *Message) addPart(part *message.Entity) error {
 	if len(content) == 0 {
 		return nil
 	}
-	if contentType == "text/plain" {
+	if contentType == "text/plain" && len(m.Text)+len(content) <= maxTextBytes {
 		text := strings.ReplaceAll(cleanText(string(content)), "\r\n", "\n")
 		m.Text = strings.Trim(m.Text+"\n"+text, "\n")
-		if len(m.Text) > maxTextBytes {
-			return fmt.Errorf("text exceeds %d bytes", maxTextBytes)
-		}
 		return nil
 	}
 	name := cmp.Or(getDispositionFileName(part.Header), parameters["name"], part.Header.Get("Content-Location"), "attachment")
 	m.Attachments = append(m.Attachments, Attachment{Name: cleanText(name), ContentType: contentType, Content: content})
 	return nil
+}
+
+// getContentType drops the parameters if they are malformed, as a file name with an unquoted space is.
+func getContentType(header message.Header) (contentType string, parameters map[string]string) {
+	contentType, parameters, err := header.ContentType()
+	if err != nil {
+		contentType, _, _ = strings.Cut(strings.ToLower(header.Get("Content-Type")), ";")
+	}
+	return strings.TrimSpace(contentType), parameters
 }
 
 func getDispositionFileName(header message.Header) string {

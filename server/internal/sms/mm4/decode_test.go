@@ -50,6 +50,29 @@ func TestDecode_ReadsMailAsCarriersWriteIt(t *testing.T) {
 	}, decoded)
 }
 
+func TestDecode_KeepsTextInAnUnknownCharset(t *testing.T) {
+	decoded, err := mm4.Decode(strings.NewReader(strings.Replace(carrierMail, "iso-8859-1", "x-unknown", 1)))
+
+	require.NoError(t, err)
+	require.Equal(t, "Caf\uFFFD at 5?", decoded.Text)
+}
+
+func TestDecode_KeepsAPartWithAMalformedTypeParameter(t *testing.T) {
+	decoded, err := mm4.Decode(strings.NewReader(strings.Replace(carrierMail, "image/jpeg", "image/jpeg; name=my photo.jpg", 1)))
+
+	require.NoError(t, err)
+	require.Equal(t, []mm4.Attachment{{Name: "IMG_1.jpg", ContentType: "image/jpeg", Content: []byte{1, 2, 3}}}, decoded.Attachments)
+}
+
+func TestDecode_KeepsTextOver64KiBAsAnAttachment(t *testing.T) {
+	text := strings.Repeat("a", 64<<10+1)
+
+	decoded, err := mm4.Decode(strings.NewReader(strings.Replace(carrierMail, "Caf=E9 at 5?", strings.Repeat("a=\r\n", len(text)), 1)))
+
+	require.NoError(t, err)
+	require.Equal(t, text, string(decoded.Attachments[0].Content))
+}
+
 func TestDecode_RefusesMailWithoutMM4Headers(t *testing.T) {
 	_, err := mm4.Decode(strings.NewReader("Subject: Hello\r\n\r\nHello\r\n"))
 
