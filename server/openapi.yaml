@@ -1135,7 +1135,8 @@ paths:
         message_empty, message_too_long, message_invalid, attachment_invalid, audio_too_long, comment_not_allowed,
         comment_attachment_not_allowed (400), attachment_not_found (404, upload again), reply_target_not_found (404),
         client_id_conflict (409). In SMS threads also sms_too_long, sms_attachment_unsupported (400),
-        sms_not_configured, mms_not_configured, sms_opted_out, sms_recipient_unreachable (409).
+        sms_not_configured, mms_not_configured, sms_opted_out, sms_recipient_unreachable,
+        sms_too_many_recipients (409).
       requestBody:
         required: true
         content:
@@ -2043,7 +2044,9 @@ components:
           description: The E.164 number that an SMS thread sends from.
           type: string
         externalNumbers:
-          description: E.164 numbers. An inbound sender may also be a short code or an alphanumeric name.
+          description: |
+            E.164 numbers. An inbound sender may also be a short code or an alphanumeric name.
+            A group that a customer started may have more than 9, and then takes comments but no texts.
           type: array
           items: {type: string}
         optedOutNumbers:

@@ -8,19 +8,18 @@ import (
 	"github.com/google/uuid"
 	"github.com/labstack/echo/v5"
 
+	"ringwell/dev/messagefill"
 	"ringwell/internal/apperror"
-	"ringwell/internal/chat"
 )
 
 const maxFillCount = 100_000
 
-// fillRequest asks for the messages "<bodyPrefix> 1" to "<bodyPrefix> <count>".
+// fillRequest is messagefill.Request with its HTTP bindings.
 type fillRequest struct {
-	ConversationID uuid.UUID `param:"conversationId"`
-	Count          int       `json:"count"`
-	// SenderIDs take turns. They default to the active members.
-	SenderIDs  []uuid.UUID `json:"senderIds"`
-	BodyPrefix string      `json:"bodyPrefix"`
+	ConversationID uuid.UUID   `param:"conversationId"`
+	Count          int         `json:"count"`
+	BodyPrefix     string      `json:"bodyPrefix"`
+	SenderIDs      []uuid.UUID `json:"senderIds"`
 }
 
 func (d *devServer) setUpChat(context.Context) error {
@@ -30,7 +29,6 @@ func (d *devServer) setUpChat(context.Context) error {
 }
 
 func (d *devServer) fillConversation(c *echo.Context) error {
-	ctx := c.Request().Context()
 	request := fillRequest{BodyPrefix: "Message"}
 	if err := c.Bind(&request); err != nil {
 		return err
@@ -38,22 +36,7 @@ func (d *devServer) fillConversation(c *echo.Context) error {
 	if request.Count < 1 || request.Count > maxFillCount {
 		return apperror.NewInvalidField("count", fmt.Sprintf("must be from 1 to %d", maxFillCount))
 	}
-	if len(request.SenderIDs) == 0 {
-		err := d.app.DB.WithContext(ctx).Model(&chat.Membership{}).Where("conversation_id = ? AND state = 'active'", request.ConversationID).
-			Order("user_id").Pluck("user_id", &request.SenderIDs).Error
-		if err != nil {
-			return err
-		}
-	}
-	if len(request.SenderIDs) == 0 {
-		return chat.ErrConversationNotFound
-	}
-	messages := make([]chat.ImportedMessage, request.Count)
-	for index := range messages {
-		messages[index].SenderID = request.SenderIDs[index%len(request.SenderIDs)]
-		messages[index].Body = fmt.Sprintf("%s %d", request.BodyPrefix, index+1)
-	}
-	if err := d.app.Chat.ImportMessages(ctx, request.ConversationID, messages); err != nil {
+	if err := messagefill.AppendMessages(c.Request().Context(), d.app, messagefill.Request(request)); err != nil {
 		return err
 	}
 	return c.NoContent(http.StatusNoContent)

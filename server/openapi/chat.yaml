@@ -302,7 +302,9 @@ components:
           description: The E.164 number that an SMS thread sends from.
           type: string
         externalNumbers:
-          description: E.164 numbers. An inbound sender may also be a short code or an alphanumeric name.
+          description: |
+            E.164 numbers. An inbound sender may also be a short code or an alphanumeric name.
+            A group that a customer started may have more than 9, and then takes comments but no texts.
           type: array
           items: {type: string}
         optedOutNumbers:

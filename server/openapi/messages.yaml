@@ -83,7 +83,8 @@ paths:
         message_empty, message_too_long, message_invalid, attachment_invalid, audio_too_long, comment_not_allowed,
         comment_attachment_not_allowed (400), attachment_not_found (404, upload again), reply_target_not_found (404),
         client_id_conflict (409). In SMS threads also sms_too_long, sms_attachment_unsupported (400),
-        sms_not_configured, mms_not_configured, sms_opted_out, sms_recipient_unreachable (409).
+        sms_not_configured, mms_not_configured, sms_opted_out, sms_recipient_unreachable,
+        sms_too_many_recipients (409).
       requestBody:
         required: true
         content:

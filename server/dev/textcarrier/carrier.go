@@ -5,6 +5,7 @@ package textcarrier
 import (
 	"context"
 	"errors"
+	"io"
 	"log/slog"
 	"net"
 	"net/netip"
@@ -108,7 +109,7 @@ func (c *Carrier) Configure(settings *config.SMSConfig) {
 // Close stops the carrier and waits for its goroutines.
 func (c *Carrier) Close() {
 	c.stop()
-	c.closeQuietly(c.smppListener)
+	c.closeSocket(c.smppListener)
 	c.SetDown(true)
 	c.goroutines.Wait()
 }
@@ -119,7 +120,7 @@ func (c *Carrier) SetDown(isDown bool) {
 	defer c.mutex.Unlock()
 	c.isDown = isDown
 	if isDown && c.connection != nil {
-		c.closeQuietly(c.connection)
+		c.closeSocket(c.connection)
 	}
 }
 
@@ -181,7 +182,7 @@ func (c *Carrier) getOutcome(number string) Outcome {
 	return Delivered
 }
 
-func (c *Carrier) closeQuietly(closer interface{ Close() error }) {
+func (c *Carrier) closeSocket(closer io.Closer) {
 	if err := closer.Close(); err != nil {
 		c.logger.Debug("close carrier socket", "error", err)
 	}

@@ -34,20 +34,20 @@ func (c *Carrier) acceptSMPP() {
 			return
 		}
 		c.goroutines.Go(func() {
-			defer c.closeQuietly(connection)
-			if c.adoptConnection(connection) {
+			defer c.closeSocket(connection)
+			if c.replaceConnection(connection) {
 				c.logger.Debug("SMPP connection ended", "error", c.serveSMPP(connection))
 			}
 		})
 	}
 }
 
-// adoptConnection replaces the previous connection: the account allows one bind.
-func (c *Carrier) adoptConnection(connection net.Conn) bool {
+// replaceConnection closes the previous connection, since the account allows one bind. It reports false during an outage.
+func (c *Carrier) replaceConnection(connection net.Conn) bool {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
 	if c.connection != nil {
-		c.closeQuietly(c.connection)
+		c.closeSocket(c.connection)
 	}
 	c.connection = connection
 	return !c.isDown

@@ -9,7 +9,6 @@ import (
 	"gorm.io/gorm"
 
 	"ringwell/internal/database"
-	"ringwell/internal/searchtext"
 )
 
 // appendStatement reserves sequence numbers and inserts the messages. Rows are locked in id order, so the batches
@@ -79,8 +78,4 @@ func (g *appendGroup) numberRows(previousRevision int64) {
 		row.SequenceNumber = previousRevision + int64(index) + 1
 		row.Revision = row.SequenceNumber
 	}
-}
-
-func (m *message) updateSearchVector() {
-	m.SearchVector = searchtext.BuildVector(m.Body, m.getAttachmentName())
 }

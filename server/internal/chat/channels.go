@@ -23,7 +23,7 @@ func (s *Service) CreateChannel(ctx context.Context, actor auth.Actor, request a
 		if !isCreated {
 			return ErrChannelNameTaken
 		}
-		return t.addFounders(actor, nil)
+		return t.addInitialMembers(actor, nil)
 	})
 }
 

@@ -4,7 +4,6 @@ import (
 	"net/http"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
 
@@ -17,17 +16,23 @@ func TestListConversations_StartsEmpty(t *testing.T) {
 	require.Empty(t, startTeam(t).ben.listConversations())
 }
 
-func TestListConversations_ShowsParticipantsAndLastMessage(t *testing.T) {
+func TestListConversations_ShowsParticipants(t *testing.T) {
 	team := startTeam(t)
-	conversationID := team.ben.openDirect(team.mei)
-	team.ben.sendText(conversationID, "First")
-	last := team.ben.sendText(conversationID, "Last")
+	team.ben.openDirect(team.mei)
 
 	conversations := team.mei.listConversations()
 
 	require.Len(t, conversations, 1)
 	require.ElementsMatch(t, listIDs(team.ben, team.mei), conversations[0].ParticipantIDs)
-	require.Equal(t, &last, conversations[0].LastMessage)
+}
+
+func TestListConversations_ShowsLastMessage(t *testing.T) {
+	team := startTeam(t)
+	conversationID := team.ben.openDirect(team.mei)
+	team.ben.sendText(conversationID, "First")
+	last := team.ben.sendText(conversationID, "Last")
+
+	require.Equal(t, &last, team.mei.listConversations()[0].LastMessage)
 }
 
 func TestListConversations_PagesByID(t *testing.T) {
@@ -81,11 +86,11 @@ func TestConversation_IsNotFoundForNonMembers(t *testing.T) {
 	team := startTeam(t)
 	conversationID := team.ben.createGroup(team.mei)
 
-	for _, stranger := range []*colleague{team.rosa, team.signInOutsider(t)} {
+	for _, nonMember := range []*colleague{team.rosa, team.signInOutsider(t)} {
 		for _, suffix := range []string{"", "/messages", "/changes?afterRevision=0", "/attachments", "/members"} {
-			stranger.get(buildConversationPath(conversationID, suffix)).RequireError(t, http.StatusNotFound, "conversation_not_found")
+			nonMember.get(buildConversationPath(conversationID, suffix)).RequireError(t, http.StatusNotFound, "conversation_not_found")
 		}
-		stranger.post(buildConversationPath(conversationID, "/join"), nil).RequireError(t, http.StatusNotFound, "conversation_not_found")
+		nonMember.post(buildConversationPath(conversationID, "/join"), nil).RequireError(t, http.StatusNotFound, "conversation_not_found")
 	}
 }
 
@@ -98,81 +103,29 @@ func TestCreateGroup_NotifiesMembers(t *testing.T) {
 	require.Equal(t, conversationID, testutil.Receive[apitypes.ConversationReference](t, socket, chat.FrameConversationUpdate).ConversationID)
 }
 
-func TestRename_ChangesTitleAndRecordsSystemLine(t *testing.T) {
+func TestRename_CollapsesWhiteSpaceInTitle(t *testing.T) {
 	team := startTeam(t)
 	conversationID := team.ben.createGroup(team.mei)
 
-	team.mei.patch(buildConversationPath(conversationID, ""), apitypes.UpdateConversationRequest{Title: new(" Quarter  close ")}).
-		RequireStatus(t, http.StatusOK)
+	team.mei.rename(conversationID, " Quarter  close ").RequireStatus(t, http.StatusOK)
 
-	conversation := team.ben.getConversation(conversationID)
-	require.Equal(t, "Quarter close", conversation.Title)
-	require.Equal(t, &apitypes.SystemEvent{Type: apitypes.SystemEventTypeRenamed, Title: "Quarter close"}, conversation.LastMessage.SystemEvent)
+	require.Equal(t, "Quarter close", team.ben.getConversation(conversationID).Title)
+}
+
+func TestRename_RecordsSystemLine(t *testing.T) {
+	team := startTeam(t)
+	conversationID := team.ben.createGroup(team.mei)
+
+	team.mei.rename(conversationID, "Quarter close").RequireStatus(t, http.StatusOK)
+
+	expected := &apitypes.SystemEvent{Type: apitypes.SystemEventTypeRenamed, Title: "Quarter close"}
+	require.Equal(t, expected, team.ben.getConversation(conversationID).LastMessage.SystemEvent)
 }
 
 func TestRename_RefusesDirectChat(t *testing.T) {
 	team := startTeam(t)
 
-	response := team.ben.patch(buildConversationPath(team.ben.openDirect(team.mei), ""), apitypes.UpdateConversationRequest{Title: new("Us")})
+	response := team.ben.rename(team.ben.openDirect(team.mei), "Us")
 
 	response.RequireError(t, http.StatusBadRequest, "conversation_type_unsupported")
-}
-
-func TestRename_RefusesNameOfAnotherChannel(t *testing.T) {
-	team := startTeam(t)
-	team.ben.createChannel("sales")
-
-	response := team.ben.patch(buildConversationPath(team.ben.createChannel("support"), ""), apitypes.UpdateConversationRequest{Title: new("Sales")})
-
-	response.RequireError(t, http.StatusConflict, "channel_name_taken")
-}
-
-func TestCreateChannel_RefusesNameThatDiffersOnlyInCase(t *testing.T) {
-	team := startTeam(t)
-	team.ben.createChannel("équipe")
-
-	response := team.mei.post("/channels", apitypes.CreateChannelRequest{Title: "#E\u0301QUIPE"})
-
-	response.RequireError(t, http.StatusConflict, "channel_name_taken")
-}
-
-func TestCreateChannel_RefusesNameThatIsTooShortWhenTrimmed(t *testing.T) {
-	response := startTeam(t).ben.post("/channels", apitypes.CreateChannelRequest{Title: " ab "})
-
-	response.RequireError(t, http.StatusBadRequest, "title_invalid")
-}
-
-func TestListChannels_ShowsOwnOrganizationWithMemberCounts(t *testing.T) {
-	team := startTeam(t)
-	salesID, fieldID := team.ben.createChannel("Sales"), team.ben.createChannel("field-team")
-	team.signInOutsider(t).createChannel("Sales")
-	team.mei.join(fieldID)
-
-	list := testutil.Decode[apitypes.ChannelList](t, team.mei.get("/channels"), http.StatusOK)
-
-	require.Equal(t, []apitypes.Channel{
-		{ID: fieldID, Title: "field-team", MemberCount: 2, MembershipState: new(apitypes.MembershipStateActive)},
-		{ID: salesID, Title: "Sales", MemberCount: 1},
-	}, list.Channels)
-}
-
-func TestJoinChannel_RefusesAnotherOrganization(t *testing.T) {
-	team := startTeam(t)
-
-	response := team.signInOutsider(t).post(buildConversationPath(team.ben.createChannel("sales"), "/join"), nil)
-
-	response.RequireError(t, http.StatusNotFound, "conversation_not_found")
-}
-
-func TestAddMembers_RefusesMoreThan250InGroup(t *testing.T) {
-	team := startTeam(t)
-	var userIDs []uuid.UUID
-	require.NoError(t, team.DB.Raw(`
-		INSERT INTO users (organization_id, name, email)
-		SELECT ?, 'User', number || '@example.com' FROM generate_series(1, 249) AS number RETURNING id`,
-		team.ben.OrganizationID).Scan(&userIDs).Error)
-
-	response := team.ben.post(buildConversationPath(team.ben.createGroup(team.mei), "/members"), apitypes.AddConversationMembersRequest{UserIDs: userIDs})
-
-	response.RequireError(t, http.StatusConflict, "group_full")
 }

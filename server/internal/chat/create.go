@@ -60,40 +60,16 @@ func (s *Service) CreateGroupConversation(
 		if _, err := t.createConversation(group); err != nil {
 			return err
 		}
-		return t.addFounders(actor, colleagueIDs)
+		return t.addInitialMembers(actor, colleagueIDs)
 	})
 }
 
-// addFounders makes actor and colleagueIDs the members of a new group or channel, and records its creation.
-func (t *transaction) addFounders(actor auth.Actor, colleagueIDs []uuid.UUID) error {
+// addInitialMembers makes actor and colleagueIDs the members of a new group or channel, and records its creation.
+func (t *transaction) addInitialMembers(actor auth.Actor, colleagueIDs []uuid.UUID) error {
 	if err := t.activateMembers(append(colleagueIDs, actor.UserID), 0); err != nil {
 		return err
 	}
 	return t.appendSystemMessage(actor.UserID, apitypes.SystemEvent{Type: apitypes.SystemEventTypeCreated, Title: t.conversation.Title})
-}
-
-// transactAndGet is transact for a change that returns the locked conversation as actor sees it afterwards.
-func (s *Service) transactAndGet(ctx context.Context, actor auth.Actor, change func(*transaction) error) (apitypes.Conversation, error) {
-	var conversationID uuid.UUID
-	err := s.transact(ctx, func(t *transaction) error {
-		err := change(t)
-		conversationID = t.conversation.ID
-		return err
-	})
-	if err != nil {
-		return apitypes.Conversation{}, err
-	}
-	return s.GetConversation(ctx, actor, conversationID)
-}
-
-// changeConversation is transactAsMember for a change that returns the conversation as actor sees it afterwards.
-func (s *Service) changeConversation(
-	ctx context.Context, actor auth.Actor, conversationID uuid.UUID, change func(*transaction, Membership) error,
-) (apitypes.Conversation, error) {
-	if err := s.transactAsMember(ctx, actor, conversationID, change); err != nil {
-		return apitypes.Conversation{}, err
-	}
-	return s.GetConversation(ctx, actor, conversationID)
 }
 
 // getColleagueIDs returns userIDs without actor and without repeats.

@@ -31,6 +31,9 @@ func (s *Service) EditMessage(
 		if err := t.setMentions(row, request.MentionedUserIDs); err != nil {
 			return err
 		}
+		if err := t.createSnapshots(row.ID); err != nil {
+			return err
+		}
 		return t.saveMessage(row)
 	})
 }
@@ -46,6 +49,9 @@ func (s *Service) DeleteMessage(ctx context.Context, actor auth.Actor, messageID
 			if err := s.files.Release(ctx, t.db, *row.FileID); err != nil {
 				return err
 			}
+		}
+		if err := t.deleteSnapshots(row.ID); err != nil {
+			return err
 		}
 		row.Body = ""
 		row.FileID = nil

@@ -44,5 +44,6 @@ var (
 	ErrSMSAttachmentUnsupported = apperror.New(apperror.KindInvalid, "sms_attachment_unsupported", "the only attachment kind of a text is image")
 	ErrOptedOut                 = apperror.New(apperror.KindConflict, "sms_opted_out", "a recipient opted out of texts from this company number")
 	ErrRecipientUnreachable     = apperror.New(apperror.KindConflict, "sms_recipient_unreachable", "a recipient is withheld or alphanumeric and cannot receive texts")
+	ErrTooManyRecipients        = apperror.New(apperror.KindConflict, "sms_too_many_recipients", "a text goes to at most 9 external numbers")
 	ErrNothingToResend          = apperror.New(apperror.KindConflict, "nothing_to_resend", "message has no undelivered or unconfirmed recipient")
 )

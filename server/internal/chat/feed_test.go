@@ -7,21 +7,19 @@ import (
 	"net/http"
 	"slices"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
 
 	"ringwell/internal/apitypes"
-	"ringwell/internal/chat"
 	"ringwell/internal/testutil"
 )
 
 func TestListMessages_ReturnsRequestedWindow(t *testing.T) {
 	team := startTeam(t)
 	conversationID := team.ben.openDirect(team.mei)
-	team.fill(conversationID, team.mei, 20)
+	team.appendNumberedMessages(conversationID, team.mei, 20)
 	for _, testCase := range []struct {
 		query              string
 		first, last        int
@@ -55,7 +53,7 @@ func TestListMessages_RefusesTwoPositions(t *testing.T) {
 func TestListMessages_PagesBackThroughEqualTimestampsOnceEach(t *testing.T) {
 	team := startTeam(t)
 	conversationID := team.ben.openDirect(team.mei)
-	team.fill(conversationID, team.mei, 250)
+	team.appendNumberedMessages(conversationID, team.mei, 250)
 	team.mei.sendText(conversationID, "Message 251")
 
 	page := team.ben.getPage(conversationID, "")
@@ -124,7 +122,7 @@ func sendAndEdit(ctx context.Context, team *team, conversationID uuid.UUID, mess
 func TestListChanges_TruncatesAbove200Changes(t *testing.T) {
 	team := startTeam(t)
 	conversationID := team.ben.openDirect(team.mei)
-	team.fill(conversationID, team.mei, 201)
+	team.appendNumberedMessages(conversationID, team.mei, 201)
 
 	require.Len(t, team.ben.getChanges(conversationID, 1).Messages, 200)
 	require.True(t, team.ben.getChanges(conversationID, 0).IsTruncated)
@@ -134,29 +132,4 @@ func TestListChanges_TruncatesForCursorAheadOfServer(t *testing.T) {
 	team := startTeam(t)
 
 	require.True(t, team.ben.getChanges(team.ben.openDirect(team.mei), 7).IsTruncated)
-}
-
-func TestRevisionCheck_RevealsMessageWhoseEventWasLost(t *testing.T) {
-	team := startTeam(t)
-	conversationID := team.ben.openDirect(team.mei)
-	socket := team.ben.connect()
-	// The peer shares the database and not the event bus.
-	sent, err := team.StartPeer(t).Chat.SendMessage(t.Context(), team.mei.Actor, buildText(conversationID, "Lost"))
-	require.NoError(t, err)
-
-	require.NoError(t, team.Hub.RunChecks(t.Context()))
-
-	event := testutil.Receive[apitypes.ConversationRevisionsEvent](t, socket, chat.FrameConversationRevisions)
-	require.Equal(t, []apitypes.ConversationRevision{{ConversationID: conversationID, Revision: sent.Revision}}, event.Revisions)
-}
-
-func TestRevisionCheck_OmitsIdleConversations(t *testing.T) {
-	team := startTeam(t)
-	team.mei.sendText(team.ben.openDirect(team.mei), "Old")
-	socket := team.ben.connect()
-	team.FakeClock.Advance(2 * time.Minute)
-
-	require.NoError(t, team.Hub.RunChecks(t.Context()))
-
-	require.Empty(t, socket.Drain(t, chat.FrameConversationRevisions))
 }

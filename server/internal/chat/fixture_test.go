@@ -8,8 +8,8 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
+	"ringwell/dev/messagefill"
 	"ringwell/internal/apitypes"
-	"ringwell/internal/chat"
 	"ringwell/internal/testutil"
 	"ringwell/internal/testutil/accounttest"
 )
@@ -48,13 +48,10 @@ func (m *team) signInOutsider(t *testing.T) *colleague {
 	return m.signIn(t, accounttest.CreateOrganization(t, m.DB, 1).Users[0])
 }
 
-// fill appends "Message 1" to "Message <count>" from sender.
-func (m *team) fill(conversationID uuid.UUID, sender *colleague, count int) {
-	messages := make([]chat.ImportedMessage, count)
-	for index, body := range listNumberedBodies(1, count) {
-		messages[index] = chat.ImportedMessage{SenderID: sender.ID, Body: body}
-	}
-	require.NoError(sender.t, m.Chat.ImportMessages(sender.t.Context(), conversationID, messages))
+// appendNumberedMessages appends "Message 1" to "Message <count>" from sender.
+func (m *team) appendNumberedMessages(conversationID uuid.UUID, sender *colleague, count int) {
+	request := messagefill.Request{ConversationID: conversationID, Count: count, BodyPrefix: "Message", SenderIDs: listIDs(sender)}
+	require.NoError(sender.t, messagefill.AppendMessages(sender.t.Context(), m.App, request))
 }
 
 func listNumberedBodies(first, last int) []string {
@@ -137,6 +134,10 @@ func (c *colleague) createChannel(title string) uuid.UUID {
 	return testutil.Decode[apitypes.Conversation](c.t, response, http.StatusCreated).ID
 }
 
+func (c *colleague) rename(conversationID uuid.UUID, title string) testutil.Response {
+	return c.patch(buildConversationPath(conversationID, ""), apitypes.UpdateConversationRequest{Title: &title})
+}
+
 func (c *colleague) join(conversationID uuid.UUID) {
 	c.post(buildConversationPath(conversationID, "/join"), nil).RequireStatus(c.t, http.StatusOK)
 }
@@ -211,4 +212,11 @@ func (c *colleague) readBodies(conversationID uuid.UUID) []string {
 func (c *colleague) getChanges(conversationID uuid.UUID, afterRevision int64) apitypes.MessageChanges {
 	path := buildConversationPath(conversationID, fmt.Sprintf("/changes?afterRevision=%d", afterRevision))
 	return testutil.Decode[apitypes.MessageChanges](c.t, c.get(path), http.StatusOK)
+}
+
+func (c *colleague) searchBodies(word string) (bodies []string) {
+	for _, message := range testutil.Decode[apitypes.SearchResults](c.t, c.get("/search?query="+word), http.StatusOK).Messages.Items {
+		bodies = append(bodies, message.Body)
+	}
+	return bodies
 }

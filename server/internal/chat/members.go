@@ -40,7 +40,7 @@ func (s *Service) JoinConversation(ctx context.Context, actor auth.Actor, conver
 		case membership.hasLeftWhilePending():
 			return t.restorePendingMember(membership)
 		case isFirstChannelJoin || membership.State == stateLeft:
-			return t.join(actor.UserID)
+			return t.joinConversation(actor.UserID)
 		case membership.State == stateRemoved:
 			return ErrInvitationRequired
 		default:
@@ -49,7 +49,7 @@ func (s *Service) JoinConversation(ctx context.Context, actor auth.Actor, conver
 	})
 }
 
-func (t *transaction) join(userID uuid.UUID) error {
+func (t *transaction) joinConversation(userID uuid.UUID) error {
 	if err := t.activateMembers([]uuid.UUID{userID}, 0); err != nil {
 		return err
 	}
@@ -79,12 +79,15 @@ func (s *Service) AddMembers(
 		if err := t.requireType(typeGroup, typeChannel, typeSMS); err != nil {
 			return err
 		}
-		membership, err := t.requireWriter(membership)
-		if err != nil {
-			return err
+		if membership.hasLeft() {
+			return ErrNotMember
 		}
 		addedIDs, err := t.filterNonMembers(actor, userIDs)
 		if err != nil || len(addedIDs) == 0 {
+			return err
+		}
+		// A pending actor becomes active only together with a system line, which the other members see.
+		if membership, err = t.requireWriter(membership); err != nil {
 			return err
 		}
 		if t.conversation.Type == typeSMS {

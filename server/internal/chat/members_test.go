@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"ringwell/internal/apitypes"
@@ -11,14 +12,23 @@ import (
 	"ringwell/internal/testutil"
 )
 
-func TestFirstJoin_ShowsAllHistoryAsRead(t *testing.T) {
+func TestFirstJoin_ShowsAllHistory(t *testing.T) {
 	team := startTeam(t)
 	channelID := team.ben.createChannel("field-team")
-	team.fill(channelID, team.ben, 3)
+	team.appendNumberedMessages(channelID, team.ben, 3)
 
 	team.mei.join(channelID)
 
 	require.Equal(t, listNumberedBodies(1, 3), team.mei.readBodies(channelID))
+}
+
+func TestFirstJoin_CountsNoHistoryAsUnread(t *testing.T) {
+	team := startTeam(t)
+	channelID := team.ben.createChannel("field-team")
+	team.appendNumberedMessages(channelID, team.ben, 3)
+
+	team.mei.join(channelID)
+
 	require.Zero(t, team.mei.getUnreadCount(channelID))
 }
 
@@ -35,11 +45,11 @@ func TestJoin_TwiceKeepsHistory(t *testing.T) {
 func TestLeaveAndRejoin_CountsOnlyMessagesAfterRejoin(t *testing.T) {
 	team := startTeam(t)
 	groupID := team.mei.createGroup(team.ben)
-	team.fill(groupID, team.mei, 2)
+	team.appendNumberedMessages(groupID, team.mei, 2)
 
 	team.ben.leave(groupID)
 	afterLeaving := team.ben.getUnreadCount(groupID)
-	team.fill(groupID, team.mei, 3)
+	team.appendNumberedMessages(groupID, team.mei, 3)
 	whileAway := team.ben.getUnreadCount(groupID)
 	team.ben.join(groupID)
 	team.mei.sendText(groupID, "Welcome back")
@@ -101,9 +111,17 @@ func TestAddMembers_GivesNewMemberAllHistory(t *testing.T) {
 	groupID := team.ben.createGroup(team.mei)
 	team.ben.sendText(groupID, "Earlier")
 
-	team.mei.addMembers(groupID, team.rosa, team.ben)
+	team.mei.addMembers(groupID, team.rosa)
 
 	require.Equal(t, []string{"Earlier"}, team.rosa.readBodies(groupID))
+}
+
+func TestAddMembers_RecordsOnlyThoseWhoWereNotMembers(t *testing.T) {
+	team := startTeam(t)
+	groupID := team.ben.createGroup(team.mei)
+
+	team.mei.addMembers(groupID, team.rosa, team.ben)
+
 	require.Equal(t, listIDs(team.rosa), team.rosa.getConversation(groupID).LastMessage.SystemEvent.UserIDs)
 }
 
@@ -158,4 +176,17 @@ func TestListMembers_OmitsThoseWhoLeft(t *testing.T) {
 	response := team.ben.get(buildConversationPath(groupID, "/members"))
 
 	require.ElementsMatch(t, listIDs(team.ben, team.mei), testutil.Decode[apitypes.ConversationMemberList](t, response, http.StatusOK).UserIDs)
+}
+
+func TestAddMembers_RefusesMoreThan250InGroup(t *testing.T) {
+	team := startTeam(t)
+	var userIDs []uuid.UUID
+	require.NoError(t, team.DB.Raw(`
+		INSERT INTO users (organization_id, name, email)
+		SELECT ?, 'User', number || '@example.com' FROM generate_series(1, 249) AS number RETURNING id`,
+		team.ben.OrganizationID).Scan(&userIDs).Error)
+
+	response := team.ben.post(buildConversationPath(team.ben.createGroup(team.mei), "/members"), apitypes.AddConversationMembersRequest{UserIDs: userIDs})
+
+	response.RequireError(t, http.StatusConflict, "group_full")
 }

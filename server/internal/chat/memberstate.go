@@ -12,8 +12,8 @@ import (
 
 const maxGroupMemberCount = 250
 
-// activateMembers makes userIDs, none of whom is active, active members with nothing unread. One who joins for the
-// first time sees the messages above the sequence number historyStart; one who returns sees only later messages.
+// activateMembers makes userIDs, none of whom is active, active members with nothing unread. One who never was
+// active sees the messages above the sequence number historyStart; one who returns sees only later messages.
 func (t *transaction) activateMembers(userIDs []uuid.UUID, historyStart int64) error {
 	if len(userIDs) == 0 {
 		return nil
@@ -24,8 +24,8 @@ func (t *transaction) activateMembers(userIDs []uuid.UUID, historyStart int64) e
 		SELECT ?, unnest(?::uuid[]), 'active', ?, ?, ?, ?, ?
 		ON CONFLICT (user_id, conversation_id) DO UPDATE SET
 			state = excluded.state,
-			visible_after_sequence_number = CASE memberships.state
-				WHEN 'pending' THEN excluded.visible_after_sequence_number ELSE excluded.last_read_sequence_number END,
+			visible_after_sequence_number = CASE memberships.visible_through_sequence_number
+				WHEN 0 THEN excluded.visible_after_sequence_number ELSE excluded.last_read_sequence_number END,
 			visible_through_sequence_number = excluded.visible_through_sequence_number,
 			last_read_sequence_number = excluded.last_read_sequence_number,
 			joined_at = excluded.joined_at,

@@ -8,6 +8,7 @@ import (
 
 	"ringwell/internal/apitypes"
 	"ringwell/internal/database"
+	"ringwell/internal/searchtext"
 )
 
 const (
@@ -130,4 +131,8 @@ type textOptOut struct {
 // createOrderedID returns a time-ordered UUID, which keeps inserts at the end of a primary key index.
 func createOrderedID() uuid.UUID {
 	return uuid.Must(uuid.NewV7())
+}
+
+func (m *message) updateSearchVector() {
+	m.SearchVector = searchtext.BuildVector(m.Body, m.getAttachmentName())
 }

@@ -40,6 +40,9 @@ func (s *Service) SetReaction(
 		if len(row.Details.Reactions) > maxReactionCount {
 			return ErrTooManyReactions
 		}
+		if err := t.createSnapshots(row.ID); err != nil {
+			return err
+		}
 		return t.saveMessage(row)
 	})
 }

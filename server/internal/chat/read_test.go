@@ -16,7 +16,7 @@ import (
 func TestRead_OnOneDeviceClearsTheOther(t *testing.T) {
 	team := startTeam(t)
 	conversationID := team.ben.openDirect(team.mei)
-	team.fill(conversationID, team.ben, 4)
+	team.appendNumberedMessages(conversationID, team.ben, 4)
 	phone, tablet := team.mei.connect(), team.signIn(t, team.accounts.AddDevice(t, team.mei.User)).connect()
 
 	phone.Send(t, chat.FrameReadSet, apitypes.ReadCursor{ConversationID: conversationID, SequenceNumber: 4})
@@ -41,7 +41,7 @@ func TestUnreadCount_IsCappedAt100(t *testing.T) {
 	team := startTeam(t)
 	conversationID := team.ben.openDirect(team.mei)
 
-	team.fill(conversationID, team.ben, 150)
+	team.appendNumberedMessages(conversationID, team.ben, 150)
 
 	require.Equal(t, 100, team.mei.getUnreadCount(conversationID))
 }
@@ -60,7 +60,7 @@ func TestUnreadMention_IsSetForMentionedMemberOnly(t *testing.T) {
 func TestReadCursor_NeverDecreases(t *testing.T) {
 	team := startTeam(t)
 	conversationID := team.ben.openDirect(team.mei)
-	team.fill(conversationID, team.ben, 4)
+	team.appendNumberedMessages(conversationID, team.ben, 4)
 	team.mei.updateMembership(conversationID, apitypes.UpdateMembershipRequest{LastReadSequenceNumber: new(int64(3))})
 
 	membership := team.mei.updateMembership(conversationID, apitypes.UpdateMembershipRequest{LastReadSequenceNumber: new(int64(1))})
@@ -88,15 +88,23 @@ func TestMarkedUnread_ClearsOnReading(t *testing.T) {
 	require.False(t, membership.MarkedUnread)
 }
 
-func TestPin_IsPersonalAndSurvivesOtherChanges(t *testing.T) {
+func TestPin_IsPersonal(t *testing.T) {
 	team := startTeam(t)
 	conversationID := team.ben.openDirect(team.mei)
 
 	team.mei.updateMembership(conversationID, apitypes.UpdateMembershipRequest{Pinned: new(true)})
+
+	require.False(t, team.ben.getConversation(conversationID).Membership.Pinned)
+}
+
+func TestPin_SurvivesChangeOfAnotherSetting(t *testing.T) {
+	team := startTeam(t)
+	conversationID := team.ben.openDirect(team.mei)
+	team.mei.updateMembership(conversationID, apitypes.UpdateMembershipRequest{Pinned: new(true)})
+
 	team.mei.updateMembership(conversationID, apitypes.UpdateMembershipRequest{Muted: new(true)})
 
 	require.True(t, team.mei.getConversation(conversationID).Membership.Pinned)
-	require.False(t, team.ben.getConversation(conversationID).Membership.Pinned)
 }
 
 func TestMarkAllRead_ClearsEveryConversation(t *testing.T) {
@@ -116,7 +124,7 @@ func TestMarkAllRead_ClearsEveryConversation(t *testing.T) {
 func TestMarkAllRead_WithCursorsLeavesLaterMessagesUnread(t *testing.T) {
 	team := startTeam(t)
 	conversationID := team.ben.openDirect(team.mei)
-	team.fill(conversationID, team.ben, 5)
+	team.appendNumberedMessages(conversationID, team.ben, 5)
 	cursors := []apitypes.ReadCursor{{ConversationID: conversationID, SequenceNumber: 3}}
 
 	team.mei.post("/conversations/read-all", apitypes.MarkAllReadRequest{Cursors: &cursors}).RequireStatus(t, http.StatusOK)

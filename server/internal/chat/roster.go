@@ -12,10 +12,7 @@ import (
 	"ringwell/internal/database"
 )
 
-const (
-	rosterCacheSize = 20_000
-	maxMentionCount = 100
-)
+const rosterCacheSize = 20_000
 
 // roster is a conversation's active members at one RosterVersion. It is never modified after loading.
 // A cached roster may be stale; appendMessages stores nothing for a stale version.

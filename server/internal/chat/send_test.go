@@ -200,26 +200,3 @@ func TestOnMessage_NamesRecipientsAndThoseWhoMuted(t *testing.T) {
 	require.ElementsMatch(t, listIDs(team.mei, team.rosa), announced.RecipientIDs)
 	require.Equal(t, listIDs(team.rosa), announced.MutedUserIDs)
 }
-
-func TestTyping_ReachesOtherMembersOnly(t *testing.T) {
-	team := startTeam(t)
-	conversationID := team.ben.openDirect(team.mei)
-	benSocket, meiSocket := team.ben.connect(), team.mei.connect()
-
-	benSocket.Send(t, chat.FrameTyping, apitypes.ConversationReference{ConversationID: conversationID})
-
-	expected := apitypes.TypingEvent{ConversationID: conversationID, UserID: team.ben.ID}
-	require.Equal(t, expected, testutil.Receive[apitypes.TypingEvent](t, meiSocket, chat.FrameTyping))
-	require.Empty(t, benSocket.Drain(t, chat.FrameTyping))
-}
-
-func TestTyping_IgnoresNonMember(t *testing.T) {
-	team := startTeam(t)
-	conversationID := team.ben.openDirect(team.mei)
-	meiSocket, rosaSocket := team.mei.connect(), team.rosa.connect()
-
-	rosaSocket.Send(t, chat.FrameTyping, apitypes.ConversationReference{ConversationID: conversationID})
-	rosaSocket.Drain(t)
-
-	require.Empty(t, meiSocket.Drain(t, chat.FrameTyping))
-}

@@ -2,6 +2,7 @@ package chat_test
 
 import (
 	"context"
+	"fmt"
 	"net/http"
 	"slices"
 	"sync"
@@ -81,6 +82,15 @@ func (m *textingTeam) receiveText(from, body string) {
 	m.receive(m.buildInbound(from, body))
 }
 
+// receiveGroupText returns Ben's only conversation after a text from the first of externalNumberCount customers.
+func (m *textingTeam) receiveGroupText(externalNumberCount int, body string) apitypes.Conversation {
+	numbers := listExternalNumbers(externalNumberCount)
+	text := m.buildInbound(numbers[0], body)
+	text.To = append(text.To, numbers[1:]...)
+	m.receive(text)
+	return m.ben.listConversations()[0]
+}
+
 func (m *textingTeam) receiveConsent(from string, change chat.ConsentChange) {
 	text := m.buildInbound(from, "Keyword")
 	text.Consent = change
@@ -92,16 +102,20 @@ func (m *textingTeam) blockNumber(blocker *colleague, e164 string) {
 }
 
 func (m *textingTeam) setDelivery(messageID uuid.UUID, delivery apitypes.TextDelivery) {
-	var publish func()
-	require.NoError(m.t, m.DB.Transaction(func(tx *gorm.DB) (err error) {
-		publish, err = m.Chat.SetDelivery(m.t.Context(), tx, messageID, delivery)
-		return err
+	require.NoError(m.t, m.Chat.UpdateDeliveries(m.t.Context(), messageID, func(*gorm.DB) ([]apitypes.TextDelivery, error) {
+		return []apitypes.TextDelivery{delivery}, nil
 	}))
-	publish()
 }
 
 func buildComment(conversationID uuid.UUID, body string) apitypes.SendMessageRequest {
 	request := buildText(conversationID, body)
 	request.Kind = apitypes.MessageKindComment
 	return request
+}
+
+func listExternalNumbers(count int) (numbers []string) {
+	for index := range count {
+		numbers = append(numbers, fmt.Sprintf("+120255501%02d", index))
+	}
+	return numbers
 }

@@ -1,6 +1,7 @@
 package chat_test
 
 import (
+	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -30,18 +31,42 @@ func TestReceiveText_JoinsGroupWhateverTheRecipientOrder(t *testing.T) {
 	reply.To = []string{danaNumber, team.companyNumber}
 
 	team.receive(reply)
-	team.receiveText(luisNumber, "Just you")
 
 	require.Equal(t, []string{"To all"}, team.ben.readBodies(groupID))
+}
+
+func TestReceiveText_ToCompanyAloneOpensItsOwnThread(t *testing.T) {
+	team := startTextingTeam(t)
+	team.openThread(team.ben, danaNumber, luisNumber)
+
+	team.receiveText(luisNumber, "Just you")
+
 	require.Equal(t, []string{"Just you"}, team.ben.readBodies(team.openThread(team.ben, luisNumber)))
 }
 
-func TestReceiveText_StoresRepeatedIDOnceAndRepeatedBodyTwice(t *testing.T) {
+func TestReceiveText_KeepsGroupOfMoreThanNineNumbers(t *testing.T) {
 	team := startTextingTeam(t)
-	first := team.buildInbound(danaNumber, "Yes")
 
-	team.receive(first)
-	team.receive(first)
+	thread := team.receiveGroupText(10, "To everyone")
+
+	require.Equal(t, "To everyone", thread.LastMessage.Body)
+	require.Len(t, thread.ExternalNumbers, 10)
+}
+
+func TestReceiveText_StoresRepeatedIDOnce(t *testing.T) {
+	team := startTextingTeam(t)
+	text := team.buildInbound(danaNumber, "Yes")
+
+	team.receive(text)
+	team.receive(text)
+
+	require.Equal(t, []string{"Yes"}, team.ben.readBodies(team.openThread(team.ben, danaNumber)))
+}
+
+func TestReceiveText_StoresRepeatedBodyTwice(t *testing.T) {
+	team := startTextingTeam(t)
+
+	team.receiveText(danaNumber, "Yes")
 	team.receiveText(danaNumber, "Yes")
 
 	require.Equal(t, []string{"Yes", "Yes"}, team.ben.readBodies(team.openThread(team.ben, danaNumber)))
@@ -130,4 +155,16 @@ func TestReceiveText_IsDiscardedWhenEveryRecipientBlocksSender(t *testing.T) {
 	require.NoError(t, team.DB.Table("messages").Count(&messageCount).Error)
 	require.Zero(t, messageCount)
 	require.Empty(t, team.ben.listConversations())
+}
+
+func TestReceiveText_IsLoggedForMemberWhoBlocksSender(t *testing.T) {
+	team := startTextingTeam(t)
+	team.blockNumber(team.ben, danaNumber)
+	team.blockNumber(team.mei, danaNumber)
+
+	team.receiveText(danaNumber, "Blocked")
+
+	attempts := testutil.Decode[apitypes.BlockedAttemptPage](t, team.ben.get("/blocked-attempts"), http.StatusOK).Attempts
+	require.Len(t, attempts, 1)
+	require.Equal(t, danaNumber, attempts[0].E164)
 }

@@ -3,7 +3,6 @@ package chat
 import (
 	"context"
 	"errors"
-	"fmt"
 	"regexp"
 	"slices"
 	"unicode/utf8"
@@ -13,11 +12,14 @@ import (
 
 	"ringwell/internal/apitypes"
 	"ringwell/internal/apperror"
-	"ringwell/internal/auth"
 	"ringwell/internal/organization"
 )
 
-const maxTextLength = 1600
+const (
+	maxTextLength = 1600
+	// maxExternalNumberCount limits sending only: a larger group that a customer started still receives.
+	maxExternalNumberCount = 9
+)
 
 // reachableNumberPattern matches E.164 numbers and short codes, and not withheld or alphanumeric senders.
 var reachableNumberPattern = regexp.MustCompile(`^\+?[0-9]+$`)
@@ -36,10 +38,11 @@ type TextCarrier interface {
 type OutboundText struct {
 	MessageID      uuid.UUID
 	OrganizationID uuid.UUID
-	ConversationID uuid.UUID
 	CompanyNumber  string
 	Recipients     []string
-	Body           string
+	// Participants are all external numbers of the thread. A resend has fewer Recipients.
+	Participants []string
+	Body         string
 	// FileID is the picture, or nil.
 	FileID *uuid.UUID
 }
@@ -57,12 +60,15 @@ func buildOutboundText(thread Conversation, row *message, recipients []string) (
 	if utf8.RuneCountInString(row.Body) > maxTextLength {
 		return OutboundText{}, ErrSMSTooLong
 	}
+	if len(thread.ExternalNumbers) > maxExternalNumberCount {
+		return OutboundText{}, ErrTooManyRecipients
+	}
 	return OutboundText{
 		MessageID:      row.ID,
 		OrganizationID: thread.OrganizationID,
-		ConversationID: thread.ID,
 		CompanyNumber:  thread.CompanyNumber,
 		Recipients:     recipients,
+		Participants:   thread.ExternalNumbers,
 		Body:           row.Body,
 		FileID:         row.FileID,
 	}, nil
@@ -77,29 +83,6 @@ func (t *transaction) sendText(ctx context.Context, row *message) error {
 		return err
 	}
 	return t.enqueueText(ctx, row, t.conversation.ExternalNumbers)
-}
-
-// ResendText queues actor's own text again for the recipients whose delivery is undelivered or unconfirmed.
-func (s *Service) ResendText(ctx context.Context, actor auth.Actor, messageID uuid.UUID) (apitypes.Message, error) {
-	return s.changeMessage(ctx, actor, messageID, func(t *transaction, row *message) error {
-		if !row.isSentBy(actor.UserID) {
-			return ErrNotSender
-		}
-		var recipients []string
-		for index, delivery := range row.Details.Deliveries {
-			if delivery.Status == apitypes.TextDeliveryStatusUndelivered || delivery.Status == apitypes.TextDeliveryStatusUnconfirmed {
-				recipients = append(recipients, delivery.E164)
-				row.Details.Deliveries[index] = apitypes.TextDelivery{E164: delivery.E164, Status: apitypes.TextDeliveryStatusQueued}
-			}
-		}
-		if len(recipients) == 0 {
-			return ErrNothingToResend
-		}
-		if err := t.enqueueText(ctx, row, recipients); err != nil {
-			return err
-		}
-		return t.saveMessage(row)
-	})
 }
 
 func (t *transaction) enqueueText(ctx context.Context, row *message, recipients []string) error {
@@ -138,40 +121,4 @@ func checkAddresses(ctx context.Context, db *gorm.DB, text OutboundText) error {
 		return ErrOptedOut
 	}
 	return err
-}
-
-// SetDelivery records the carrier's outcome for one recipient of messageID in tx; call publish after tx commits.
-// A status that would undo a more definite one, such as a late "sent" after "undelivered", is ignored.
-func (s *Service) SetDelivery(
-	ctx context.Context, tx *gorm.DB, messageID uuid.UUID, delivery apitypes.TextDelivery,
-) (publish func(), err error) {
-	t := s.wrapTransaction(tx.WithContext(ctx))
-	if err := t.lockConversation("id = (SELECT conversation_id FROM messages WHERE id = ?)", messageID); err != nil {
-		return nil, fmt.Errorf("lock conversation of message %s: %w", messageID, err)
-	}
-	var row message
-	if err := t.db.Select(messageColumns).Take(&row, "id = ?", messageID).Error; err != nil {
-		return nil, fmt.Errorf("load message %s: %w", messageID, err)
-	}
-	for index, current := range row.Details.Deliveries {
-		if current.E164 == delivery.E164 && getDeliveryRank(delivery.Status) > getDeliveryRank(current.Status) {
-			row.Details.Deliveries[index] = delivery
-			err = t.saveMessage(&row)
-		}
-	}
-	return t.publish, err
-}
-
-// getDeliveryRank orders statuses by how definite they are.
-func getDeliveryRank(status apitypes.TextDeliveryStatus) int {
-	switch status {
-	case apitypes.TextDeliveryStatusQueued:
-		return 0
-	case apitypes.TextDeliveryStatusUnconfirmed:
-		return 1
-	case apitypes.TextDeliveryStatusSent:
-		return 2
-	default:
-		return 3
-	}
 }

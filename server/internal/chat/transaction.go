@@ -26,15 +26,18 @@ type transaction struct {
 
 // transact runs change in a database transaction and publishes its events after the commit.
 func (s *Service) transact(ctx context.Context, change func(*transaction) error) error {
-	var started *transaction
+	t := &transaction{service: s}
 	err := s.db.WithContext(ctx).Transaction(func(db *gorm.DB) error {
-		started = s.wrapTransaction(db)
-		return change(started)
+		t.db, t.now = db, s.clock.Now()
+		return change(t)
 	})
-	if err == nil {
-		started.publish()
+	if err != nil {
+		return err
 	}
-	return err
+	for _, callback := range t.afterCommit {
+		callback()
+	}
+	return nil
 }
 
 // transactAsMember is transact with conversationID locked. actor has a membership of it, in any state.
@@ -53,18 +56,32 @@ func (s *Service) transactAsMember(
 	})
 }
 
-func (s *Service) wrapTransaction(db *gorm.DB) *transaction {
-	return &transaction{service: s, db: db, now: s.clock.Now()}
+// transactAndGet is transact for a change that returns the locked conversation as actor sees it afterwards.
+func (s *Service) transactAndGet(ctx context.Context, actor auth.Actor, change func(*transaction) error) (apitypes.Conversation, error) {
+	var conversationID uuid.UUID
+	err := s.transact(ctx, func(t *transaction) error {
+		err := change(t)
+		conversationID = t.conversation.ID
+		return err
+	})
+	if err != nil {
+		return apitypes.Conversation{}, err
+	}
+	return s.GetConversation(ctx, actor, conversationID)
+}
+
+// changeConversation is transactAsMember for a change that returns the conversation as actor sees it afterwards.
+func (s *Service) changeConversation(
+	ctx context.Context, actor auth.Actor, conversationID uuid.UUID, change func(*transaction, Membership) error,
+) (apitypes.Conversation, error) {
+	if err := s.transactAsMember(ctx, actor, conversationID, change); err != nil {
+		return apitypes.Conversation{}, err
+	}
+	return s.GetConversation(ctx, actor, conversationID)
 }
 
 func (t *transaction) onCommit(callback func()) {
 	t.afterCommit = append(t.afterCommit, callback)
-}
-
-func (t *transaction) publish() {
-	for _, callback := range t.afterCommit {
-		callback()
-	}
 }
 
 func (t *transaction) lockConversation(condition string, arguments ...any) error {
@@ -101,50 +118,6 @@ func (t *transaction) saveRosterChange() error {
 	t.conversation.RosterVersion++
 	t.onCommit(func() { rosterChanged.Publish(t.service.bus, t.conversation.ID) })
 	return t.saveConversation()
-}
-
-// insertMessages appends rows without publishing them.
-func (t *transaction) insertMessages(rows ...*message) error {
-	for _, row := range rows {
-		row.ConversationID = t.conversation.ID
-		row.SentAt = t.now
-		row.updateSearchVector()
-	}
-	group := &appendGroup{rosterVersion: t.conversation.RosterVersion, rows: rows}
-	t.conversation.Revision += int64(len(rows))
-	return appendMessages(t.db, map[uuid.UUID]*appendGroup{t.conversation.ID: group}, t.now)
-}
-
-func (t *transaction) appendMessage(row *message) error {
-	if err := t.insertMessages(row); err != nil {
-		return err
-	}
-	return t.publishMessage(FrameMessageNew, row)
-}
-
-func (t *transaction) appendSystemMessage(actorID uuid.UUID, event apitypes.SystemEvent) error {
-	return t.appendMessage(&message{
-		ID:       createOrderedID(),
-		SenderID: &actorID,
-		Kind:     apitypes.MessageKindSystem,
-		Details:  messageDetails{SystemEvent: &event},
-	})
-}
-
-// saveMessage writes a changed row under the conversation's next revision.
-func (t *transaction) saveMessage(row *message) error {
-	t.conversation.Revision++
-	if err := t.saveConversation(); err != nil {
-		return err
-	}
-	row.Revision = t.conversation.Revision
-	row.updateSearchVector()
-	err := t.db.Select("revision", "body", "file_id", "reply_to_message_id", "details", "search_vector", "edited_at", "deleted_at").
-		Updates(row).Error
-	if err != nil {
-		return fmt.Errorf("update message %s: %w", row.ID, err)
-	}
-	return t.publishMessage(FrameMessageUpdate, row)
 }
 
 func getMembership(db *gorm.DB, conversationID, userID uuid.UUID) (Membership, error) {

@@ -12,6 +12,7 @@ import (
 
 const (
 	maxBodyLength       = 10_000
+	maxMentionCount     = 100
 	maxAudioDurationSec = 300
 	maxWaveformLength   = 64
 	maxWaveformLevel    = 100

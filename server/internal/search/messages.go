@@ -141,7 +141,9 @@ func buildMessageFilter(db *gorm.DB, r *request) (*gorm.DB, error) {
 func findVisibleMessages(db *gorm.DB, r *request, candidates *gorm.DB) ([]apitypes.MessageSummary, error) {
 	// The LIMIT keeps this a lookup per candidate, which ends as soon as the page is full.
 	visible := chat.VisibleMessages(db, r.actor.UserID).Select(summaryColumns).
-		Where("conversation_id = candidates.conversation_id AND sequence_number = candidates.sequence_number").Limit(1)
+		Where("conversation_id = candidates.conversation_id AND sequence_number = candidates.sequence_number").
+		// A former member's version of a message may lack the words of a later edit.
+		Where("ts_match_vq(search_vector, ?::tsquery)", r.tsquery).Limit(1)
 	messages := []apitypes.MessageSummary{}
 	err := db.Table("(?) AS candidates, LATERAL (?) AS visible", candidates.Select("id, conversation_id, sequence_number, sent_at").Order(messageOrder), visible).
 		Select("visible.*").Order("candidates.sent_at DESC, candidates.sequence_number DESC, candidates.id DESC").

@@ -9,7 +9,7 @@ import (
 
 // SubmitMMS sends the due MMS of the outbox. Every node may run it.
 func (s *Service) SubmitMMS(ctx context.Context) error {
-	return s.submitDue(ctx, s.SupportsMMS, selectProtocol(protocolMM4), s.submitMultimedia)
+	return s.submitDueRows(ctx, s.SupportsMMS, selectProtocol(protocolMM4), s.submitMultimedia)
 }
 
 func (s *Service) submitMultimedia(ctx context.Context, row *submission) error {
@@ -18,7 +18,7 @@ func (s *Service) submitMultimedia(ctx context.Context, row *submission) error {
 		return err
 	}
 	if len(recipients) == 0 {
-		return s.finish(ctx, row, outcomeQueued)
+		return s.finishSubmission(ctx, row, outcomeQueued)
 	}
 	message, err := s.buildForwardRequest(ctx, row)
 	if err != nil {
@@ -33,27 +33,27 @@ func (s *Service) submitMultimedia(ctx context.Context, row *submission) error {
 	if err != nil {
 		return s.handleSendError(ctx, row, err)
 	}
-	return s.finish(ctx, row, outcomeSent)
+	return s.finishSubmission(ctx, row, outcomeSent)
 }
 
 // handlePictureError never postpones row, since that would delay its recipients' later MMS for up to queueTimeout.
 func (s *Service) handlePictureError(ctx context.Context, row *submission, err error) error {
 	s.Logger.Warn("load MMS picture", "messageId", row.MessageID, "error", err)
 	if errors.Is(err, errPictureTooLarge) {
-		return s.finish(ctx, row, newFailure(reasonTooLarge))
+		return s.finishSubmission(ctx, row, newFailure(reasonTooLarge))
 	}
-	return s.finish(ctx, row, newFailure(reasonUnknown))
+	return s.finishSubmission(ctx, row, newFailure(reasonUnknown))
 }
 
 func (s *Service) handleSendError(ctx context.Context, row *submission, err error) error {
 	s.Logger.Warn("MM4 submission failed", "messageId", row.MessageID, "error", err)
 	switch {
 	case errors.Is(err, mm4.ErrUnconfirmed):
-		return s.finish(ctx, row, outcomeUnconfirmed)
+		return s.finishSubmission(ctx, row, outcomeUnconfirmed)
 	case errors.Is(err, mm4.ErrRejected):
-		return s.finish(ctx, row, newFailure(reasonRejected))
+		return s.finishSubmission(ctx, row, newFailure(reasonRejected))
 	default:
-		return s.postpone(ctx, row, retryBackoff.GetDelay(row.AttemptCount))
+		return s.postponeSubmission(ctx, row, retryBackoff.GetDelay(row.AttemptCount))
 	}
 }
 

@@ -3,7 +3,6 @@ package sms
 import (
 	"context"
 	"errors"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -61,13 +60,9 @@ func (row *submission) isAcceptedBySMSC() bool {
 
 // EnqueueText implements chat.TextCarrier. Without MM4, each member of a group gets a separate SMS.
 func (s *Service) EnqueueText(ctx context.Context, tx *gorm.DB, text chat.OutboundText) error {
-	thread, err := gorm.G[chat.Conversation](tx).Select("external_numbers").Where("id = ?", text.ConversationID).Take(ctx)
-	if err != nil {
-		return fmt.Errorf("load conversation %s: %w", text.ConversationID, err)
-	}
 	row := submission{
 		OrganizationID: text.OrganizationID, MessageID: text.MessageID, CompanyNumber: text.CompanyNumber,
-		Recipients: text.Recipients, Participants: thread.ExternalNumbers, Body: text.Body, FileID: text.FileID,
+		Recipients: text.Recipients, Participants: text.Participants, Body: text.Body, FileID: text.FileID,
 		NextAttemptAt: new(s.Clock.Now()),
 	}
 	if s.SupportsMMS() && (text.FileID != nil || len(row.Participants) > 1) {
@@ -104,15 +99,17 @@ func (s *Service) markSubmitting(ctx context.Context, row *submission) error {
 	return saveProgress(ctx, s.DB, row)
 }
 
-// postpone releases a row whose current segment the carrier certainly does not have.
-func (s *Service) postpone(ctx context.Context, row *submission, delay time.Duration) error {
+// postponeSubmission releases a row whose current segment the carrier certainly does not have.
+func (s *Service) postponeSubmission(ctx context.Context, row *submission, delay time.Duration) error {
 	row.IsSubmitting, row.NextAttemptAt = false, new(s.Clock.Now().Add(delay))
 	return saveProgress(ctx, s.DB, row)
 }
 
-// finish ends the attempts of row. fallback is the outcome of the recipients that have no receipt yet.
-func (s *Service) finish(ctx context.Context, row *submission, fallback outcome) error {
+// finishSubmission ends the attempts of row. fallback is the outcome of the recipients that have no receipt yet.
+// It wakes the workers, since a text on the other link may be waiting for row.
+func (s *Service) finishSubmission(ctx context.Context, row *submission, fallback outcome) error {
 	row.IsSubmitting, row.NextAttemptAt, row.Body = false, nil, ""
+	defer s.Wake()
 	return s.reportOutcomes(ctx, row, fallback, func(tx *gorm.DB) error { return saveProgress(ctx, tx, row) })
 }
 

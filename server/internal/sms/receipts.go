@@ -79,29 +79,14 @@ func (s *Service) storeReceipt(ctx context.Context, received receipt) error {
 // reportOutcomes runs save and updates the message's deliveries in one transaction.
 // chat ignores an outcome that is less definite than the one it has.
 func (s *Service) reportOutcomes(ctx context.Context, row *submission, fallback outcome, save func(tx *gorm.DB) error) error {
-	var publishers []func()
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err := s.Chat.UpdateDeliveries(ctx, row.MessageID, func(tx *gorm.DB) ([]apitypes.TextDelivery, error) {
 		if err := save(tx); err != nil {
-			return err
+			return nil, err
 		}
-		deliveries, err := listDeliveries(ctx, tx, row, fallback)
-		if err != nil {
-			return err
-		}
-		for _, delivery := range deliveries {
-			publish, err := s.Chat.SetDelivery(ctx, tx, row.MessageID, delivery)
-			if err != nil {
-				return err
-			}
-			publishers = append(publishers, publish)
-		}
-		return nil
+		return listDeliveries(ctx, tx, row, fallback)
 	})
 	if err != nil {
 		return fmt.Errorf("report outcome of text %d: %w", row.ID, err)
-	}
-	for _, publish := range publishers {
-		publish()
 	}
 	return nil
 }

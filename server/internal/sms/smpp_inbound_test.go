@@ -122,7 +122,7 @@ func TestStop_RefusesTexts(t *testing.T) {
 
 	f.receiveText(dana, "Stop")
 
-	require.NotEqual(t, http.StatusOK, f.client.Post(t, "/messages", f.buildText("Refused", dana)).Status)
+	f.client.Post(t, "/messages", f.buildText("Refused", dana)).RequireError(t, http.StatusConflict, "sms_opted_out")
 }
 
 func TestStart_AllowsTextsAgain(t *testing.T) {

@@ -20,7 +20,7 @@ var reasonByReceiptState = map[smpp.State]failureReason{
 
 // SubmitSMS sends the due SMS of the outbox, if this node is bound.
 func (s *Service) SubmitSMS(ctx context.Context) error {
-	return s.submitDue(ctx, s.IsBound, selectProtocol(protocolSMPP), s.submitSegments)
+	return s.submitDueRows(ctx, s.IsBound, selectProtocol(protocolSMPP), s.submitSegments)
 }
 
 // submitSegments continues after the segments that an earlier attempt has sent.
@@ -30,7 +30,7 @@ func (s *Service) submitSegments(ctx context.Context, row *submission) error {
 		return err
 	}
 	if isOptedOut && !row.isAcceptedBySMSC() {
-		return s.finish(ctx, row, newFailure(reasonOptedOut))
+		return s.finishSubmission(ctx, row, newFailure(reasonOptedOut))
 	}
 	segments, err := smpp.SplitText(row.Body, byte(row.ID))
 	if err != nil {
@@ -39,7 +39,7 @@ func (s *Service) submitSegments(ctx context.Context, row *submission) error {
 	for _, segment := range segments[len(row.CarrierMessageIDs):] {
 		request, err := smpp.NewSubmission(row.CompanyNumber, row.Recipients[0], segment)
 		if err != nil {
-			return s.finish(ctx, row, newFailure(reasonInvalidNumber))
+			return s.finishSubmission(ctx, row, newFailure(reasonInvalidNumber))
 		}
 		if err := errors.Join(s.segmentLimiter.Wait(ctx), s.markSubmitting(ctx, row)); err != nil {
 			return err
@@ -53,7 +53,7 @@ func (s *Service) submitSegments(ctx context.Context, row *submission) error {
 			return err
 		}
 	}
-	return s.finish(ctx, row, outcomeSent)
+	return s.finishSubmission(ctx, row, outcomeSent)
 }
 
 func (s *Service) submitSegment(request *pdu.SubmitSM) (carrierMessageID string, err error) {
@@ -67,26 +67,26 @@ func (s *Service) submitSegment(request *pdu.SubmitSM) (carrierMessageID string,
 
 func (s *Service) handleSubmitError(ctx context.Context, row *submission, err error) error {
 	if errors.Is(err, smpp.ErrNotSent) {
-		return s.postpone(ctx, row, 0)
+		return s.postponeSubmission(ctx, row, 0)
 	}
 	s.Logger.Warn("submit_sm failed", "messageId", row.MessageID, "error", err)
 	refusal, isRefusal := errors.AsType[smpp.StatusError](err)
 	if !isRefusal {
-		return s.finish(ctx, row, outcomeUnconfirmed)
+		return s.finishSubmission(ctx, row, outcomeUnconfirmed)
 	}
 	switch refusal.Status {
 	case data.ESME_RTHROTTLED:
 		// The carrier's limit covers the whole link, so the next segment waits one more interval.
 		s.segmentLimiter.ReserveN(time.Now(), 1)
-		return s.postpone(ctx, row, retryBackoff.GetDelay(row.AttemptCount))
+		return s.postponeSubmission(ctx, row, retryBackoff.GetDelay(row.AttemptCount))
 	case data.ESME_RMSGQFUL, data.ESME_RINVBNDSTS, data.ESME_RX_T_APPN:
-		return s.postpone(ctx, row, retryBackoff.GetDelay(row.AttemptCount))
+		return s.postponeSubmission(ctx, row, retryBackoff.GetDelay(row.AttemptCount))
 	case data.ESME_RINVDSTADR:
-		return s.finish(ctx, row, newFailure(reasonInvalidNumber))
+		return s.finishSubmission(ctx, row, newFailure(reasonInvalidNumber))
 	case data.ESME_RSYSERR:
-		return s.finish(ctx, row, newFailure(reasonUnknown))
+		return s.finishSubmission(ctx, row, newFailure(reasonUnknown))
 	default:
-		return s.finish(ctx, row, newFailure(reasonRejected))
+		return s.finishSubmission(ctx, row, newFailure(reasonRejected))
 	}
 }
 

@@ -17,6 +17,8 @@ const (
 	maxSegmentCount     = 255
 )
 
+var errUnsupportedCoding = errors.New("data_coding is not a supported text encoding")
+
 // alphabet describes one encoding. GSM-7 travels unpacked in SMPP, as one byte per septet.
 type alphabet struct {
 	encoding           data.Encoding
@@ -91,5 +93,3 @@ func DecodeText(dataCoding byte, contents ...[]byte) (string, error) {
 	}
 	return strings.ReplaceAll(strings.ToValidUTF8(text, "\uFFFD"), "\x00", ""), nil
 }
-
-var errUnsupportedCoding = errors.New("data_coding is not a supported text encoding")
