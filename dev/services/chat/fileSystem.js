@@ -15,9 +15,9 @@ export const createFileSystem = () => {
     await (await openOutbox()).delete(key);
   };
 
-  const deleteCachedFiles = async () => {
-    downloadUris.forEach(uri => URL.revokeObjectURL(uri));
-    downloadUris.clear();
+  const deleteCachedFile = async cacheKey => {
+    URL.revokeObjectURL(downloadUris.get(cacheKey));
+    downloadUris.delete(cacheKey);
   };
 
   return {
@@ -54,7 +54,10 @@ export const createFileSystem = () => {
 
     deleteFile: async uri => URL.revokeObjectURL(uri),
 
-    deleteCachedFiles,
+    deleteCachedFile,
+
+    deleteCachedFiles: () =>
+      Promise.all([...downloadUris.keys()].map(deleteCachedFile)),
 
     // Both preview phones share the cache, so each deletes only its own keys.
     deleteOutboxFiles: () => Promise.all([...outboxKeys].map(deleteOutboxFile)),

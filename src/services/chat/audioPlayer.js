@@ -4,28 +4,39 @@ const PROGRESS_INTERVAL_SEC = 0.1;
 
 export const createAudioPlayer = () => {
   const sound = createSound();
+  let lastCommand = Promise.resolve();
+
+  // The library starts a sound on another thread. A pause that overtakes the start fails,
+  // and on iOS a stop that overtakes it leaves the sound playing.
+  const enqueueCommand = command => {
+    const result = lastCommand.then(command);
+    lastCommand = Promise.allSettled([result]);
+    return result;
+  };
 
   return {
     /** `uri` must be local, because iOS playback sends no HTTP headers. */
-    play: async (uri, {onProgress, onEnd}) => {
-      sound.setSubscriptionDuration(PROGRESS_INTERVAL_SEC);
-      sound.addPlayBackListener(({currentPosition, duration}) =>
-        onProgress({positionMs: currentPosition, durationMs: duration}),
-      );
-      sound.addPlaybackEndListener(() => onEnd());
-      await sound.startPlayer(uri);
-    },
+    play: (uri, {onProgress, onEnd}) =>
+      enqueueCommand(() => {
+        sound.setSubscriptionDuration(PROGRESS_INTERVAL_SEC);
+        sound.addPlayBackListener(({currentPosition, duration}) =>
+          onProgress({positionMs: currentPosition, durationMs: duration}),
+        );
+        sound.addPlaybackEndListener(() => onEnd());
+        return sound.startPlayer(uri);
+      }),
 
-    pause: () => sound.pausePlayer(),
+    pause: () => enqueueCommand(() => sound.pausePlayer()),
 
-    resume: () => sound.resumePlayer(),
+    resume: () => enqueueCommand(() => sound.resumePlayer()),
 
-    seek: positionMs => sound.seekToPlayer(positionMs),
+    seek: positionMs => enqueueCommand(() => sound.seekToPlayer(positionMs)),
 
-    stop: () => {
-      sound.removePlayBackListener();
-      sound.removePlaybackEndListener();
-      return sound.stopPlayer();
-    },
+    stop: () =>
+      enqueueCommand(() => {
+        sound.removePlayBackListener();
+        sound.removePlaybackEndListener();
+        return sound.stopPlayer();
+      }),
   };
 };

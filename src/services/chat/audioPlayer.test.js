@@ -4,7 +4,10 @@ const mockSound = {
   setSubscriptionDuration: jest.fn(),
   addPlayBackListener: jest.fn(),
   addPlaybackEndListener: jest.fn(),
+  removePlayBackListener: jest.fn(),
+  removePlaybackEndListener: jest.fn(),
   startPlayer: jest.fn(),
+  stopPlayer: jest.fn(),
 };
 
 jest.mock('react-native-nitro-sound', () => ({createSound: () => mockSound}));
@@ -32,4 +35,30 @@ test('reports the end of the sound', async () => {
   mockSound.addPlaybackEndListener.mock.lastCall[0]({});
 
   expect(onEnd).toHaveBeenCalled();
+});
+
+test('stops a sound only after its start has finished', async () => {
+  const events = [];
+  mockSound.startPlayer.mockImplementationOnce(async () => {
+    await new Promise(setImmediate);
+    events.push('started');
+  });
+  mockSound.stopPlayer.mockImplementationOnce(() => events.push('stopped'));
+  const player = createAudioPlayer();
+
+  await Promise.all([player.play('file:///voice.m4a', {}), player.stop()]);
+
+  expect(events).toEqual(['started', 'stopped']);
+});
+
+test('plays the next sound after one fails to start', async () => {
+  mockSound.startPlayer.mockRejectedValueOnce(new Error('Playback error'));
+  const player = createAudioPlayer();
+
+  await Promise.allSettled([
+    player.play('file:///corrupt.m4a', {}),
+    player.play('file:///voice.m4a', {}),
+  ]);
+
+  expect(mockSound.startPlayer).toHaveBeenLastCalledWith('file:///voice.m4a');
 });

@@ -45,3 +45,22 @@ test('returns the file that it recorded to', async () => {
     sizeBytes: 1234,
   });
 });
+
+describe('when the native recorder fails to stop', () => {
+  const recordAndStop = async durationMs => {
+    const recorder = createAudioRecorder();
+    await recorder.start({onProgress: jest.fn()});
+    const [reportProgress] = mockSound.addRecordBackListener.mock.lastCall;
+    reportProgress({currentPosition: durationMs});
+    mockSound.stopRecorder.mockRejectedValueOnce(new Error('stop failed'));
+    return recorder.stop();
+  };
+
+  test('returns the file of a tap, for the caller to discard', async () => {
+    await expect(recordAndStop(100)).resolves.toHaveProperty('uri');
+  });
+
+  test('rejects for a real recording', async () => {
+    await expect(recordAndStop(5000)).rejects.toThrow('stop failed');
+  });
+});

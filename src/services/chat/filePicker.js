@@ -4,17 +4,18 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
+import {moveIntoCache} from '../fileCache';
 
 /** A cloud provider's URI is valid only briefly, so the file is copied. */
-const copyToCache = async (uri, fileName) => {
+const copyToCache = async uri => {
   const [copy] = await keepLocalCopy({
-    files: [{uri, fileName}],
+    files: [{uri, fileName: 'document'}],
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') {
     throw new Error(`Copying the picked file failed: ${copy.copyError}`);
   }
-  return copy.localUri;
+  return moveIntoCache(copy.localUri);
 };
 
 const pickDocument = async () => {
@@ -39,14 +40,13 @@ export const createFilePicker = () => ({
     if (!document) {
       return null;
     }
-    const name = document.name ?? 'file';
     const sizeBytes = document.size ?? 0;
     return {
       uri:
         sizeBytes > maxSizeBytes
           ? document.uri
-          : await copyToCache(document.uri, name),
-      name,
+          : await copyToCache(document.uri),
+      name: document.name ?? 'file',
       mimeType: document.type ?? 'application/octet-stream',
       sizeBytes,
     };

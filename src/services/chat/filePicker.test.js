@@ -16,10 +16,13 @@ jest.mock('@react-native-documents/picker', () => ({
     },
   ]),
 }));
+jest.mock('../fileCache', () => ({
+  moveIntoCache: async uri => uri.replace('/cache/', '/cache/files/'),
+}));
 
-test('returns a local copy of a cloud file', async () => {
+test('returns a copy of a cloud file in the file cache', async () => {
   expect(await createFilePicker().pickFile()).toEqual({
-    uri: 'file:///cache/plan.pdf',
+    uri: 'file:///cache/files/plan.pdf',
     name: 'plan.pdf',
     mimeType: 'application/pdf',
     sizeBytes: 2000,

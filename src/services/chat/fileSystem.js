@@ -1,5 +1,4 @@
 import {
-  CachesDirectoryPath,
   DocumentDirectoryPath,
   copyFile,
   downloadFile,
@@ -8,10 +7,10 @@ import {
   moveFile,
   readFile,
   stopDownload,
-  unlink,
 } from '@dr.pogodin/react-native-fs';
 import {toByteArray} from 'base64-js';
-import {toFilePath, toFileUri, toSafeFileName} from './filePaths';
+import {CACHE_DIRECTORY, deletePath} from '../fileCache';
+import {toFilePath, toFileUri, toSafeFileName} from '../filePaths';
 
 /**
  * @typedef {object} LocalFile
@@ -22,21 +21,10 @@ import {toFilePath, toFileUri, toSafeFileName} from './filePaths';
  */
 
 const OUTBOX_DIRECTORY = `${DocumentDirectoryPath}/outbox`;
-export const CACHE_DIRECTORY = `${CachesDirectoryPath}/files`;
 const PROGRESS_INTERVAL_MS = 200;
 const HTTP_OK = 200;
 
-const deletePath = async path => {
-  if (await exists(path)) {
-    await unlink(path);
-  }
-};
-
-const createCachePath = async (cacheKey, name) => {
-  const directory = `${CACHE_DIRECTORY}/${cacheKey}`;
-  await mkdir(directory);
-  return `${directory}/${toSafeFileName(name)}`;
-};
+const getDownloadDirectory = cacheKey => `${CACHE_DIRECTORY}/${cacheKey}`;
 
 const runDownload = ({url, token, path, signal, onProgress}) =>
   new Promise((resolve, reject) => {
@@ -70,9 +58,11 @@ export const createFileSystem = () => ({
 
   /** Resolves to a local URI. An interrupted download is never cached. */
   downloadFile: async ({cacheKey, name, ...request}) => {
-    const path = await createCachePath(cacheKey, name);
+    const directory = getDownloadDirectory(cacheKey);
+    const path = `${directory}/${toSafeFileName(name)}`;
     if (!(await exists(path))) {
-      const partialPath = `${CACHE_DIRECTORY}/${cacheKey}.partial`;
+      const partialPath = `${directory}.partial`;
+      await mkdir(directory);
       await downloadToPath({...request, path: partialPath});
       await moveFile(partialPath, path);
     }
@@ -98,6 +88,8 @@ export const createFileSystem = () => ({
   deleteOutboxFile: key => deletePath(`${OUTBOX_DIRECTORY}/${key}`),
 
   deleteFile: uri => deletePath(toFilePath(uri)),
+
+  deleteCachedFile: cacheKey => deletePath(getDownloadDirectory(cacheKey)),
 
   deleteCachedFiles: () => deletePath(CACHE_DIRECTORY),
 

@@ -4,6 +4,7 @@ import {
   exists,
   moveFile,
   stopDownload,
+  unlink,
 } from '@dr.pogodin/react-native-fs';
 import {createFileSystem} from './fileSystem';
 
@@ -16,6 +17,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   mkdir: jest.fn(),
   moveFile: jest.fn(),
   stopDownload: jest.fn(),
+  unlink: jest.fn(),
 }));
 
 const download = options =>
@@ -52,6 +54,12 @@ test('keeps a name with path separators inside the cache', async () => {
   );
 });
 
+test('shortens a long name and keeps its extension', async () => {
+  expect(
+    await download({name: `${'a'.repeat(60)}${'b'.repeat(240)}.pdf`}),
+  ).toBe(`file:///cache/files/key/${'a'.repeat(60)}.pdf`);
+});
+
 test('rejects a download that iOS interrupts as resumable', async () => {
   downloadFile.mockImplementation(({resumable}) => {
     resumable();
@@ -84,6 +92,14 @@ test('stops the native job when the signal aborts', async () => {
   controller.abort();
 
   expect(stopDownload).toHaveBeenCalledWith(7);
+});
+
+test('deletes the download of one cache key', async () => {
+  exists.mockResolvedValue(true);
+
+  await createFileSystem().deleteCachedFile('key');
+
+  expect(unlink.mock.calls).toEqual([['/cache/files/key']]);
 });
 
 test('copies a percent-encoded URI to the outbox by its path', async () => {
