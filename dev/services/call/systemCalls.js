@@ -9,10 +9,16 @@ export const createSystemCalls = ({ringtonePlayer}) => {
     reportedCalls: [],
     recents: [],
   };
+  let audibleCallId = null;
+
+  const startRinging = callId => {
+    audibleCallId = callId;
+    ringtonePlayer.play(log.settings.ringtoneId);
+  };
 
   const stopRinging = callId => {
-    if (log.ringingCallIds.includes(callId)) {
-      log.ringingCallIds = log.ringingCallIds.filter(id => id !== callId);
+    log.ringingCallIds = log.ringingCallIds.filter(id => id !== callId);
+    if (callId === audibleCallId) {
       ringtonePlayer.stop();
     }
   };
@@ -32,9 +38,10 @@ export const createSystemCalls = ({ringtonePlayer}) => {
       log.reportedCalls.push({...call, direction: 'in'});
       log.ringingCallIds.push(call.callId);
       if (!call.isCallWaiting) {
-        ringtonePlayer.play(log.settings.ringtoneId);
+        startRinging(call.callId);
       }
     },
+    reportCallWaitingEnded: ({callId}) => startRinging(callId),
     reportOutgoing: call => {
       log.reportedCalls.push({...call, direction: 'out'});
     },

@@ -53,34 +53,46 @@ const displayNotification = async ({callId, name, detail}) => {
  * system shows and plays nothing.
  */
 export const createIncomingCallAlert = ringtonePlayer => {
-  const displayPromisesByCallId = new Map();
+  const alertsByCallId = new Map();
   let audibleCallId = null;
+
+  const playRingtone = ({callId, ringtoneId}) => {
+    audibleCallId = callId;
+    ringtonePlayer.play(ringtoneId, {shouldVibrate: true});
+  };
 
   return {
     show: call => {
       if (call.isCallWaiting) {
         Vibration.vibrate(CALL_WAITING_VIBRATION_PATTERN_MS);
       } else {
-        audibleCallId = call.callId;
-        ringtonePlayer.play(call.ringtoneId, {shouldVibrate: true});
+        playRingtone(call);
       }
       const displayPromise = displayNotification(call);
-      displayPromisesByCallId.set(call.callId, displayPromise);
+      alertsByCallId.set(call.callId, {call, displayPromise});
       return displayPromise;
     },
 
     hide: async callId => {
-      const displayPromise = displayPromisesByCallId.get(callId);
-      if (!displayPromise) {
+      const alert = alertsByCallId.get(callId);
+      if (!alert) {
         return;
       }
-      displayPromisesByCallId.delete(callId);
+      alertsByCallId.delete(callId);
       if (callId === audibleCallId) {
         ringtonePlayer.stop();
       }
       // A cancellation that overtook the display would leave the alert on screen.
-      await Promise.allSettled([displayPromise]);
+      await Promise.allSettled([alert.displayPromise]);
       await notifee.cancelNotification(`${NOTIFICATION_KIND}:${callId}`);
+    },
+
+    /** Starts the ringtone of a call that was shown as waiting, if it is still shown. */
+    ringWaitingCall: callId => {
+      const alert = alertsByCallId.get(callId);
+      if (alert) {
+        playRingtone(alert.call);
+      }
     },
 
     subscribe: ({onAnswer, onEnd}) =>

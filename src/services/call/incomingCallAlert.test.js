@@ -81,6 +81,37 @@ test('keeps ringing for the first caller when a second one hangs up', async () =
   expect(ringtonePlayer.stop).not.toHaveBeenCalled();
 });
 
+test('rings for a waiting caller after the first one hangs up', async () => {
+  const {alert, ringtonePlayer} = createAlert();
+  await alert.show(CALL);
+  await alert.show({...CALL, callId: 'call-2', isCallWaiting: true});
+  await alert.hide(CALL.callId);
+
+  alert.ringWaitingCall('call-2');
+
+  expect(ringtonePlayer.play).toHaveBeenCalledTimes(2);
+});
+
+test('stops the ringtone of a formerly waiting call with that call', async () => {
+  const {alert, ringtonePlayer} = createAlert();
+  await alert.show({...CALL, isCallWaiting: true});
+  alert.ringWaitingCall(CALL.callId);
+
+  await alert.hide(CALL.callId);
+
+  expect(ringtonePlayer.stop).toHaveBeenCalledTimes(1);
+});
+
+test('does not ring for a waiting call that has ended', async () => {
+  const {alert, ringtonePlayer} = createAlert();
+  await alert.show({...CALL, isCallWaiting: true});
+  await alert.hide(CALL.callId);
+
+  alert.ringWaitingCall(CALL.callId);
+
+  expect(ringtonePlayer.play).not.toHaveBeenCalled();
+});
+
 test('cancels an alert only after it was displayed', async () => {
   const {alert} = createAlert();
 

@@ -6,6 +6,7 @@ import RNCallKeep, {
 } from 'react-native-callkeep';
 import {RTCAudioSession} from 'react-native-webrtc';
 import {getRingtoneResourceName} from '../../utils/call/ringtones';
+import {createDialRequests} from './dialRequests';
 
 const END_REASON_CODES = {
   failed: CONSTANTS.END_CALL_REASONS.FAILED,
@@ -43,7 +44,8 @@ const createSettings = ({ringtoneId, showInRecents}) => ({
       channelId: 'ongoing-calls',
       channelName: 'Ongoing calls',
       notificationTitle: 'Ringwell call in progress',
-      notificationIcon: 'ic_launcher',
+      // callkeep looks for the icon only among the mipmap resources.
+      notificationIcon: 'ic_notification',
     },
   },
 });
@@ -63,6 +65,7 @@ const addListeners = listenersByEvent => {
  */
 export const createSystemCalls = ({incomingCallAlert, ringtonePlayer}) => {
   const isAndroid = Platform.OS === 'android';
+  const dialRequests = createDialRequests();
   // The system creates a call asynchronously, and drops reports about it until then.
   // This holds the last state report of each such call, to repeat on its creation.
   const earlyReportsByCallId = new Map();
@@ -105,6 +108,10 @@ export const createSystemCalls = ({incomingCallAlert, ringtonePlayer}) => {
         });
       }
     },
+
+    /** CallKit changes from the waiting tone to the ringtone by itself. */
+    reportCallWaitingEnded: ({callId}) =>
+      incomingCallAlert.ringWaitingCall(callId),
 
     reportOutgoing: ({callId, handle, name, hasVideo}) => {
       earlyReportsByCallId.set(callId, null);
@@ -153,6 +160,9 @@ export const createSystemCalls = ({incomingCallAlert, ringtonePlayer}) => {
 
     subscribe: handlers => {
       const removeAlertListener = incomingCallAlert.subscribe(handlers);
+      const removeDialListener = isAndroid
+        ? null
+        : dialRequests.subscribe(handlers.onDial);
       const removeListeners = addListeners({
         didReceiveStartCallAction: handleCallCreated,
         answerCall: ({callUUID}) => handlers.onAnswer(callUUID),
@@ -179,6 +189,7 @@ export const createSystemCalls = ({incomingCallAlert, ringtonePlayer}) => {
       });
       return () => {
         removeAlertListener();
+        removeDialListener?.();
         removeListeners();
       };
     },

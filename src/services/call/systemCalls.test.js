@@ -16,6 +16,8 @@ const NATIVE_METHODS = [
   'setCurrentCallActive',
   'setMutedCall',
   'reportEndCallWithUUID',
+  'getInitialEvents',
+  'clearInitialEvents',
 ];
 
 const CALL = {
@@ -36,8 +38,10 @@ const loadAdapter = platform => {
   const incomingCallAlert = {
     show: jest.fn(),
     hide: jest.fn(),
+    ringWaitingCall: jest.fn(),
     subscribe: () => jest.fn(),
   };
+  nativeModule.getInitialEvents.mockResolvedValue([]);
   Platform.OS = platform;
   NativeModules.RNCallKeep = nativeModule;
   return {
@@ -95,6 +99,14 @@ test('hides the alert of a call that ends', async () => {
   await systemCalls.reportEnded('call-1', 'missed');
 
   expect(incomingCallAlert.hide).toHaveBeenCalledWith('call-1');
+});
+
+test('rings the alert of a call that no longer waits behind another', () => {
+  const {systemCalls, incomingCallAlert} = loadAdapter('android');
+
+  systemCalls.reportCallWaitingEnded({callId: 'call-2'});
+
+  expect(incomingCallAlert.ringWaitingCall).toHaveBeenCalledWith('call-2');
 });
 
 test('repeats a connection that was reported before the system created the call', () => {
@@ -157,4 +169,18 @@ test('hands CallKit’s audio session to WebRTC', () => {
   unsubscribe();
 
   expect(audioSession.audioSessionDidActivate).toHaveBeenCalledTimes(1);
+});
+
+test('relays a press in the iOS recents', () => {
+  const {systemCalls, emitEvent} = loadAdapter('ios');
+  const onDial = jest.fn();
+  const unsubscribe = systemCalls.subscribe({onDial});
+
+  emitEvent('RNCallKeepDidReceiveStartCallAction', {
+    handle: '202',
+    video: true,
+  });
+  unsubscribe();
+
+  expect(onDial.mock.calls).toEqual([[{handle: '202', hasVideo: true}]]);
 });

@@ -30,7 +30,6 @@ const pressNotification = notification =>
   });
 
 beforeEach(() => {
-  jest.clearAllMocks();
   jest.replaceProperty(Platform, 'OS', 'android');
 });
 

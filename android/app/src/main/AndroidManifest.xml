@@ -21,7 +21,10 @@
   <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
   <uses-permission android:name="android.permission.FOREGROUND_SERVICE_REMOTE_MESSAGING" />
 
-  <!-- Libraries declare these; Ringwell uses the system pickers and schedules no alarm. -->
+  <!-- Libraries declare these; Ringwell uses the system pickers, places no cellular call and schedules no alarm. -->
+  <uses-permission android:name="android.permission.CALL_PHONE" tools:node="remove" />
+  <uses-permission android:name="android.permission.READ_PHONE_NUMBERS" tools:node="remove" />
+  <uses-permission android:name="android.permission.READ_PHONE_STATE" tools:node="remove" />
   <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
   <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
   <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
@@ -78,5 +81,17 @@
       android:exported="false"
       android:foregroundServiceType="remoteMessaging"
       tools:replace="android:foregroundServiceType" />
+
+    <!-- Makes Google Play services install the system photo picker on versions that lack it. -->
+    <service
+      android:name="com.google.android.gms.metadata.ModuleDependencies"
+      android:enabled="false"
+      android:exported="false"
+      tools:ignore="MissingClass">
+      <intent-filter>
+        <action android:name="com.google.android.gms.metadata.MODULE_DEPENDENCIES" />
+      </intent-filter>
+      <meta-data android:name="photopicker_activity:0:required" android:value="" />
+    </service>
   </application>
 </manifest>

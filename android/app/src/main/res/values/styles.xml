@@ -1,6 +1,7 @@
 <resources>
   <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
     <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+    <item name="colorAccent">@color/brand</item>
   </style>
   <style name="BootTheme" parent="Theme.BootSplash">
     <item name="bootSplashBackground">@color/bootsplash_background</item>
