@@ -1,3 +1,4 @@
+// These two install globals that the other imports read while they load.
 import 'expo';
 import 'react-native-get-random-values';
 import {registerRootComponent} from 'expo';

@@ -22,6 +22,17 @@ const ROUTE_TYPES = {
 
 const getRouteType = nativeType => ROUTE_TYPES[nativeType] ?? 'headset';
 
+// On Android, turnScreenOff and turnScreenOn acquire and release the proximity wake lock.
+const startProximitySensor = () =>
+  Platform.OS === 'android'
+    ? InCallManager.turnScreenOff()
+    : InCallManager.startProximitySensor();
+
+const stopProximitySensor = () =>
+  Platform.OS === 'android'
+    ? InCallManager.turnScreenOn()
+    : InCallManager.stopProximitySensor();
+
 /** The system call stack owns the audio route, so routes go through callkeep. */
 export const createAudioRouting = () => {
   let isProximityEnabled = false;
@@ -52,15 +63,10 @@ export const createAudioRouting = () => {
         return;
       }
       isProximityEnabled = isEnabled;
-      if (Platform.OS === 'android') {
-        // These two acquire and release the proximity wake lock.
-        isEnabled
-          ? InCallManager.turnScreenOff()
-          : InCallManager.turnScreenOn();
-      } else if (isEnabled) {
-        InCallManager.startProximitySensor();
+      if (isEnabled) {
+        startProximitySensor();
       } else {
-        InCallManager.stopProximitySensor();
+        stopProximitySensor();
       }
     },
 
