@@ -28,6 +28,15 @@ func TestCreateChannel_RefusesNameThatDiffersOnlyInCase(t *testing.T) {
 	response.RequireError(t, http.StatusConflict, "channel_name_taken")
 }
 
+func TestCreateChannel_RefusesNameThatDiffersOnlyInInvisibleCharacters(t *testing.T) {
+	team := startTeam(t)
+	team.ben.createChannel("sales")
+
+	response := team.mei.post("/channels", apitypes.CreateChannelRequest{Title: "\u202asales\u200b"})
+
+	response.RequireError(t, http.StatusConflict, "channel_name_taken")
+}
+
 func TestCreateChannel_RefusesNameThatIsTooShortWhenTrimmed(t *testing.T) {
 	response := startTeam(t).ben.post("/channels", apitypes.CreateChannelRequest{Title: " ab "})
 

@@ -51,6 +51,9 @@ func (s *Service) sendInTransaction(ctx context.Context, actor auth.Actor, reque
 		row, err := t.getSentMessage(actor, request)
 		if errors.Is(err, gorm.ErrRecordNotFound) {
 			row, err = t.storeMessage(ctx, actor, membership, request)
+		} else if err == nil && membership.hasLeft() && row.SequenceNumber > membership.VisibleAfterSequenceNumber {
+			// A former member gets their snapshot, without later reactions.
+			row, err = getVisibleMessage(t.db, actor.UserID, row.ID)
 		}
 		if err != nil {
 			return err

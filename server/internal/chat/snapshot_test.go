@@ -78,6 +78,17 @@ func TestReactionAfterLeaving_IsHiddenFromFormerMember(t *testing.T) {
 	require.Empty(t, team.ben.getMessage(sent.ID).Reactions)
 }
 
+func TestReactionAfterLeaving_IsHiddenFromRetriedSend(t *testing.T) {
+	team := startTeam(t)
+	request := buildText(team.ben.createGroup(team.mei), "Goodbye")
+	sent := team.ben.send(request)
+	team.ben.leave(sent.ConversationID)
+
+	team.mei.setReaction(sent.ID, "🎉", true).RequireStatus(t, http.StatusOK)
+
+	require.Empty(t, team.ben.send(request).Reactions)
+}
+
 func TestDeletionAfterLeaving_ErasesFormerMembersVersion(t *testing.T) {
 	team := startTeam(t)
 	sent := sendBeforeBenLeaves(team, "The password is swordfish")

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"strings"
+	"unicode"
 	"unicode/utf8"
 
 	"github.com/google/uuid"
@@ -48,9 +49,10 @@ func (s *Service) UpdateConversation(
 	})
 }
 
-// setTitle stores title with its white space collapsed. A channel's title also loses a leading "#",
-// and its case-folded form becomes the unique key.
+// setTitle stores title without invisible characters and with its white space collapsed. A channel's title
+// also loses a leading "#", and its case-folded form becomes the unique key.
 func (c *Conversation) setTitle(title string) error {
+	title = strings.Map(dropInvisibleCharacter, title)
 	minLength := 0
 	if c.Type == typeChannel {
 		minLength = minChannelTitleLength
@@ -65,4 +67,14 @@ func (c *Conversation) setTitle(title string) error {
 		c.UniqueKey = new(cases.Fold().String(title))
 	}
 	return nil
+}
+
+// dropInvisibleCharacter is a mapping for strings.Map. It keeps the joiners, which emoji and some scripts need.
+func dropInvisibleCharacter(character rune) rune {
+	const zeroWidthSpaces = "\u200b\u2060\ufeff"
+	isControl := unicode.In(character, unicode.Cc, unicode.Bidi_Control) && !unicode.IsSpace(character)
+	if isControl || strings.ContainsRune(zeroWidthSpaces, character) {
+		return -1
+	}
+	return character
 }
