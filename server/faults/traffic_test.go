@@ -79,14 +79,14 @@ func (l *traffic) requireConvergence() {
 	l.waitForAcknowledged(l.totalCount)
 	reader := &phone{token: l.phones[0].token, conversationID: l.phones[0].conversationID}
 	require.NoError(l.t, reader.catchUp(l.t.Context(), l.deployment.nodes[len(l.deployment.nodes)-1].Address))
-	stored := summarize(reader.feed)
+	stored := summarizeMessages(reader.feed)
 	texts := slices.DeleteFunc(slices.Clone(reader.feed), func(message apitypes.Message) bool { return message.Kind != apitypes.MessageKindText })
-	require.Len(l.t, summarize(texts), l.totalCount)
+	require.Len(l.t, summarizeMessages(texts), l.totalCount)
 
 	for index, device := range l.phones {
 		testutil.WaitUntil(l.t, fmt.Sprintf("phone %d has caught up", index), func() bool { return len(device.getState().feed) >= len(stored) })
 		state := device.getState()
-		require.True(l.t, slices.Equal(stored, summarize(state.feed)), "feed of phone %d differs from the server's", index)
+		require.True(l.t, slices.Equal(stored, summarizeMessages(state.feed)), "feed of phone %d differs from the server's", index)
 		previousSequenceNumber := int64(0)
 		for _, message := range state.acknowledged {
 			require.Greater(l.t, message.SequenceNumber, previousSequenceNumber)
@@ -96,7 +96,7 @@ func (l *traffic) requireConvergence() {
 	}
 }
 
-func summarize(messages []apitypes.Message) (summaries []string) {
+func summarizeMessages(messages []apitypes.Message) (summaries []string) {
 	for _, message := range messages {
 		summaries = append(summaries, fmt.Sprintf("%s %.6s", message.ID, message.Body))
 	}

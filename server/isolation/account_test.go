@@ -62,9 +62,9 @@ type account struct {
 func createAccount(t *testing.T, server *testutil.Server, tenant *accounttest.Fixture, secret string) *account {
 	user, partner := tenant.AddUser(t, "User"), calltest.Connect(t, server, tenant.AddUser(t, "Partner"), 0)
 	a := &account{Device: calltest.Connect(t, server, user, 0), t: t, secret: secret, ids: map[resourceKind][]string{}}
-	a.add(kindUser, partner.User.ID, user.ID)
-	a.add(kindSession, user.Session.ID)
-	a.add(kindExtension, user.Extension.ID)
+	a.addIDs(kindUser, partner.User.ID, user.ID)
+	a.addIDs(kindSession, user.Session.ID)
+	a.addIDs(kindExtension, user.Extension.ID)
 	a.ids[kindCompanyNumber] = []string{tenant.AddCompanyNumber(t, user).E164}
 	a.createChats(server, partner)
 	a.createContacts()
@@ -75,25 +75,25 @@ func createAccount(t *testing.T, server *testutil.Server, tenant *accounttest.Fi
 	return a
 }
 
-func (a *account) add(kind resourceKind, ids ...uuid.UUID) {
+func (a *account) addIDs(kind resourceKind, ids ...uuid.UUID) {
 	a.ids[kind] = append(a.ids[kind], uuid.UUIDs(ids).Strings()...)
 }
 
-// create posts body to path, and records and returns the id of the response.
-func (a *account) create(kind resourceKind, path string, body any) uuid.UUID {
+// createResource posts body to path, and records and returns the id of the response.
+func (a *account) createResource(kind resourceKind, path string, body any) uuid.UUID {
 	response := a.Post(a.t, path, body)
 	require.Less(a.t, response.Status, http.StatusMultipleChoices, "POST %s: %s", path, response.Body)
 	id := testutil.Decode[struct{ ID uuid.UUID }](a.t, response, response.Status).ID
-	a.add(kind, id)
+	a.addIDs(kind, id)
 	return id
 }
 
 func (a *account) createChats(server *testutil.Server, partner *calltest.Device) {
-	groupID := a.create(kindConversation, "/conversations/group", object{"title": a.secret, "userIds": []uuid.UUID{partner.User.ID}})
-	threadID := a.create(kindConversation, "/conversations/sms", object{"companyNumber": a.ids[kindCompanyNumber][0], "externalNumbers": []string{customerNumber}})
-	directID := a.create(kindConversation, "/conversations/direct", object{"userId": partner.User.ID})
+	groupID := a.createResource(kindConversation, "/conversations/group", object{"title": a.secret, "userIds": []uuid.UUID{partner.User.ID}})
+	threadID := a.createResource(kindConversation, "/conversations/sms", object{"companyNumber": a.ids[kindCompanyNumber][0], "externalNumbers": []string{customerNumber}})
+	directID := a.createResource(kindConversation, "/conversations/direct", object{"userId": partner.User.ID})
 	for conversationID, kind := range map[uuid.UUID]string{groupID: "text", directID: "text", threadID: "comment"} {
-		a.create(kindMessage, "/messages", object{"conversationId": conversationID, "clientId": uuid.New(), "kind": kind, "body": a.secret})
+		a.createResource(kindMessage, "/messages", object{"conversationId": conversationID, "clientId": uuid.New(), "kind": kind, "body": a.secret})
 	}
 	// The first file stays unattached.
 	var fileID uuid.UUID
@@ -103,25 +103,25 @@ func (a *account) createChats(server *testutil.Server, partner *calltest.Device)
 		})
 		require.NoError(a.t, err)
 		fileID = file.ID
-		a.add(kindFile, fileID)
+		a.addIDs(kindFile, fileID)
 	}
-	a.create(kindMessage, "/messages", object{"conversationId": groupID, "clientId": uuid.New(), "kind": "file", "attachmentKeys": []uuid.UUID{fileID}})
+	a.createResource(kindMessage, "/messages", object{"conversationId": groupID, "clientId": uuid.New(), "kind": "file", "attachmentKeys": []uuid.UUID{fileID}})
 }
 
 func (a *account) createContacts() {
 	phones := []object{{"label": "Mobile", "e164": customerNumber}}
-	contactID := a.create(kindContact, "/contacts", object{"id": uuid.New(), "firstName": a.secret, "phones": phones})
-	a.create(kindGroup, "/contact-groups", object{"id": uuid.New(), "name": a.secret, "contactIds": []uuid.UUID{contactID}})
+	contactID := a.createResource(kindContact, "/contacts", object{"id": uuid.New(), "firstName": a.secret, "phones": phones})
+	a.createResource(kindGroup, "/contact-groups", object{"id": uuid.New(), "name": a.secret, "contactIds": []uuid.UUID{contactID}})
 	a.Post(a.t, "/blocks", object{"number": "+12025550199"})
 	blocks := testutil.Decode[struct{ Entries []struct{ ID uuid.UUID } }](a.t, a.Get(a.t, "/blocks"), http.StatusOK)
-	a.add(kindBlock, blocks.Entries[0].ID)
+	a.addIDs(kindBlock, blocks.Entries[0].ID)
 }
 
 // createCalls leaves a conference in progress, and a missed call with a voicemail and a transcript.
 func (a *account) createCalls(server *testutil.Server, partner, guest *calltest.Device) {
 	callID := a.StartCall(a.t, partner.ToTarget(), guest.ToTarget())
-	a.add(kindCall, callID)
-	a.add(kindParticipant, partner.Answer(a.t), guest.Answer(a.t))
+	a.addIDs(kindCall, callID)
+	a.addIDs(kindParticipant, partner.Answer(a.t), guest.Answer(a.t))
 	a.WaitForState(a.t, callID, apitypes.CallStateActive)
 
 	missed := pbx.Record{
@@ -134,7 +134,7 @@ func (a *account) createCalls(server *testutil.Server, partner, guest *calltest.
 	require.NoError(a.t, server.DB.Exec(`
 		INSERT INTO transcripts (id, organization_id, call_id, user_id, status, summary, started_at)
 		VALUES (gen_random_uuid(), ?, ?, ?, 'ready', ?, now())`, a.User.OrganizationID, missed.CallID, a.User.ID, a.secret).Error)
-	a.add(kindCall, missed.CallID)
+	a.addIDs(kindCall, missed.CallID)
 }
 
 // parkCall leaves a call between two other users of tenant in a park slot.
@@ -142,7 +142,7 @@ func (a *account) parkCall(server *testutil.Server, tenant *accounttest.Fixture)
 	parker, caller := calltest.Connect(a.t, server, tenant.AddUser(a.t, "Parker"), 0), calltest.Connect(a.t, server, tenant.AddUser(a.t, "Caller"), 0)
 	caller.StartCall(a.t, parker.ToTarget())
 	parker.Post(a.t, calltest.GetPath(parker.Answer(a.t), "/park"), nil)
-	a.add(kindCall, a.Synchronize(a.t).ParkSlots[0].CallID)
+	a.addIDs(kindCall, a.Synchronize(a.t).ParkSlots[0].CallID)
 }
 
 // endNewCalls ends the calls that the walk has started, which also writes their history.

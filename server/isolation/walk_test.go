@@ -37,8 +37,8 @@ func TestAnotherOrganizationsIDs_RevealAndChangeNothing(t *testing.T) {
 	tenant := accounttest.CreateOrganization(t, server.DB, 0)
 	owner := createAccount(t, server, tenant, "secretofowner")
 	owner.parkCall(server, tenant)
-	owner.create(kindConversation, "/channels", object{"title": owner.secret})
-	owner.create(kindContact, "/contacts", object{"id": uuid.New(), "scope": "shared", "firstName": owner.secret})
+	owner.createResource(kindConversation, "/channels", object{"title": owner.secret})
+	owner.createResource(kindContact, "/contacts", object{"id": uuid.New(), "scope": "shared", "firstName": owner.secret})
 	intruder := createAccount(t, server, accounttest.CreateOrganization(t, server.DB, 0), "secretofintruder")
 
 	walk{t: t, owner: owner, intruder: intruder}.requireIsolation()
@@ -54,7 +54,7 @@ func TestANonMembersToken_RevealsAndChangesNothing(t *testing.T) {
 }
 
 func (w walk) requireIsolation() {
-	before := w.owner.readEverything()
+	before := w.owner.readAllResources()
 	require.Contains(w.t, strings.Join(before, ""), w.owner.secret)
 	callsBefore := w.owner.Synchronize(w.t)
 	w.owner.Socket.Drain(w.t)
@@ -64,24 +64,24 @@ func (w walk) requireIsolation() {
 			kind, isKnown := kindByInputName[name]
 			require.True(w.t, isKnown, "add input %s of %s to kindByInputName", name, o.OperationID)
 			if !slices.Contains(w.sharedKinds, kind) {
-				w.tryInput(o, name, kind)
+				w.checkInput(o, name, kind)
 			}
 		}
 	}
 
-	assert.Equal(w.t, before, w.owner.readEverything())
+	assert.Equal(w.t, before, w.owner.readAllResources())
 	assert.Equal(w.t, callsBefore, w.owner.Synchronize(w.t))
 	assert.Empty(w.t, w.owner.Socket.Drain(w.t, "message:new", "call:incoming", "call:state", "conversation:update"))
-	for _, response := range w.intruder.readEverything() {
+	for _, response := range w.intruder.readAllResources() {
 		assert.NotContains(w.t, response, w.owner.secret)
 	}
 }
 
-// tryInput sets one input to each of the owner's ids, and the other inputs to the intruder's own.
-func (w walk) tryInput(o operation, name string, kind resourceKind) {
+// checkInput sets one input to each of the owner's ids, and the other inputs to the intruder's own.
+func (w walk) checkInput(o operation, name string, kind resourceKind) {
 	for _, id := range w.owner.ids[kind] {
 		description := fmt.Sprintf("%s with the owner's %s as %s", o.OperationID, kind, name)
-		response := w.intruder.sendWithID(o, name, id)
+		response := w.intruder.sendRequestWithID(o, name, id)
 		w.intruder.endNewCalls()
 
 		assert.NotContains(w.t, string(response.Body), w.owner.secret, description)
@@ -89,7 +89,7 @@ func (w walk) tryInput(o operation, name string, kind resourceKind) {
 		if kind == kindClientChosen || kind == kindCompanyNumber {
 			continue
 		}
-		unknown := w.intruder.sendWithID(o, name, uuid.NewString())
+		unknown := w.intruder.sendRequestWithID(o, name, uuid.NewString())
 		w.intruder.endNewCalls()
 		assert.Equal(w.t, unknown.Status, response.Status, "%s differs from an unknown id: %s", description, response.Body)
 		if o.hasPathParameter(name) {
@@ -99,7 +99,7 @@ func (w walk) tryInput(o operation, name string, kind resourceKind) {
 	}
 }
 
-func (a *account) sendWithID(o operation, targetName, id string) testutil.Response {
+func (a *account) sendRequestWithID(o operation, targetName, id string) testutil.Response {
 	return requestBuilder{targetName: targetName, getID: func(name string) string {
 		switch kind := kindByInputName[name]; {
 		case name == targetName:
@@ -112,17 +112,17 @@ func (a *account) sendWithID(o operation, targetName, id string) testutil.Respon
 	}}.send(a.t, a.Client, o)
 }
 
-// readEverything returns the response of every GET operation, for each of the account's own ids.
-func (a *account) readEverything() (responses []string) {
+// readAllResources returns the response of every GET operation, for each of the account's own ids.
+func (a *account) readAllResources() (responses []string) {
 	for _, o := range listOperations(a.t) {
 		// Presence follows the other accounts' calls.
 		if o.method != http.MethodGet || o.OperationID == "listPresence" {
 			continue
 		}
-		responses = append(responses, o.OperationID+" "+string(a.sendWithID(o, "", "").Body))
+		responses = append(responses, o.OperationID+" "+string(a.sendRequestWithID(o, "", "").Body))
 		for _, name := range o.listIDInputs() {
 			for _, id := range a.ids[kindByInputName[name]] {
-				responses = append(responses, o.OperationID+" "+string(a.sendWithID(o, name, id).Body))
+				responses = append(responses, o.OperationID+" "+string(a.sendRequestWithID(o, name, id).Body))
 			}
 		}
 	}

@@ -13,9 +13,9 @@ import (
 
 const (
 	defaultName = "file"
-	// maxNameSize is the longest file name, in bytes, that phones' file systems accept.
-	maxNameSize      = 255
-	maxExtensionSize = 16
+	// maxNameBytes is the longest file name that phones' file systems accept.
+	maxNameBytes      = 255
+	maxExtensionBytes = 16
 )
 
 // File is a row of files. Its ID is the attachment key and the id of its blob.
@@ -69,12 +69,12 @@ func sanitizeName(name string) string {
 	if strings.Trim(name, ".") == "" {
 		return defaultName
 	}
-	if len(name) <= maxNameSize {
+	if len(name) <= maxNameBytes {
 		return name
 	}
 	extension := path.Ext(name)
-	if len(extension) > maxExtensionSize {
+	if len(extension) > maxExtensionBytes {
 		extension = ""
 	}
-	return strings.ToValidUTF8(name[:maxNameSize-len(extension)], "") + extension
+	return strings.ToValidUTF8(name[:maxNameBytes-len(extension)], "") + extension
 }

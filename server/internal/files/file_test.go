@@ -46,7 +46,7 @@ func FuzzSanitizeName(f *testing.F) {
 		name := sanitizeName(input)
 
 		require.True(t, utf8.ValidString(name))
-		require.LessOrEqual(t, len(name), maxNameSize)
+		require.LessOrEqual(t, len(name), maxNameBytes)
 		require.False(t, strings.ContainsAny(name, "/\\\x00\r\n"))
 		require.NotContains(t, []string{"", ".", ".."}, name)
 	})

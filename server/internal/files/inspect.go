@@ -15,8 +15,8 @@ import (
 )
 
 const (
-	// maxHeaderSize bounds what is parsed of a file to find its dimensions and orientation.
-	maxHeaderSize = 4 << 20
+	// maxHeaderBytes bounds what is parsed of a file to find its dimensions and orientation.
+	maxHeaderBytes = 4 << 20
 	// firstTransposedOrientation is the lowest EXIF orientation that swaps width and height.
 	firstTransposedOrientation = 5
 )
@@ -39,7 +39,7 @@ func (s *Service) inspectContent(file *File) (err error) {
 
 // getImageSize returns the displayed size of content, or zeros when it is not a picture in a registered format.
 func getImageSize(content io.ReaderAt) (width, height int) {
-	config, format, err := image.DecodeConfig(io.NewSectionReader(content, 0, maxHeaderSize))
+	config, format, err := image.DecodeConfig(io.NewSectionReader(content, 0, maxHeaderBytes))
 	if err != nil {
 		return 0, 0
 	}
@@ -53,7 +53,7 @@ func getImageSize(content io.ReaderAt) (width, height int) {
 func getJPEGOrientation(content io.ReaderAt) int {
 	orientation := 1
 	_, err := imagemeta.Decode(imagemeta.Options{
-		R:               io.NewSectionReader(content, 0, maxHeaderSize),
+		R:               io.NewSectionReader(content, 0, maxHeaderBytes),
 		ImageFormat:     imagemeta.JPEG,
 		Sources:         imagemeta.EXIF,
 		ShouldHandleTag: func(tag imagemeta.TagInfo) bool { return tag.Namespace == "IFD0" && tag.Tag == "Orientation" },

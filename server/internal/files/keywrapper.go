@@ -12,9 +12,9 @@ import (
 )
 
 const (
-	stanzaType      = "ringwell-aes256gcm"
-	wrappingKeyInfo = "ringwell blob store"
-	wrappingKeySize = 32
+	stanzaType       = "ringwell-aes256gcm"
+	wrappingKeyInfo  = "ringwell blob store"
+	wrappingKeyBytes = 32
 )
 
 // keyWrapper is the age recipient and identity of one blob. It seals the blob's random file key
@@ -25,7 +25,7 @@ type keyWrapper struct {
 }
 
 func deriveWrappingCipher(secretKey []byte) (cipher.AEAD, error) {
-	key, err := hkdf.Key(sha256.New, secretKey, nil, wrappingKeyInfo, wrappingKeySize)
+	key, err := hkdf.Key(sha256.New, secretKey, nil, wrappingKeyInfo, wrappingKeyBytes)
 	if err != nil {
 		return nil, fmt.Errorf("derive wrapping key: %w", err)
 	}

@@ -67,13 +67,13 @@ func (h *Hub) OnDisconnect(hook func(context.Context, auth.Actor)) {
 func (h *Hub) Deliver(delivery events.Delivery) {
 	h.mutex.RLock()
 	defer h.mutex.RUnlock()
-	deliverTo(h.socketsByOrganization[delivery.OrganizationID], delivery)
+	deliverToSockets(h.socketsByOrganization[delivery.OrganizationID], delivery)
 	for _, userID := range delivery.UserIDs {
-		deliverTo(h.socketsByUser[userID], delivery)
+		deliverToSockets(h.socketsByUser[userID], delivery)
 	}
 }
 
-func deliverTo(sockets []*Socket, delivery events.Delivery) {
+func deliverToSockets(sockets []*Socket, delivery events.Delivery) {
 	for _, socket := range sockets {
 		sessionID := socket.Actor.SessionID
 		if sessionID != delivery.ExceptSessionID && (delivery.SessionID == uuid.Nil || sessionID == delivery.SessionID) {
