@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useConversation} from '../../hooks/chat/useConversation';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {useStore} from '../../hooks/useRuntime';
+import {useIsOffline, useStore} from '../../hooks/useRuntime';
+import {isActiveMember} from '../../stores/chat/conversationSelectors';
 import {formatCount} from '../../utils/formatCount';
 import {joinDetails} from '../../utils/joinDetails';
 import Chip from '../Chip';
@@ -15,7 +16,8 @@ const ChannelRow = ({channel: {id, title, description, memberCount}}) => {
     'conversations',
     state => state.joinConversation,
   );
-  const isJoined = conversation?.membership.state === 'active';
+  const isOffline = useIsOffline();
+  const isJoined = Boolean(conversation) && isActiveMember(conversation);
   const joinLabel = conversation ? 'Rejoin' : 'Join';
 
   const {runAction: openChannel, isPending} = useAsyncAction(async () => {
@@ -36,7 +38,7 @@ const ChannelRow = ({channel: {id, title, description, memberCount}}) => {
           label={label}
           aria-label={`${label} ${title}`}
           tone={isJoined ? 'neutral' : 'primary'}
-          disabled={isPending}
+          disabled={isPending || (isOffline && !isJoined)}
           className="px-2"
           onPress={() => openChannel()}
         />

@@ -23,11 +23,12 @@ const ConversationAvatar = ({conversation, size = 50, hasBadge = true}) => {
       <PartyAvatar userId={colleagueId} size={size} showsPresence={hasBadge} />
     );
   }
-  const {name, avatarId} = resolveParty({e164: externalNumbers[0]});
+  const {name, avatarId, isKnown} = resolveParty({e164: externalNumbers[0]});
   return (
     <Avatar
       id={avatarId}
       name={name}
+      icon={!isKnown && externalNumbers.length > 1 ? 'people' : undefined}
       size={size}
       badgeIcon={hasBadge ? 'chatbox' : undefined}
     />

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {useViewer} from '../../hooks/chat/useViewer';
 import {useIsOffline} from '../../hooks/useRuntime';
 import {useStartCall} from '../../hooks/useStartCall';
+import {canCallNumber} from '../../utils/chat/externalNumbers';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
 
@@ -10,11 +11,15 @@ const DialChips = ({numbers}) => {
   const startCall = useStartCall();
   const isOffline = useIsOffline();
   const {getName} = useViewer();
+  const callableNumbers = numbers.filter(canCallNumber);
 
+  if (callableNumbers.length === 0) {
+    return null;
+  }
   return (
     <View className="py-0.5">
       <ChipRow>
-        {numbers.map(e164 => (
+        {callableNumbers.map(e164 => (
           <Chip
             key={e164}
             icon="call"

@@ -32,7 +32,7 @@ const ThreadFooter = ({conversation}) => {
       type === 'direct' &&
       state.colleaguesById[otherUserId]?.isActive === false,
   );
-  const {rejoin, isPending} = useRejoin(id);
+  const {rejoinConversation, isPending} = useRejoin(id);
 
   if (isDeactivated) {
     return (
@@ -50,7 +50,11 @@ const ThreadFooter = ({conversation}) => {
   return (
     <ReadOnlyNotice
       message={`You left this ${CONVERSATION_NOUNS[type]}. If you rejoin, you’ll only see new messages.`}>
-      <Button label="Rejoin" isLoading={isPending} onPress={rejoin} />
+      <Button
+        label="Rejoin"
+        isLoading={isPending}
+        onPress={rejoinConversation}
+      />
     </ReadOnlyNotice>
   );
 };

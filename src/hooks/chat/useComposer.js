@@ -24,17 +24,22 @@ export const useComposer = conversation => {
   const counter = describeLength(text, rules);
   const hasImages = draft.images.length > 0 && !draft.edit;
 
-  const {runAction: submit, isPending} = useAsyncAction(async () => {
-    if (hasImages) {
-      await drafts.getState().submitImages(id);
-    }
-    await drafts
+  const submitText = () =>
+    drafts
       .getState()
       .submitDraft(
         id,
         rules.canMention ? findMentionedUserIds(text, mentionCandidates) : [],
       );
-  });
+
+  const {runAction: submitWithPendingState, isPending} = useAsyncAction(
+    async () => {
+      if (hasImages) {
+        await drafts.getState().submitImages(id);
+      }
+      await submitText();
+    },
+  );
 
   const changeText = newText => {
     drafts.getState().setText(id, newText);
@@ -67,7 +72,8 @@ export const useComposer = conversation => {
     hasImages,
     mentionCandidates,
     canSubmit: (hasImages || text.trim() !== '') && !isRefused && !isPending,
-    submit,
+    // A new text is queued synchronously, so it needs no pending state.
+    submitDraft: hasImages || draft.edit ? submitWithPendingState : submitText,
     changeText,
     setCommentMode,
     removeImage: image => drafts.getState().removeImages(id, [image]),

@@ -1,5 +1,6 @@
 import omit from 'lodash/omit';
 import {useShallow} from 'zustand/react/shallow';
+import {isActiveMember} from '../../stores/chat/conversationSelectors';
 import {useStore} from '../useRuntime';
 
 const PER_MESSAGE_FIELDS = [
@@ -14,7 +15,7 @@ export const useConversation = conversationId =>
 
 const toDetails = conversation => ({
   ...omit(conversation, PER_MESSAGE_FIELDS),
-  isActive: conversation.membership.state === 'active',
+  isActive: isActiveMember(conversation),
   canRejoin: conversation.membership.canRejoin,
 });
 

@@ -1,50 +1,44 @@
+import {useDeferredValue, useMemo} from 'react';
 import {selectDraft} from '../../stores/chat/drafts/draftTable';
-import {describeContent, describePreview} from '../../utils/chat/describeChat';
+import {buildPreview} from '../../utils/chat/conversationPreview';
 import {toPendingMessage} from '../../utils/chat/feedRows';
 import {useStore} from '../useRuntime';
 import {useViewer} from './useViewer';
+
+/** The last failed entry of the conversation, or else its last entry. */
+const selectEntry = conversationId => state => {
+  const entries = Object.values(state.entries).filter(
+    entry => entry.conversationId === conversationId,
+  );
+  return entries.findLast(({status}) => status === 'failed') ?? entries.at(-1);
+};
 
 const countAlbumImages = (thread, albumId) =>
   albumId
     ? thread?.messages.filter(message => message.albumId === albumId).length
     : 1;
 
-/**
- * The second line of a row in Chats: the draft, else the last queued message,
- * else the last stored one. `alert` is 'Draft' or 'Not sent' when one applies.
- */
+/** The result is deferred, because Chats stays mounted below a composer. */
 export const useConversationPreview = conversation => {
   const {id, lastMessage} = conversation;
   const viewer = useViewer();
   const draft = useStore('drafts', selectDraft(id));
-  const entry = useStore('outbox', state =>
-    Object.values(state.entries).findLast(other => other.conversationId === id),
-  );
+  const entry = useStore('outbox', selectEntry(id));
   const imageCount = useStore('messages', state =>
     countAlbumImages(state.threadsById[id], lastMessage?.albumId),
   );
 
-  if (draft.recording) {
-    return {alert: 'Draft', text: 'Voice message'};
-  }
-  if (draft.text.trim()) {
+  const current = useMemo(() => {
+    const source = entry
+      ? {message: toPendingMessage(entry, viewer.userId)}
+      : {message: lastMessage, imageCount};
     return {
-      alert: 'Draft',
-      text: describeContent({body: draft.text}),
-      isComment: draft.isComment,
+      conversation,
+      preview: buildPreview({conversation, draft, ...source}, viewer),
     };
-  }
-  const message = entry ? toPendingMessage(entry, viewer.userId) : lastMessage;
-  const isComment = message?.kind === 'comment';
-  return entry?.status === 'failed'
-    ? {alert: 'Not sent', text: describeContent(message), isComment}
-    : {
-        text: describePreview(
-          conversation,
-          message,
-          viewer,
-          entry ? 1 : imageCount,
-        ),
-        isComment,
-      };
+  }, [conversation, draft, entry, lastMessage, imageCount, viewer]);
+  const deferred = useDeferredValue(current);
+
+  // A recycled row must not show the preview of its previous conversation.
+  return (deferred.conversation.id === id ? deferred : current).preview;
 };

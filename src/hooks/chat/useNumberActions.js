@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {canCallNumber} from '../../utils/chat/externalNumbers';
 import {usePartyResolver} from '../usePartyResolver';
 import {useCopyText} from '../useCopyText';
 
@@ -17,12 +18,13 @@ export const useNumberActions = () => {
         icon: 'copy-outline',
         onPress: () => copyNumber(e164),
       },
-      !contact && {
-        label: 'Create contact',
-        description: formattedNumber,
-        icon: 'person-add-outline',
-        onPress: () => navigation.navigate('ContactEditor', {e164}),
-      },
+      !contact &&
+        canCallNumber(e164) && {
+          label: 'Create contact',
+          description: formattedNumber,
+          icon: 'person-add-outline',
+          onPress: () => navigation.navigate('ContactEditor', {e164}),
+        },
     ];
   };
 };

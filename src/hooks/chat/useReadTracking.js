@@ -9,7 +9,7 @@ export const useReadTracking = conversationId => {
 
   useFocusEffect(
     useCallback(() => {
-      const {conversations, messages, recording, playback} = stores;
+      const {conversations, messages} = stores;
       const getLastMessage = state =>
         state.conversationsById[conversationId].lastMessage;
       // A cached thread lacks the newest messages until its catch-up succeeds.
@@ -37,8 +37,6 @@ export const useReadTracking = conversationId => {
       return () => {
         unsubscribers.forEach(unsubscribe => unsubscribe());
         conversations.getState().deactivateConversation(conversationId);
-        recording.getState().interruptRecording();
-        playback.getState().stopPlayback();
       };
     }, [conversationId, stores, appState]),
   );

@@ -6,5 +6,5 @@ export const useRejoin = conversationId => {
   const {runAction, isPending} = useAsyncAction(() =>
     conversations.getState().joinConversation(conversationId),
   );
-  return {rejoin: runAction, isPending};
+  return {rejoinConversation: runAction, isPending};
 };

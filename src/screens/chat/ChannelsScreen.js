@@ -9,7 +9,7 @@ import ListState from '../../components/ListState';
 import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import SearchField from '../../components/SearchField';
-import {useStore} from '../../hooks/useRuntime';
+import {useIsOffline, useStore} from '../../hooks/useRuntime';
 import {selectChannels} from '../../stores/chat/chatListsStore';
 import {matchesQuery} from '../../utils/searchText';
 
@@ -19,6 +19,7 @@ const ChannelsScreen = ({navigation}) => {
   const {items, error} = useStore('chatLists', selectChannels);
   const loadChannels = useStore('chatLists', state => state.loadChannels);
   const [query, setQuery] = useState('');
+  const isOffline = useIsOffline();
   const channels = (items ?? []).filter(
     ({title, description}) =>
       !query.trim() || matchesQuery(`${title} ${description}`, query),
@@ -26,8 +27,10 @@ const ChannelsScreen = ({navigation}) => {
 
   useFocusEffect(
     useCallback(() => {
-      loadChannels();
-    }, [loadChannels]),
+      if (!isOffline) {
+        loadChannels();
+      }
+    }, [isOffline, loadChannels]),
   );
 
   const handleCreate = () => navigation.navigate('NewChannel');

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {Gallery, fitContainer} from 'react-native-zoom-toolkit';
-import CallBar from '../../components/call/CallBar';
 import AttachmentImage from '../../components/chat/AttachmentImage';
 import IconButton from '../../components/IconButton';
 import ScreenContainer from '../../components/ScreenContainer';
@@ -32,8 +31,7 @@ const ImageViewerScreen = ({navigation, route}) => {
   );
 
   return (
-    <ScreenContainer isCallScreen>
-      <CallBar />
+    <ScreenContainer isDark hasHeader={false}>
       <View className="min-h-14 flex-row items-center px-1">
         <IconButton
           icon="close"

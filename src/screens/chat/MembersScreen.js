@@ -3,6 +3,7 @@ import {useState} from 'react';
 import MemberRow from '../../components/chat/info/MemberRow';
 import NoResultsState from '../../components/contact/NoResultsState';
 import ListState from '../../components/ListState';
+import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import SearchField from '../../components/SearchField';
 import {useConversation} from '../../hooks/chat/useConversation';
@@ -26,6 +27,7 @@ const MembersScreen = ({route}) => {
 
   return (
     <ScreenContainer title="Members">
+      <OfflineBanner message="Members will update once you reconnect." />
       <SearchField
         placeholder="Name"
         value={query}
@@ -45,7 +47,8 @@ const MembersScreen = ({route}) => {
       ) : (
         <ListState
           isLoading={memberIds.length === 0}
-          error={error}
+          error={memberIds.length === 0 ? error : null}
+          errorTitle="Couldn’t load members"
           onRetry={() => loadMembers(conversationId)}>
           <NoResultsState query={query} />
         </ListState>

@@ -5,17 +5,16 @@ import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import Typography from '../../components/Typography';
 import {useChatNameForm} from '../../hooks/chat/useChatNameForm';
+import {useReplaceWithThread} from '../../hooks/chat/useReplaceWithThread';
 import {useStore} from '../../hooks/useRuntime';
 
-const NewChannelScreen = ({navigation}) => {
+const NewChannelScreen = () => {
+  const replaceWithThread = useReplaceWithThread();
   const createChannel = useStore('conversations', state => state.createChannel);
   const form = useChatNameForm({
     isChannel: true,
     initialValues: {title: '', description: ''},
-    onSave: async values =>
-      navigation.replace('Thread', {
-        conversationId: await createChannel(values),
-      }),
+    onSave: async values => replaceWithThread(await createChannel(values)),
   });
 
   return (

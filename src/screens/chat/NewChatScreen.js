@@ -1,11 +1,13 @@
 import PeoplePicker from '../../components/contact/PeoplePicker';
 import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
+import {useReplaceWithThread} from '../../hooks/chat/useReplaceWithThread';
 import {useViewer} from '../../hooks/chat/useViewer';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useStore} from '../../hooks/useRuntime';
 
-const NewChatScreen = ({navigation}) => {
+const NewChatScreen = () => {
+  const replaceWithThread = useReplaceWithThread();
   const viewer = useViewer();
   const openDirectChat = useStore(
     'conversations',
@@ -13,9 +15,7 @@ const NewChatScreen = ({navigation}) => {
   );
 
   const {runAction} = useAsyncAction(async ({userId}) =>
-    navigation.replace('Thread', {
-      conversationId: await openDirectChat(userId),
-    }),
+    replaceWithThread(await openDirectChat(userId)),
   );
 
   return (

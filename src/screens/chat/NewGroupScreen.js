@@ -5,12 +5,14 @@ import DiscardChangesModal from '../../components/DiscardChangesModal';
 import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import TextField from '../../components/TextField';
+import {useReplaceWithThread} from '../../hooks/chat/useReplaceWithThread';
 import {useViewer} from '../../hooks/chat/useViewer';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useStore} from '../../hooks/useRuntime';
 import {MAX_CHAT_NAME_LENGTH, MAX_GROUP_SIZE} from '../../utils/chat/limits';
 
-const NewGroupScreen = ({navigation}) => {
+const NewGroupScreen = () => {
+  const replaceWithThread = useReplaceWithThread();
   const viewer = useViewer();
   const createGroup = useStore('conversations', state => state.createGroup);
   const [title, setTitle] = useState('');
@@ -21,7 +23,7 @@ const NewGroupScreen = ({navigation}) => {
       title: title.trim() || undefined,
       userIds: selection.map(({userId}) => userId),
     });
-    navigation.replace('Thread', {conversationId});
+    replaceWithThread(conversationId);
   });
 
   return (

@@ -5,6 +5,7 @@ import PeoplePicker from '../../components/contact/PeoplePicker';
 import EmptyState from '../../components/EmptyState';
 import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
+import {useReplaceWithThread} from '../../hooks/chat/useReplaceWithThread';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useSession, useStore} from '../../hooks/useRuntime';
 import {findCompanyNumber} from '../../stores/chat/conversationSelectors';
@@ -12,7 +13,8 @@ import {MAX_SMS_RECIPIENT_COUNT} from '../../utils/chat/limits';
 
 const RECIPIENT_SOURCES = ['contacts', 'groups', 'numbers'];
 
-const RecipientForm = ({companyNumbers, initialNumbers = [], onOpened}) => {
+const RecipientForm = ({companyNumbers, initialNumbers = []}) => {
+  const replaceWithThread = useReplaceWithThread();
   const openSmsThread = useStore('conversations', state => state.openSmsThread);
   const [chosenNumber, setChosenNumber] = useState(null);
   const [selection, setSelection] = useState(
@@ -26,7 +28,7 @@ const RecipientForm = ({companyNumbers, initialNumbers = [], onOpened}) => {
   const companyNumber = chosenNumber ?? usedNumber ?? companyNumbers[0].e164;
 
   const {runAction, isPending} = useAsyncAction(async () =>
-    onOpened(await openSmsThread({companyNumber, externalNumbers})),
+    replaceWithThread(await openSmsThread({companyNumber, externalNumbers})),
   );
 
   // With the recipients given and no number to choose, the form has nothing to ask.
@@ -64,7 +66,7 @@ const RecipientForm = ({companyNumbers, initialNumbers = [], onOpened}) => {
   );
 };
 
-const NewTextScreen = ({navigation, route}) => {
+const NewTextScreen = ({route}) => {
   const isConfigured = useSession(state => state.user?.capabilities.sms);
   const companyNumbers = useSession(state => state.user?.companyNumbers);
 
@@ -74,9 +76,6 @@ const NewTextScreen = ({navigation, route}) => {
         <RecipientForm
           companyNumbers={companyNumbers}
           initialNumbers={route.params?.numbers}
-          onOpened={conversationId =>
-            navigation.replace('Thread', {conversationId})
-          }
         />
       ) : (
         <EmptyState

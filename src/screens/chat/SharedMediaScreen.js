@@ -5,11 +5,12 @@ import AttachmentImage from '../../components/chat/AttachmentImage';
 import FileAttachment from '../../components/chat/FileAttachment';
 import EmptyState from '../../components/EmptyState';
 import ListState from '../../components/ListState';
+import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import SegmentedControl from '../../components/SegmentedControl';
 import Touchable from '../../components/Touchable';
 import {useViewer} from '../../hooks/chat/useViewer';
-import {useStore, useStores} from '../../hooks/useRuntime';
+import {useIsOffline, useStore, useStores} from '../../hooks/useRuntime';
 import {selectAttachments} from '../../stores/chat/chatListsStore';
 import {getSenderName} from '../../utils/chat/describeChat';
 import {formatDayLabel} from '../../utils/formatTime';
@@ -36,6 +37,7 @@ const EMPTY_STATES = {
 const SharedMediaScreen = ({navigation, route}) => {
   const {conversationId} = route.params;
   const viewer = useViewer();
+  const isOffline = useIsOffline();
   const [kind, setKind] = useState('image');
   const {items, error} = useStore(
     'chatLists',
@@ -45,8 +47,10 @@ const SharedMediaScreen = ({navigation, route}) => {
     useStores().chatLists.getState();
 
   useEffect(() => {
-    loadAttachments(conversationId, kind);
-  }, [conversationId, kind, loadAttachments]);
+    if (!isOffline) {
+      loadAttachments(conversationId, kind);
+    }
+  }, [conversationId, kind, isOffline, loadAttachments]);
 
   const describeOrigin = message =>
     joinDetails(getSenderName(message, viewer), formatDayLabel(message.sentAt));
@@ -77,6 +81,7 @@ const SharedMediaScreen = ({navigation, route}) => {
 
   return (
     <ScreenContainer title="Photos and files">
+      <OfflineBanner message="Photos and files will load once you reconnect." />
       <SegmentedControl
         segments={SEGMENTS}
         value={kind}
@@ -95,7 +100,8 @@ const SharedMediaScreen = ({navigation, route}) => {
       ) : (
         <ListState
           isLoading={!items}
-          error={error}
+          error={items ? null : error}
+          errorTitle="Couldn’t load photos and files"
           onRetry={() => loadAttachments(conversationId, kind)}>
           <EmptyState {...EMPTY_STATES[kind]} />
         </ListState>

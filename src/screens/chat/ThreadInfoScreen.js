@@ -6,6 +6,7 @@ import ConversationAvatar from '../../components/chat/ConversationAvatar';
 import ExternalParticipants from '../../components/chat/info/ExternalParticipants';
 import Members from '../../components/chat/info/Members';
 import LeaveModal from '../../components/chat/LeaveModal';
+import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import SettingRow from '../../components/SettingRow';
 import SwitchRow from '../../components/SwitchRow';
@@ -55,7 +56,7 @@ const ThreadInfoScreen = ({navigation, route}) => {
   const {type, membership} = conversation;
   const {setPinned, setMuted} = useStores().conversations.getState();
   const [isLeaving, setIsLeaving] = useState(false);
-  const {rejoin, isPending} = useRejoin(conversationId);
+  const {rejoinConversation, isPending} = useRejoin(conversationId);
   const isActive = isActiveMember(conversation);
   const canEdit = isActive && (type === 'group' || type === 'channel');
 
@@ -72,6 +73,10 @@ const ThreadInfoScreen = ({navigation, route}) => {
           />
         )
       }>
+      <OfflineBanner
+        message="Calls and changes to members need a connection."
+        className="mb-3"
+      />
       <Summary conversation={conversation} />
       <Card>
         <SettingRow
@@ -118,7 +123,7 @@ const ThreadInfoScreen = ({navigation, route}) => {
             label="Rejoin"
             isLoading={isPending}
             className="my-1"
-            onPress={rejoin}
+            onPress={rejoinConversation}
           />
         )}
       </Card>

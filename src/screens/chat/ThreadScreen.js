@@ -9,6 +9,7 @@ import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import {useConversationDetails} from '../../hooks/chat/useConversation';
 import {useReadTracking} from '../../hooks/chat/useReadTracking';
+import {useStopAudioOnBlur} from '../../hooks/chat/useStopAudioOnBlur';
 import {useStore} from '../../hooks/useRuntime';
 
 /** A notification or a search result can name a conversation that is not cached. */
@@ -43,6 +44,7 @@ const Thread = ({conversation, target}) => {
   const canCall =
     !isSms && conversation.isActive && conversation.memberCount > 1;
   useReadTracking(conversation.id);
+  useStopAudioOnBlur();
 
   return (
     <ScreenContainer

@@ -93,6 +93,19 @@ test('a message whose catch-up failed stays unread', async () => {
   expect(phone.server.getConversation().membership.unreadCount).toBe(1);
 });
 
+test('each queued message says that it is sending', async () => {
+  const phone = await renderThread();
+  phone.disconnect();
+
+  await act(async () => {
+    phone.stores.outbox.getState().sendText(CONVERSATION_ID, 'First');
+    phone.stores.outbox.getState().sendText(CONVERSATION_ID, 'Second');
+    await flushPromises();
+  });
+
+  expect(screen.getAllByText('Sending…')).toHaveLength(2);
+});
+
 test('a text over 1,600 characters cannot be sent', async () => {
   await renderThread({conversationFields: SMS_THREAD});
 
@@ -123,4 +136,35 @@ test('a group text without MMS says that texts go separately', async () => {
   expect(
     screen.getByText('Texts go to each person separately'),
   ).toBeOnTheScreen();
+});
+
+test('a thread with an alphanumeric sender offers no call', async () => {
+  await renderThread({
+    conversationFields: {...SMS_THREAD, externalNumbers: ['ACME']},
+  });
+
+  expect(screen.queryByRole('button', {name: 'Call ACME'})).toBeNull();
+});
+
+test('an SMS thread says that the replies of a blocked customer are hidden', async () => {
+  const phone = await renderThread({conversationFields: SMS_THREAD});
+
+  act(() =>
+    phone.stores.blockList.setState({entriesByNumber: {'+12025550143': {}}}),
+  );
+
+  expect(screen.getByText('You blocked (202) 555-0143')).toBeOnTheScreen();
+});
+
+test('a screen reader opens a link through an action of its message', async () => {
+  const phone = await renderThread();
+  const {openUrl} = phone.context.services.linking;
+  openUrl.mockResolvedValue();
+  await act(async () => phone.server.appendMessage({body: 'example.com'}));
+
+  fireEvent(screen.getByText('example.com'), 'accessibilityAction', {
+    nativeEvent: {actionName: 'Open example.com'},
+  });
+
+  expect(openUrl).toHaveBeenCalledWith('https://example.com');
 });

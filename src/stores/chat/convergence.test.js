@@ -70,7 +70,7 @@ const STEPS = {
   deliverAll,
   deliverOutOfOrder: (phone, number) => takePacket(phone, number)?.deliver(),
   duplicate: (phone, number) => pickItem(phone.inFlight, number)?.deliver(),
-  drop: (phone, number) => takePacket(phone, number)?.lose?.(),
+  drop: (phone, number) => takePacket(phone, number)?.drop?.(),
   disconnect: phone => phone.disconnect(),
   connect: phone => phone.connect(),
   restart: phone => {

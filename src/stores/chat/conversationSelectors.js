@@ -43,13 +43,35 @@ const isStarted = ({type, lastMessage, membership}) =>
   membership.state === 'left' ||
   membership.visibleAfterSequenceNumber > 0;
 
-/** `unsentIds` names the conversations that have a draft or a queued message. */
-export const listConversations = (conversationsById, filter, unsentIds) =>
+const withActivityAt = (conversation, time) =>
+  Date.parse(time) > Date.parse(conversation.lastMessageAt)
+    ? {...conversation, lastMessageAt: time}
+    : conversation;
+
+/** The time of each conversation's last failed outbox entry. */
+export const selectFailureTimes = ({entries}) =>
+  Object.fromEntries(
+    Object.values(entries)
+      .filter(({status}) => status === 'failed')
+      .map(({conversationId, createdAt}) => [conversationId, createdAt]),
+  );
+
+/**
+ * `unsentIds` names the conversations that have a draft or a queued message. A
+ * failed message counts as activity, so that it is not hidden far down the list.
+ */
+export const listConversations = (
+  {conversationsById, unsentIds, failureTimesById},
+  filter,
+) =>
   Object.values(conversationsById)
     .filter(MATCHERS_BY_FILTER[filter])
     .filter(
       conversation =>
         isStarted(conversation) || unsentIds.includes(conversation.id),
+    )
+    .map(conversation =>
+      withActivityAt(conversation, failureTimesById[conversation.id]),
     )
     .sort(compareConversations);
 

@@ -1,5 +1,3 @@
-import {createId} from '../../utils/createId';
-
 /**
  * Keeps unsent files where the system does not purge them. A StoredFile is a
  * LocalFile with the `id` of its copy.
@@ -16,9 +14,9 @@ export const createFileStorage = ({services: {fileSystem, errorReporter}}) => {
       errorReporter.reportError,
     );
 
-  /** Resolves to a StoredFile for each LocalFile. A failure leaves no copy. */
-  const storeFiles = async localFiles => {
-    const files = localFiles.map(file => ({...file, id: createId()}));
+  /** Copies each file under the id from `createFileId(file)`. A failure leaves no copy. */
+  const storeFiles = async (localFiles, createFileId) => {
+    const files = localFiles.map(file => ({...file, id: createFileId(file)}));
     try {
       for (const {id, uri} of files) {
         await fileSystem.saveOutboxFile(id, uri);

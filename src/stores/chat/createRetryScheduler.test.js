@@ -43,6 +43,16 @@ test('retries fetching a conversation that an event named', async () => {
   expect(phone.getConversation().lastMessage.body).toBe('Missed');
 });
 
+test('retries a pin whose request fails', async () => {
+  const phone = await createTestPhone();
+  phone.failNextRequest(phone.context.api.conversations.updateMembership);
+  await phone.stores.conversations.getState().setPinned(CONVERSATION_ID, true);
+
+  await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+
+  expect(phone.server.getConversation().membership.pinned).toBe(true);
+});
+
 test('does not retry a request that fails after sign-out', async () => {
   const phone = await createPhoneWithMissedMessage();
   const {listConversations} = phone.context.api.conversations;

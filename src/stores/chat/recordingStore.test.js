@@ -95,3 +95,11 @@ test('stores no recording that a sign-out interrupts', async () => {
 
   expect(phone.storedFileIds.size).toBe(0);
 });
+
+test('stores a recording under its extension', async () => {
+  const phone = await createPhoneRecording(18000);
+
+  await getRecording(phone).finishRecording();
+
+  expect(getPreview(phone).file.uri).toMatch(/\.m4a$/);
+});

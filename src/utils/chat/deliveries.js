@@ -32,14 +32,21 @@ export const describeDelivery = ({status, reason}) =>
 export const isResendable = ({status}) =>
   status === 'undelivered' || status === 'unconfirmed';
 
+const findPriorityStatus = deliveries =>
+  STATUS_PRIORITY.find(status =>
+    deliveries.some(delivery => delivery.status === status),
+  );
+
+/** Returns undefined unless a recipient may lack the text. */
+export const describeDeliveryFailure = deliveries =>
+  STATUS_LABELS[findPriorityStatus(deliveries.filter(isResendable))];
+
 /**
  * Sums up the recipients of one text as `{label, isFailure}`.
  * `getName(e164)` names those affected when others received it.
  */
 export const summarizeDeliveries = (deliveries, getName) => {
-  const status = STATUS_PRIORITY.find(candidate =>
-    deliveries.some(delivery => delivery.status === candidate),
-  );
+  const status = findPriorityStatus(deliveries);
   const affected = deliveries.filter(delivery => delivery.status === status);
   const isFailure = isResendable(affected[0]);
   const label = describeDelivery(affected[0]);

@@ -1,18 +1,20 @@
 import {summarizeDeliveries} from './deliveries';
 
-const summarize = (...deliveries) =>
+const getSummary = (...deliveries) =>
   summarizeDeliveries(
     deliveries.map((delivery, index) => ({e164: index, ...delivery})),
     index => ['Dana', 'Luis'][index],
   );
 
 test('says Delivered only when every recipient has the text', () => {
-  expect(summarize({status: 'delivered'}, {status: 'sent'}).label).toBe('Sent');
+  expect(getSummary({status: 'delivered'}, {status: 'sent'}).label).toBe(
+    'Sent',
+  );
 });
 
 test('names the recipient who did not get a group text, with the reason', () => {
   expect(
-    summarize(
+    getSummary(
       {status: 'delivered'},
       {status: 'undelivered', reason: 'invalid_number'},
     ),
@@ -23,7 +25,7 @@ test('names the recipient who did not get a group text, with the reason', () => 
 });
 
 test('offers a resend when the carrier never answered', () => {
-  expect(summarize({status: 'unconfirmed'})).toEqual({
+  expect(getSummary({status: 'unconfirmed'})).toEqual({
     label: 'Delivery unconfirmed',
     isFailure: true,
   });

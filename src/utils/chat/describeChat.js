@@ -83,25 +83,6 @@ export const describeContent = (message, imageCount = 1) => {
   return message.attachment?.name ?? message.attachmentName ?? 'File';
 };
 
-const isSenderObvious = ({type, externalNumbers}, message, {userId}) =>
-  message.isExternal
-    ? externalNumbers.length === 1
-    : type === 'direct' && message.senderId !== userId;
-
-/** The second line of a row in Chats. */
-export const describePreview = (conversation, message, viewer, imageCount) => {
-  if (!message) {
-    return conversation.description || 'No messages yet';
-  }
-  if (message.kind === 'system') {
-    return describeSystemEvent(message, viewer);
-  }
-  const content = describeContent(message, imageCount);
-  return isSenderObvious(conversation, message, viewer)
-    ? content
-    : `${getFirstName(getSenderName(message, viewer))}: ${content}`;
-};
-
 export const describeTyping = (userIds, {getName}) =>
   userIds.length === 1
     ? `${getFirstName(getName({userId: userIds[0]}))} is typing…`

@@ -11,6 +11,8 @@ export const chatErrorMessages = {
   external_number_invalid: 'One of these numbers can’t receive texts.',
   file_too_large: 'File too large',
   group_full: 'A group can have up to 250 people.',
+  image_unreadable:
+    'That photo couldn’t be read. Try another, or send it as a file.',
   invitation_required: 'Ask a member to add you again.',
   message_empty: 'Type a message first.',
   message_immutable: 'This message can no longer be changed.',
@@ -26,6 +28,7 @@ export const chatErrorMessages = {
   sms_opted_out: 'This customer replied STOP and can’t be texted.',
   sms_recipient_unreachable: 'This sender can’t receive replies.',
   sms_too_long: 'Texts can be up to 1,600 characters long.',
+  sms_too_many_recipients: 'Texts can go to up to 9 people.',
   storage_full: 'Your company’s file storage is full.',
   title_invalid: 'Choose a different name.',
   too_many_reactions: 'This message can’t take more reactions.',

@@ -84,7 +84,9 @@ const Composer = ({conversation}) => {
             onSelect={handleMention}
           />
         )}
-        <TextingNotice conversation={conversation} rules={rules} />
+        {rules.isText && (
+          <TextingNotice conversation={conversation} rules={rules} />
+        )}
         <DraftContext conversationId={id} draft={draft} />
         {hasImages && (
           <ImageTray images={draft.images} onRemove={composer.removeImage} />
@@ -128,7 +130,7 @@ const Composer = ({conversation}) => {
             icon={draft.edit ? 'checkmark' : 'arrow-up'}
             label={draft.edit ? 'Save edit' : 'Send'}
             disabled={!composer.canSubmit}
-            onPress={() => composer.submit()}
+            onPress={() => composer.submitDraft()}
           />
         )}
       </View>

@@ -21,6 +21,7 @@ const RecordingIndicator = () => {
   return (
     <View className="absolute inset-0 justify-end bg-background">
       <View
+        accessible
         role="timer"
         aria-label="Recording"
         className="min-h-11 flex-row items-center gap-2 rounded-[22px] bg-danger-soft px-4">

@@ -1,48 +1,76 @@
 import {useViewer} from '../../../hooks/chat/useViewer';
+import {useStore} from '../../../hooks/useRuntime';
+import {MAX_SMS_RECIPIENT_COUNT} from '../../../utils/chat/limits';
 import Banner from '../../Banner';
 
-const BANNER_CLASSES = 'mx-3 my-1';
+const NOTICES_BY_RESTRICTION = {
+  sms_not_configured: {
+    icon: 'chatbox-outline',
+    title: 'Texting isn’t set up',
+    message:
+      'Ask your phone provider to turn it on. Internal comments still work.',
+  },
+  sms_recipient_unreachable: {
+    icon: 'chatbox-outline',
+    title: 'This sender can’t receive replies',
+    message: 'Internal comments still work.',
+  },
+  sms_too_many_recipients: {
+    icon: 'people-outline',
+    title: `Texts can go to up to ${MAX_SMS_RECIPIENT_COUNT} people`,
+    message:
+      'Start a new text with a smaller group. Internal comments still work.',
+  },
+};
 
-/** Explains why a text cannot be sent, or that it will not go as a group. */
-const TextingNotice = ({
-  conversation,
-  rules: {restriction, isSentSeparately},
-}) => {
-  const {getName} = useViewer();
+const SEPARATE_TEXTS_NOTICE = {
+  tone: 'neutral',
+  icon: 'people-outline',
+  title: 'Texts go to each person separately',
+  message:
+    'They won’t see each other, and replies arrive in their own threads.',
+};
 
+const getNotice = (
+  {restriction, isSentSeparately},
+  {optedOutNames, blockedNames},
+) => {
   if (restriction === 'sms_opted_out') {
-    const names = conversation.optedOutNumbers.map(e164 => getName({e164}));
-    return (
-      <Banner
-        tone="danger"
-        icon="hand-left-outline"
-        title={`${names.join(', ')} replied STOP`}
-        message="You can text again after they reply START. Calls and internal comments still work."
-        className={BANNER_CLASSES}
-      />
-    );
+    return {
+      tone: 'danger',
+      icon: 'hand-left-outline',
+      title: `${optedOutNames} replied STOP`,
+      message:
+        'You can text again after they reply START. Calls and internal comments still work.',
+    };
   }
   if (restriction) {
-    return (
-      <Banner
-        icon="chatbox-outline"
-        title="Texting isn’t set up"
-        message="Ask your phone provider to turn it on. Internal comments still work."
-        className={BANNER_CLASSES}
-      />
-    );
+    return NOTICES_BY_RESTRICTION[restriction];
   }
-  return (
-    isSentSeparately && (
-      <Banner
-        tone="neutral"
-        icon="people-outline"
-        title="Texts go to each person separately"
-        message="They won’t see each other, and replies arrive in their own threads."
-        className={BANNER_CLASSES}
-      />
-    )
-  );
+  if (blockedNames) {
+    return {
+      icon: 'ban-outline',
+      title: `You blocked ${blockedNames}`,
+      message: 'You won’t see their replies until you unblock them.',
+    };
+  }
+  return isSentSeparately ? SEPARATE_TEXTS_NOTICE : null;
+};
+
+/** Explains why a text cannot be sent, or what is unusual about sending it. */
+const TextingNotice = ({
+  conversation: {externalNumbers, optedOutNumbers},
+  rules,
+}) => {
+  const {getName} = useViewer();
+  const blockEntries = useStore('blockList', state => state.entriesByNumber);
+  const joinNames = numbers => numbers.map(e164 => getName({e164})).join(', ');
+  const notice = getNotice(rules, {
+    optedOutNames: joinNames(optedOutNumbers),
+    blockedNames: joinNames(externalNumbers.filter(e164 => blockEntries[e164])),
+  });
+
+  return notice && <Banner {...notice} className="mx-3 my-1" />;
 };
 
 export default TextingNotice;

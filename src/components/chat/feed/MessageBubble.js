@@ -81,7 +81,6 @@ const MessageBubble = ({messages, layout: {tone, isOutgoing}}) => {
   const [message] = messages;
   const {kind, body, replyTo, attachment} = message;
   const handleLongPress = () => showMessageMenu(message);
-  const hasLabel = kind === 'comment' || Boolean(replyTo);
 
   if (message.deletedAt) {
     return <DeletedBubble />;
@@ -118,20 +117,11 @@ const MessageBubble = ({messages, layout: {tone, isOutgoing}}) => {
         />
       )}
       {Boolean(body) && (
-        <Touchable
-          role="article"
+        <MessageText
+          message={message}
+          tone={tone}
           onLongPress={handleLongPress}
-          className={clsx(
-            'min-w-11 px-3 pb-2',
-            hasLabel ? 'pt-0.5' : 'pt-2',
-            kind === 'image' ? 'max-w-[250px]' : 'max-w-full',
-          )}>
-          <MessageText
-            message={message}
-            tone={tone}
-            onLongPress={handleLongPress}
-          />
-        </Touchable>
+        />
       )}
     </View>
   );

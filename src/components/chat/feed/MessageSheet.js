@@ -1,6 +1,4 @@
-import clsx from 'clsx';
 import {useState} from 'react';
-import {View} from 'react-native';
 import {useAttachmentActions} from '../../../hooks/chat/useAttachmentActions';
 import {useViewer} from '../../../hooks/chat/useViewer';
 import {useCopyText} from '../../../hooks/useCopyText';
@@ -12,50 +10,9 @@ import {formatDayAndTime} from '../../../utils/formatTime';
 import {showErrorToast} from '../../../utils/showToast';
 import ActionSheet from '../../ActionSheet';
 import ConfirmModal from '../../ConfirmModal';
-import Touchable from '../../Touchable';
 import Typography from '../../Typography';
+import ReactionPicker from './ReactionPicker';
 import {useThreadContext} from './ThreadContext';
-
-const REACTION_EMOJIS = ['👍', '❤️', '😂', '🎉', '👀', '✅'];
-
-const ReactionPicker = ({message, selectAction}) => {
-  const {messages} = useStores();
-  const {userId} = useViewer();
-
-  const renderButton = emoji => {
-    const isSelected = Boolean(
-      message.reactions?.some(
-        other => other.emoji === emoji && other.userIds.includes(userId),
-      ),
-    );
-    const toggleReaction = () =>
-      messages
-        .getState()
-        .setReaction(message.id, {emoji, isSelected: !isSelected})
-        .catch(showErrorToast);
-    return (
-      <Touchable
-        key={emoji}
-        aria-label={`React with ${emoji}`}
-        aria-selected={isSelected}
-        onPress={() => selectAction({onPress: toggleReaction})}
-        className={clsx(
-          'h-11 w-11 items-center justify-center rounded-full border bg-control-background',
-          isSelected ? 'border-link' : 'border-transparent',
-        )}>
-        <Typography variant="title" allowFontScaling={false}>
-          {emoji}
-        </Typography>
-      </Touchable>
-    );
-  };
-
-  return (
-    <View className="flex-row justify-between px-5 pb-2 pt-1">
-      {REACTION_EMOJIS.map(renderButton)}
-    </View>
-  );
-};
 
 const DeliveryList = ({deliveries = []}) => {
   const {getName} = useViewer();
@@ -79,18 +36,25 @@ const MessageSheet = ({message, isVisible, onClose}) => {
   const {isActive} = useThreadContext();
   const {shareAttachment} = useAttachmentActions();
   const [isDeleting, setIsDeleting] = useState(false);
+  const [queuedIds, setQueuedIds] = useState([]);
   const {isQueued, canRespond, canEdit, canDelete} = getMessagePermissions(
     message,
     viewer.userId,
     isActive,
   );
   const {startReply, startEdit} = stores.drafts.getState();
-  const {retryEntry, discardEntries} = stores.outbox.getState();
+  const {retryEntry, discardEntries, listAlbumClientIds} =
+    stores.outbox.getState();
+
+  const confirmDeletion = () => {
+    setQueuedIds(listAlbumClientIds(clientId));
+    setIsDeleting(true);
+  };
 
   const handleDelete = () => {
     setIsDeleting(false);
     if (isQueued) {
-      discardEntries([clientId]);
+      discardEntries(queuedIds);
     } else {
       stores.messages.getState().deleteMessage(id).catch(showErrorToast);
     }
@@ -126,7 +90,7 @@ const MessageSheet = ({message, isVisible, onClose}) => {
       label: 'Delete',
       icon: 'trash-outline',
       isDestructive: true,
-      onPress: () => setIsDeleting(true),
+      onPress: confirmDeletion,
     },
   ];
 
@@ -152,7 +116,7 @@ const MessageSheet = ({message, isVisible, onClose}) => {
         isVisible={isDeleting}
         isDestructive
         title="Delete this message?"
-        message={`“${describeContent(message)}” ${isQueued ? 'won’t be sent.' : 'will be removed for everyone in this chat.'}`}
+        message={`“${describeContent(message, isQueued ? queuedIds.length : 1)}” ${isQueued ? 'won’t be sent.' : 'will be removed for everyone in this chat.'}`}
         confirmLabel="Delete"
         onConfirm={handleDelete}
         onCancel={() => setIsDeleting(false)}

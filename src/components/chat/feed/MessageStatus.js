@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import sumBy from 'lodash/sumBy';
 import {StyleSheet, View} from 'react-native';
 import {useViewer} from '../../../hooks/chat/useViewer';
@@ -21,35 +22,31 @@ const StatusLine = ({text, isFailure = false, trailingIcon, action}) => {
   return (
     <View
       testID="message-status"
-      className="max-w-full flex-row flex-wrap justify-end gap-x-1 px-1.5 pt-1">
-      <View className="max-w-full flex-row items-start gap-1">
-        {isFailure && (
+      className={clsx(
+        'max-w-full flex-row items-start gap-1 px-1.5 pt-1',
+        action && 'pb-1',
+      )}>
+      {isFailure && (
+        <Icon name="alert-circle" size={13} color={color} style={styles.icon} />
+      )}
+      <Typography variant="caption" color={color} className="shrink">
+        {text}
+      </Typography>
+      {trailingIcon && (
+        <View accessible role="img" aria-label={trailingIcon.label}>
           <Icon
-            name="alert-circle"
+            name={trailingIcon.name}
             size={13}
             color={color}
             style={styles.icon}
           />
-        )}
-        <Typography variant="caption" color={color} className="shrink">
-          {text}
+        </View>
+      )}
+      {action && (
+        <Typography aria-hidden variant="caption" color={color}>
+          ·
         </Typography>
-        {action && (
-          <Typography aria-hidden variant="caption" color={color}>
-            ·
-          </Typography>
-        )}
-        {trailingIcon && (
-          <View accessible role="img" aria-label={trailingIcon.label}>
-            <Icon
-              name={trailingIcon.name}
-              size={13}
-              color={color}
-              style={styles.icon}
-            />
-          </View>
-        )}
-      </View>
+      )}
       {action && (
         <Touchable hitSlop={HIT_SLOP} onPress={() => action.onPress()}>
           <Typography
@@ -106,7 +103,7 @@ const DeliveryStatus = ({messages, isOwn, isVisible}) => {
     messages.flatMap(({deliveries}) => deliveries),
     e164 => getName({e164}),
   );
-  const {runAction: resend} = useAsyncAction(async () => {
+  const {runAction: resendTexts} = useAsyncAction(async () => {
     for (const message of messages.filter(({deliveries}) =>
       deliveries.some(isResendable),
     )) {
@@ -119,7 +116,7 @@ const DeliveryStatus = ({messages, isOwn, isVisible}) => {
       <StatusLine
         isFailure
         text={label}
-        action={isOwn && {label: 'Resend', onPress: resend}}
+        action={isOwn && {label: 'Resend', onPress: resendTexts}}
       />
     );
   }
@@ -134,7 +131,7 @@ const DeliveryStatus = ({messages, isOwn, isVisible}) => {
   );
 };
 
-/** The line under a bubble. A failure always shows; the rest ends a group. */
+/** The line under a bubble. It shows for each unsent or failed message, and otherwise ends a group. */
 const MessageStatus = ({row: {messages, endsGroup}, isOwn, showsTime}) => {
   const [message] = messages;
   const failedMessage = messages.findLast(({status}) => status === 'failed');
@@ -146,7 +143,7 @@ const MessageStatus = ({row: {messages, endsGroup}, isOwn, showsTime}) => {
     return message.attachment ? (
       <UploadStatus messages={messages} />
     ) : (
-      endsGroup && <StatusLine text="Sending…" />
+      <StatusLine text="Sending…" />
     );
   }
   if (message.deliveries) {

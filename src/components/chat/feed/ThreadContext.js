@@ -1,7 +1,7 @@
 import {createContext, useContext} from 'react';
 
 /**
- * What every row of one thread shares: `{type, isActive, showMessageMenu(messages),
+ * What every row of one thread shares: `{type, isActive, showMessageMenu(message),
  * showNumberMenu(e164), jumpToMessage(target)}`.
  */
 export const ThreadContext = createContext(null);

@@ -1,6 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useParty} from '../../../hooks/useParty';
+import {useIsOffline} from '../../../hooks/useRuntime';
 import {useStartCall} from '../../../hooks/useStartCall';
+import {canCallNumber} from '../../../utils/chat/externalNumbers';
 import {joinDetails} from '../../../utils/joinDetails';
 import PartyAvatar from '../../contact/PartyAvatar';
 import IconButton from '../../IconButton';
@@ -9,6 +11,7 @@ import ListRow from '../../ListRow';
 const ExternalParticipantRow = ({e164, isOptedOut, isBlocked}) => {
   const navigation = useNavigation();
   const startCall = useStartCall();
+  const isOffline = useIsOffline();
   const {name, isKnown, formattedNumber} = useParty({e164});
 
   return (
@@ -21,11 +24,14 @@ const ExternalParticipantRow = ({e164, isOptedOut, isBlocked}) => {
         isBlocked && 'Blocked',
       )}
       action={
-        <IconButton
-          icon="call-outline"
-          label={`Call ${name}`}
-          onPress={() => startCall({number: e164})}
-        />
+        canCallNumber(e164) && (
+          <IconButton
+            icon="call-outline"
+            label={`Call ${name}`}
+            disabled={isOffline}
+            onPress={() => startCall({number: e164})}
+          />
+        )
       }
       onPress={() => navigation.navigate('ContactProfile', {e164})}
     />

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {usePartyResolver} from '../../../hooks/usePartyResolver';
 import {useStore} from '../../../hooks/useRuntime';
+import {canCallNumber} from '../../../utils/chat/externalNumbers';
 import Card from '../../Card';
 import SectionHeader from '../../SectionHeader';
 import SettingRow from '../../SettingRow';
@@ -23,7 +24,7 @@ const ExternalParticipants = ({
         isOptedOut={optedOutNumbers.includes(e164)}
         isBlocked={Boolean(blockEntries[e164])}
       />,
-      !isKnown && (
+      !isKnown && canCallNumber(e164) && (
         <SettingRow
           key={`add-${e164}`}
           icon="person-add-outline"

@@ -25,7 +25,7 @@ const RemoveMemberButton = ({conversationId, userId, name}) => {
       <Chip
         tone="danger"
         label="Remove"
-        aria-label={`Remove ${name}`}
+        aria-label={`Remove ${name} from group`}
         className="px-1.5"
         onPress={() => setIsConfirming(true)}
       />

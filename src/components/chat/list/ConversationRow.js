@@ -52,9 +52,8 @@ const StateIcons = ({conversation}) => {
   );
 };
 
-const RowContent = ({conversation, ...touchableProps}) => {
+const RowLayout = memo(({conversation, preview, ...touchableProps}) => {
   const title = getConversationTitle(conversation, useViewer());
-  const preview = useConversationPreview(conversation);
   const time = formatListTime(conversation.lastMessageAt);
   const hasUnread = isUnread(conversation);
 
@@ -110,7 +109,11 @@ const RowContent = ({conversation, ...touchableProps}) => {
       </View>
     </Touchable>
   );
-};
+});
+
+const RowContent = props => (
+  <RowLayout {...props} preview={useConversationPreview(props.conversation)} />
+);
 
 const ConversationRow = ({conversation, onPress, onLongPress}) => {
   const {id} = conversation;

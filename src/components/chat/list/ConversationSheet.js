@@ -18,7 +18,7 @@ const ConversationSheet = ({conversation, isVisible, onClose}) => {
   const {conversations} = useStores();
   const getNumberActions = useNumberActions();
   const [isLeaving, setIsLeaving] = useState(false);
-  const {rejoin} = useRejoin(id);
+  const {rejoinConversation} = useRejoin(id);
   const isActive = isActiveMember(conversation);
 
   const actions = [
@@ -29,7 +29,7 @@ const ConversationSheet = ({conversation, isVisible, onClose}) => {
     membership.canRejoin && {
       label: 'Rejoin',
       icon: 'enter-outline',
-      onPress: rejoin,
+      onPress: rejoinConversation,
     },
     isActive &&
       type !== 'direct' && {

@@ -1,7 +1,10 @@
 import {memo, useDeferredValue, useMemo, useState} from 'react';
 import {useShallow} from 'zustand/react/shallow';
 import {useStore} from '../../../hooks/useRuntime';
-import {listConversations} from '../../../stores/chat/conversationSelectors';
+import {
+  listConversations,
+  selectFailureTimes,
+} from '../../../stores/chat/conversationSelectors';
 import Chip from '../../Chip';
 import ChipRow from '../../ChipRow';
 import ListState from '../../ListState';
@@ -16,56 +19,49 @@ const FILTER_LABELS = {
   left: 'Left',
 };
 
-const Content = memo(
-  ({conversationsById, unsentIds, isLoaded, onStartChat}) => {
-    const [filter, setFilter] = useState('all');
-    const loadError = useStore('conversations', state => state.loadError);
-    const synchronize = useStore('conversations', state => state.synchronize);
-    const conversations = listConversations(
-      conversationsById,
-      filter,
-      unsentIds,
-    );
-    const showsLeftFilter =
-      filter === 'left' ||
-      listConversations(conversationsById, 'left', unsentIds).length > 0;
-    const filters = Object.keys(FILTER_LABELS).filter(
-      name => name !== 'left' || showsLeftFilter,
-    );
+const Content = memo(({data, onStartChat}) => {
+  const [filter, setFilter] = useState('all');
+  const loadError = useStore('conversations', state => state.loadError);
+  const synchronize = useStore('conversations', state => state.synchronize);
+  const conversations = listConversations(data, filter);
+  const showsLeftFilter =
+    filter === 'left' || listConversations(data, 'left').length > 0;
+  const filters = Object.keys(FILTER_LABELS).filter(
+    name => name !== 'left' || showsLeftFilter,
+  );
 
-    return (
-      <>
-        {(conversations.length > 0 || showsLeftFilter || filter !== 'all') && (
-          <ChipRow>
-            {filters.map(name => (
-              <Chip
-                key={name}
-                label={FILTER_LABELS[name]}
-                isSelected={name === filter}
-                onPress={() => setFilter(name)}
-              />
-            ))}
-          </ChipRow>
-        )}
-        {conversations.length > 0 ? (
-          <ConversationList key={filter} conversations={conversations} />
-        ) : (
-          <ListState
-            isLoading={!isLoaded}
-            error={isLoaded ? null : loadError}
-            errorTitle="Couldn’t load your chats"
-            onRetry={synchronize}>
-            <ChatsEmptyState
-              filter={filter}
-              onStartChat={onStartChat}
-              onShowAll={() => setFilter('all')}
+  return (
+    <>
+      {(conversations.length > 0 || showsLeftFilter || filter !== 'all') && (
+        <ChipRow>
+          {filters.map(name => (
+            <Chip
+              key={name}
+              label={FILTER_LABELS[name]}
+              isSelected={name === filter}
+              onPress={() => setFilter(name)}
             />
-          </ListState>
-        )}
-      </>
-    );
-  },
-);
+          ))}
+        </ChipRow>
+      )}
+      {conversations.length > 0 ? (
+        <ConversationList key={filter} conversations={conversations} />
+      ) : (
+        <ListState
+          isLoading={!data.isLoaded}
+          error={data.isLoaded ? null : loadError}
+          errorTitle="Couldn’t load your chats"
+          onRetry={synchronize}>
+          <ChatsEmptyState
+            filter={filter}
+            onStartChat={onStartChat}
+            onShowAll={() => setFilter('all')}
+          />
+        </ListState>
+      )}
+    </>
+  );
+});
 
 /**
  * The filter chips and the list. Its data is deferred, because the list stays
@@ -87,16 +83,18 @@ const FilteredConversations = ({onStartChat}) => {
       Object.values(state.entries).map(entry => entry.conversationId),
     ),
   );
+  const failureTimesById = useStore('outbox', useShallow(selectFailureTimes));
   const data = useMemo(
     () => ({
       conversationsById,
       isLoaded,
       unsentIds: [...draftIds, ...queuedIds],
+      failureTimesById,
     }),
-    [conversationsById, isLoaded, draftIds, queuedIds],
+    [conversationsById, isLoaded, draftIds, queuedIds, failureTimesById],
   );
 
-  return <Content {...useDeferredValue(data)} onStartChat={onStartChat} />;
+  return <Content data={useDeferredValue(data)} onStartChat={onStartChat} />;
 };
 
 export default FilteredConversations;

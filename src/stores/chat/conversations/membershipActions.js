@@ -1,4 +1,5 @@
 import {createCoalescedTask} from '../../createCoalescedTask';
+import {createRetryScheduler} from '../createRetryScheduler';
 import {toConversationView} from './conversationRecord';
 
 const hasPendingFlags = record => Object.keys(record.pendingFlags).length > 0;
@@ -28,7 +29,10 @@ const withEverythingRead = record => {
  * Pin, mute and read state. A change shows at once and stays pending, also
  * across a restart, until the server has it.
  */
-export const createMembershipActions = ({api, socket}, table) => {
+export const createMembershipActions = (context, table) => {
+  const {api, socket} = context;
+  const scheduleRetry = createRetryScheduler(context);
+
   const sendReads = async () => {
     const cursors = table
       .listRecords()
@@ -60,11 +64,10 @@ export const createMembershipActions = ({api, socket}, table) => {
     );
   });
 
-  /** Resolves to false when changes remain for the next synchronization. */
+  /** Never rejects: changes that were not sent stay pending. */
   const flushPendingChanges = () =>
-    sendPendingChanges().then(
-      () => true,
-      () => false,
+    sendPendingChanges().catch(error =>
+      scheduleRetry('memberships', error, flushPendingChanges),
     );
 
   const setFlags = (id, flags) => {

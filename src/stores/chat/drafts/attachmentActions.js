@@ -1,5 +1,9 @@
 import difference from 'lodash/difference';
+import {createId} from '../../../utils/createId';
 import {createFileStorage} from '../createFileStorage';
+
+/** Keeps the extension, from which a native player can take the format. */
+const createFileId = ({name}) => createId() + (/\.\w+$/.exec(name)?.[0] ?? '');
 
 const listFiles = ({images, recording}) =>
   recording ? [...images, recording.file] : images;
@@ -14,7 +18,7 @@ export const createAttachmentActions = (context, store, table) => {
     createFileStorage(context);
 
   const importFiles = async localFiles => {
-    const files = await storeFiles(localFiles);
+    const files = await storeFiles(localFiles, createFileId);
     deleteTemporaryFiles(localFiles);
     return files;
   };

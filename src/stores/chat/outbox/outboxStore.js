@@ -102,7 +102,8 @@ export const createOutboxStore = context => {
      */
     sendFiles: async (conversationId, files, content, replyTo) => {
       const albumId = files.length > 1 ? createId() : undefined;
-      const entries = (await storeFiles(files)).map((file, index) =>
+      const storedFiles = await storeFiles(files, () => createId());
+      const entries = storedFiles.map((file, index) =>
         createEntry(conversationId, {
           clientId: file.id,
           content: {...content, albumId},
@@ -136,6 +137,17 @@ export const createOutboxStore = context => {
       });
       entries.forEach(other => sender.startTimeout(other));
       sender.sendNext(entry.conversationId);
+    },
+
+    /** The entry and the other queued photos of its send; empty once it is confirmed. */
+    listAlbumClientIds: clientId => {
+      const entry = table.getEntry(clientId);
+      return table
+        .listEntries()
+        .filter(
+          other => other === entry || (entry && isSameAlbum(other, entry)),
+        )
+        .map(other => other.clientId);
     },
 
     /** Cancels the uploads of `clientIds` and forgets them. */

@@ -94,12 +94,19 @@ test('pauses the timeout of an upload and of its successors while it progresses'
   expect(listStatuses(phone)).toEqual(['sending', 'sending']);
 });
 
-test('fails and aborts an upload that stalls for 60 s', async () => {
+test('fails an upload that stalls for 60 s', async () => {
   const phone = await createPhoneUploading(1);
 
   await jest.advanceTimersByTimeAsync(SEND_TIMEOUT_MS);
 
   expect(listStatuses(phone)).toEqual(['failed']);
+});
+
+test('aborts an upload that stalls for 60 s', async () => {
+  const phone = await createPhoneUploading(1);
+
+  await jest.advanceTimersByTimeAsync(SEND_TIMEOUT_MS);
+
   expect(phone.uploads[0].signal.aborted).toBe(true);
 });
 
@@ -130,13 +137,21 @@ test('uploads again on Retry when the finished upload has expired', async () => 
   expect(phone.uploads).toHaveLength(1);
 });
 
-test('aborts the upload and deletes its copy on Cancel', async () => {
+test('aborts the upload on Cancel', async () => {
   const phone = await createPhoneUploading(1);
   const [{clientId}] = phone.listEntries();
 
   phone.stores.outbox.getState().discardEntries([clientId]);
 
   expect(phone.uploads[0].signal.aborted).toBe(true);
+});
+
+test('deletes the copy of a file on Cancel', async () => {
+  const phone = await createPhoneUploading(1);
+  const [{clientId}] = phone.listEntries();
+
+  phone.stores.outbox.getState().discardEntries([clientId]);
+
   expect(
     phone.context.services.fileSystem.deleteOutboxFile,
   ).toHaveBeenCalledWith(clientId);

@@ -63,7 +63,7 @@ const createFakeDeviceServices = ({storage, storedFileIds, launchCount}) => ({
 
 /**
  * The chat stores of one phone, connected to a fake server. While `isDelayed`,
- * frames and responses wait in `inFlight` as `{kind, deliver, lose}`. Each
+ * frames and responses wait in `inFlight` as `{kind, deliver, drop}`. Each
  * upload waits in `uploads` until the test resolves or rejects it.
  */
 export const createTestPhone = async ({
@@ -79,7 +79,7 @@ export const createTestPhone = async ({
     uploads: [],
   };
 
-  const transmit = packet =>
+  const transmitPacket = packet =>
     phone.isDelayed
       ? phone.inFlight.push(packet)
       : Promise.resolve().then(packet.deliver);
@@ -87,7 +87,7 @@ export const createTestPhone = async ({
   const publishEvent = (type, data) => {
     const {socket} = phone.context;
     if (socket.isOpen) {
-      transmit({
+      transmitPacket({
         kind: 'event',
         deliver: () => socket.isOpen && socket.receiveFrame(type, data),
       });
@@ -104,13 +104,17 @@ export const createTestPhone = async ({
     jest.fn(
       (...parameters) =>
         new Promise((resolve, reject) => {
-          const lose = () => reject(new ApiError({code: 'network_error'}));
+          const drop = () => reject(new ApiError({code: 'network_error'}));
           if (!phone.context.socket.isOpen) {
-            lose();
+            drop();
             return;
           }
           const response = operation(...parameters);
-          transmit({kind: 'response', deliver: () => resolve(response), lose});
+          transmitPacket({
+            kind: 'response',
+            deliver: () => resolve(response),
+            drop,
+          });
         }),
     );
 
@@ -143,7 +147,7 @@ export const createTestPhone = async ({
     context.socket.send = (type, data) => {
       const isSent = send(type, data);
       if (isSent) {
-        transmit({
+        transmitPacket({
           kind: 'frame',
           deliver: () => phone.server.handleFrame(type, data),
         });
@@ -174,10 +178,10 @@ export const createTestPhone = async ({
     request.mockRejectedValueOnce(new ApiError({code: 'network_error'}));
   };
 
-  /** Loses everything that is in flight. */
+  /** Drops everything that is in flight. */
   phone.disconnect = () => {
     phone.context.socket.isOpen = false;
-    phone.inFlight.splice(0).forEach(packet => packet.lose?.());
+    phone.inFlight.splice(0).forEach(packet => packet.drop?.());
   };
 
   phone.getConversation = () =>
