@@ -1,12 +1,15 @@
 const {
   confirmDialog,
+  getBubble,
   getButton,
   getChatRow,
+  getComposer,
   openChat,
   openChatInfo,
   pressButton,
+  startChat,
 } = require('./support/chatActions');
-const {createChannel, createGroup} = require('./support/chatApi');
+const {createChannel, createGroup, postMessage} = require('./support/chatApi');
 const {expect, test} = require('./support/fixtures');
 const {createOrganization, requestServer} = require('./support/serverApi');
 
@@ -30,6 +33,77 @@ const listChatTitles = async user =>
     ({title}) => title,
   );
 
+test('a channel joined from the directory shows its history', async ({
+  openPhone,
+}) => {
+  const [rosa, ben, mei] = (await createOrganization()).users;
+  const channel = await createChannel(
+    rosa,
+    {title: 'announcements', description: 'Company news'},
+    [mei],
+  );
+  await postMessage(rosa, channel, 'The office is closed on Monday');
+  const page = await openPhone(ben);
+
+  await pressButton(page, 'Browse channels');
+  await expect(page.getByText('2 members · Company news')).toBeVisible();
+  await pressButton(page, 'Join announcements');
+
+  await expect(getBubble(page, 'The office is closed on Monday')).toBeVisible();
+});
+
+test('a new group delivers a mention to its member', async ({openPhone}) => {
+  const [, ben, mei] = (await createOrganization()).users;
+  const page = await openPhone(ben);
+  await startChat(page, 'New group');
+  await page.getByLabel('Group name (optional)').fill('Harbor install');
+  await page.getByRole('checkbox', {name: /Mei Tanaka/}).click();
+  await pressButton(page, 'Create group');
+
+  await getComposer(page).pressSequentially('Thanks @me');
+  await pressButton(page, 'Mention Mei Tanaka');
+  await pressButton(page, 'Send');
+
+  await expect
+    .poll(
+      async () =>
+        (await requestServer('GET', '/conversations', {user: mei}))
+          .conversations,
+    )
+    .toMatchObject([
+      {
+        title: 'Harbor install',
+        lastMessage: {body: 'Thanks @Mei Tanaka'},
+        membership: {hasUnreadMention: true},
+      },
+    ]);
+});
+
+test('after leaving and rejoining a group, only later messages show', async ({
+  openPhone,
+}) => {
+  const [, ben, mei] = (await createOrganization()).users;
+  const group = await createGroup(mei, 'Quarter close', [ben]);
+  await postMessage(mei, group, 'Before leaving');
+  const page = await openPhone(ben);
+  await openChat(page, 'Quarter close');
+  await openChatInfo(page);
+  await pressButton(page, 'Leave group');
+  await confirmDialog(page, 'Leave');
+  await expect(getButton(page, 'Rejoin')).toBeVisible();
+  await postMessage(mei, group, 'While away');
+
+  await page.reload();
+  await pressButton(page, 'Left');
+  await openChat(page, 'Quarter close');
+  await expect(getBubble(page, 'Before leaving')).toBeVisible();
+  await pressButton(page, 'Rejoin');
+  await expect(getComposer(page)).toBeVisible();
+  await postMessage(mei, group, 'After the rejoin');
+
+  await expect(page.getByRole('article')).toHaveText(['After the rejoin']);
+});
+
 test('an added member gets the group', async ({openPhone}) => {
   const {page, rosa} = await openGroupInfo(openPhone);
 
@@ -38,7 +112,7 @@ test('an added member gets the group', async ({openPhone}) => {
   await pressButton(page, 'Add');
 
   await expect.poll(() => listChatTitles(rosa)).toEqual(['Quarter close']);
-  await expect(getButton(page, 'Remove Rosa Alvarez')).toBeVisible();
+  await expect(getButton(page, 'Remove Rosa Alvarez from group')).toBeVisible();
 });
 
 test('a removed member is told so in place of the composer', async ({
@@ -48,10 +122,10 @@ test('a removed member is told so in place of the composer', async ({
   const meiPage = await openPhone(mei);
   await openChat(meiPage, 'Quarter close');
 
-  await pressButton(page, 'Remove Mei Tanaka');
+  await pressButton(page, 'Remove Mei Tanaka from group');
   await confirmDialog(page, 'Remove');
 
-  await expect(getButton(page, 'Remove Mei Tanaka')).toHaveCount(0);
+  await expect(getButton(page, 'Remove Mei Tanaka from group')).toHaveCount(0);
   await expect(
     meiPage.getByText('You were removed from this group.'),
   ).toBeVisible();

@@ -1,5 +1,6 @@
 const {
   chooseMessageAction,
+  confirmDialog,
   getBubble,
   getButton,
   getComposer,
@@ -34,6 +35,47 @@ const openLongThread = async (openPhone, count, prepareChat) => {
   await expect(getBubble(page, 'Latest')).toBeInViewport();
   return page;
 };
+
+/** Ben's phone is offline, and Mei's shows their thread. */
+const openThreadWithOfflineReader = async openPhone => {
+  const {page, mei} = await openDirectThread(openPhone);
+  await setAirplaneMode(page, true);
+  const meiPage = await openPhone(mei);
+  await openChat(meiPage, 'Ben Okafor');
+  return {page, meiPage};
+};
+
+test('an edit reaches a device that was offline', async ({openPhone}) => {
+  const {page, meiPage} = await openThreadWithOfflineReader(openPhone);
+  await chooseMessageAction(meiPage, 'Hello Ben', 'Edit');
+  await expect(meiPage.getByText('Editing message')).toBeVisible();
+  await getComposer(meiPage).fill('Meet at 4');
+  await pressButton(meiPage, 'Save edit');
+  await expect(getBubble(meiPage, 'Meet at 4')).toBeVisible();
+  await expect(getButton(meiPage, 'Save edit')).toBeHidden();
+
+  await setAirplaneMode(page, false);
+
+  await expect(page.getByRole('article')).toHaveText(['Meet at 4 (edited)']);
+});
+
+test('a deletion reaches a device that was offline', async ({openPhone}) => {
+  const {page, meiPage} = await openThreadWithOfflineReader(openPhone);
+  await chooseMessageAction(meiPage, 'Hello Ben', 'Delete');
+  await confirmDialog(meiPage, 'Delete');
+  await expect(meiPage.getByText('Message deleted')).toBeVisible();
+
+  await setAirplaneMode(page, false);
+
+  await expect(page.getByText('Message deleted')).toBeVisible();
+  await expect(page.getByRole('article')).toHaveCount(0);
+});
+
+test('a bubble of one line is a 44 pt touch target', async ({openPhone}) => {
+  const {page} = await openDirectThread(openPhone);
+
+  await expect(getBubble(page, 'Hello Ben')).toHaveCSS('height', '44px');
+});
 
 test('a reaction refers to its message', async ({openPhone}) => {
   const {page, chat, ben, mei} = await openDirectThread(openPhone);

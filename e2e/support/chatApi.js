@@ -78,7 +78,6 @@ module.exports = {
   createGroup,
   createSmsThread,
   fillConversation,
-  joinConversation,
   listCarrierTexts,
   listMessages,
   postAttachment,

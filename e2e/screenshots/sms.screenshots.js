@@ -1,0 +1,91 @@
+const {captureScreen} = require('../support/captureScreen');
+const {
+  getBubble,
+  getButton,
+  getComposer,
+  openChat,
+  openChatInfo,
+  pressButton,
+  pressLong,
+  sendMessage,
+  startChat,
+} = require('../support/chatActions');
+const {
+  postMessage,
+  sendCustomerText,
+  setTextOutcome,
+} = require('../support/chatApi');
+const {
+  DANA,
+  createCustomer,
+  createTeam,
+  fillSmsThread,
+} = require('../support/chatDemoData');
+const {expect, test} = require('../support/fixtures');
+const {requestServer} = require('../support/serverApi');
+
+test('group SMS thread', async ({openPhone}) => {
+  const team = await createTeam();
+  await fillSmsThread(team);
+  const page = await openPhone(team.sam);
+  await openChat(page, 'Dana Reed');
+  await page.getByRole('radio', {name: 'Internal comment'}).click();
+  await getComposer(page).fill('Booked with dispatch');
+  await captureScreen(page, 'thread-sms');
+  await pressLong(getBubble(page, 'Would Thursday at 10'));
+  await captureScreen(page, 'thread-sms-deliveries');
+  await pressButton(page, 'React with 👍');
+  await openChatInfo(page);
+  await captureScreen(page, 'sms-info');
+});
+
+test('new text, failed delivery and STOP', async ({openPhone}) => {
+  const {sam, priya, companyNumber} = await createTeam();
+  const number = '+14155550199';
+  await createCustomer(sam, 'Dana', 'Reed', DANA);
+  const page = await openPhone(sam);
+  await startChat(page, 'Text a customer');
+  await page.getByRole('button', {name: /^Send from/}).click();
+  await captureScreen(page, 'new-text-from');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', {name: /Main line/})
+    .click();
+  await page.getByRole('textbox').fill(number);
+  await page.getByRole('checkbox', {name: /555-0199/}).click();
+  await captureScreen(page, 'new-text');
+  await pressButton(page, 'Write message');
+  await sendCustomerText(
+    number,
+    [companyNumber],
+    'Do you deliver on Saturdays?',
+  );
+  const [thread] = (await requestServer('GET', '/conversations', {user: priya}))
+    .conversations;
+  await postMessage(priya, thread, 'We do, from 9 until noon.');
+  await expect(page.getByText('Delivered')).toBeVisible();
+  await setTextOutcome(number, 'undelivered');
+  await sendMessage(page, 'Shall I book you in?');
+  await expect(getButton(page, 'Resend')).toBeVisible();
+  await getComposer(page).fill(
+    'We have a slot at 10, and another one just before noon 👍',
+  );
+  await captureScreen(page, 'thread-sms-undelivered');
+  await sendCustomerText(number, [companyNumber], 'STOP');
+  await expect(getBubble(page, 'STOP')).toBeVisible();
+  await captureScreen(page, 'thread-sms-stop');
+  await openChatInfo(page);
+  await captureScreen(page, 'sms-info-unknown');
+});
+
+test('sender that cannot be answered', async ({openPhone}) => {
+  const {sam, companyNumber} = await createTeam();
+  await sendCustomerText(
+    'PARCELCO',
+    [companyNumber],
+    'Your parcel arrives today',
+  );
+  const page = await openPhone(sam);
+  await openChat(page, 'PARCELCO');
+  await captureScreen(page, 'thread-sms-unreachable');
+});
