@@ -36,6 +36,9 @@ const openLongThread = async (openPhone, count, prepareChat) => {
   return page;
 };
 
+const getDeletedBubble = page =>
+  page.getByTestId('message-row').getByText('Message deleted');
+
 /** Ben's phone is offline, and Mei's shows their thread. */
 const openThreadWithOfflineReader = async openPhone => {
   const {page, mei} = await openDirectThread(openPhone);
@@ -63,11 +66,11 @@ test('a deletion reaches a device that was offline', async ({openPhone}) => {
   const {page, meiPage} = await openThreadWithOfflineReader(openPhone);
   await chooseMessageAction(meiPage, 'Hello Ben', 'Delete');
   await confirmDialog(meiPage, 'Delete');
-  await expect(meiPage.getByText('Message deleted')).toBeVisible();
+  await expect(getDeletedBubble(meiPage)).toBeVisible();
 
   await setAirplaneMode(page, false);
 
-  await expect(page.getByText('Message deleted')).toBeVisible();
+  await expect(getDeletedBubble(page)).toBeVisible();
   await expect(page.getByRole('article')).toHaveCount(0);
 });
 

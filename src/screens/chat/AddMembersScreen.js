@@ -6,9 +6,11 @@ import ScreenContainer from '../../components/ScreenContainer';
 import {useConversation} from '../../hooks/chat/useConversation';
 import {useMemberIds} from '../../hooks/chat/useMemberIds';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useStore} from '../../hooks/useRuntime';
 
-const AddMembersScreen = ({navigation, route}) => {
+const AddMembersScreen = ({route}) => {
+  const closeScreen = useCloseScreen();
   const conversation = useConversation(route.params.conversationId);
   const memberIds = useMemberIds(conversation);
   const addMembers = useStore('conversations', state => state.addMembers);
@@ -19,7 +21,7 @@ const AddMembersScreen = ({navigation, route}) => {
       conversation.id,
       selection.map(({userId}) => userId),
     );
-    navigation.goBack();
+    closeScreen();
   });
 
   return (

@@ -5,9 +5,11 @@ import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import {useChatNameForm} from '../../hooks/chat/useChatNameForm';
 import {useConversation} from '../../hooks/chat/useConversation';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useStore} from '../../hooks/useRuntime';
 
-const EditChatScreen = ({navigation, route}) => {
+const EditChatScreen = ({route}) => {
+  const closeScreen = useCloseScreen();
   const {
     id,
     type,
@@ -23,7 +25,7 @@ const EditChatScreen = ({navigation, route}) => {
     initialValues: {title, description},
     onSave: async values => {
       await updateConversation(id, values);
-      navigation.goBack();
+      closeScreen();
     },
   });
 

@@ -66,6 +66,7 @@ const isSameGroup = (a, b) =>
   a.kind !== 'system' &&
   b.kind !== 'system' &&
   (a.kind === 'comment') === (b.kind === 'comment') &&
+  (a.status === 'failed') === (b.status === 'failed') &&
   isSameDay(a.sentAt, b.sentAt) &&
   Date.parse(b.sentAt) - Date.parse(a.sentAt) < MAX_GROUP_GAP_MS;
 

@@ -19,6 +19,7 @@ test.each([
   ['another sender', {senderId: 'rosa'}],
   ['a pause of 5 minutes', {sentAt: '2027-01-04T12:05:00'}],
   ['an internal comment', {kind: 'comment'}],
+  ['a failed message', {status: 'failed'}],
 ])('starts a group at %s', (description, fields) => {
   expect(listFlags([{}, {}, fields], 'startsGroup')).toEqual([
     true,
