@@ -1,9 +1,13 @@
 package database
 
 import (
+	"context"
+	"database/sql"
 	"database/sql/driver"
 	"errors"
 	"io"
+	"net"
+	"slices"
 	"strings"
 	"syscall"
 
@@ -21,6 +25,10 @@ const (
 	classInsufficientResources   = "53"
 	classOperatorIntervention    = "57"
 )
+
+var connectionErrors = []error{
+	driver.ErrBadConn, sql.ErrConnDone, pgconn.ErrConnClosed, io.ErrUnexpectedEOF, syscall.EPIPE, syscall.ECONNRESET, context.DeadlineExceeded,
+}
 
 // GetViolatedConstraint returns the name of the constraint that err reports, or "" for any other error.
 func GetViolatedConstraint(err error) string {
@@ -54,25 +62,14 @@ func ClassifyError(err error) *apperror.Error {
 }
 
 func isUnavailable(err error) bool {
-	for _, connectionError := range []error{driver.ErrBadConn, pgconn.ErrConnClosed, io.ErrUnexpectedEOF, syscall.EPIPE, syscall.ECONNRESET} {
-		if errors.Is(err, connectionError) {
-			return true
-		}
-	}
 	var connectError *pgconn.ConnectError
-	return errors.As(err, &connectError) ||
+	var networkError *net.OpError
+	return errors.As(err, &connectError) || errors.As(err, &networkError) ||
+		slices.ContainsFunc(connectionErrors, func(target error) bool { return errors.Is(err, target) }) ||
 		hasCodePrefix(err, classConnectionException, classInsufficientResources, classOperatorIntervention)
 }
 
 func hasCodePrefix(err error, prefixes ...string) bool {
 	postgresError, ok := errors.AsType[*pgconn.PgError](err)
-	if !ok {
-		return false
-	}
-	for _, prefix := range prefixes {
-		if strings.HasPrefix(postgresError.Code, prefix) {
-			return true
-		}
-	}
-	return false
+	return ok && slices.ContainsFunc(prefixes, func(prefix string) bool { return strings.HasPrefix(postgresError.Code, prefix) })
 }

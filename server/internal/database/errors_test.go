@@ -1,6 +1,11 @@
 package database_test
 
 import (
+	"context"
+	"database/sql"
+	"fmt"
+	"net"
+	"syscall"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -21,4 +26,17 @@ func TestClassifyError_ReportsATerminatedConnectionAsUnavailable(t *testing.T) {
 
 	require.Equal(t, apperror.ErrUnavailable, database.ClassifyError(err), "error: %v", err)
 	require.Error(t, transaction.Rollback().Error)
+}
+
+func TestClassifyError_ReportsADeadConnectionAsUnavailable(t *testing.T) {
+	for name, cause := range map[string]error{
+		"keep-alive timeout": &net.OpError{Op: "read", Net: "tcp", Err: syscall.ETIMEDOUT},
+		"unreachable host":   &net.OpError{Op: "write", Net: "tcp", Err: syscall.EHOSTUNREACH},
+		"query deadline":     context.DeadlineExceeded,
+		"released by pool":   sql.ErrConnDone,
+	} {
+		t.Run(name, func(t *testing.T) {
+			require.Equal(t, apperror.ErrUnavailable, database.ClassifyError(fmt.Errorf("load user: %w", cause)))
+		})
+	}
 }
