@@ -52,11 +52,14 @@ func TestParse_AcceptsNetworksAsPeopleTypeThem(t *testing.T) {
 	require.Equal(t, "127.0.0.1/32", settings.TrustedProxies[1].String())
 }
 
-func TestCarrierLinks_UseTLSWithTheServersCertificateByDefault(t *testing.T) {
+func TestCarrierLinks_UseTLSByDefault(t *testing.T) {
 	settings := parseWith(t, nil)
 
 	require.True(t, settings.SMPPUsesTLS && settings.MM4UsesTLS)
-	require.Equal(t, "certificate.pem", settings.MM4CertificateFile)
+}
+
+func TestMM4_UsesTheServersCertificateByDefault(t *testing.T) {
+	require.Equal(t, "certificate.pem", parseWith(t, nil).MM4CertificateFile)
 }
 
 func TestNATS_UsesTLSByDefaultUnlessEveryServerIsOnLoopback(t *testing.T) {

@@ -1,7 +1,6 @@
 package config
 
 import (
-	"net/netip"
 	"net/url"
 	"strings"
 )
@@ -25,10 +24,4 @@ func (c NATSConfig) UsesNATSTLS() bool {
 		}
 	}
 	return false
-}
-
-// IsLoopbackHost reports whether host is "localhost" or a loopback address.
-func IsLoopbackHost(host string) bool {
-	address, err := netip.ParseAddr(host)
-	return host == "localhost" || (err == nil && address.IsLoopback())
 }

@@ -27,3 +27,9 @@ func parseNetwork(text string) (netip.Prefix, error) {
 	address, err := netip.ParseAddr(text)
 	return netip.PrefixFrom(address, address.BitLen()), err
 }
+
+// IsLoopbackHost reports whether host is "localhost" or a loopback address.
+func IsLoopbackHost(host string) bool {
+	address, err := netip.ParseAddr(host)
+	return host == "localhost" || (err == nil && address.IsLoopback())
+}

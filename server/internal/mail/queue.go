@@ -98,9 +98,7 @@ func (q *Queue) Wake() {
 func (q *Queue) DeliverDue(ctx context.Context, sender *Sender) error {
 	var refusals error
 	for {
-		now := q.clock.Now()
-		isUnexpired := func(query *gorm.DB) *gorm.DB { return query.Where("expires_at > ?", now) }
-		row, err := jobs.ClaimNext[queuedMail](ctx, q.db, now, attemptLease, isUnexpired)
+		row, err := q.claimNext(ctx)
 		if err != nil || row == nil {
 			return errors.Join(refusals, err)
 		}
@@ -110,6 +108,14 @@ func (q *Queue) DeliverDue(ctx context.Context, sender *Sender) error {
 		}
 		refusals = errors.Join(refusals, err)
 	}
+}
+
+// claimNext takes the message that expires first, so a password reset precedes the invitations of an import.
+func (q *Queue) claimNext(ctx context.Context) (*queuedMail, error) {
+	now := q.clock.Now()
+	return jobs.ClaimNext[queuedMail](ctx, q.db, now, attemptLease, func(query *gorm.DB) *gorm.DB {
+		return query.Where("expires_at > ?", now).Order("expires_at")
+	})
 }
 
 // DeleteExpired drops the messages whose lifetime has passed.

@@ -73,6 +73,17 @@ func TestDeliverDue_WaitsForTheBackoffAfterAFailure(t *testing.T) {
 	require.Len(t, f.deliverDue(), 1)
 }
 
+func TestDeliverDue_SendsTheMessageThatExpiresFirstBeforeOlderOnes(t *testing.T) {
+	f := createFixture(t)
+	f.enqueue(mail.Message{Subject: "Invitation", Lifetime: 7 * 24 * time.Hour})
+	f.clock.Advance(time.Minute)
+	f.enqueue(mail.Message{Subject: "Reset", Lifetime: 2 * time.Hour})
+
+	newestFirst := f.deliverDue()
+
+	require.Equal(t, "Reset", newestFirst[1].Subject)
+}
+
 func TestDeliverDue_DropsAMessagePastItsLifetime(t *testing.T) {
 	f := createFixture(t)
 	f.enqueue(mail.Message{Subject: "Hello", Lifetime: time.Hour})

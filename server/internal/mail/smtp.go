@@ -4,13 +4,13 @@ import (
 	"context"
 	"fmt"
 	netmail "net/mail"
-	"net/netip"
 	"strings"
 	"time"
 
 	"github.com/google/uuid"
 	gomail "github.com/wneessen/go-mail"
 
+	"ringwell/internal/config"
 	"ringwell/internal/tlsconfig"
 )
 
@@ -60,7 +60,7 @@ func buildClientOptions(options SMTPOptions) []gomail.Option {
 	switch {
 	case options.Port == implicitTLSPort:
 		clientOptions = append(clientOptions, gomail.WithSSL())
-	case isLoopback(options.Host) && options.CAFile == "":
+	case config.IsLoopbackHost(options.Host) && options.CAFile == "":
 		clientOptions = append(clientOptions, gomail.WithTLSPolicy(gomail.NoTLS))
 	default:
 		clientOptions = append(clientOptions, gomail.WithTLSPolicy(gomail.TLSMandatory))
@@ -75,11 +75,6 @@ func buildClientOptions(options SMTPOptions) []gomail.Option {
 		gomail.WithUsername(options.Username),
 		gomail.WithPassword(options.Password),
 	)
-}
-
-func isLoopback(host string) bool {
-	address, err := netip.ParseAddr(host)
-	return host == "localhost" || (err == nil && address.IsLoopback())
 }
 
 // send submits message. id becomes its Message-ID, which lets a mailbox discard a repeated submission.
