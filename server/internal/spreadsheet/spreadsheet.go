@@ -8,7 +8,6 @@ import (
 	"fmt"
 	"io"
 	"iter"
-	"slices"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -68,15 +67,10 @@ func Open(content []byte, isKnownColumn func(name string) bool) (*Table, error) 
 	if err != nil {
 		return nil, err
 	}
-	if !utf8.Valid(text) {
-		return nil, ErrEncoding
-	}
 	// Spreadsheets on old Macs end lines with a lone carriage return.
 	text = bytes.ReplaceAll(bytes.ReplaceAll(text, []byte("\r\n"), []byte("\n")), []byte("\r"), []byte("\n"))
-	for line := range bytes.Lines(text) {
-		if len(line) > maxLineBytes {
-			return nil, ErrLongLine
-		}
+	if err := validateLines(text); err != nil {
+		return nil, err
 	}
 	delimiter, rowIndex, isFound := findHeader(text, isKnownColumn)
 	if !isFound {
@@ -93,6 +87,20 @@ func Open(content []byte, isKnownColumn func(name string) bool) (*Table, error) 
 		table.Columns = append(table.Columns, NormalizeColumnName(name))
 	}
 	return table, nil
+}
+
+func validateLines(text []byte) error {
+	lineNumber := 0
+	for line := range bytes.Lines(text) {
+		lineNumber++
+		if !utf8.Valid(line) {
+			return fmt.Errorf("line %d: %w", lineNumber, ErrEncoding)
+		}
+		if len(line) > maxLineBytes {
+			return ErrLongLine
+		}
+	}
+	return nil
 }
 
 // NormalizeColumnName lowercases name and keeps only its letters and digits: "E-mail 2" becomes "email2".
@@ -131,12 +139,18 @@ func (t *Table) readRow() (Row, error) {
 		for index, cell := range cells {
 			cells[index] = strings.TrimSpace(cell)
 		}
-		if slices.ContainsFunc(cells, func(cell string) bool { return cell != "" }) {
+		if hasData(cells) {
 			lineNumber, _ := t.reader.FieldPos(0)
 			padding := make([]string, max(0, len(t.Columns)-len(cells)))
 			return Row{LineNumber: t.skippedLineCount + lineNumber, Cells: append(cells, padding...)}, nil
 		}
 	}
+}
+
+// hasData is false for a blank row, and for the Markdown fence around a table that was pasted from a chat.
+func hasData(cells []string) bool {
+	text := strings.Join(cells, "")
+	return text != "" && text != "```" && text != "```csv"
 }
 
 // restartAfterLine makes reading continue on the next line, since an unclosed quote consumes the rows after it.

@@ -34,6 +34,7 @@ func TestOpen_ReadsFilesAsSpreadsheetsSaveThem(t *testing.T) {
 		"carriage returns": "name,email\rZoë,z@a.example\r",
 		"header case":      " NAME , E-Mail \nZoë, z@a.example",
 		"blank rows":       "\nname,email\n,\n\nZoë,z@a.example\n,\n",
+		"markdown fence":   "```csv\nname,email\nZoë,z@a.example\n```\n",
 		"title row":        "Staff list,\n\nname,email\nZoë,z@a.example",
 	} {
 		t.Run(name, func(t *testing.T) {
@@ -50,6 +51,12 @@ func TestOpen_RejectsOtherEncodings(t *testing.T) {
 	_, err := spreadsheet.Open([]byte("name\nZo\xeb"), isKnownColumn)
 
 	require.ErrorIs(t, err, spreadsheet.ErrEncoding)
+}
+
+func TestOpen_NamesTheFirstLineThatIsNotUTF8(t *testing.T) {
+	_, err := spreadsheet.Open([]byte("name\r\nMei\r\nZo\xeb"), isKnownColumn)
+
+	require.ErrorContains(t, err, "line 3: ")
 }
 
 func TestOpen_RejectsAFileWithoutKnownColumns(t *testing.T) {
