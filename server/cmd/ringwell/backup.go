@@ -2,6 +2,7 @@ package main
 
 import (
 	"context"
+	"fmt"
 
 	"ringwell/internal/backup"
 	"ringwell/internal/config"
@@ -9,7 +10,7 @@ import (
 
 type backupCommand struct {
 	Directory string `arg:""      help:"Directory to create."                                       type:"path"`
-	KeyFile   string `required:"" help:"File that receives SECRET_KEY. Keep it apart from backups." type:"path"`
+	KeyFile   string `required:"" help:"File that receives SECRET_KEY. Keep it apart from backups." placeholder:"FILE" type:"path"`
 }
 
 func (backupCommand) Help() string {
@@ -17,7 +18,11 @@ func (backupCommand) Help() string {
 }
 
 func (c backupCommand) Run(ctx context.Context, settings config.Config) error {
-	return backup.Create(ctx, settings, c.Directory, c.KeyFile)
+	if err := backup.Create(ctx, settings, c.Directory, c.KeyFile); err != nil {
+		return err
+	}
+	_, err := fmt.Printf("Wrote the backup to %s and its key to %s.\n", c.Directory, c.KeyFile)
+	return err
 }
 
 type restoreCommand struct {
@@ -30,5 +35,9 @@ func (restoreCommand) Help() string {
 }
 
 func (c restoreCommand) Run(ctx context.Context, settings config.Config) error {
-	return backup.Restore(ctx, settings, c.Directory)
+	if err := backup.Restore(ctx, settings, c.Directory); err != nil {
+		return err
+	}
+	_, err := fmt.Printf("Restored %s. Start the server; every user must sign in again.\n", c.Directory)
+	return err
 }

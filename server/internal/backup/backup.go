@@ -31,7 +31,7 @@ type manifest struct {
 }
 
 // Create writes a backup into directory, which must not exist, and SECRET_KEY into keyFile.
-// The server may keep running.
+// The server may keep running. After a failure directory is removed, so that the command can be repeated.
 func Create(ctx context.Context, settings config.Config, directory, keyFile string) error {
 	switch {
 	case settings.SecretKey == "":
@@ -41,12 +41,24 @@ func Create(ctx context.Context, settings config.Config, directory, keyFile stri
 	case isInside(settings.DataDirectory, directory):
 		return errors.New("the backup directory must be outside DATA_DIRECTORY")
 	}
+	for _, path := range []string{directory, keyFile} {
+		if err := os.MkdirAll(filepath.Dir(path), privateDirectoryMode); err != nil {
+			return err
+		}
+	}
 	if err := saveKey(keyFile, settings.SecretKey); err != nil {
 		return err
 	}
 	if err := os.Mkdir(directory, privateDirectoryMode); err != nil {
 		return fmt.Errorf("create backup directory: %w", err)
 	}
+	if err := writeBackup(ctx, settings, directory); err != nil {
+		return errors.Join(err, os.RemoveAll(directory))
+	}
+	return nil
+}
+
+func writeBackup(ctx context.Context, settings config.Config, directory string) error {
 	// The first copy keeps the files that are deleted during the dump, and the second adds those created before it.
 	filesDirectory := filepath.Join(directory, filesDirectoryName)
 	if err := copyMissingFiles(ctx, settings.DataDirectory, filesDirectory); err != nil {

@@ -49,7 +49,7 @@ func signInAgain(t *testing.T, server *testutil.Server, user accounttest.User) *
 	return server.SignIn(t, user)
 }
 
-func send(t *testing.T, client *testutil.Client, openPath string, openRequest any, request apitypes.SendMessageRequest) apitypes.Message {
+func openAndSendMessage(t *testing.T, client *testutil.Client, openPath string, openRequest any, request apitypes.SendMessageRequest) apitypes.Message {
 	request.ConversationID = testutil.Decode[apitypes.Conversation](t, client.Post(t, openPath, openRequest), http.StatusOK).ID
 	request.ClientID = uuid.New()
 	return testutil.Decode[apitypes.Message](t, client.Post(t, "/messages", request), http.StatusOK)
@@ -66,7 +66,7 @@ func TestInteropRestore_BringsBackAMessageAndItsFile(t *testing.T) {
 		OrganizationID: users[0].OrganizationID, UploaderID: &users[0].ID, Name: "offer.txt", Content: strings.NewReader("Our offer"),
 	})
 	require.NoError(t, err)
-	sent := send(t, server.SignIn(t, users[0]), "/conversations/direct", apitypes.OpenDirectConversationRequest{UserID: users[1].ID},
+	sent := openAndSendMessage(t, server.SignIn(t, users[0]), "/conversations/direct", apitypes.OpenDirectConversationRequest{UserID: users[1].ID},
 		apitypes.SendMessageRequest{Kind: apitypes.MessageKindFile, AttachmentKeys: []uuid.UUID{file.ID}})
 
 	moveToNewHost(t, server)
@@ -95,7 +95,7 @@ func TestInteropRestore_DoesNotSendATextThatWasQueuedAtTheBackup(t *testing.T) {
 	accounts := accounttest.CreateOrganization(t, server.DB, 1)
 	user := accounts.Users[0]
 	thread := apitypes.OpenSmsConversationRequest{CompanyNumber: accounts.AddCompanyNumber(t, user).E164, ExternalNumbers: []string{customer}}
-	sent := send(t, server.SignIn(t, user), "/conversations/sms", thread, apitypes.SendMessageRequest{Kind: apitypes.MessageKindText, Body: "Hello"})
+	sent := openAndSendMessage(t, server.SignIn(t, user), "/conversations/sms", thread, apitypes.SendMessageRequest{Kind: apitypes.MessageKindText, Body: "Hello"})
 
 	moveToNewHost(t, server)
 	carrier.SetDown(false)
@@ -127,4 +127,28 @@ func TestInteropCreate_RefusesAKeyFileInsideTheBackup(t *testing.T) {
 	err := backup.Create(t.Context(), config.Config{SecretKey: "key"}, directory, filepath.Join(directory, "key"))
 
 	require.ErrorContains(t, err, "outside the backup directory")
+}
+
+func TestInteropCreate_CreatesMissingParentDirectories(t *testing.T) {
+	directory, keyFile := filepath.Join(t.TempDir(), "backups", "monday"), filepath.Join(t.TempDir(), "keys", "key")
+
+	require.NoError(t, backup.Create(t.Context(), testutil.StartServer(t).Config, directory, keyFile))
+}
+
+func TestInteropCreate_LeavesNoPartialBackup(t *testing.T) {
+	directory := filepath.Join(t.TempDir(), "backup")
+	settings := config.Config{SecretKey: "key", DataDirectory: t.TempDir(), DatabaseURL: "invalid"}
+
+	require.Error(t, backup.Create(t.Context(), settings, directory, filepath.Join(t.TempDir(), "key")))
+
+	require.NoDirExists(t, directory)
+}
+
+func TestInteropCreate_KeepsAnExistingBackup(t *testing.T) {
+	server := testutil.StartServer(t)
+	directory, _ := createBackup(t, server)
+
+	require.ErrorIs(t, backup.Create(t.Context(), server.Config, directory, filepath.Join(t.TempDir(), "key")), os.ErrExist)
+
+	require.FileExists(t, filepath.Join(directory, "manifest.json"))
 }
