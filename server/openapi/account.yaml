@@ -126,7 +126,9 @@ paths:
     post:
       operationId: signOut
       summary: Revoke the session of this device.
+      description: It also works while the plan is lapsed. Fails with `unauthorized` (401) once the session has ended.
       tags: [account]
+      security: [{bearerToken: []}, {signOutToken: []}]
       responses:
         '204': {description: The session is revoked.}
         default: {$ref: '#/components/responses/Error'}
@@ -284,9 +286,12 @@ components:
           items: {$ref: '#/components/schemas/Session'}
     SignInResult:
       type: object
-      required: [token, user]
+      required: [token, signOutToken, user]
       properties:
         token: {type: string}
+        signOutToken:
+          type: string
+          description: A bearer token that only `POST /auth/logout` accepts, for a phone that has erased `token`.
         user: {$ref: '#/components/schemas/User'}
     User:
       type: object

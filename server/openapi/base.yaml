@@ -36,6 +36,11 @@ components:
       type: http
       scheme: bearer
       bearerFormat: JWT
+    signOutToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+      description: The `signOutToken` of a `SignInResult`.
   responses:
     Error:
       description: The request failed.

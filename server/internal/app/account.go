@@ -6,10 +6,7 @@ import (
 	"fmt"
 	"log/slog"
 
-	"github.com/google/uuid"
-
 	"ringwell/internal/apitypes"
-	"ringwell/internal/apperror"
 	"ringwell/internal/auth"
 	"ringwell/internal/clock"
 	"ringwell/internal/config"
@@ -38,7 +35,7 @@ type AccountServices struct {
 }
 
 // OpenAccounts migrates the database and returns an App with only DB, Auth and MailQueue, for the
-// provisioning commands. A serving node delivers its mail and notices its revocations at the next check.
+// provisioning commands. The serving nodes deliver its mail and close the sockets of the sessions that it ends.
 func OpenAccounts(ctx context.Context, settings config.Config) (a *App, err error) {
 	if err := database.Migrate(ctx, settings.DatabaseURL); err != nil {
 		return nil, err
@@ -47,6 +44,7 @@ func OpenAccounts(ctx context.Context, settings config.Config) (a *App, err erro
 	if a.DB, err = database.Open(ctx, settings.DatabaseURL, database.Options{}); err != nil {
 		return nil, err
 	}
+	a.announceEndedSessions(ctx)
 	return a, a.createAccountServices()
 }
 
@@ -66,7 +64,7 @@ func (a *App) wireAccount() error {
 	}
 	a.Handlers.AccountHandlers = httpapi.AccountHandlers{Auth: a.Auth, Directory: organization.NewService(a.DB, &a.Capabilities)}
 	httpapi.RegisterPasswordPage(a.Echo, a.Auth)
-	a.Hub.OnCheck(a.closeEndedSessions)
+	a.watchEndedSessions()
 	if err := a.addMailDeliveryJob(); err != nil {
 		return err
 	}
@@ -85,6 +83,7 @@ func (a *App) createAccountServices() (err error) {
 		Clock:             a.Clock,
 		MailQueue:         a.MailQueue,
 		TokenKey:          a.Config.DeriveKey("session token"),
+		SignOutKey:        a.Config.DeriveKey("sign-out token"),
 		PublicURL:         a.Config.PublicURL,
 		IdentityProviders: a.listIdentityProviders(),
 	})
@@ -119,27 +118,4 @@ func (a *App) addMailDeliveryJob() error {
 	}
 	a.MailQueue.AddDeliveryJob(a.Jobs, sender)
 	return nil
-}
-
-// closeEndedSessions catches expiry, and revocations whose event did not reach this node.
-func (a *App) closeEndedSessions(ctx context.Context, actors []auth.Actor) error {
-	sessionIDs := make([]uuid.UUID, len(actors))
-	for index, actor := range actors {
-		sessionIDs[index] = actor.SessionID
-	}
-	failures, err := a.Auth.CheckSessions(ctx, sessionIDs)
-	revoked, lapsed := events.SessionEnd{}, events.SessionEnd{IsPlanLapsed: true}
-	for sessionID, failure := range failures {
-		if errors.Is(failure, apperror.ErrPaymentRequired) {
-			lapsed.SessionIDs = append(lapsed.SessionIDs, sessionID)
-		} else {
-			revoked.SessionIDs = append(revoked.SessionIDs, sessionID)
-		}
-	}
-	for _, end := range []events.SessionEnd{revoked, lapsed} {
-		if len(end.SessionIDs) > 0 {
-			events.SessionsEnded.PublishLocally(a.Bus, end)
-		}
-	}
-	return err
 }

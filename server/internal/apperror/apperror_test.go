@@ -15,8 +15,14 @@ func TestIs_MatchesACopyByCode(t *testing.T) {
 	require.ErrorIs(t, fmt.Errorf("create: %w", errNameTaken.WithMessagef("other text")), errNameTaken)
 }
 
-func TestIs_MatchesTheGenericErrorOfItsKindOnly(t *testing.T) {
+func TestIs_MatchesTheGenericErrorOfItsKind(t *testing.T) {
 	require.ErrorIs(t, errNameTaken, apperror.ErrConflict)
+}
+
+func TestIs_DoesNotMatchAnotherKind(t *testing.T) {
 	require.NotErrorIs(t, errNameTaken, apperror.ErrNotFound)
+}
+
+func TestIs_DoesNotMatchAGenericErrorToASpecificOne(t *testing.T) {
 	require.NotErrorIs(t, apperror.ErrConflict, errNameTaken)
 }

@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"ringwell/internal/apperror"
+	"ringwell/internal/clock"
 	"ringwell/internal/mail"
 	"ringwell/internal/organization"
 )
@@ -17,19 +18,33 @@ import (
 // PasswordPagePath is the path of the page that a password link opens.
 const PasswordPagePath = "/password"
 
-// The times for which a password link works. The mails below state them.
+// The times for which a password link works. The mails state them.
 const (
 	ResetLinkLifetime      = 2 * time.Hour
 	InvitationLinkLifetime = 7 * 24 * time.Hour
 )
 
+// MinResetDuration is the time that every accepted reset request takes. It far exceeds the few
+// milliseconds of queueing a mail, which would otherwise reveal that an address has an account.
+const MinResetDuration = 250 * time.Millisecond
+
 // RequestPasswordReset mails a password link if email belongs to an active user.
-// Its result is the same for any other address.
+// Its result and its duration are the same for any other address.
 func (s *Service) RequestPasswordReset(ctx context.Context, email string, client Client) error {
 	accountLimit := attemptLimit{key: "reset account", email: organization.NormalizeEmail(email), maxCount: maxResetsPerAccount}
 	if err := s.countAttempt(ctx, buildAddressLimit("reset", client), accountLimit); err != nil {
 		return err
 	}
+	// A client measures the system's time, whatever s.clock is.
+	deadline := time.Now().Add(MinResetDuration)
+	if err := s.sendResetMail(ctx, email); err != nil {
+		return err
+	}
+	return clock.Sleep(ctx, clock.System{}, time.Until(deadline))
+}
+
+// sendResetMail does nothing unless email belongs to an active user.
+func (s *Service) sendResetMail(ctx context.Context, email string) error {
 	user, err := organization.FindUserByEmail(ctx, s.db, email)
 	if errors.Is(err, apperror.ErrNotFound) || (err == nil && !user.IsActive) {
 		return nil
@@ -61,38 +76,6 @@ func (s *Service) enqueueResetMail(ctx context.Context, tx *gorm.DB, user organi
 		Footnote: "The link works once, for 2 hours. If you didn’t ask for it, ignore this email and your password stays the same.",
 		Lifetime: ResetLinkLifetime,
 	})
-}
-
-// EnqueueInvitations queues the mail that lets each of users, members of tenant, choose a first password.
-func (s *Service) EnqueueInvitations(ctx context.Context, tx *gorm.DB, tenant organization.Organization, users ...organization.User) error {
-	records := make([]oneTimeCode, len(users))
-	for index, user := range users {
-		records[index] = s.buildPasswordCode(user.ID, InvitationLinkLifetime)
-	}
-	codes, err := issueCodes(ctx, tx, records)
-	if err != nil {
-		return err
-	}
-	messages := make([]mail.Message, len(users))
-	for index, user := range users {
-		messages[index] = s.buildInvitation(tenant, user, codes[index])
-	}
-	return s.mailQueue.Enqueue(ctx, tx, messages...)
-}
-
-func (s *Service) buildInvitation(tenant organization.Organization, user organization.User, code string) mail.Message {
-	return mail.Message{
-		To:      user.Email,
-		Subject: fmt.Sprintf("Join %s on Ringwell", tenant.Name),
-		Paragraphs: []string{
-			fmt.Sprintf("Hi %s,", user.Name),
-			fmt.Sprintf("%s uses Ringwell for calls, customer texts and team chat, and your account is ready.", tenant.Name),
-			fmt.Sprintf("Choose a password, then sign in to the Ringwell app as %s. Your server address is %s", user.Email, s.publicURL),
-		},
-		Action:   &mail.Action{Label: "Choose your password", URL: s.formatPasswordLink(code)},
-		Footnote: "The link works once, for 7 days. After that, tap “Forgot password” in the app to get a new one.",
-		Lifetime: InvitationLinkLifetime,
-	}
 }
 
 // IssuePasswordLink returns a single-use URL at which userID can set a password during lifetime.

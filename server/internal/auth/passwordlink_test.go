@@ -85,6 +85,15 @@ func TestReset_AcceptsAnUnknownAddressWithoutMail(t *testing.T) {
 	require.Zero(t, f.countRows("queued_mails"))
 }
 
+func TestReset_AnswersNoSoonerForAnUnknownAddress(t *testing.T) {
+	f := startFixture(t)
+	start := time.Now()
+
+	f.postReset("nobody@example.com").RequireStatus(t, http.StatusNoContent)
+
+	require.GreaterOrEqual(t, time.Since(start), auth.MinResetDuration)
+}
+
 func TestReset_SendsNoMailToADeactivatedUser(t *testing.T) {
 	f := startFixture(t)
 	f.deactivateBen()

@@ -2,6 +2,7 @@ package auth
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"net/netip"
 	"time"
@@ -12,7 +13,7 @@ import (
 	"ringwell/internal/organization"
 )
 
-// Limits per attemptWindow. Successful sign-ins are not counted.
+// Limits per attemptWindow. Sign-ins with valid credentials are not counted.
 const (
 	attemptWindow = 15 * time.Minute
 	// maxAttemptsPerAddress leaves five to each of 200 people behind one address.
@@ -77,16 +78,16 @@ func getNetwork(address string) string {
 }
 
 // limitFailures runs signIn unless a limit is exhausted. The attempt is counted first, so that parallel
-// requests cannot exceed the limit, and refunded if it succeeds.
+// requests cannot exceed the limit, and refunded if its credentials are valid.
 func (s *Service) limitFailures(ctx context.Context, limits []attemptLimit, signIn func() (Session, error)) (Session, error) {
 	if err := s.countAttempt(ctx, limits...); err != nil {
 		return Session{}, err
 	}
 	session, err := signIn()
-	if err != nil {
+	if err != nil && !errors.Is(err, apperror.ErrPaymentRequired) {
 		return Session{}, err
 	}
-	return session, s.refundAttempt(ctx, limits)
+	return session, errors.Join(err, s.refundAttempt(ctx, limits))
 }
 
 func (s *Service) refundAttempt(ctx context.Context, limits []attemptLimit) error {

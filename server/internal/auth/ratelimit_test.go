@@ -10,6 +10,7 @@ import (
 
 	"ringwell/internal/apperror"
 	"ringwell/internal/auth"
+	"ringwell/internal/organization"
 )
 
 const (
@@ -64,6 +65,19 @@ func TestRateLimit_DoesNotCountSuccesses(t *testing.T) {
 	}
 
 	f.requireSignedInAsBen(f.postQRCode(f.issueQRCode()))
+}
+
+func TestRateLimit_DoesNotCountAttemptsDuringALapsedPlan(t *testing.T) {
+	f := startFixture(t)
+	payload := f.issueQRCode()
+	f.setPlan(organization.SubscriptionLapsed)
+	for range maxFailuresPerAccountAndAddress {
+		f.postQRCode(payload).RequireStatus(t, http.StatusPaymentRequired)
+	}
+
+	f.setPlan(organization.SubscriptionActive)
+
+	f.requireSignedInAsBen(f.postQRCode(payload))
 }
 
 func TestRateLimit_OneAddressCannotLockAnAccount(t *testing.T) {

@@ -2,6 +2,7 @@ package auth
 
 import (
 	"context"
+	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -12,6 +13,20 @@ import (
 	"ringwell/internal/events"
 	"ringwell/internal/organization"
 )
+
+// SignOut revokes the session of a session token or a sign-out token, also while the plan is lapsed.
+// It returns apperror.ErrUnauthorized if token is invalid or its session has already ended.
+func (s *Service) SignOut(ctx context.Context, token string) error {
+	actor, err := s.parseTokenWithKeys(token, s.signOutKey, s.tokenKey)
+	if err != nil {
+		return apperror.ErrUnauthorized
+	}
+	err = s.RevokeSession(ctx, actor, actor.SessionID)
+	if errors.Is(err, apperror.ErrNotFound) {
+		return apperror.ErrUnauthorized
+	}
+	return err
+}
 
 // RevokeSession signs out one device of actor's user and cancels the QR codes that it issued.
 func (s *Service) RevokeSession(ctx context.Context, actor Actor, sessionID uuid.UUID) error {

@@ -20,6 +20,8 @@ type Options struct {
 	MailQueue *mail.Queue
 	// TokenKey signs the session tokens.
 	TokenKey []byte
+	// SignOutKey signs the sign-out tokens.
+	SignOutKey []byte
 	// PublicURL is the server's address in password links, without a trailing slash.
 	PublicURL string
 	// IdentityProviders lists the configured single sign-on providers.
@@ -34,6 +36,7 @@ type Service struct {
 	mailQueue         *mail.Queue
 	hasher            *passwordHasher
 	tokenKey          []byte
+	signOutKey        []byte
 	publicURL         string
 	identityProviders []IdentityProvider
 }
@@ -47,6 +50,7 @@ func NewService(options Options) *Service {
 		mailQueue:         options.MailQueue,
 		hasher:            newPasswordHasher(max(1, runtime.GOMAXPROCS(0)/2)),
 		tokenKey:          options.TokenKey,
+		signOutKey:        options.SignOutKey,
 		publicURL:         options.PublicURL,
 		identityProviders: options.IdentityProviders,
 	}

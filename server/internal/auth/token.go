@@ -16,13 +16,23 @@ type tokenClaims struct {
 
 // IssueToken returns the JWT of session, which expires with it.
 func (s *Service) IssueToken(session Session) (string, error) {
+	return signToken(session, s.tokenKey)
+}
+
+// IssueSignOutToken returns a JWT that only SignOut accepts. A phone that signs out while offline keeps it
+// in place of the session token until it reaches the server.
+func (s *Service) IssueSignOutToken(session Session) (string, error) {
+	return signToken(session, s.signOutKey)
+}
+
+func signToken(session Session, key []byte) (string, error) {
 	claims := tokenClaims{
 		UserID:           session.UserID,
 		OrganizationID:   session.OrganizationID,
 		SessionID:        session.ID,
 		RegisteredClaims: jwt.RegisteredClaims{ExpiresAt: jwt.NewNumericDate(session.ExpiresAt)},
 	}
-	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.tokenKey)
+	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(key)
 	if err != nil {
 		return "", fmt.Errorf("sign token: %w", err)
 	}
@@ -30,9 +40,14 @@ func (s *Service) IssueToken(session Session) (string, error) {
 }
 
 func (s *Service) parseToken(token string) (Actor, error) {
+	return s.parseTokenWithKeys(token, s.tokenKey)
+}
+
+// parseTokenWithKeys returns the Actor of an unexpired token that one of keys has signed.
+func (s *Service) parseTokenWithKeys(token string, keys ...jwt.VerificationKey) (Actor, error) {
 	var claims tokenClaims
 	_, err := jwt.ParseWithClaims(token, &claims,
-		func(*jwt.Token) (any, error) { return s.tokenKey, nil },
+		func(*jwt.Token) (any, error) { return jwt.VerificationKeySet{Keys: keys}, nil },
 		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Alg()}),
 		jwt.WithExpirationRequired(),
 		jwt.WithTimeFunc(s.clock.Now),

@@ -17,8 +17,7 @@ func (h *AccountHandlers) RenewSession(ctx context.Context, _ apitypes.RenewSess
 }
 
 func (h *AccountHandlers) SignOut(ctx context.Context, _ apitypes.SignOutRequestObject) (apitypes.SignOutResponseObject, error) {
-	actor := getActor(ctx)
-	return apitypes.SignOut204Response{}, h.Auth.RevokeSession(ctx, actor, actor.SessionID)
+	return apitypes.SignOut204Response{}, h.Auth.SignOut(ctx, getBearerToken(getEchoContext(ctx)))
 }
 
 func (h *AccountHandlers) ListSessions(ctx context.Context, _ apitypes.ListSessionsRequestObject) (apitypes.ListSessionsResponseObject, error) {

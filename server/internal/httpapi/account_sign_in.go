@@ -5,6 +5,7 @@ import (
 
 	"ringwell/internal/apitypes"
 	"ringwell/internal/auth"
+	"ringwell/internal/optional"
 )
 
 func (h *AccountHandlers) SignInWithPassword(ctx context.Context, request apitypes.SignInWithPasswordRequestObject) (apitypes.SignInWithPasswordResponseObject, error) {
@@ -63,14 +64,14 @@ func (h *AccountHandlers) buildSignInResult(ctx context.Context, session auth.Se
 	if err != nil {
 		return apitypes.SignInResult{}, err
 	}
+	signOutToken, err := h.Auth.IssueSignOutToken(session)
+	if err != nil {
+		return apitypes.SignInResult{}, err
+	}
 	user, err := h.loadUser(ctx, session)
-	return apitypes.SignInResult{Token: token, User: user}, err
+	return apitypes.SignInResult{Token: token, SignOutToken: signOutToken, User: user}, err
 }
 
 func getClient(ctx context.Context, deviceName *string) auth.Client {
-	client := auth.Client{Address: getClientAddress(ctx)}
-	if deviceName != nil {
-		client.DeviceName = *deviceName
-	}
-	return client
+	return auth.Client{Address: getClientAddress(ctx), DeviceName: optional.GetValue(deviceName)}
 }

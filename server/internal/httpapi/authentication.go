@@ -22,7 +22,7 @@ func authenticate(operations operationTable, authenticator Authenticator) echo.M
 		return func(c *echo.Context) (err error) {
 			request := c.Request()
 			scope := requestScope{echoContext: c}
-			if matched := operations.find(c); matched != nil && !matched.isPublic {
+			if matched := operations.find(c); matched != nil && matched.requiresSession {
 				resolveActor := authenticator.Authenticate
 				if matched.survivesOutage {
 					resolveActor = authenticator.AuthenticateDespiteOutage
@@ -50,7 +50,7 @@ func getRequestScope(ctx context.Context) requestScope {
 	return scope
 }
 
-// getActor returns the actor of the request's token, or the zero Actor in a public operation.
+// getActor returns the actor of the request's token, or the zero Actor if the operation requires no session.
 func getActor(ctx context.Context) auth.Actor {
 	return getRequestScope(ctx).actor
 }

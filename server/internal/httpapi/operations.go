@@ -18,10 +18,11 @@ const (
 
 // operation is what the middleware needs to know about one operation of the contract.
 type operation struct {
-	route          *routers.Route
-	isPublic       bool
-	streamsBody    bool
-	survivesOutage bool
+	route *routers.Route
+	// requiresSession is false for an operation with its own security: it is public, or its handler checks the token.
+	requiresSession bool
+	streamsBody     bool
+	survivesOutage  bool
 }
 
 type routeKey struct {
@@ -42,10 +43,10 @@ func loadOperations() (operationTable, error) {
 	for path, pathItem := range contract.Paths.Map() {
 		for method, definition := range pathItem.Operations() {
 			operations[routeKey{method, toEchoPath.Replace(path)}] = &operation{
-				route:          &routers.Route{Spec: contract, Path: path, PathItem: pathItem, Method: method, Operation: removeSecurity(*definition)},
-				isPublic:       definition.Security != nil && len(*definition.Security) == 0,
-				streamsBody:    definition.Extensions[streamsBodyExtension] == true,
-				survivesOutage: definition.Extensions[survivesOutageExtension] == true,
+				route:           &routers.Route{Spec: contract, Path: path, PathItem: pathItem, Method: method, Operation: removeSecurity(*definition)},
+				requiresSession: definition.Security == nil,
+				streamsBody:     definition.Extensions[streamsBodyExtension] == true,
+				survivesOutage:  definition.Extensions[survivesOutageExtension] == true,
 			}
 		}
 	}

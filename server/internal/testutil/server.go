@@ -17,6 +17,7 @@ import (
 	"ringwell/internal/clock"
 	"ringwell/internal/config"
 	"ringwell/internal/database/databasetest"
+	"ringwell/internal/media/mediatest"
 )
 
 const (
@@ -63,7 +64,7 @@ func StartServer(t testing.TB, options ...Option) *Server {
 	require.NoError(t, err)
 	logger := slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn}))
 	setup := Setup{Config: settings, Options: app.Options{Clock: clock.NewFake(), Logger: logger}}
-	applyCallDefaults(t, &setup)
+	setup.Config.Media = mediatest.NewSettings()
 	return startNode(t, setup, options)
 }
 
