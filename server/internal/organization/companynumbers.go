@@ -30,7 +30,9 @@ type CompanyNumberSummary struct {
 	Label                string
 	IsAssignedToEveryone bool
 	ExtensionNumbers     database.Array[string]
-	AssigneeEmails       database.Array[string]
+	// RingsActiveUser is false when the route is empty or all its owners are deactivated.
+	RingsActiveUser bool
+	AssigneeEmails  database.Array[string]
 }
 
 // CreateCompanyNumber adds a number with its route and assignees.
@@ -122,6 +124,8 @@ func ListCompanyNumbers(ctx context.Context, db *gorm.DB, organizationID uuid.UU
 		SELECT e164, label, is_assigned_to_everyone,
 			ARRAY(SELECT number FROM company_number_routes JOIN extensions ON extensions.id = extension_id
 				WHERE company_number_id = company_numbers.id ORDER BY `+extensionOrder+`) AS extension_numbers,
+			EXISTS(SELECT FROM company_number_routes JOIN extensions ON extensions.id = extension_id
+				JOIN users ON users.id = owner_user_id AND is_active WHERE company_number_id = company_numbers.id) AS rings_active_user,
 			ARRAY(SELECT email FROM company_number_assignments JOIN users ON users.id = user_id
 				WHERE company_number_id = company_numbers.id ORDER BY email) AS assignee_emails
 		FROM company_numbers WHERE organization_id = ? ORDER BY created_at, e164`, organizationID).Find(ctx)

@@ -143,7 +143,7 @@ func (c deactivateUserCommand) Run(ctx context.Context, environment *Environment
 	if err := environment.Auth.DeactivateUser(ctx, user); err != nil {
 		return err
 	}
-	return environment.printLinef("Deactivated %s.", user.Email)
+	return environment.printRouteChangef(ctx, user.OrganizationID, "Deactivated %s.", user.Email)
 }
 
 type activateUserCommand struct {

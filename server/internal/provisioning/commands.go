@@ -3,11 +3,13 @@ package provisioning
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"io"
 	"strings"
 	"text/tabwriter"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"ringwell/internal/auth"
@@ -52,6 +54,23 @@ func (a UserArgument) findUser(ctx context.Context, environment *Environment) (o
 
 func (e *Environment) printLinef(format string, arguments ...any) error {
 	_, err := fmt.Fprintf(e.Output, format+"\n", arguments...)
+	return err
+}
+
+// printRouteChangef prints the result of a command that can affect routes, and then a warning for each
+// number of organizationID that rings nobody.
+func (e *Environment) printRouteChangef(ctx context.Context, organizationID uuid.UUID, format string, arguments ...any) error {
+	if err := e.printLinef(format, arguments...); err != nil {
+		return err
+	}
+	numbers, err := organization.ListCompanyNumbers(ctx, e.DB, organizationID)
+	for _, number := range numbers {
+		if !number.RingsActiveUser {
+			err = errors.Join(err, e.printLinef(
+				"Warning: %s (%s) rings nobody. Give it an active user with `ringwell number update --route` or `ringwell extension update --owner`.",
+				number.E164, number.Label))
+		}
+	}
 	return err
 }
 

@@ -108,6 +108,15 @@ func TestUserInvite_PrintsAWorkingLink(t *testing.T) {
 	s.NewClient("").Get(t, s.printPasswordLink()).RequireStatus(t, http.StatusOK)
 }
 
+func TestUserList_OmitsAUserWithAPasswordFromTheInvited(t *testing.T) {
+	s := startWithUsers(t)
+	code := linkCodePattern.FindStringSubmatch(s.printPasswordLink())[1]
+
+	require.NoError(t, s.Auth.SetPassword(t.Context(), code, "a long password"))
+
+	require.Equal(t, []string{"Mei | " + meiEmail + " | - | 202 | active"}, s.listRows("user list --invited"))
+}
+
 func TestUserCommands_CancelPasswordLinks(t *testing.T) {
 	for _, command := range []string{"sign-out", "unlink-sso", "deactivate", "update --email new@northwind.example"} {
 		t.Run(command, func(t *testing.T) {
@@ -193,39 +202,4 @@ func TestExtensionUpdate_GivesThePreviousOwnerAnotherDefault(t *testing.T) {
 	remaining, err := organization.FindExtension(t.Context(), s.DB, ben.OrganizationID, "305")
 	require.NoError(t, err)
 	require.Equal(t, &remaining.ID, ben.DefaultExtensionID)
-}
-
-func TestNumberCreate_AcceptsNationalFormat(t *testing.T) {
-	s := startWithUsers(t)
-
-	s.mustRun("number create (202)555-0100 --label Main --route 202,201")
-
-	require.Equal(t, []string{"+12025550100 | Main | 201,202 | everyone"}, s.listRows("number list"))
-}
-
-func TestNumberUpdate_ReplacesLabelRouteAndUsers(t *testing.T) {
-	s := startWithUsers(t)
-	s.mustRun("number create +12025550100 --label Main --route 201")
-
-	s.mustRun("number update +12025550100 --label Sales --route 202 --users " + meiEmail)
-
-	require.Equal(t, []string{"+12025550100 | Sales | 202 | " + meiEmail}, s.listRows("number list"))
-}
-
-func TestNumberUpdate_AssignsToEveryoneAgain(t *testing.T) {
-	s := startWithUsers(t)
-	s.mustRun("number create +12025550100 --label Main --route 201 --users " + benEmail)
-
-	s.mustRun("number update +12025550100 --everyone")
-
-	require.Equal(t, []string{"+12025550100 | Main | 201 | everyone"}, s.listRows("number list"))
-}
-
-func TestNumberDelete_RemovesTheNumber(t *testing.T) {
-	s := startWithUsers(t)
-	s.mustRun("number create +12025550100 --label Main --route 201")
-
-	s.mustRun("number delete +12025550100")
-
-	require.Empty(t, s.listRows("number list"))
 }

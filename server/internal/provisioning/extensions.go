@@ -103,7 +103,7 @@ func (c updateExtensionCommand) Run(ctx context.Context, environment *Environmen
 	if err := organization.UpdateExtension(ctx, environment.DB, tenant, extension, changes); err != nil {
 		return err
 	}
-	return environment.printLinef("Updated extension %s.", extension.Number)
+	return environment.printRouteChangef(ctx, tenant.ID, "Updated extension %s.", extension.Number)
 }
 
 type deleteExtensionCommand struct {
@@ -122,5 +122,5 @@ func (c deleteExtensionCommand) Run(ctx context.Context, environment *Environmen
 	if err := organization.DeleteExtension(ctx, environment.DB, extension); err != nil {
 		return err
 	}
-	return environment.printLinef("Deleted extension %s.", extension.Number)
+	return environment.printRouteChangef(ctx, extension.OrganizationID, "Deleted extension %s.", extension.Number)
 }

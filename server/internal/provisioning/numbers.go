@@ -50,7 +50,7 @@ func (c createNumberCommand) Run(ctx context.Context, environment *Environment) 
 	if err != nil {
 		return err
 	}
-	return environment.printLinef("Created number %s.", number.E164)
+	return environment.printRouteChangef(ctx, tenant.ID, "Created number %s.", number.E164)
 }
 
 type listNumbersCommand struct {
@@ -76,7 +76,11 @@ func (c listNumbersCommand) Run(ctx context.Context, environment *Environment) e
 		if number.IsAssignedToEveryone {
 			users = "everyone"
 		}
-		return []string{number.E164, number.Label, formatList(number.ExtensionNumbers), users}
+		route := formatList(number.ExtensionNumbers)
+		if !number.RingsActiveUser {
+			route += " (rings nobody)"
+		}
+		return []string{number.E164, number.Label, route, users}
 	})
 }
 
@@ -103,7 +107,7 @@ func (c updateNumberCommand) Run(ctx context.Context, environment *Environment) 
 	if err := environment.DB.Transaction(func(tx *gorm.DB) error { return c.applyTo(ctx, tx, number) }); err != nil {
 		return err
 	}
-	return environment.printLinef("Updated number %s.", number.E164)
+	return environment.printRouteChangef(ctx, number.OrganizationID, "Updated number %s.", number.E164)
 }
 
 func (c updateNumberCommand) applyTo(ctx context.Context, tx *gorm.DB, number organization.CompanyNumber) error {

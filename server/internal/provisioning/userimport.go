@@ -136,6 +136,9 @@ func addRow(userImport *organization.UserImport, row userRow) rowResult {
 		return buildFailure(row, err.Error())
 	}
 	details := fmt.Sprintf("%s, extensions %s, department %q", user.Name, formatList(row.fields.ExtensionNumbers), row.fields.DepartmentName)
+	if !user.IsActive {
+		details += ", still deactivated"
+	}
 	return rowResult{lineNumber: row.lineNumber, outcome: outcome, email: user.Email, details: details}
 }
 

@@ -124,7 +124,23 @@ func TestImport_IsIdempotent(t *testing.T) {
 	s.mustRun(commandLine)
 
 	require.Contains(t, s.mustRun(commandLine), "0 created, 0 updated, 1 unchanged, 0 failed.")
+}
+
+func TestImport_SendsNoSecondInvitation(t *testing.T) {
+	s := startShell(t)
+	commandLine := s.writeCSV(csvHeader + zoeRow)
+	s.mustRun(commandLine)
+
+	s.mustRun(commandLine)
+
 	require.EqualValues(t, 1, s.countQueuedMails())
+}
+
+func TestImport_SaysThatADeactivatedUserStaysSo(t *testing.T) {
+	s := startWithUsers(t)
+	s.mustRun("user deactivate " + benEmail)
+
+	require.Contains(t, s.mustRun(s.writeCSV(csvHeader+"Ben,"+benEmail+",Sales,201")), "still deactivated")
 }
 
 func TestImport_RemovesNothingFromAnExistingUser(t *testing.T) {

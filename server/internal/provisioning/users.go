@@ -2,6 +2,7 @@ package provisioning
 
 import (
 	"context"
+	"slices"
 
 	"gorm.io/gorm"
 
@@ -58,10 +59,11 @@ func (c createUserCommand) Run(ctx context.Context, environment *Environment) er
 
 type listUsersCommand struct {
 	OrganizationFlag
+	Invited bool `help:"List only the active users who have not set up a way to sign in."`
 }
 
 func (listUsersCommand) Help() string {
-	return formatExample("user list -o Northwind")
+	return formatExample("user list -o Northwind", "user list -o Northwind --invited")
 }
 
 func (c listUsersCommand) Run(ctx context.Context, environment *Environment) error {
@@ -72,6 +74,13 @@ func (c listUsersCommand) Run(ctx context.Context, environment *Environment) err
 	users, err := organization.ListUsers(ctx, environment.DB, tenant.ID)
 	if err != nil {
 		return err
+	}
+	if c.Invited {
+		invitedIDs, err := environment.Auth.FindInvitedUserIDs(ctx, tenant.ID)
+		if err != nil {
+			return err
+		}
+		users = slices.DeleteFunc(users, func(user organization.UserSummary) bool { return !invitedIDs[user.ID] })
 	}
 	headings := []string{"NAME", "EMAIL", "DEPARTMENT", "EXTENSIONS", "STATUS"}
 	return printTable(environment, headings, users, func(user organization.UserSummary) []string {
