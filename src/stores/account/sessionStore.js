@@ -29,8 +29,15 @@ export const createSessionStore = ({
     let scopeClosing = null;
     let isStarting = false;
 
-    const openScope = async ({token, user}) => {
-      set({token, user, notice: null});
+    // A session that an earlier release stored has no signOutToken until its next renewal.
+    const revokeSession = ({token, signOutToken}) =>
+      enqueueSignOut({
+        serverUrl: get().serverUrl,
+        token: signOutToken ?? token,
+      });
+
+    const openScope = async ({token, signOutToken, user}) => {
+      set({token, signOutToken, user, notice: null});
       const openingScope = createScope(user.id);
       scope = openingScope;
       await openingScope.start();
@@ -42,7 +49,13 @@ export const createSessionStore = ({
     const closeScope = ({keepOutbox, notice}) => {
       const closingScope = scope;
       scope = null;
-      set({status: 'signedOut', stores: null, token: null, notice});
+      set({
+        status: 'signedOut',
+        stores: null,
+        token: null,
+        signOutToken: null,
+        notice,
+      });
       scopeClosing = Promise.all([
         persistence.eraseSession().catch(reportError),
         closingScope.dispose({keepOutbox}).catch(reportError),
@@ -53,6 +66,7 @@ export const createSessionStore = ({
     // Of two sign-ins that overlap, such as a password and a scanned code, the first wins.
     const startSession = async credentials => {
       if (isStarting || scope) {
+        await revokeSession(credentials);
         return;
       }
       isStarting = true;
@@ -95,7 +109,7 @@ export const createSessionStore = ({
       const requestScope = scope;
       const renewed = await requestScope?.api.sessionApi.renewSession();
       const isCurrent = renewed && scope === requestScope;
-      if (isCurrent && !isEqual(renewed, pick(get(), ['token', 'user']))) {
+      if (isCurrent && !isEqual(renewed, pick(get(), Object.keys(renewed)))) {
         set(renewed);
         await persistence.writeSession(renewed);
       }
@@ -125,7 +139,11 @@ export const createSessionStore = ({
     const expireSession = async ({code}) => {
       if (scope) {
         const notice = {code, email: get().user.email};
-        await closeScope({keepOutbox: true, notice});
+        await Promise.all([
+          // The server keeps the sessions of a lapsed plan.
+          code === 'plan_lapsed' && revokeSession(get()),
+          closeScope({keepOutbox: true, notice}),
+        ]);
       }
     };
 
@@ -133,7 +151,7 @@ export const createSessionStore = ({
     const signOut = async () => {
       if (scope) {
         await Promise.all([
-          enqueueSignOut(pick(get(), ['serverUrl', 'token'])),
+          revokeSession(get()),
           closeScope({keepOutbox: false, notice: null}),
         ]);
       }
@@ -148,6 +166,7 @@ export const createSessionStore = ({
       status: 'restoring',
       serverUrl: defaultServerUrl,
       token: null,
+      signOutToken: null,
       user: null,
       stores: null,
       notice: null,

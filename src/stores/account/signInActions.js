@@ -6,7 +6,7 @@ import {
 
 /**
  * Returns the session store's ways of signing in. Each rejects with ApiError, and resolves
- * without a session when the user cancels. startSession receives {token, user}.
+ * without a session when the user cancels. startSession receives a SignInResult.
  */
 export const createSignInActions = ({sessionApi, services, startSession}) => {
   const {device} = services;

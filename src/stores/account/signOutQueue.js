@@ -1,6 +1,6 @@
 /**
- * Revokes sessions on the server. A session's {serverUrl, token} stays in the keychain until the
- * server has revoked it, and is sent again when the network or the app returns.
+ * Revokes sessions on the server. Each {serverUrl, token}, where token is a sign-out token, is
+ * stored until the server confirms, and is sent again when the network or the app returns.
  */
 export const createSignOutQueue = ({sessionApi, services}) => {
   const {appState, connectivity, errorReporter, tokenStorage} = services;
