@@ -11,7 +11,8 @@ const convertError = error => {
   if (!error.response) {
     return new ApiError({code: 'network_error', message: error.message});
   }
-  return createResponseError(error.response.status, error.response.data);
+  const {status, data, headers} = error.response;
+  return createResponseError(status, data, headers);
 };
 
 const isSessionRejection = error =>

@@ -34,6 +34,16 @@ test('reports a request with no response as retryable', async () => {
   expect([error.code, error.isRetryable]).toEqual(['network_error', true]);
 });
 
+test('reads the delay of a rate limit from Retry-After', async () => {
+  const {error} = await sendFailingRequest({
+    status: 429,
+    data: {code: 'rate_limited'},
+    headers: {'retry-after': '840'},
+  });
+
+  expect(error.retryAfterSec).toBe(840);
+});
+
 test('reads a proxy’s HTML 413 as too_large', async () => {
   const {error} = await sendFailingRequest({status: 413, data: '<html>'});
 

@@ -3,22 +3,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {usePermission} from '../../hooks/usePermission';
 import {useServices} from '../../hooks/useRuntime';
-import Button from '../Button';
-import IconTile from '../IconTile';
-import Typography from '../Typography';
-
-const CameraNotice = ({title, message, children}) => (
-  <View className="items-center gap-2 rounded-card bg-surface px-6 py-8">
-    <IconTile icon="camera-outline" size={72} />
-    <Typography role="heading" variant="title" className="mt-2 text-center">
-      {title}
-    </Typography>
-    <Typography color="text-secondary" className="text-center">
-      {message}
-    </Typography>
-    {children}
-  </View>
-);
+import CameraNotice from './CameraNotice';
 
 /** The camera with a square guide, or the reason why it is not available. */
 const QrViewfinder = ({onScan}) => {
@@ -36,30 +21,23 @@ const QrViewfinder = ({onScan}) => {
     return (
       <CameraNotice
         title="Camera is off"
-        message="Ringwell needs the camera to scan your code. Allow it in Settings, or choose a saved image of the code.">
-        <Button
-          variant="link"
-          label="Open Settings"
-          onPress={permissions.openSettings}
-        />
-      </CameraNotice>
+        message="Ringwell needs the camera to scan your code. Allow it in Settings, or choose a saved image of the code."
+        action={{label: 'Open Settings', onPress: permissions.openSettings}}
+      />
     );
   }
   if (hasFailed) {
     return (
       <CameraNotice
         title="The camera didn’t start"
-        message="Try again, or choose a saved image of the code.">
-        <Button
-          variant="link"
-          label="Try again"
-          onPress={() => setHasFailed(false)}
-        />
-      </CameraNotice>
+        message="Try again, or choose a saved image of the code."
+        action={{label: 'Try again', onPress: () => setHasFailed(false)}}
+      />
     );
   }
   return (
     <View
+      accessible
       role="img"
       aria-label="Camera viewfinder"
       className="aspect-square w-full items-center justify-center overflow-hidden rounded-card border border-border bg-scrim">

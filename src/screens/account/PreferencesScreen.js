@@ -1,3 +1,4 @@
+import AccountFooter from '../../components/account/AccountFooter';
 import DefaultExtensionRow from '../../components/account/DefaultExtensionRow';
 import ProfileCard from '../../components/account/ProfileCard';
 import SignOutButton from '../../components/account/SignOutButton';
@@ -54,6 +55,7 @@ const PreferencesScreen = ({navigation}) => {
         />
       </Card>
       <SignOutButton />
+      <AccountFooter />
     </ScreenContainer>
   );
 };

@@ -1,6 +1,7 @@
+import sortBy from 'lodash/sortBy';
 import {createStore} from 'zustand/vanilla';
 
-/** The user's signed-in devices. sessions is null until the first load. */
+/** The user's signed-in devices, this one first. sessions is null until the first load. */
 export const createDevicesStore = ({api: {devicesApi}}) =>
   createStore(set => ({
     sessions: null,
@@ -9,7 +10,8 @@ export const createDevicesStore = ({api: {devicesApi}}) =>
     loadSessions: async () => {
       set({error: null});
       try {
-        set(await devicesApi.listSessions());
+        const {sessions} = await devicesApi.listSessions();
+        set({sessions: sortBy(sessions, ({isCurrent}) => !isCurrent)});
       } catch (error) {
         set({error});
       }

@@ -1,3 +1,4 @@
+import {formatCount} from '../formatCount';
 import {accountErrorMessages} from './account';
 import {callErrorMessages} from './call';
 import {chatErrorMessages} from './chat';
@@ -20,6 +21,11 @@ const MESSAGES_BY_CODE = {
   ...contactErrorMessages,
 };
 
+const describeRateLimit = retryAfterSec =>
+  `Too many attempts. Try again in ${formatCount(Math.ceil(retryAfterSec / 60), 'minute')}.`;
+
 /** Maps error.code to the text that the user reads. */
 export const getErrorMessage = error =>
-  MESSAGES_BY_CODE[error?.code] ?? FALLBACK_MESSAGE;
+  error?.code === 'rate_limited' && error.retryAfterSec
+    ? describeRateLimit(error.retryAfterSec)
+    : (MESSAGES_BY_CODE[error?.code] ?? FALLBACK_MESSAGE);

@@ -1,0 +1,53 @@
+import {useState} from 'react';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useStore} from '../../hooks/useRuntime';
+import {formatDayAndTime} from '../../utils/formatTime';
+import ConfirmModal from '../ConfirmModal';
+import IconButton from '../IconButton';
+import SettingRow from '../SettingRow';
+
+const DeviceRow = ({session}) => {
+  const revokeSession = useStore('devices', state => state.revokeSession);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const name = session.deviceName || 'Unnamed device';
+  const {runAction: handleConfirm, isPending} = useAsyncAction(() => {
+    setIsConfirming(false);
+    return revokeSession(session.id);
+  });
+
+  return (
+    <>
+      <SettingRow
+        icon="phone-portrait-outline"
+        label={name}
+        description={
+          session.isCurrent
+            ? 'This phone'
+            : `Signed in · ${formatDayAndTime(session.createdAt)}`
+        }
+        trailing={
+          !session.isCurrent && (
+            <IconButton
+              icon="log-out-outline"
+              color="danger"
+              label={`Sign out ${name}`}
+              disabled={isPending}
+              onPress={() => setIsConfirming(true)}
+            />
+          )
+        }
+      />
+      <ConfirmModal
+        isVisible={isConfirming}
+        isDestructive
+        title={`Sign out ${name}?`}
+        message="It will stop getting your calls and messages, and its drafts and downloads will be removed."
+        confirmLabel="Sign out"
+        onConfirm={handleConfirm}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+};
+
+export default DeviceRow;
