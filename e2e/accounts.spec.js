@@ -9,6 +9,7 @@ const {
   listAlerts,
   openSetting,
   setPlan,
+  submitNewPassword,
   submitSignIn,
   waitForMail,
   waitForPushToken,
@@ -42,6 +43,17 @@ const NO_PLAN_TEXT = 'Your organization has no active plan';
 
 const createBen = async () => (await createOrganization()).users[1];
 
+test('acceptance 1: signing in shows an empty Chats list', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone(null);
+
+  await submitSignIn(phone, await createBen());
+
+  await expect(getHeading(phone, 'Chats')).toBeVisible();
+  await expect(phone.getByText('No chats yet')).toBeVisible();
+});
+
 test('acceptance 2: a reset mail leads to signing in with a new password', async ({
   openPhone,
 }) => {
@@ -56,9 +68,7 @@ test('acceptance 2: a reset mail leads to signing in with a new password', async
 
   const browserTab = await phone.context().newPage();
   await browserTab.goto(getPasswordLink(await waitForMail(ben)));
-  await browserTab.getByLabel('New password').fill(password);
-  await browserTab.getByLabel('Repeat password').fill(password);
-  await pressButton(browserTab, 'Save password');
+  await submitNewPassword(browserTab, password);
   await expect(getHeading(browserTab, 'Your password is set')).toBeVisible();
   await browserTab.close();
 

@@ -1,9 +1,12 @@
 const {
+  choosePng,
+  createQrImage,
   getField,
   getHeading,
   getPasswordLink,
   openSetting,
   setPlan,
+  submitNewPassword,
   submitSignIn,
   waitForMail,
 } = require('../support/accountActions');
@@ -17,7 +20,14 @@ const {
   test,
 } = require('../support/fixtures');
 const {enlargeText} = require('../support/largeText');
-const {createOrganization, requestServer} = require('../support/serverApi');
+const {
+  createOrganization,
+  getServerUrl,
+  requestServer,
+} = require('../support/serverApi');
+
+const QR_CODE_LIFETIME_MS = 600000;
+const MAX_RESET_COUNT = 5;
 
 const createSamsOrganization = () =>
   createOrganization({
@@ -57,6 +67,15 @@ test('sign-in', async ({openPhone}) => {
   await getField(phone, 'Email').blur();
   await captureScreen(phone, 'sign-in');
 
+  const pendingRoute = new Promise(resolve =>
+    phone.route('**/auth/login', resolve, {times: 1}),
+  );
+  await pressButton(phone, 'Sign in');
+  await expect(phone.getByRole('progressbar')).toBeVisible();
+  await captureScreen(phone, 'sign-in-loading');
+  await (await pendingRoute).continue();
+  await captureWithText(phone, 'don’t match', 'sign-in-wrong-password');
+
   await setPlan(organization, 'lapsed');
   await submitSignIn(phone, organization.users[0]);
   await captureWithText(phone, 'no active plan', 'sign-in-lapsed');
@@ -65,16 +84,31 @@ test('sign-in', async ({openPhone}) => {
   await captureWithText(phone, 'Retry', 'sign-in-offline');
 });
 
-test('server address and QR scanner', async ({openPhone}) => {
+test('server address', async ({openPhone}) => {
   const phone = await openPhone(null);
   await phone.getByRole('button', {name: 'Change server'}).click();
   await getField(phone, 'Server address').fill('sam@northwind.example');
   await pressButton(phone, 'Save');
   await captureWithText(phone, 'Enter an address', 'server-address-invalid');
-  await pressButton(phone, 'Back');
+  await setAirplaneMode(phone, true);
+  await getField(phone, 'Server address').fill(new URL(getServerUrl()).host);
+  await pressButton(phone, 'Save');
+  await captureWithText(phone, 'Can’t reach', 'server-address-offline');
+  await setAirplaneMode(phone, false);
 
+  await phone.goto(phone.url().replace(getServerUrl(), ''));
+  await captureWithText(phone, 'invitation email', 'sign-in-no-server');
+});
+
+test('QR scanner', async ({openPhone}) => {
+  const [sam] = (await createSamsOrganization()).users;
+  const replacedImage = await createQrImage(sam);
+  await createQrImage(sam);
+  const phone = await openPhone(null);
   await pressButton(phone, 'Scan QR');
   await captureWithText(phone, 'Choose an image', 'scan-qr');
+  await choosePng(phone, replacedImage);
+  await captureWithText(phone, 'Code invalid', 'scan-qr-invalid');
   await pressButton(phone, 'Back');
   await expect(getHeading(phone, 'Scan QR')).toBeHidden();
   await refusePermission(phone, 'camera');
@@ -92,9 +126,20 @@ test('password reset', async ({openPhone}) => {
   await captureWithText(phone, 'Check your inbox', 'forgot-password-sent');
 
   const mail = await waitForMail(sam);
+  for (let resetCount = 1; resetCount < MAX_RESET_COUNT; resetCount++) {
+    await requestServer('POST', '/auth/reset', {body: {email: sam.email}});
+  }
+  await pressButton(phone, 'Didn’t get it? Try again');
+  await pressButton(phone, 'Send reset link');
+  await captureWithText(phone, 'Try again in', 'forgot-password-limited');
+
   await phone.goto(getPasswordLink(mail));
   await captureScreen(phone, 'password-page');
-  await phone.goto(`${getPasswordLink(mail)}X`);
+  await submitNewPassword(phone, 'a long password', 'another password');
+  await captureWithText(phone, 'don’t match', 'password-page-invalid');
+  await submitNewPassword(phone, 'a long password');
+  await captureWithText(phone, 'Your password is set', 'password-page-saved');
+  await phone.goto(getPasswordLink(mail));
   await captureScreen(phone, 'password-page-expired');
   await phone.goto('about:blank');
   await phone.setContent(mail.html);
@@ -142,6 +187,36 @@ test('settings', async ({openPhone}) => {
   await captureWithText(phone, 'Changes can’t be saved', 'settings-offline');
   await pressButton(phone, 'Sign out');
   await captureWithText(phone, 'Sign out of Ringwell?', 'settings-sign-out');
+});
+
+test('devices and an expired sign-in code', async ({openPhone}) => {
+  const [sam] = (await createSamsOrganization()).users;
+  const phone = await openPhone(sam, {
+    preparePage: page => page.clock.install(),
+  });
+  await openSetting(phone, 'Signed-in devices');
+  await pressButton(phone, 'Sign out Test phone');
+  await captureWithText(phone, 'Sign out Test phone?', 'devices-sign-out');
+  await pressButton(phone, 'Cancel');
+  await pressButton(phone, 'Back');
+  await setAirplaneMode(phone, true);
+  await openSetting(phone, 'Signed-in devices');
+  await captureWithText(phone, 'out of date', 'devices-offline');
+  await pressButton(phone, 'Back');
+  await setAirplaneMode(phone, false);
+
+  await openSetting(phone, 'Sign in on another phone');
+  await expect(phone.getByText('Works once')).toBeVisible();
+  await phone.clock.fastForward(QR_CODE_LIFETIME_MS);
+  await captureWithText(phone, 'has expired', 'sign-in-code-expired');
+  await pressButton(phone, 'Back');
+  await phone.getByText('Signed in as').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'settings-account');
+
+  const {sessions} = await requestServer('GET', '/me/sessions', {user: sam});
+  const {id} = sessions.find(({isCurrent}) => !isCurrent);
+  await requestServer('DELETE', `/me/sessions/${id}`, {user: sam});
+  await captureWithText(phone, 'You’ve been signed out', 'sign-in-signed-out');
 });
 
 test('large text and a long name', async ({openPhone}) => {

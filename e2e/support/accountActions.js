@@ -13,6 +13,13 @@ const submitSignIn = async (page, {email, password}) => {
   await pressButton(page, 'Sign in');
 };
 
+/** Fills in and submits the page that a password link opens. */
+const submitNewPassword = async (page, password, confirmation = password) => {
+  await page.getByLabel('New password').fill(password);
+  await page.getByLabel('Repeat password').fill(confirmation);
+  await pressButton(page, 'Save password');
+};
+
 const expectSignedInAs = async (page, {name}) => {
   await expect(getHeading(page, 'Chats')).toBeVisible();
   await openTab(page, 'Settings');
@@ -80,6 +87,7 @@ module.exports = {
   listAlerts,
   openSetting,
   setPlan,
+  submitNewPassword,
   submitSignIn,
   waitForMail,
   waitForPushToken,
