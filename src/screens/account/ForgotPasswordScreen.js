@@ -7,7 +7,7 @@ import EmptyState from '../../components/EmptyState';
 import ScreenContainer from '../../components/ScreenContainer';
 import Typography from '../../components/Typography';
 import {useSession} from '../../hooks/useRuntime';
-import {useSignInAction} from '../../hooks/useSignInAction';
+import {useSignInAction} from '../../hooks/account/useSignInAction';
 import {validateEmail} from '../../utils/account/validateEmail';
 
 const ForgotPasswordScreen = ({navigation, route}) => {

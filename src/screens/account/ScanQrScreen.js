@@ -4,7 +4,7 @@ import RefusalBanner from '../../components/account/RefusalBanner';
 import Button from '../../components/Button';
 import ScreenContainer from '../../components/ScreenContainer';
 import Typography from '../../components/Typography';
-import {useQrSignIn} from '../../hooks/useQrSignIn';
+import {useQrSignIn} from '../../hooks/account/useQrSignIn';
 
 const ScanQrScreen = () => {
   const {submitScan, chooseImage, isPending, refusal} = useQrSignIn();

@@ -1,5 +1,5 @@
 import {useRef} from 'react';
-import {useServices, useSession} from './useRuntime';
+import {useServices, useSession} from '../useRuntime';
 import {useSignInAction} from './useSignInAction';
 
 const RESCAN_DELAY_MS = 8000;

@@ -1,8 +1,8 @@
 import {act, renderHook} from '@testing-library/react-native';
-import {ApiError} from '../api/ApiError';
-import {createTestContext} from '../testing/createTestContext';
+import {ApiError} from '../../api/ApiError';
+import {createTestContext} from '../../testing/createTestContext';
 import {useQrSignIn} from './useQrSignIn';
-import {RuntimeContext} from './useRuntime';
+import {RuntimeContext} from '../useRuntime';
 
 /** Scans one code at each of the delays while sign-in fails with code, and returns the request count. */
 const countRequests = async (code, delaysMs) => {

@@ -1,5 +1,6 @@
-import {showErrorToast} from '../utils/showToast';
-import {useAsyncAction} from './useAsyncAction';
+import Toast from 'react-native-toast-message';
+import {showErrorToast} from '../../utils/showToast';
+import {useAsyncAction} from '../useAsyncAction';
 
 const isTransient = error => error.isRetryable && error.code !== 'rate_limited';
 
@@ -10,6 +11,8 @@ const isTransient = error => error.isRetryable && error.code !== 'rate_limited';
 export const useSignInAction = action => {
   const {runAction, isPending, error} = useAsyncAction(
     async (...args) => {
+      // The previous attempt's Retry must not outlive this one.
+      Toast.hide();
       try {
         await action(...args);
       } catch (actionError) {
