@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"iter"
 	"regexp"
+	"slices"
 	"strings"
 
 	"ringwell/internal/spreadsheet"
@@ -76,6 +77,14 @@ var labelKeywords = []struct{ keyword, label string }{
 }
 
 const defaultLabel = "Other"
+
+// sortVoiceNumbersFirst moves fax and pager numbers to the end, since the app dials the first number.
+func sortVoiceNumbersFirst(phones []Phone) {
+	getRank := func(phone Phone) int {
+		return slices.Index([]string{"Pager", "Fax"}, findLabel(phone.Label))
+	}
+	slices.SortStableFunc(phones, func(a, b Phone) int { return getRank(a) - getRank(b) })
+}
 
 func findLabel(description string) string {
 	description = strings.ToLower(description)

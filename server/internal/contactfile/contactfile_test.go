@@ -94,6 +94,7 @@ func TestRead_MapsTheColumnsOfEachExporter(t *testing.T) {
 			"Dana Reed,Dana,Reed,Work,dana@harbor.example,* Mobile,202-555-0143,Harbor",
 		"Outlook": "Title,First Name,Last Name,Company,Business Phone,Mobile Phone,E-mail Address,E-mail Type,E-mail Display Name\n" +
 			"Dr.,Dana,Reed,Harbor,,202-555-0143,dana@harbor.example,SMTP,Dana Reed",
+		"spreadsheet":    "Given Name,Surname,Company,Mobile No.,Email\nDana,Reed,Harbor,202-555-0143,dana@harbor.example",
 		"German Outlook": "Vorname;Nachname;Firma;Mobiltelefon;E-Mail-Adresse\nDana;Reed;Harbor;202-555-0143;dana@harbor.example",
 	} {
 		t.Run(name, func(t *testing.T) {
@@ -114,10 +115,26 @@ func TestRead_FailsOnlyTheRowsThatWouldImportAnotherEncoding(t *testing.T) {
 	require.Equal(t, []error{contactfile.ErrEncoding, nil}, []error{entries[0].Err, entries[1].Err})
 }
 
-func TestRead_PutsTheMobileNumberBeforeTheFax(t *testing.T) {
-	card := readCard(t, "Name,Business Fax,Mobile Phone\nDana,111,222")
+func TestRead_ReportsAPhoneLabelInAnotherEncoding(t *testing.T) {
+	entries := readEntries(t, "Name,Phone 1 - Label,Phone 1 - Value\nLuis,B\xfcro,111")
 
-	require.Equal(t, []contactfile.Phone{{Label: "Mobile", Number: "222"}, {Label: "Fax", Number: "111"}}, card.Phones)
+	require.ErrorIs(t, entries[0].Err, contactfile.ErrEncoding)
+}
+
+func TestRead_AcceptsAContactNameColumn(t *testing.T) {
+	require.Equal(t, "Dana Reed", readCard(t, "Contact Name,Phone\nDana Reed,111").FirstName)
+}
+
+func TestRead_PutsTheMobileNumberBeforeTheFax(t *testing.T) {
+	for name, content := range map[string]string{
+		"Outlook": "Name,Business Fax,Mobile Phone\nDana,111,222",
+		"Google":  "Name,Phone 1 - Label,Phone 1 - Value,Phone 2 - Label,Phone 2 - Value\nDana,Fax,111,Mobile,222",
+		"vCard":   buildVCard("3.0", "TEL;TYPE=WORK,FAX:111", "TEL;TYPE=CELL:222"),
+	} {
+		t.Run(name, func(t *testing.T) {
+			require.Equal(t, []contactfile.Phone{{Label: "Mobile", Number: "222"}, {Label: "Fax", Number: "111"}}, readCard(t, content).Phones)
+		})
+	}
 }
 
 func TestRead_RemovesSpreadsheetNotationFromNumbers(t *testing.T) {

@@ -20,7 +20,7 @@ var (
 	firstNameColumns  = []string{"firstname", "givenname", "vorname"}
 	middleNameColumns = []string{"middlename", "additionalname", "2vorname", "weiterevornamen"}
 	lastNameColumns   = []string{"lastname", "familyname", "surname", "nachname"}
-	fullNameColumns   = []string{"name", "fullname", "displayname", "anzeigename"}
+	fullNameColumns   = []string{"name", "fullname", "contactname", "displayname", "anzeigename"}
 	companyColumns    = []string{"company", "companyname", "organization", "organizationname", "organization1name", "organisation", "firma"}
 	notesColumns      = []string{"notes", "note", "notizen"}
 	textColumns       = slices.Concat(firstNameColumns, middleNameColumns, lastNameColumns, fullNameColumns, companyColumns, notesColumns)
@@ -28,7 +28,7 @@ var (
 	emailColumnPattern = regexp.MustCompile(`^(primary|secondary|primä?re|sekundä?re)?email\d*(address|adresse|value)?\d*$`)
 	// phoneColumnPattern excludes "Phonetic First Name" and "Phone 1 - Label".
 	phoneColumnPattern = regexp.MustCompile(
-		`(phone|fax|pager|mobile|cell)(number|nummer)?\d*(value)?$|^(callback|telefon.*|mobiltel.*|tel|tel(privat|dienstlich)|fax(privat|geschä?ftlich))$`)
+		`(phone|fax|pager|mobile|cell)(number|nummer|no)?\d*(value)?$|^(callback|telefon.*|mobiltel.*|tel|tel(privat|dienstlich)|fax(privat|geschä?ftlich))$`)
 )
 
 var labelOrder = []string{"Mobile", "Main", "Work", "Home", defaultLabel, "Pager", "Fax"}
@@ -95,7 +95,7 @@ func findLayout(columns []string) csvLayout {
 			layout.phones = append(layout.phones, phoneColumn{index, findIndex(prefix+"type", prefix+"label"), findLabel(column)})
 		}
 	}
-	// The first number is the one that the app dials, and Outlook lists the assistant's and the fax first.
+	// The first number is the one that the app dials, and Outlook lists the assistant's first.
 	slices.SortStableFunc(layout.phones, func(a, b phoneColumn) int {
 		return slices.Index(labelOrder, a.label) - slices.Index(labelOrder, b.label)
 	})
@@ -104,6 +104,9 @@ func findLayout(columns []string) csvLayout {
 
 func checkEncoding(card Card) error {
 	texts := append([]string{card.FirstName, card.LastName, card.Company, card.Notes}, card.Emails...)
+	for _, phone := range card.Phones {
+		texts = append(texts, phone.Label, phone.Number)
+	}
 	if strings.ContainsRune(strings.Join(texts, ""), utf8.RuneError) {
 		return ErrEncoding
 	}
@@ -135,6 +138,7 @@ func (l csvLayout) readCard(cells []string) Card {
 			card.Phones = append(card.Phones, Phone{Label: label, Number: number})
 		}
 	}
+	sortVoiceNumbersFirst(card.Phones)
 	return card
 }
 

@@ -108,6 +108,7 @@ func convertPhones(source vcard.Card) []Phone {
 			phones = append(phones, Phone{Label: label, Number: number})
 		}
 	}
+	sortVoiceNumbersFirst(phones)
 	return phones
 }
 

@@ -41,8 +41,8 @@ func newFields() Fields {
 	return Fields{Phones: []apitypes.ContactPhone{}, Emails: []string{}}
 }
 
-// apply validates the fields that changes contains and copies them to f.
-func (f *Fields) apply(changes apitypes.UpdateContactRequest, region string) error {
+// applyChanges validates the fields that changes contains and copies them to f.
+func (f *Fields) applyChanges(changes apitypes.UpdateContactRequest, region string) error {
 	setText(&f.FirstName, changes.FirstName, cleanLine)
 	setText(&f.LastName, changes.LastName, cleanLine)
 	setText(&f.Company, changes.Company, cleanLine)

@@ -75,12 +75,19 @@ func TestListGroups_OmitsARevokedContact(t *testing.T) {
 	require.Empty(t, listGroups(t, f.Ben)[0].ContactIds)
 }
 
+func TestDeleteGroup_RemovesItFromTheList(t *testing.T) {
+	f := contacttest.CreateFixture(t)
+
+	f.Ben.Do(t, http.MethodDelete, createGroup(t, f.Ben), nil).RequireStatus(t, http.StatusNoContent)
+
+	require.Empty(t, listGroups(t, f.Ben))
+}
+
 func TestDeleteGroup_KeepsItsContacts(t *testing.T) {
 	f := contacttest.CreateFixture(t)
 	path := createGroup(t, f.Ben, f.Ben.CreateContact(t, "Dana").ID)
 
 	f.Ben.Do(t, http.MethodDelete, path, nil).RequireStatus(t, http.StatusNoContent)
 
-	require.Empty(t, listGroups(t, f.Ben))
 	require.Len(t, listContacts(t, f.Ben), 1)
 }

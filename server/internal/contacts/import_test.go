@@ -100,6 +100,14 @@ func TestImport_NamesEachRowThatItSkipsOrChanges(t *testing.T) {
 	}}, result)
 }
 
+func TestImport_NamesTheEncodingAsTheCauseForAWindows1252Row(t *testing.T) {
+	f := contacttest.CreateFixture(t)
+
+	result := importFile(t, f.Ben, "Name,Phone\nZo\xeb,202-555-0143")
+
+	require.Equal(t, []apitypes.ContactImportRow{{LineNumber: 2, Name: "Zo\ufffd", Reason: apitypes.ContactImportReasonEncoding}}, result.Rows)
+}
+
 func TestImport_MovesAnInvalidNumberToTheNotes(t *testing.T) {
 	f := contacttest.CreateFixture(t)
 

@@ -85,7 +85,17 @@ func TestSetShares_RejectsAUserOfAnotherOrganization(t *testing.T) {
 	response.RequireError(t, http.StatusNotFound, "not_found")
 }
 
-func TestPublish_KeepsTheIDAndListsTheContactOnce(t *testing.T) {
+func TestPublish_ListsTheContactOnceForAFormerRecipient(t *testing.T) {
+	f := contacttest.CreateFixture(t)
+	contact := f.Ben.CreateContact(t, "Dana")
+	f.Ben.SetShares(t, contact, f.Mei)
+
+	f.Ben.Publish(t, contact)
+
+	require.Len(t, listContacts(t, f.Mei), 1)
+}
+
+func TestPublish_MovesTheContactToSharedUnderItsID(t *testing.T) {
 	f := contacttest.CreateFixture(t)
 	contact := f.Ben.CreateContact(t, "Dana")
 	f.Ben.SetShares(t, contact, f.Mei)
@@ -93,7 +103,6 @@ func TestPublish_KeepsTheIDAndListsTheContactOnce(t *testing.T) {
 	f.Ben.Publish(t, contact)
 
 	listed := listContacts(t, f.Mei)
-	require.Len(t, listed, 1)
 	require.Equal(t, contact.ID, listed[0].ID)
 	require.Equal(t, apitypes.ContactScopeShared, listed[0].Scope)
 }

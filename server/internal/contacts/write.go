@@ -20,7 +20,7 @@ func (s *Service) Create(ctx context.Context, actor auth.Actor, request apitypes
 		return apitypes.Contact{}, err
 	}
 	fields := newFields()
-	err = fields.apply(apitypes.UpdateContactRequest{
+	err = fields.applyChanges(apitypes.UpdateContactRequest{
 		FirstName: &request.FirstName, LastName: request.LastName, Company: request.Company,
 		Phones: request.Phones, Emails: request.Emails, Notes: request.Notes,
 	}, region)
@@ -56,7 +56,7 @@ func (s *Service) Update(ctx context.Context, actor auth.Actor, contactID uuid.U
 	}
 	var blockingUserIDs []uuid.UUID
 	contact, err := s.modifyContact(ctx, actor, contactID, func(tx *gorm.DB, contact *Contact) (err error) {
-		if err := contact.apply(changes, region); err != nil {
+		if err := contact.applyChanges(changes, region); err != nil {
 			return err
 		}
 		contact.SearchVector = contact.buildSearchVector(region)

@@ -21,6 +21,8 @@ const (
 	luisNumber = contacttest.LuisNumber
 )
 
+var danaNumberQueries = []string{"(202) 555-0143", "2025550143", "0143", "+1 202 555 0143", "202555"}
+
 // fixture advances the clock before each message and call, so that their order is known.
 type fixture struct {
 	*contacttest.Fixture
