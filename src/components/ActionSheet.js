@@ -56,7 +56,7 @@ const ActionSheet = ({isVisible, title, actions, renderHeader, onClose}) => {
       isVisible={isVisible && !selectedAction}
       contentHeight={measuredHeight ?? visibleActions.length * ROW_HEIGHT}
       onClose={handleClose}>
-      <ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled">
         <View
           className="pb-2"
           onLayout={({nativeEvent}) =>

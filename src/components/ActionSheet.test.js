@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {Keyboard} from 'react-native';
 import {renderWithContext} from '../testing/renderWithContext';
 import ActionSheet from './ActionSheet';
 
@@ -10,6 +11,8 @@ const renderSheet = onPress =>
       onClose={jest.fn()}
     />,
   );
+
+beforeEach(() => jest.useFakeTimers());
 
 test('does not run an action while the sheet is on screen', () => {
   const onPress = jest.fn();
@@ -28,4 +31,12 @@ test('runs the chosen action once the sheet is dismissed', () => {
   fireEvent(screen.getByTestId('Modal'), 'dismiss');
 
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('dismisses the keyboard, which would cover it', () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  renderSheet(jest.fn());
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });

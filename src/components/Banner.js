@@ -5,7 +5,10 @@ import {TONES} from './tones';
 import Touchable from './Touchable';
 import Typography from './Typography';
 
-/** A notice that stays while its cause lasts. action is {label, onPress}. */
+// A banner does not scroll, so it must leave room for the screen's content.
+const MAX_TEXT_SCALE = 1.4;
+
+/** A notice that stays while its cause lasts. action is {label, onPress}; it wraps below enlarged text. */
 const Banner = ({
   icon,
   title,
@@ -15,6 +18,7 @@ const Banner = ({
   className = 'mx-4 mb-2',
 }) => {
   const {className: toneClassName, color} = TONES[tone];
+  const textProps = {color, maxFontSizeMultiplier: MAX_TEXT_SCALE};
 
   return (
     <View
@@ -25,25 +29,27 @@ const Banner = ({
         className,
       )}>
       {icon && <Icon name={icon} size={20} color={color} />}
-      <View className="flex-1 py-2.5">
-        <Typography variant="secondary" weight="semibold" color={color}>
-          {title}
-        </Typography>
-        {Boolean(message) && (
-          <Typography variant="caption" color={color}>
-            {message}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <View className="shrink grow basis-[120px] py-2.5">
+          <Typography variant="secondary" weight="semibold" {...textProps}>
+            {title}
           </Typography>
+          {Boolean(message) && (
+            <Typography variant="caption" {...textProps}>
+              {message}
+            </Typography>
+          )}
+        </View>
+        {action && (
+          <Touchable
+            onPress={() => action.onPress()}
+            className="min-h-11 min-w-11 items-center justify-center">
+            <Typography variant="secondary" weight="bold" {...textProps}>
+              {action.label}
+            </Typography>
+          </Touchable>
         )}
       </View>
-      {action && (
-        <Touchable
-          onPress={() => action.onPress()}
-          className="min-h-11 min-w-11 max-w-[40%] items-center justify-center">
-          <Typography variant="secondary" weight="bold" color={color}>
-            {action.label}
-          </Typography>
-        </Touchable>
-      )}
     </View>
   );
 };

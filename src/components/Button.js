@@ -23,6 +23,7 @@ const Button = ({
   label,
   variant = 'primary',
   textVariant = 'body',
+  maxFontSizeMultiplier,
   icon,
   isLoading = false,
   disabled = false,
@@ -53,6 +54,7 @@ const Button = ({
         variant={textVariant}
         weight="semibold"
         color={color}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         className="shrink text-center">
         {label}
       </Typography>

@@ -16,7 +16,7 @@ const Chip = ({
   <Touchable
     aria-label={label}
     aria-selected={isSelected}
-    className={clsx('min-h-11 max-w-full justify-center', className)}
+    className={clsx('min-h-11 max-w-full justify-center py-1.5', className)}
     {...touchableProps}>
     <Pill
       label={label}

@@ -9,7 +9,7 @@ import Typography from './Typography';
 const TRANSITION_MS = 150;
 
 /**
- * A dialog with one confirming action. children, such as a field, go above the buttons.
+ * A dialog with one confirming action. children go above the buttons.
  * It is hidden while another screen, such as a ringing call, is above its own.
  */
 const ConfirmModal = ({

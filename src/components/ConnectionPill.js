@@ -1,6 +1,9 @@
 import {useSession, useStore} from '../hooks/useRuntime';
 import Pill from './Pill';
 
+// The pill shares one line with the title and the buttons of a header.
+const MAX_TEXT_SCALE = 1.1;
+
 const selectExtensionNumber = ({user}) =>
   user?.extensions.find(({id}) => id === user.defaultExtensionId)?.number;
 
@@ -13,6 +16,7 @@ const ConnectionPill = () => {
     return (
       <Pill
         dot="offline"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         label={status === 'offline' ? 'Offline' : 'Connecting'}
       />
     );
@@ -20,6 +24,7 @@ const ConnectionPill = () => {
   return (
     <Pill
       dot="available"
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       tone="primary"
       label={extensionNumber ? `Ext. ${extensionNumber}` : 'Online'}
     />

@@ -8,7 +8,7 @@ const EmptyState = ({icon, tone, title, message, action, secondaryAction}) => (
   <ScrollView
     className="flex-1"
     keyboardShouldPersistTaps="handled"
-    contentContainerClassName="grow items-center justify-center px-10 py-8">
+    contentContainerClassName="grow items-center justify-center px-6 py-4">
     <IconTile icon={icon} tone={tone} size={88} />
     <Typography
       role="heading"
@@ -16,12 +16,16 @@ const EmptyState = ({icon, tone, title, message, action, secondaryAction}) => (
       className="mt-5 max-w-full text-center">
       {title}
     </Typography>
-    <Typography color="text-secondary" className="mt-2 max-w-full text-center">
+    <Typography
+      color="text-secondary"
+      className="mt-2 w-full max-w-[310px] text-center">
       {message}
     </Typography>
-    <View className="mt-5 items-center gap-2">
-      {action && <Button {...action} />}
-      {secondaryAction && <Button variant="link" {...secondaryAction} />}
+    <View className="mt-5 max-w-full items-center gap-2">
+      {action && <Button className="max-w-full" {...action} />}
+      {secondaryAction && (
+        <Button variant="link" className="max-w-full" {...secondaryAction} />
+      )}
     </View>
   </ScrollView>
 );

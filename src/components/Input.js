@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import {TextInput} from 'react-native';
+import {Platform, TextInput} from 'react-native';
 import {useColors, useScheme} from '../hooks/useColors';
 
 /** A themed TextInput with no frame of its own. */
@@ -11,7 +11,8 @@ const Input = ({className, ...inputProps}) => {
       keyboardAppearance={useScheme()}
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors['text-secondary']}
-      selectionColor={colors.link}
+      // Android would draw it opaque behind the selected text, and has the theme's accent instead.
+      selectionColor={Platform.OS === 'ios' ? colors.link : undefined}
       className={clsx('min-w-0 font-regular text-[16px] text-text', className)}
       {...inputProps}
     />

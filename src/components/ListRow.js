@@ -1,5 +1,6 @@
 import clsx from 'clsx';
 import {View} from 'react-native';
+import {useRowLineCount} from '../hooks/useRowLineCount';
 import Touchable from './Touchable';
 import Typography from './Typography';
 
@@ -17,6 +18,7 @@ const ListRow = ({
   className,
   ...touchableProps
 }) => {
+  const lineCount = useRowLineCount();
   const isInteractive = Boolean(
     touchableProps.onPress || touchableProps.onLongPress,
   );
@@ -36,7 +38,7 @@ const ListRow = ({
           <Typography
             weight="semibold"
             color={titleColor}
-            numberOfLines={1}
+            numberOfLines={lineCount}
             className="text-left">
             {title}
           </Typography>
@@ -44,7 +46,7 @@ const ListRow = ({
             <Typography
               variant="secondary"
               color="text-secondary"
-              numberOfLines={1}
+              numberOfLines={lineCount}
               className="text-left">
               {subtitle}
             </Typography>

@@ -18,6 +18,7 @@ const Pill = ({
   trailingIcon,
   dot,
   className,
+  ...textProps
 }) => {
   const {className: toneClassName, color} = TONES[tone];
 
@@ -36,7 +37,8 @@ const Pill = ({
         variant="label"
         color={color}
         numberOfLines={1}
-        className="shrink">
+        className="shrink"
+        {...textProps}>
         {label}
       </Typography>
       {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}

@@ -14,7 +14,7 @@ const ScreenHeader = ({title, isLarge, content, right}) => {
         <Typography
           role="heading"
           variant="display"
-          maxFontSizeMultiplier={1.2}>
+          maxFontSizeMultiplier={1.1}>
           {title}
         </Typography>
         <View className="shrink flex-row items-center gap-1">{right}</View>
@@ -48,6 +48,7 @@ const ScreenHeader = ({title, isLarge, content, right}) => {
         <Typography
           role="heading"
           weight="semibold"
+          maxFontSizeMultiplier={1.4}
           numberOfLines={1}
           className="shrink px-1">
           {title}

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
-import {Platform, useWindowDimensions, View} from 'react-native';
+import {Keyboard, Platform, useWindowDimensions, View} from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -30,6 +30,12 @@ const Sheet = ({isVisible, contentHeight = Infinity, onClose, children}) => {
   const wasVisibleRef = useRef(false);
   // A modal covers every screen, so it must close when another opens, such as a ringing call.
   const isOpen = useIsFocused() && isVisible;
+
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+    }
+  }, [isOpen]);
 
   useEffect(() => {
     if (isOpen) {

@@ -22,7 +22,6 @@ const ToastNotice = ({isVisible, message, tone, action}) => {
     <ThemeScope scheme="dark" className="w-full px-4">
       <View
         role="alert"
-        aria-live="polite"
         aria-hidden={!isVisible}
         className="min-h-[52px] flex-row items-center gap-3 rounded-card border border-control-selected bg-control-background px-4">
         <Icon {...TONE_ICONS[tone]} />

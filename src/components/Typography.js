@@ -28,6 +28,7 @@ const Typography = ({
   weight = DEFAULT_WEIGHTS[variant] ?? 'regular',
   color = 'text',
   isTabular = false,
+  maxFontSizeMultiplier = 2,
   className,
   style,
   ...textProps
@@ -36,7 +37,7 @@ const Typography = ({
 
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       className={clsx(SIZE_CLASSES[variant], WEIGHT_CLASSES[weight], className)}
       style={[{color: colors[color]}, isTabular && styles.tabular, style]}
       {...textProps}

@@ -30,7 +30,7 @@ const TabButton = ({tab, isSelected, onPress}) => {
           <Badge
             isAlert
             count={badgeCount}
-            className="absolute -top-1 left-8"
+            className="absolute -top-0.5 left-[34px]"
           />
         )}
       </View>

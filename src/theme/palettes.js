@@ -43,7 +43,7 @@ const palettes = {
     surface: '#1a1a1a',
     'control-background': '#2a2a2a',
     'control-selected': '#454545',
-    'control-track': '#55585e',
+    'control-track': '#6b7079',
     border: '#2e2e2e',
     text: '#ffffff',
     'text-secondary': '#a8adb4',

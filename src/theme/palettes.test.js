@@ -1,6 +1,7 @@
 import {avatarColors, palettes} from './palettes';
 
 const MIN_TEXT_CONTRAST = 4.5;
+const MIN_CONTROL_CONTRAST = 3;
 
 // WCAG 2 relative luminance.
 const getLuminance = hexColor => {
@@ -45,6 +46,15 @@ describe.each(Object.entries(palettes))('%s palette', (_, palette) => {
       getContrast(palette[text], palette[background]),
     ).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
+
+  test.each(['background', 'surface'])(
+    'an unchecked control is visible on %s',
+    background => {
+      expect(
+        getContrast(palette['control-track'], palette[background]),
+      ).toBeGreaterThanOrEqual(MIN_CONTROL_CONTRAST);
+    },
+  );
 });
 
 test.each(avatarColors)('initials are readable on %s', color => {

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import clsx from 'clsx';
 import {View} from 'react-native';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
+import {useRowLineCount} from '../../hooks/useRowLineCount';
 import {useSession} from '../../hooks/useRuntime';
 import {describeHistoryItem} from '../../utils/contact/describeHistory';
 import Icon from '../Icon';
@@ -17,6 +18,7 @@ const HistoryRow = ({item, isFirst, isLast}) => {
     userId,
     resolveParty: usePartyResolver(),
   });
+  const lineCount = useRowLineCount();
   const Container = route ? Touchable : View;
 
   return (
@@ -34,7 +36,7 @@ const HistoryRow = ({item, isFirst, isLast}) => {
         className="min-h-14 flex-row items-center gap-3 px-3.5 py-2">
         <IconTile icon={icon} tone={tone} />
         <View className="flex-1">
-          <Typography numberOfLines={1}>{title}</Typography>
+          <Typography numberOfLines={lineCount}>{title}</Typography>
           <Typography variant="caption" color="text-secondary">
             {detail}
           </Typography>

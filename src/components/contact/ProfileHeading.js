@@ -5,28 +5,36 @@ import Pill from '../Pill';
 import Touchable from '../Touchable';
 import Typography from '../Typography';
 
-const ActionTile = ({icon, label, disabled, className, onPress}) => (
+// The label's minimum width keeps the tiles equal until enlarged text needs more.
+const ActionTile = ({
+  icon,
+  label,
+  isDestructive,
+  disabled,
+  className,
+  onPress,
+}) => (
   <Touchable
     aria-label={label}
     disabled={disabled}
     onPress={() => onPress()}
     className={clsx(
-      'min-h-[78px] flex-1 items-center justify-center gap-1.5 rounded-tile px-0.5 py-2',
+      'min-h-[78px] grow items-center justify-center gap-1.5 rounded-tile px-0.5 py-2',
       className,
     )}>
-    <Icon name={icon} size={25} color="link" />
+    <Icon name={icon} size={25} color={isDestructive ? 'danger' : 'link'} />
     <Typography
       variant="caption"
       weight="medium"
-      color="link"
-      maxFontSizeMultiplier={1.2}
-      numberOfLines={1}>
+      color={isDestructive ? 'danger' : 'link'}
+      maxFontSizeMultiplier={1.4}
+      className="min-w-[52px] text-center">
       {label}
     </Typography>
   </Touchable>
 );
 
-/** The avatar, name and action tiles of a profile. An action is {icon, label, disabled, onPress}. */
+/** The avatar, name and action tiles of a profile. An action is {icon, label, isDestructive, disabled, onPress}. */
 const ProfileHeading = ({
   avatar,
   name,
@@ -63,7 +71,7 @@ const ProfileHeading = ({
         label="Waiting to sync"
       />
     )}
-    <View className="mt-3.5 flex-row gap-2.5 self-stretch">
+    <View className="mt-3.5 flex-row flex-wrap gap-2 self-stretch">
       {actions.map(action => (
         <ActionTile
           key={action.label}

@@ -1,9 +1,11 @@
 import {View} from 'react-native';
+import {useRowLineCount} from '../../hooks/useRowLineCount';
 import Touchable from '../Touchable';
 import Typography from '../Typography';
 
 /** A ListRow whose time is level with the title, which leaves the whole width to the excerpt. */
 const ResultRow = ({leading, title, time, subtitle, onPress}) => {
+  const lineCount = useRowLineCount();
   const Container = onPress ? Touchable : View;
   return (
     <Container
@@ -14,7 +16,7 @@ const ResultRow = ({leading, title, time, subtitle, onPress}) => {
         <View className="flex-row items-center gap-2">
           <Typography
             weight="semibold"
-            numberOfLines={1}
+            numberOfLines={lineCount}
             className="flex-1 text-left">
             {title}
           </Typography>
@@ -28,7 +30,7 @@ const ResultRow = ({leading, title, time, subtitle, onPress}) => {
         <Typography
           variant="secondary"
           color="text-secondary"
-          numberOfLines={1}
+          numberOfLines={lineCount}
           className="text-left">
           {subtitle}
         </Typography>

@@ -25,7 +25,7 @@ const NotificationPermissionBanner = ({className}) => {
       <Banner
         icon="battery-half-outline"
         title="Battery saving can block calls"
-        message="Set Ringwell to “Don’t optimize” so it rings while the screen is off."
+        message="Set Ringwell to “Don’t optimize”."
         action={{
           label: 'Open Settings',
           onPress: backgroundConnection.openBatterySettings,
