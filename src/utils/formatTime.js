@@ -15,10 +15,16 @@ const fullDateFormatter = createFormatter({
   day: 'numeric',
 });
 
+/** 'Jan 4', or 'Jan 4, 2025' when referenceDate is in another year */
+export const formatDate = (date, referenceDate = new Date()) =>
+  (isSameYear(date, referenceDate)
+    ? monthDayFormatter
+    : fullDateFormatter
+  ).format(date);
+
 const formatDay = (time, weekdayFormatter) => {
   const date = new Date(time);
-  const now = new Date();
-  const dayCount = differenceInCalendarDays(now, date);
+  const dayCount = differenceInCalendarDays(new Date(), date);
   if (dayCount === 0) {
     return 'Today';
   }
@@ -28,9 +34,7 @@ const formatDay = (time, weekdayFormatter) => {
   if (dayCount > 1 && dayCount < DAYS_PER_WEEK) {
     return weekdayFormatter.format(date);
   }
-  return (isSameYear(date, now) ? monthDayFormatter : fullDateFormatter).format(
-    date,
-  );
+  return formatDate(date);
 };
 
 /** '9:38 AM' */

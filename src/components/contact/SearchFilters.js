@@ -2,11 +2,16 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {listNumbers} from '../../utils/contact/contactFields';
-import {SEARCH_PERIODS, SEARCH_TYPES} from '../../utils/contact/searchFilters';
+import {
+  createPeriod,
+  listPresetPeriods,
+  SEARCH_TYPES,
+} from '../../utils/contact/searchFilters';
 import ActionSheet from '../ActionSheet';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
 import Sheet from '../Sheet';
+import DateRangePicker from './DateRangePicker';
 import PeoplePicker from './PeoplePicker';
 
 /** Opens a chooser while unset; once set, shows value and clears it. */
@@ -32,6 +37,7 @@ const FilterChip = ({icon, name, value, onOpen, onClear}) =>
 /** The type, person and date filters. filters is {type, person, period}; onChange receives the changed ones. */
 const SearchFilters = ({filters: {type, person, period}, onChange}) => {
   const resolveParty = usePartyResolver();
+  // 'person', 'period' or 'dateRange'
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
 
@@ -51,6 +57,24 @@ const SearchFilters = ({filters: {type, person, period}, onChange}) => {
         ? {type: value, person: undefined, period: undefined}
         : {type: value},
     );
+
+  const periodActions = [
+    ...listPresetPeriods().map(preset => ({
+      label: preset.label,
+      onPress: () => onChange({period: preset}),
+    })),
+    {label: 'Choose dates…', onPress: () => setOpenSheet('dateRange')},
+  ];
+
+  const renderDateRangePicker = selectAction => (
+    <DateRangePicker
+      onSubmit={dateRange =>
+        selectAction({
+          onPress: () => onChange({period: createPeriod(dateRange)}),
+        })
+      }
+    />
+  );
 
   return (
     <>
@@ -93,10 +117,13 @@ const SearchFilters = ({filters: {type, person, period}, onChange}) => {
       <ActionSheet
         isVisible={openSheet === 'period'}
         title="Date"
-        actions={SEARCH_PERIODS.map(option => ({
-          label: option.label,
-          onPress: () => onChange({period: option}),
-        }))}
+        actions={periodActions}
+        onClose={closeSheet}
+      />
+      <ActionSheet
+        isVisible={openSheet === 'dateRange'}
+        actions={[]}
+        renderHeader={renderDateRangePicker}
         onClose={closeSheet}
       />
     </>

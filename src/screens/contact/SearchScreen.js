@@ -15,7 +15,9 @@ const MAX_QUERY_LENGTH = 200;
 
 const SearchScreen = ({navigation, route}) => {
   const saveQuery = useStore('search', state => state.saveQuery);
-  const [query, setQuery] = useState(route.params?.query ?? '');
+  const [query, setQuery] = useState(
+    route.params?.query?.slice(0, MAX_QUERY_LENGTH) ?? '',
+  );
   const [filters, setFilters] = useState({});
   const results = useSearchResults({query, ...filters});
   const hasFilters = Object.values(filters).some(Boolean);
@@ -36,6 +38,7 @@ const SearchScreen = ({navigation, route}) => {
         />
         <Button
           variant="link"
+          maxFontSizeMultiplier={1.2}
           label="Cancel"
           onPress={() => navigation.goBack()}
         />
@@ -56,6 +59,9 @@ const SearchScreen = ({navigation, route}) => {
           onShowAll={type => updateFilters({type})}>
           <NoResultsState
             query={query}
+            message={
+              hasFilters ? 'Nothing matches with these filters.' : undefined
+            }
             action={
               hasFilters && {
                 label: 'Clear filters',

@@ -1,5 +1,6 @@
 import {addDays} from 'date-fns/addDays';
-import {startOfDay} from 'date-fns/startOfDay';
+import {startOfToday} from 'date-fns/startOfToday';
+import {formatDateRange} from './calendar';
 
 export const SEARCH_TYPES = [
   {value: undefined, label: 'All'},
@@ -9,21 +10,26 @@ export const SEARCH_TYPES = [
   {value: 'files', label: 'Files'},
 ];
 
-/** Each period runs from sinceDayOffset up to untilDayOffset, in days from the start of today. */
-export const SEARCH_PERIODS = [
-  {label: 'Today', sinceDayOffset: 0},
-  {label: 'Yesterday', sinceDayOffset: -1, untilDayOffset: 0},
-  {label: 'Past 7 days', sinceDayOffset: -7},
-  {label: 'Past 30 days', sinceDayOffset: -30},
-  {label: 'Past year', sinceDayOffset: -365},
-  {label: 'Over 30 days ago', untilDayOffset: -30},
-  {label: 'Over a year ago', untilDayOffset: -365},
-];
+/** A period is {label, since, until}. Either bound may be absent, and until is exclusive. */
+export const listPresetPeriods = () => {
+  const today = startOfToday();
+  return [
+    {label: 'Today', since: today},
+    {label: 'Yesterday', since: addDays(today, -1), until: today},
+    {label: 'Past 7 days', since: addDays(today, -7)},
+    {label: 'Past 30 days', since: addDays(today, -30)},
+    {label: 'Past year', since: addDays(today, -365)},
+    {label: 'Over 30 days ago', until: addDays(today, -30)},
+    {label: 'Over a year ago', until: addDays(today, -365)},
+  ];
+};
 
-const getDayStart = dayOffset =>
-  dayOffset === undefined
-    ? undefined
-    : addDays(startOfDay(new Date()), dayOffset).toISOString();
+/** Returns the period that covers the whole of both days of dateRange. */
+export const createPeriod = dateRange => ({
+  label: formatDateRange(dateRange),
+  since: dateRange.start,
+  until: addDays(dateRange.end, 1),
+});
 
 /** Returns the parameters of GET /search. person is {userId} or {numbers}. */
 export const buildSearchParams = ({query, type, person, period}) => ({
@@ -31,6 +37,6 @@ export const buildSearchParams = ({query, type, person, period}) => ({
   type,
   userId: person?.userId,
   numbers: person?.numbers,
-  since: getDayStart(period?.sinceDayOffset),
-  until: getDayStart(period?.untilDayOffset),
+  since: period?.since?.toISOString(),
+  until: period?.until?.toISOString(),
 });
