@@ -8,9 +8,9 @@ import {showToast} from '../../utils/showToast';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
 import ListRow from '../ListRow';
-import DirectoryState from './DirectoryState';
 import PartyAvatar from './PartyAvatar';
 import SectionedList from './SectionedList';
+import StoreListState from './StoreListState';
 
 const BlockedNumberRow = ({entry: {e164, createdAt}}) => {
   const navigation = useNavigation();
@@ -34,6 +34,7 @@ const BlockedNumberRow = ({entry: {e164, createdAt}}) => {
         <Button
           variant="link"
           textVariant="secondary"
+          maxFontSizeMultiplier={1.2}
           label="Unblock"
           aria-label={`Unblock ${formattedNumber}`}
           disabled={useIsOffline()}
@@ -52,10 +53,9 @@ const BlockedNumberList = ({onAdd}) => {
     <SectionedList
       sections={[{items: entries}]}
       renderRow={entry => <BlockedNumberRow entry={entry} />}>
-      <DirectoryState
+      <StoreListState
         storeName="blockList"
-        errorTitle="Couldn’t load the block list"
-        query="">
+        errorTitle="Couldn’t load the block list">
         <EmptyState
           icon="ban-outline"
           title="No one is blocked"
@@ -66,7 +66,7 @@ const BlockedNumberList = ({onAdd}) => {
             onPress: onAdd,
           }}
         />
-      </DirectoryState>
+      </StoreListState>
     </SectionedList>
   );
 };

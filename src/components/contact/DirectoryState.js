@@ -1,19 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
-import {useStore} from '../../hooks/useRuntime';
-import ListState from '../ListState';
 import NoResultsState from './NoResultsState';
+import StoreListState from './StoreListState';
 
 /** Stands in for an empty segment of Contacts: loading, failed, no match for query, or children. */
 const DirectoryState = ({storeName, errorTitle, query, children}) => {
   const navigation = useNavigation();
-  const {isLoaded, error, synchronize} = useStore(storeName, state => state);
 
   return (
-    <ListState
-      isLoading={!isLoaded}
-      error={isLoaded ? null : error}
-      errorTitle={errorTitle}
-      onRetry={synchronize}>
+    <StoreListState storeName={storeName} errorTitle={errorTitle}>
       {query.trim() === '' ? (
         children
       ) : (
@@ -26,7 +20,7 @@ const DirectoryState = ({storeName, errorTitle, query, children}) => {
           }}
         />
       )}
-    </ListState>
+    </StoreListState>
   );
 };
 

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {describeImport} from '../../utils/contact/describeImport';
-import IconTile from '../IconTile';
 import Typography from '../Typography';
+import ImportHeading from './ImportHeading';
 import SectionedList from './SectionedList';
 
 const renderRow = ({name, line, reason}) => (
@@ -24,20 +24,13 @@ const renderRow = ({name, line, reason}) => (
 const ImportSummary = ({result}) => {
   const {title, message, sections} = describeImport(result);
   const heading = (
-    <View className="items-center px-8 pb-2 pt-6">
-      <IconTile
-        size={72}
-        {...(result.importedCount > 0
-          ? {icon: 'checkmark', tone: 'success'}
-          : {icon: 'information', tone: 'neutral'})}
-      />
-      <Typography role="heading" variant="title" className="mt-4 text-center">
-        {title}
-      </Typography>
-      <Typography color="text-secondary" className="mt-1 text-center">
-        {message}
-      </Typography>
-    </View>
+    <ImportHeading
+      title={title}
+      message={message}
+      {...(result.importedCount > 0
+        ? {icon: 'checkmark', tone: 'success'}
+        : {icon: 'information', tone: 'neutral'})}
+    />
   );
 
   return (

@@ -3,35 +3,27 @@ import unionBy from 'lodash/unionBy';
 import {useDeferredValue, useState} from 'react';
 import {View} from 'react-native';
 import {usePickerSections} from '../../hooks/contact/usePickerSections';
-import {useStore} from '../../hooks/useRuntime';
 import {getPartyKey} from '../../utils/contact/pickerOptions';
 import {showToast} from '../../utils/showToast';
 import EmptyState from '../EmptyState';
-import ListState from '../ListState';
 import SearchField from '../SearchField';
 import NoResultsState from './NoResultsState';
 import PickerRow from './PickerRow';
 import SectionedList from './SectionedList';
 import SelectionChips from './SelectionChips';
+import StoreListState from './StoreListState';
 
 const NUMBER_HINT = 'Type a phone number with its area code.';
 
 const PickerEmptyState = ({sources, query}) => {
   const hasColleagues = sources.includes('colleagues');
-  const {isLoaded, error, synchronize} = useStore(
-    hasColleagues ? 'colleagues' : 'contacts',
-    state => state,
-  );
   const hint = sources.includes('numbers') ? NUMBER_HINT : undefined;
 
   if (query.trim() !== '') {
     return <NoResultsState query={query} message={hint} />;
   }
   return (
-    <ListState
-      isLoading={!isLoaded}
-      error={isLoaded ? null : error}
-      onRetry={synchronize}>
+    <StoreListState storeName={hasColleagues ? 'colleagues' : 'contacts'}>
       <EmptyState
         icon="people-outline"
         title={
@@ -44,7 +36,7 @@ const PickerEmptyState = ({sources, query}) => {
             : 'Contacts appear here once you add them.')
         }
       />
-    </ListState>
+    </StoreListState>
   );
 };
 
@@ -54,6 +46,7 @@ const PickerEmptyState = ({sources, query}) => {
  * sources lists what can be chosen: 'colleagues' ({userId}); 'contacts', 'groups', 'numbers' and
  * 'shortCodes' ({e164}, the last two as typed); 'wholeContacts' ({contactId}).
  * With onPick a tap picks one party; with selection and onSelectionChange it toggles up to maxCount.
+ * header scrolls with the unfiltered list.
  */
 const PeoplePicker = ({
   sources = ['colleagues'],
@@ -124,11 +117,11 @@ const PeoplePicker = ({
           onRemove={party => removeParties([party])}
         />
       )}
-      {listQuery === '' && header}
       <SectionedList
         resetKey={listQuery}
         sections={sections}
-        renderRow={renderRow}>
+        renderRow={renderRow}
+        ListHeaderComponent={listQuery === '' ? header : null}>
         <PickerEmptyState sources={sources} query={listQuery} />
       </SectionedList>
     </View>

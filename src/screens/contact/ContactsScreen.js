@@ -77,7 +77,7 @@ const ContactsScreen = ({navigation}) => {
           />
         </>
       }>
-      <OfflineBanner message="Calls are unavailable. Edits sync when you reconnect." />
+      <OfflineBanner message="Calls are unavailable. Edits sync later." />
       <RejectedWriteBanner />
       <SearchField
         className="mx-4"

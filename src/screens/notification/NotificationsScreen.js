@@ -9,7 +9,7 @@ import ScreenContainer from '../../components/ScreenContainer';
 import SectionHeader from '../../components/SectionHeader';
 import SwitchRow from '../../components/SwitchRow';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {useServices, useStore} from '../../hooks/useRuntime';
+import {useIsOffline, useServices, useStore} from '../../hooks/useRuntime';
 
 const TITLE = 'Notifications';
 
@@ -23,6 +23,7 @@ const PreferenceRow = ({name, ...rowProps}) => {
   return (
     <SwitchRow
       value={preferences[name]}
+      disabled={useIsOffline()}
       onValueChange={runAction}
       {...rowProps}
     />

@@ -10,7 +10,7 @@ export const createDeliveryStore = ({services, onDispose}) =>
       services;
     let isDisposed = false;
 
-    const refresh = async queryPermission => {
+    const refreshStatus = async queryPermission => {
       set({
         isPermitted: await queryPermission('notifications'),
         isBatteryRestricted: await backgroundConnection.checkIsRestricted(),
@@ -24,7 +24,9 @@ export const createDeliveryStore = ({services, onDispose}) =>
       appState.subscribe(
         isActive =>
           isActive &&
-          refresh(permissions.checkPermission).catch(errorReporter.reportError),
+          refreshStatus(permissions.checkPermission).catch(
+            errorReporter.reportError,
+          ),
       ),
     );
     onDispose(() => {
@@ -38,6 +40,8 @@ export const createDeliveryStore = ({services, onDispose}) =>
 
       /** Shows the system's prompt if the user has not answered it yet, so it needs a screen. */
       requestPermission: () =>
-        refresh(permissions.requestPermission).catch(errorReporter.reportError),
+        refreshStatus(permissions.requestPermission).catch(
+          errorReporter.reportError,
+        ),
     };
   });

@@ -42,7 +42,7 @@ export const createPushStore = context =>
     };
 
     // In the foreground the unread badges already show what was missed.
-    const catchUp = async () => {
+    const showMissedNotifications = async () => {
       const since = services.appState.isActive() ? null : cursor;
       const {notifications, checkedAt} =
         await api.notifications.listMissed(since);
@@ -63,7 +63,7 @@ export const createPushStore = context =>
       synchronize: createCoalescedTask(async () => {
         isCaughtUp = false;
         await registerPushToken();
-        await catchUp();
+        await showMissedNotifications();
       }),
 
       clearOpenedTarget: () => set({openedTarget: null}),

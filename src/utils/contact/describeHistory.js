@@ -19,7 +19,7 @@ export const getMessageRoute = ({id, conversationId, sequenceNumber}) => [
 ];
 
 /** Returns the text of a MessageSummary, or what it holds when it has none. */
-export const describeMessageContent = ({kind, body, fileName}) =>
+const describeMessageContent = ({kind, body, fileName}) =>
   describeContent({kind, body, attachmentName: fileName});
 
 const describeCallOutcome = call => {

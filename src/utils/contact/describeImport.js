@@ -6,7 +6,7 @@ const REASON_TEXTS = {
   empty: 'No name, number or email',
   malformed: 'This entry is damaged',
   encoding:
-    'Its accented letters use an older encoding. Save the file as UTF-8 and import it again.',
+    'Its accented letters use an older encoding, such as Windows-1252. Save the file as UTF-8 (in Excel, “CSV UTF-8”) and import it again.',
   invalid_number: 'A number can’t be dialed, so it’s in Notes',
   invalid_email: 'An email isn’t valid, so it’s in Notes',
   truncated: 'Very long text was shortened',
