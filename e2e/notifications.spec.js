@@ -6,7 +6,12 @@ const {
 } = require('./support/accountActions');
 const {getSwitch} = require('./support/callActions');
 const {getBubble, openChat} = require('./support/chatActions');
-const {createDirectChat, postMessage} = require('./support/chatApi');
+const {
+  createDirectChat,
+  postMessage,
+  sendCustomerText,
+} = require('./support/chatApi');
+const {DANA_NUMBER, MAIN_LINE} = require('./support/contactActions');
 const {expect, refusePermission, test} = require('./support/fixtures');
 const {createOrganization, requestServer} = require('./support/serverApi');
 
@@ -41,6 +46,28 @@ test('a notification opens its thread from a cold start', async ({
   await relaunchWithScript(phone, {launchTarget: target});
 
   await expect(getBubble(phone, 'Running late')).toBeVisible();
+});
+
+test('the notification of a customer’s text opens its thread', async ({
+  openPhone,
+}) => {
+  const {users, companyNumbers} = await createOrganization(MAIN_LINE);
+  const phone = await openPhone(users[0]);
+  await waitForPushToken(phone);
+  await sendCustomerText(
+    DANA_NUMBER,
+    [companyNumbers[0].e164],
+    'We are outside now',
+  );
+  await expect.poll(() => listAlerts(phone)).toHaveLength(1);
+  const [{id}] = await listAlerts(phone);
+
+  await phone.evaluate(
+    alertId => window.ringwell.services.notifier.pressAlert(alertId),
+    id,
+  );
+
+  await expect(getBubble(phone, 'We are outside now')).toBeVisible();
 });
 
 test('a missed-call notification opens Calls', async ({openPhone}) => {

@@ -11,6 +11,9 @@ const DANA_FIELDS = {
   phones: [{label: 'Mobile', e164: DANA_NUMBER}],
 };
 
+/** The options of an organization whose company number rings Rosa. */
+const MAIN_LINE = {companyNumbers: [{label: 'Main line', extensions: ['100']}]};
+
 const createContact = (user, fields = DANA_FIELDS) =>
   requestServer('POST', '/contacts', {
     user,
@@ -74,6 +77,7 @@ const openBlockList = async page => {
 module.exports = {
   DANA_FIELDS,
   DANA_NUMBER,
+  MAIN_LINE,
   chooseImportFile,
   chooseSheetAction,
   createContact,

@@ -118,4 +118,10 @@ const createContactDemo = async () => {
   return {organization, sam: organization.users[0], dana};
 };
 
-module.exports = {BLOCKED_NUMBER, createContactDemo};
+/** Provisions the demo, and adds Sam's phone to it as page. */
+const openDemoPhone = async openPhone => {
+  const demo = await createContactDemo();
+  return {...demo, page: await openPhone(demo.sam)};
+};
+
+module.exports = {BLOCKED_NUMBER, openDemoPhone};

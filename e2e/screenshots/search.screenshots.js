@@ -1,0 +1,41 @@
+const {completeCallWithDana} = require('../support/callDemoData');
+const {pressButton} = require('../support/chatActions');
+const {getField, getRow, openSearch} = require('../support/contactActions');
+const {openDemoPhone} = require('../support/contactDemoData');
+const {captureWithText} = require('../support/contactScreenshots');
+const {expect, setAirplaneMode, test} = require('../support/fixtures');
+
+test('search', async ({openPhone}) => {
+  const {organization, page} = await openDemoPhone(openPhone);
+  await completeCallWithDana(organization, page);
+
+  await expect(page.getByText('Call ended')).not.toBeInViewport();
+  await openSearch(page);
+  await captureWithText(page, 'Search everything', 'search-start');
+  await getField(page, 'Search').fill('harbor');
+  await captureWithText(page, 'wiring', 'search');
+  await getField(page, 'Search').fill('invoice');
+  await captureWithText(page, '00:06', 'search-transcript');
+  await pressButton(page, 'Person');
+  await captureWithText(page, 'Field service', 'search-person');
+  await getRow(page, 'Marco Silva').click();
+  await captureWithText(page, 'No results', 'search-no-results');
+  await pressButton(page, 'Clear filters');
+  await pressButton(page, 'Date');
+  await captureWithText(page, 'Past 7 days', 'search-date');
+  await pressButton(page, 'Choose dates…');
+  await pressButton(page, 'Previous month');
+  await page.getByRole('button', {name: / 9, \d{4}$/}).click();
+  await page.getByRole('button', {name: / 18, \d{4}$/}).click();
+  await captureWithText(page, /^Search \w+ 9/, 'search-calendar');
+  await page.getByRole('button', {name: /^Search \w+ 9/}).click();
+  await pressButton(page, 'Clear filters');
+  await getField(page, 'Search').fill('harbor');
+  await getRow(page, 'Owen Park').click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Clear search');
+  await captureWithText(page, 'Recent', 'search-recent');
+  await pressButton(page, 'harbor');
+  await setAirplaneMode(page, true);
+  await captureWithText(page, 'saved on this phone', 'search-offline');
+});
