@@ -5,7 +5,7 @@ const {
   waitForPushToken,
 } = require('./support/accountActions');
 const {getSwitch} = require('./support/callActions');
-const {getBubble, openChat} = require('./support/chatActions');
+const {getBubble, getChatRow, openChat} = require('./support/chatActions');
 const {
   createDirectChat,
   postMessage,
@@ -13,6 +13,7 @@ const {
 } = require('./support/chatApi');
 const {DANA_NUMBER, MAIN_LINE} = require('./support/contactActions');
 const {expect, refusePermission, test} = require('./support/fixtures');
+const {enlargeText, SMALL_VIEWPORT} = require('./support/largeText');
 const {createOrganization, requestServer} = require('./support/serverApi');
 
 /** Opens Ben's phone, which has a chat with Mei. */
@@ -131,4 +132,19 @@ test('warns in Chats when notifications are refused', async ({openPhone}) => {
   await phone.reload();
 
   await expect(phone.getByRole('alert')).toContainText('You may miss calls');
+});
+
+test('the battery warning leaves room for a chat at 200% text and 320 pt', async ({
+  openPhone,
+}) => {
+  const {mei, chat, phone} = await openRegisteredPhone(openPhone);
+  await postMessage(mei, chat, 'Lunch?');
+  await refusePermission(phone, 'battery');
+  await phone.reload();
+  await expect(phone.getByText('Battery saving')).toBeVisible();
+
+  await phone.setViewportSize(SMALL_VIEWPORT);
+  await enlargeText(phone);
+
+  await expect(getChatRow(phone, mei.name)).toBeInViewport();
 });

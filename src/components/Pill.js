@@ -18,7 +18,7 @@ const Pill = ({
   trailingIcon,
   dot,
   className,
-  ...textProps
+  maxFontSizeMultiplier,
 }) => {
   const {className: toneClassName, color} = TONES[tone];
 
@@ -38,7 +38,7 @@ const Pill = ({
         color={color}
         numberOfLines={1}
         className="shrink"
-        {...textProps}>
+        maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {label}
       </Typography>
       {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}

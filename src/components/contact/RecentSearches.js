@@ -29,6 +29,7 @@ const RecentSearches = ({onSelect}) => {
           variant="link"
           textVariant="secondary"
           label="Clear"
+          className="mt-2.5"
           aria-label="Clear recent searches"
           onPress={clearQueries}
         />
