@@ -8,6 +8,7 @@ import (
 
 	"ringwell/internal/apitypes"
 	"ringwell/internal/chat"
+	"ringwell/internal/organization"
 	"ringwell/internal/testutil"
 )
 
@@ -123,6 +124,18 @@ func TestReceiveText_BringsBackRouteWhenEveryoneLeft(t *testing.T) {
 
 	require.Equal(t, []string{"Second"}, team.ben.readBodies(threadID))
 	require.Equal(t, 1, team.mei.getUnreadCount(threadID))
+}
+
+func TestReceiveText_BringsBackRouteWhenOnlyDeactivatedMemberRemains(t *testing.T) {
+	team := startTextingTeam(t)
+	team.receiveText(danaNumber, "First")
+	threadID := team.openThread(team.ben, danaNumber)
+	team.ben.leave(threadID)
+	require.NoError(t, organization.SetUserActive(t.Context(), team.DB, team.mei.User.User, false))
+
+	team.receiveText(danaNumber, "Second")
+
+	require.Equal(t, []string{"Second"}, team.ben.readBodies(threadID))
 }
 
 func TestReceiveText_IsHiddenFromMemberWhoBlocksSender(t *testing.T) {
