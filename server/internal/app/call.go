@@ -71,7 +71,8 @@ func (a *App) createCallServices() error {
 	a.Presence = presence.NewService(a.DB, a.Bus, a.Clock)
 	a.Reachability = reachability.NewService(a.DB, a.Bus, a.Clock, a.Calls)
 	a.Voicemail = voicemail.NewService(voicemail.Options{
-		DB: a.DB, Bus: a.Bus, Blobs: blobs, History: a.CallHistory, Reachability: a.Reachability, Mail: a.MailQueue, Transcripts: a.Transcripts,
+		DB: a.DB, Bus: a.Bus, Clock: a.Clock, Logger: a.Logger, Blobs: blobs,
+		History: a.CallHistory, Reachability: a.Reachability, Mail: a.MailQueue, Transcripts: a.Transcripts,
 	})
 	return nil
 }

@@ -83,6 +83,19 @@ func (h *History) FindRecords(ctx context.Context, userID uuid.UUID, callIDs []u
 	return records, err
 }
 
+// ListMissedRecords returns the missed calls of any user that match condition, which may name the table calls.
+func (h *History) ListMissedRecords(ctx context.Context, condition clause.Expr) ([]pbx.Record, error) {
+	rows, err := gorm.G[callRow](h.db).Where("direction = 'missed' AND ?", condition).Find(ctx)
+	if err != nil {
+		return nil, fmt.Errorf("list missed calls: %w", err)
+	}
+	records := make([]pbx.Record, len(rows))
+	for index, row := range rows {
+		records[index] = row.toMissedRecord()
+	}
+	return records, nil
+}
+
 // MarkMissedCallsSeen clears the missed-call badge on every device of userID.
 func (h *History) MarkMissedCallsSeen(ctx context.Context, userID uuid.UUID) error {
 	if _, err := h.selectUnseenMissedCalls(userID).Update(ctx, "is_seen", true); err != nil {

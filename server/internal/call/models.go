@@ -95,6 +95,21 @@ func newParticipantRows(record pbx.Record) []participantRow {
 	return rows
 }
 
+// toMissedRecord omits the fields that only an answered or outgoing call has.
+func (r callRow) toMissedRecord() pbx.Record {
+	return pbx.Record{
+		CallID:         r.ID,
+		OrganizationID: r.OrganizationID,
+		User:           pbx.Party{UserID: r.UserID, ExtensionID: optional.GetValue(r.ExtensionID), Number: r.ExtensionNumber},
+		Remote:         r.getRemoteParty(),
+		Direction:      r.Direction,
+		State:          r.State,
+		StartedAt:      r.StartedAt,
+		EndedAt:        optional.GetValue(r.EndedAt),
+		EndReason:      optional.GetValue(r.EndReason),
+	}
+}
+
 func (r callRow) getRemoteParty() pbx.Party {
 	return pbx.Party{UserID: optional.GetValue(r.RemoteUserID), Name: r.RemoteName, Number: r.RemoteNumber}
 }

@@ -59,6 +59,7 @@ type recordingSet struct {
 }
 
 // StartRecording writes the audio of legID to writer, which must not block, in the format of DecodeRecording.
+// Each write is one record, so the output up to any write can be decoded.
 func (e *Engine) StartRecording(legID uuid.UUID, writer io.Writer) *Recording {
 	set := &recordingSet{}
 	if leg := e.findLeg(legID); leg != nil {
@@ -106,11 +107,12 @@ func (r *Recording) writeFrame(frame frame, elapsed time.Duration) error {
 		encoding, payload = encodingNarrowbandPCM, audio.AppendPCM(nil, frame.narrowband)
 	}
 	header := recordHeader{Encoding: encoding, GapTicks: uint32(gapTicks), PayloadSize: uint16(len(payload))}
-	if err := binary.Write(r.writer, binary.BigEndian, header); err != nil {
-		return fmt.Errorf("write record header: %w", err)
+	record, err := binary.Append(nil, binary.BigEndian, header)
+	if err != nil {
+		return fmt.Errorf("encode record header: %w", err)
 	}
-	if _, err := r.writer.Write(payload); err != nil {
-		return fmt.Errorf("write record payload: %w", err)
+	if _, err := r.writer.Write(append(record, payload...)); err != nil {
+		return fmt.Errorf("write record: %w", err)
 	}
 	return nil
 }

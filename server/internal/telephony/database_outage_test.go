@@ -12,7 +12,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"ringwell/internal/apitypes"
-	"ringwell/internal/audio"
 	"ringwell/internal/call/pbx"
 	"ringwell/internal/media/mediatest"
 	"ringwell/internal/testutil"
@@ -148,9 +147,7 @@ func TestDatabaseOutage_IsFollowedByAVoicemailThatWasLeftInIt(t *testing.T) {
 	customerPhone := f.Carrier.ConnectPhone(legID)
 	endOutage := startDatabaseOutage(t, f)
 	f.Server.FakeClock.Advance(pbx.GetDefaultTimeouts().Ring)
-	testutil.WaitUntil(t, "the recording starts", func() bool { return f.Server.FakeClock.HasTimer(pbx.MaxVoicemailDuration) })
-	customerPhone.Speak(audio.GenerateTone(2*time.Second, calltest.CustomerToneHz))
-	testutil.WaitUntil(t, "the customer has spoken", func() bool { return !customerPhone.IsSpeaking() })
+	f.SpeakAfterTone(t, customerPhone, pbx.MaxVoicemailDuration, calltest.CustomerToneHz)
 	f.Carrier.HangUp(legID)
 	testutil.WaitUntil(t, "the call has ended", func() bool { return f.Server.Telephony.CountLegs() == 0 })
 

@@ -13,27 +13,50 @@ import (
 	"ringwell/internal/transcript"
 )
 
-// observer implements pbx.Observer. Recordings have a queue of their own, so that decoding one delays no history row.
+// observer implements pbx.Observer. Audio has queues of its own, so that storing it delays no history row.
 type observer struct {
-	options        Options
-	recorder       *transcript.Recorder
-	historyTasks   *taskQueue
-	recordingTasks *taskQueue
+	options         Options
+	engine          *media.Engine
+	recorder        *transcript.Recorder
+	historyTasks    *taskQueue
+	voicemailTasks  *taskQueue
+	transcriptTasks *taskQueue
 }
 
 func newObserver(ctx context.Context, options Options, engine *media.Engine) *observer {
-	return &observer{
-		options:        options,
-		recorder:       options.Transcripts.NewRecorder(engine),
-		historyTasks:   newTaskQueue(ctx, options.Logger),
-		recordingTasks: newTaskQueue(ctx, options.Logger),
+	o := &observer{
+		options:         options,
+		engine:          engine,
+		historyTasks:    newTaskQueue(ctx, options.Logger),
+		voicemailTasks:  newTaskQueue(ctx, options.Logger),
+		transcriptTasks: newTaskQueue(ctx, options.Logger),
 	}
+	o.recorder = options.Transcripts.NewRecorder(engine, o.transcriptTasks.enqueue)
+	return o
 }
 
+// close requires that every call has ended.
 func (o *observer) close(ctx context.Context) {
 	o.historyTasks.close(ctx)
-	o.recordingTasks.close(ctx)
-	o.recorder.Close()
+	o.voicemailTasks.close(ctx)
+	o.transcriptTasks.close(ctx)
+}
+
+// recoverVoicemail queues the drafts that a crash left behind. It must run before the first call.
+func (o *observer) recoverVoicemail(ctx context.Context) error {
+	draftIDs, err := o.options.Voicemail.ListDraftIDs(ctx)
+	for _, draftID := range draftIDs {
+		o.voicemailTasks.enqueue(func(ctx context.Context) error { return o.options.Voicemail.RecoverDraft(ctx, draftID) })
+	}
+	return err
+}
+
+// enqueueAfterHistory passes next through historyTasks, because a voicemail refers to its stored call.
+func (o *observer) enqueueAfterHistory(next task) {
+	o.historyTasks.enqueue(func(context.Context) error {
+		o.voicemailTasks.enqueue(next)
+		return nil
+	})
 }
 
 func (o *observer) SaveRecord(record pbx.Record) {
@@ -44,21 +67,29 @@ func (o *observer) DiscardRecord(record pbx.Record) {
 	o.historyTasks.enqueue(func(ctx context.Context) error { return o.options.History.Discard(ctx, record) })
 }
 
-// ReportUnanswered passes through historyTasks first, because a voicemail refers to its stored call.
+func (o *observer) StartVoicemailDraft(legID uuid.UUID, records []pbx.Record) (discard func()) {
+	draft := o.options.Voicemail.NewDraft(records)
+	recording := o.engine.StartRecording(legID, draft)
+	o.enqueueAfterHistory(func(ctx context.Context) error { return o.options.Voicemail.OpenDraft(ctx, draft) })
+	return func() {
+		if err := recording.Stop(); err != nil {
+			o.options.Logger.Error("stop voicemail draft", "leg_id", legID, "error", err)
+		}
+		o.enqueueAfterHistory(func(ctx context.Context) error { return o.options.Voicemail.DiscardDraft(ctx, draft) })
+	}
+}
+
 func (o *observer) ReportUnanswered(unanswered pbx.Unanswered) {
 	getMessage := sync.OnceValue(func() audio.Clip { return o.decodeRecording(unanswered.Recording) })
-	o.historyTasks.enqueue(func(context.Context) error {
-		for _, record := range unanswered.Records {
-			o.recordingTasks.enqueue(func(ctx context.Context) error {
-				return o.options.Voicemail.ConcludeMissedCall(ctx, record, getMessage())
-			})
-		}
-		return nil
-	})
+	for _, record := range unanswered.Records {
+		o.enqueueAfterHistory(func(ctx context.Context) error {
+			return o.options.Voicemail.ConcludeMissedCall(ctx, record, getMessage())
+		})
+	}
 }
 
 func (o *observer) SaveGreeting(userID uuid.UUID, recording []byte) {
-	o.recordingTasks.enqueue(func(ctx context.Context) error {
+	o.voicemailTasks.enqueue(func(ctx context.Context) error {
 		return o.options.Voicemail.SaveGreeting(ctx, userID, o.decodeRecording(recording))
 	})
 }

@@ -69,7 +69,7 @@ func startRuntime(ctx context.Context, options Options) (*Runtime, error) {
 }
 
 func (r *Runtime) acceptCalls(ctx context.Context, options Options) error {
-	if err := errors.Join(options.History.EndStaleCalls(ctx), options.Presence.ClearCalls(ctx)); err != nil {
+	if err := r.recoverFromCrash(ctx, options); err != nil {
 		return err
 	}
 	if err := r.trunk.start(ctx, r.machine, r.media.engine); err != nil {
@@ -80,6 +80,14 @@ func (r *Runtime) acceptCalls(ctx context.Context, options Options) error {
 		r.stopServing = stopServing
 	}
 	return err
+}
+
+// recoverFromCrash concludes whatever an earlier Runtime left in progress.
+func (r *Runtime) recoverFromCrash(ctx context.Context, options Options) error {
+	if err := options.History.EndStaleCalls(ctx); err != nil {
+		return err
+	}
+	return errors.Join(options.Presence.ClearCalls(ctx), options.Transcripts.ResumeInterruptedPeriods(ctx), r.observer.recoverVoicemail(ctx))
 }
 
 // close ends every call, releases the ports, and stores the pending history and voicemail until ctx ends.

@@ -19,7 +19,7 @@ const maxTaskAttempts = 20
 
 var taskBackoff = jobs.Backoff{Initial: 100 * time.Millisecond, Max: 10 * time.Second}
 
-type task func(context.Context) error
+type task = func(context.Context) error
 
 // taskQueue runs tasks in order on one goroutine, so that a slow database never delays a call.
 type taskQueue struct {

@@ -2,6 +2,8 @@ package transcript_test
 
 import (
 	"net/http"
+	"os"
+	"path/filepath"
 	"testing"
 	"time"
 
@@ -10,16 +12,17 @@ import (
 
 	"ringwell/internal/apitypes"
 	"ringwell/internal/media/mediatest"
+	"ringwell/internal/spool"
 	"ringwell/internal/testutil"
 	"ringwell/internal/testutil/accounttest"
 	"ringwell/internal/testutil/calltest"
+	"ringwell/internal/transcript"
 )
 
 const otherToneHz = 2400
 
 func TestTranscript_LabelsEachSpeakersOwnAudio(t *testing.T) {
-	f := enableTranscription(t, calltest.Start(t, withToneEngine))
-	mei, ben := connectColleagues(t, f)
+	f, mei, ben := connectTranscribedColleagues(t)
 
 	mei.End(t, mei.callID)
 
@@ -29,9 +32,7 @@ func TestTranscript_LabelsEachSpeakersOwnAudio(t *testing.T) {
 }
 
 func TestTranscript_IsPendingWhileTheCallLasts(t *testing.T) {
-	f := enableTranscription(t, calltest.Start(t, withToneEngine))
-
-	mei, _ := connectColleagues(t, f)
+	_, mei, _ := connectTranscribedColleagues(t)
 
 	assert.Equal(t, apitypes.TranscriptStatusPending, getTranscript(t, mei.Client, mei.callID).Status)
 }
@@ -45,8 +46,7 @@ func TestTranscript_IsNotCreatedUnlessTheOrganizationEnablesIt(t *testing.T) {
 }
 
 func TestGetTranscript_IsNotFoundForANonParticipant(t *testing.T) {
-	f := enableTranscription(t, calltest.Start(t, withToneEngine))
-	mei, _ := connectColleagues(t, f)
+	f, mei, _ := connectTranscribedColleagues(t)
 	mei.End(t, mei.callID)
 	mei.waitForTranscript(t, f.Server)
 	stranger := f.Server.SignIn(t, accounttest.CreateOrganization(t, f.Server.DB, 1).Users[0])
@@ -57,11 +57,12 @@ func TestGetTranscript_IsNotFoundForANonParticipant(t *testing.T) {
 }
 
 func TestTranscript_HidesWhatWasSaidBeforeATransferFromTheNewParty(t *testing.T) {
-	f := enableTranscription(t, calltest.Start(t, withToneEngine))
-	mei, ben := connectColleagues(t, f)
+	f, mei, ben := connectTranscribedColleagues(t)
 	ben.Post(t, calltest.GetPath(ben.callID, "/transfer"), apitypes.TransferCallRequest{Target: new(f.Rosa.ToTarget())}).RequireStatus(t, http.StatusNoContent)
+	mei.waitForTranscript(t, f.Server)
 	mei.phone.SetTone(otherToneHz)
 	rosa := answerCall(t, f.Rosa)
+	waitForOpenPeriod(t, f)
 	mediatest.WaitForFrequencies(t, rosa.phone, otherToneHz)
 	mediatest.WaitForFrequencies(t, mei.phone, calltest.RosaToneHz)
 
@@ -72,9 +73,8 @@ func TestTranscript_HidesWhatWasSaidBeforeATransferFromTheNewParty(t *testing.T)
 }
 
 func TestTranscript_LeavesOutHeldTime(t *testing.T) {
-	f := enableTranscription(t, calltest.Start(t, withToneEngine))
-	mei, ben := connectColleagues(t, f)
-	ben.setHeld(t, true)
+	f, mei, ben := connectTranscribedColleagues(t)
+	ben.SetHeld(t, ben.callID, true)
 	mei.phone.SetTone(otherToneHz)
 	heldPacketCount := mei.phone.CountAudioPackets() + 50
 	testutil.WaitUntil(t, "Mei has talked over a second of hold music", func() bool { return mei.phone.CountAudioPackets() > heldPacketCount })
@@ -86,12 +86,13 @@ func TestTranscript_LeavesOutHeldTime(t *testing.T) {
 }
 
 func TestTranscript_KeepsCountingTimeAfterHold(t *testing.T) {
-	f := enableTranscription(t, calltest.Start(t, withToneEngine))
-	mei, ben := connectColleagues(t, f)
-	ben.setHeld(t, true)
+	f, mei, ben := connectTranscribedColleagues(t)
+	ben.SetHeld(t, ben.callID, true)
+	mei.waitForTranscript(t, f.Server)
 	f.Server.FakeClock.Advance(20 * time.Second)
 	mei.phone.SetTone(otherToneHz)
-	ben.setHeld(t, false)
+	ben.SetHeld(t, ben.callID, false)
+	waitForOpenPeriod(t, f)
 	mediatest.WaitForFrequencies(t, ben.phone, otherToneHz)
 
 	mei.End(t, mei.callID)
@@ -102,8 +103,7 @@ func TestTranscript_KeepsCountingTimeAfterHold(t *testing.T) {
 }
 
 func TestTranscript_StoresALongCallInPartsWhileItLasts(t *testing.T) {
-	f := enableTranscription(t, calltest.Start(t, withToneEngine))
-	mei, _ := connectColleagues(t, f)
+	f, mei, _ := connectTranscribedColleagues(t)
 
 	f.Server.FakeClock.Advance(5 * time.Minute)
 
@@ -115,8 +115,7 @@ func TestTranscript_StoresALongCallInPartsWhileItLasts(t *testing.T) {
 }
 
 func TestTranscript_SurvivesADatabaseOutageAtTheEndOfTheCall(t *testing.T) {
-	f := enableTranscription(t, calltest.Start(t, withToneEngine))
-	mei, _ := connectColleagues(t, f)
+	f, mei, _ := connectTranscribedColleagues(t)
 	// The next two writes of a transcript fail with the error of a PostgreSQL server that is shutting down.
 	require.NoError(t, f.Server.DB.Exec(`
 		CREATE SEQUENCE write_count;
@@ -132,10 +131,34 @@ func TestTranscript_SurvivesADatabaseOutageAtTheEndOfTheCall(t *testing.T) {
 }
 
 func TestTranscript_CoversACallThatAShutdownEnded(t *testing.T) {
-	f := enableTranscription(t, calltest.Start(t, withToneEngine))
-	mei, _ := connectColleagues(t, f)
+	f, mei, _ := connectTranscribedColleagues(t)
 
 	f.Server.Restart(t)
 
 	assert.Contains(t, listLines(mei.waitForTranscript(t, f.Server).Segments), mei.describeLine(calltest.MeiToneHz))
+}
+
+func TestTranscript_CoversWhatWasRecordedBeforeACrash(t *testing.T) {
+	f, mei, _ := connectTranscribedColleagues(t)
+	f.Server.FakeClock.Advance(spool.FlushInterval)
+
+	// A second node finds the data as after a crash of the first.
+	successor := f.Server.StartPeer(t)
+	f.Server.FakeClock.Advance(time.Minute)
+	require.NoError(t, successor.Jobs.RunNow(t.Context(), transcript.JobName))
+
+	assert.Contains(t, listLines(mei.waitForTranscript(t, successor).Segments), mei.describeLine(calltest.MeiToneHz))
+}
+
+func TestTranscript_FailsWhenTheEndOfTheAudioCannotBeStored(t *testing.T) {
+	f, mei, _ := connectTranscribedColleagues(t)
+	f.Server.FakeClock.Advance(spool.FlushInterval)
+	expectedPacketCount := mei.phone.CountAudioPackets() + 25
+	testutil.WaitUntil(t, "Ben has said more", func() bool { return mei.phone.CountAudioPackets() > expectedPacketCount })
+	temporaryDirectory := filepath.Join(f.Server.Config.DataDirectory, "recordings", "tmp")
+	require.NoError(t, os.Rename(temporaryDirectory, temporaryDirectory+".moved"))
+
+	mei.End(t, mei.callID)
+
+	assert.Equal(t, apitypes.TranscriptStatusFailed, mei.waitForTranscript(t, f.Server).Status)
 }

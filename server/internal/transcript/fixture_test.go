@@ -14,6 +14,7 @@ import (
 	"ringwell/internal/media/mediatest"
 	"ringwell/internal/organization"
 	"ringwell/internal/speech"
+	"ringwell/internal/spool"
 	"ringwell/internal/testutil"
 	"ringwell/internal/testutil/calltest"
 )
@@ -71,9 +72,19 @@ func connectColleagues(t testing.TB, f *calltest.Fixture) (mei, ben party) {
 	return mei, ben
 }
 
-func (p party) setHeld(t testing.TB, isHeld bool) {
+// connectTranscribedColleagues is connectColleagues with transcription on. It also waits for the first period.
+func connectTranscribedColleagues(t testing.TB) (f *calltest.Fixture, mei, ben party) {
 	t.Helper()
-	p.Do(t, http.MethodPatch, calltest.GetPath(p.callID, "/controls"), apitypes.CallControlsRequest{IsHeld: &isHeld}).RequireStatus(t, http.StatusOK)
+	f = enableTranscription(t, calltest.Start(t, withToneEngine))
+	mei, ben = connectColleagues(t, f)
+	waitForOpenPeriod(t, f)
+	return f, mei, ben
+}
+
+// waitForOpenPeriod waits until a period that starts at the current time has its rows and is being stored.
+func waitForOpenPeriod(t testing.TB, f *calltest.Fixture) {
+	t.Helper()
+	testutil.WaitUntil(t, "the period is open", func() bool { return f.Server.FakeClock.HasTimer(spool.FlushInterval) })
 }
 
 func getTranscript(t testing.TB, client *testutil.Client, callID uuid.UUID) apitypes.Transcript {

@@ -41,7 +41,7 @@ const (
 	formatWAV    audioFormat = "wav"
 )
 
-// recording is a transcription job. Its audio is the blob with the same id.
+// recording is a transcription job. Its audio is in the spool under the same id.
 type recording struct {
 	ID             uuid.UUID
 	OrganizationID uuid.UUID

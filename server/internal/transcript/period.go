@@ -15,13 +15,16 @@ import (
 	"ringwell/internal/apitypes"
 	"ringwell/internal/database"
 	"ringwell/internal/optional"
+	"ringwell/internal/spool"
 )
 
 const (
-	// maxPeriodDuration bounds the audio that is held in memory, and so what a crash can lose.
+	// maxPeriodDuration bounds the audio of one job.
 	maxPeriodDuration = 5 * time.Minute
-	// abandonedPeriodDelay is when the worker gives up on audio that was never stored.
-	abandonedPeriodDelay = maxPeriodDuration + time.Minute
+	// abandonedPeriodDelay is when the worker takes a period that was never submitted. It outlasts a database outage.
+	abandonedPeriodDelay = 24 * time.Hour
+	// handoverDelay lets a node that has lost the telephony lease submit its last periods itself.
+	handoverDelay = 10 * time.Second
 )
 
 // period is a stretch of a call during which the same parties were present.
@@ -42,7 +45,30 @@ type speaker struct {
 	userID      uuid.UUID
 	number      string
 	format      audioFormat
-	audio       *bytes.Buffer
+	audio       *spool.Writer
+}
+
+// ResumeInterruptedPeriods schedules the jobs of the periods that a crashed node left in progress. Only the node
+// that is about to run the calls may use it.
+func (s *Service) ResumeInterruptedPeriods(ctx context.Context) error {
+	dueAt := s.clock.Now().Add(handoverDelay)
+	_, err := gorm.G[recording](s.db).Where("attempt_count = 0 AND next_attempt_at > ?", dueAt).Update(ctx, "next_attempt_at", dueAt)
+	if err != nil {
+		return fmt.Errorf("resume interrupted recordings: %w", err)
+	}
+	return nil
+}
+
+// openPeriod stores the audio of period from now on. The rows come first, so that no audio exists without a job
+// that deletes it. It may be repeated after an error.
+func (s *Service) openPeriod(ctx context.Context, period *period) error {
+	if err := s.registerPeriod(ctx, period); err != nil {
+		return err
+	}
+	for _, speaker := range period.speakers {
+		speaker.audio.StartFlushing()
+	}
+	return nil
 }
 
 // registerPeriod makes the listeners' transcripts pending, and adds jobs that are not yet due. It is idempotent.
@@ -68,21 +94,20 @@ func (s *Service) registerPeriod(ctx context.Context, period *period) error {
 	})
 }
 
-// submitPeriod stores the audio of a period that has ended, and makes its jobs due. It may be repeated after an error.
+// submitPeriod stores the rest of a period that has ended, and makes its jobs due. It may be repeated after an error.
 func (s *Service) submitPeriod(ctx context.Context, period *period) error {
-	// The rows come first, so that no blob exists without a job that deletes it.
 	if err := s.registerPeriod(ctx, period); err != nil {
 		return err
 	}
-	var errs []error
 	for _, speaker := range period.speakers {
-		// A job whose audio could not be stored still becomes due, and fails its transcripts.
-		_, err := s.blobs.Write(speaker.recordingID, bytes.NewReader(speaker.audio.Bytes()))
-		errs = append(errs, err)
+		if err := speaker.audio.Close(); err != nil {
+			// A job without audio fails its transcripts, where one with some of it would leave a gap in them.
+			s.logger.Error("store recording", "recording_id", speaker.recordingID, "error", errors.Join(err, s.spool.Delete(speaker.recordingID)))
+		}
 	}
 	_, err := gorm.G[recording](s.db).Where("id = ANY(?)", period.listRecordingIDs()).Update(ctx, "next_attempt_at", s.clock.Now())
 	s.wakeWorker()
-	return errors.Join(append(errs, err)...)
+	return err
 }
 
 // createTranscripts returns them in order of call id, the order in which every transaction locks transcripts.

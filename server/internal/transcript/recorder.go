@@ -3,25 +3,14 @@ package transcript
 import (
 	"bytes"
 	"context"
-	"errors"
 	"slices"
 	"sync"
-	"time"
 
 	"github.com/google/uuid"
 
-	"ringwell/internal/apperror"
 	"ringwell/internal/clock"
-	"ringwell/internal/database"
-	"ringwell/internal/eventqueue"
-	"ringwell/internal/jobs"
 	"ringwell/internal/media"
 )
-
-// storageTimeout bounds one attempt to write a period, which nothing else cancels.
-const storageTimeout = time.Minute
-
-var storageBackoff = jobs.Backoff{Initial: 200 * time.Millisecond, Max: 5 * time.Second}
 
 // Participant is an answered leg of a bridge.
 type Participant struct {
@@ -32,13 +21,14 @@ type Participant struct {
 	Number string
 }
 
-// Recorder records each speaker of the bridges that it is told about. It writes to storage on its own goroutine.
+// EnqueueFunc queues write without blocking. The queue runs its writes in order, and repeats one that fails.
+type EnqueueFunc func(write func(context.Context) error)
+
+// Recorder records each speaker of the bridges that it is told about.
 type Recorder struct {
 	service *Service
 	engine  *media.Engine
-	writes  *eventqueue.Queue[storageWrite]
-	// closing is closed by Close, after which a write is not retried.
-	closing chan struct{}
+	enqueue EnqueueFunc
 
 	mutex    sync.Mutex
 	captures map[uuid.UUID]*capture
@@ -52,16 +42,9 @@ type capture struct {
 	timer        clock.Timer
 }
 
-type storageWrite struct {
-	period *period
-	write  func(context.Context, *period) error
-}
-
-// NewRecorder returns a Recorder for the legs of engine.
-func (s *Service) NewRecorder(engine *media.Engine) *Recorder {
-	recorder := &Recorder{service: s, engine: engine, captures: make(map[uuid.UUID]*capture), closing: make(chan struct{})}
-	recorder.writes = eventqueue.New(recorder.runStorageWrite)
-	return recorder
+// NewRecorder returns a Recorder for the legs of engine, which writes to storage through enqueue.
+func (s *Service) NewRecorder(engine *media.Engine, enqueue EnqueueFunc) *Recorder {
+	return &Recorder{service: s, engine: engine, enqueue: enqueue, captures: make(map[uuid.UUID]*capture)}
 }
 
 // UpdateBridge declares who hears each other in bridgeID from now on. It is idempotent and does no I/O.
@@ -75,23 +58,12 @@ func (r *Recorder) UpdateBridge(organizationID, bridgeID uuid.UUID, participants
 	}
 }
 
-// Close ends every recording and waits until its audio is stored. Call it once.
-func (r *Recorder) Close() {
-	close(r.closing)
-	r.mutex.Lock()
-	for bridgeID, current := range r.captures {
-		r.replaceCapture(current.period.organizationID, bridgeID, nil)
-	}
-	r.mutex.Unlock()
-	r.writes.Close()
-}
-
 // replaceCapture registers the next period before it submits the previous one, so that a transcript stays pending in between.
 func (r *Recorder) replaceCapture(organizationID, bridgeID uuid.UUID, participants []Participant) {
 	if previous := r.captures[bridgeID]; previous != nil {
 		delete(r.captures, bridgeID)
 		r.stopCapture(previous)
-		defer r.writes.Publish(storageWrite{period: previous.period, write: r.service.submitPeriod})
+		defer r.enqueue(func(ctx context.Context) error { return r.service.submitPeriod(ctx, previous.period) })
 	}
 	hasUser := slices.ContainsFunc(participants, func(participant Participant) bool { return participant.UserID != uuid.Nil })
 	if len(participants) < 2 || !hasUser {
@@ -106,15 +78,17 @@ func (r *Recorder) replaceCapture(organizationID, bridgeID uuid.UUID, participan
 		}
 	})
 	r.captures[bridgeID] = next
-	r.writes.Publish(storageWrite{period: next.period, write: r.service.registerPeriod})
+	r.enqueue(func(ctx context.Context) error { return r.service.openPeriod(ctx, next.period) })
 }
 
 func (r *Recorder) startCapture(organizationID uuid.UUID, participants []Participant) *capture {
 	period := &period{organizationID: organizationID, startedAt: r.service.clock.Now()}
 	started := &capture{period: period, participants: participants}
 	for _, participant := range participants {
+		recordingID := uuid.New()
 		speaker := &speaker{
-			recordingID: uuid.New(), userID: participant.UserID, number: participant.Number, format: formatFrames, audio: new(bytes.Buffer),
+			recordingID: recordingID, userID: participant.UserID, number: participant.Number, format: formatFrames,
+			audio: r.service.spool.NewWriter(recordingID),
 		}
 		period.speakers = append(period.speakers, speaker)
 		started.recordings = append(started.recordings, r.engine.StartRecording(participant.LegID, speaker.audio))
@@ -130,27 +104,6 @@ func (r *Recorder) stopCapture(current *capture) {
 	for _, recording := range current.recordings {
 		if err := recording.Stop(); err != nil {
 			r.service.logger.Error("stop recording", "error", err)
-		}
-	}
-}
-
-// runStorageWrite waits out a database outage, since the audio exists nowhere else.
-func (r *Recorder) runStorageWrite(pending storageWrite) {
-	for attemptCount := 1; ; attemptCount++ {
-		ctx, cancel := context.WithTimeout(context.Background(), storageTimeout)
-		err := pending.write(ctx, pending.period)
-		cancel()
-		if err == nil {
-			return
-		}
-		r.service.logger.Error("store call recording", "organization_id", pending.period.organizationID, "attempt_count", attemptCount, "error", err)
-		if !errors.Is(database.ClassifyError(err), apperror.ErrUnavailable) {
-			return
-		}
-		select {
-		case <-time.After(storageBackoff.GetDelay(attemptCount)):
-		case <-r.closing:
-			return
 		}
 	}
 }

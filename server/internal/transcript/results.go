@@ -38,7 +38,7 @@ func (s *Service) finishRecording(ctx context.Context, claimed *recording, apply
 			return err
 		}
 		// Deleting before the commit means that a crash can lose a transcript, but never keep a recording.
-		return s.blobs.Delete(claimed.ID)
+		return s.spool.Delete(claimed.ID)
 	})
 	if err != nil {
 		return err

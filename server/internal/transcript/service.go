@@ -19,6 +19,7 @@ import (
 	"ringwell/internal/files"
 	"ringwell/internal/jobs"
 	"ringwell/internal/speech"
+	"ringwell/internal/spool"
 )
 
 const (
@@ -46,14 +47,21 @@ type Service struct {
 	bus        *events.Bus
 	clock      clock.Clock
 	logger     *slog.Logger
-	blobs      *files.BlobStore
+	spool      *spool.Store
 	engine     speech.Engine
 	wakeWorker func()
 }
 
 // NewService returns a Service and adds its worker to options.Jobs.
 func NewService(options Options) *Service {
-	service := &Service{db: options.DB, bus: options.Bus, clock: options.Clock, logger: options.Logger, blobs: options.Blobs, engine: options.Engine}
+	service := &Service{
+		db:     options.DB,
+		bus:    options.Bus,
+		clock:  options.Clock,
+		logger: options.Logger,
+		spool:  spool.NewStore(options.Blobs, options.Clock, options.Logger),
+		engine: options.Engine,
+	}
 	service.wakeWorker = options.Jobs.AddWorker(JobName, sweepInterval, service.transcribeDueRecordings)
 	return service
 }

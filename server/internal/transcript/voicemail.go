@@ -1,7 +1,6 @@
 package transcript
 
 import (
-	"bytes"
 	"context"
 	"fmt"
 
@@ -29,13 +28,17 @@ func (s *Service) SubmitVoicemail(ctx context.Context, voicemail Voicemail) erro
 	if err != nil || finishedCount > 0 {
 		return err
 	}
+	wav := s.spool.NewWriter(voicemail.CallID)
+	if _, err := wav.Write(voicemail.Clip.EncodeWAV()); err != nil {
+		return err
+	}
 	return s.submitPeriod(ctx, &period{
 		organizationID: voicemail.OrganizationID,
 		startedAt:      s.clock.Now(),
 		listeners:      []listener{{callID: voicemail.CallID, userID: voicemail.UserID}},
 		speakers: []*speaker{{
 			recordingID: voicemail.CallID, userID: voicemail.CallerUserID, number: voicemail.CallerNumber,
-			format: formatWAV, audio: bytes.NewBuffer(voicemail.Clip.EncodeWAV()),
+			format: formatWAV, audio: wav,
 		}},
 	})
 }

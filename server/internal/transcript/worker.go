@@ -5,7 +5,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"io"
 	"io/fs"
 	"time"
 
@@ -83,23 +82,18 @@ func (s *Service) recognizeRecording(ctx context.Context, claimed *recording) ([
 	return s.engine.Recognize(ctx, request)
 }
 
-func (s *Service) loadClip(claimed *recording) (clip audio.Clip, err error) {
-	blob, err := s.blobs.Open(claimed.ID)
-	if errors.Is(err, fs.ErrNotExist) {
+func (s *Service) loadClip(claimed *recording) (audio.Clip, error) {
+	data, err := s.spool.Read(claimed.ID)
+	switch {
+	case errors.Is(err, fs.ErrNotExist):
 		return nil, fmt.Errorf("%w: the audio was never stored", speech.ErrPermanent)
-	}
-	if err != nil {
-		return nil, fmt.Errorf("open audio: %w", err)
-	}
-	defer func() { err = errors.Join(err, blob.Close()) }()
-	data, err := io.ReadAll(blob)
-	if err != nil {
+	case err != nil:
 		return nil, fmt.Errorf("read audio: %w", err)
-	}
-	if claimed.Format == formatWAV {
+	case claimed.Format == formatWAV:
 		return audio.DecodeWAV(data)
+	default:
+		return media.DecodeRecording(bytes.NewReader(data))
 	}
-	return media.DecodeRecording(bytes.NewReader(data))
 }
 
 func (s *Service) rescheduleRecording(ctx context.Context, claimed *recording, attemptCount int, delay time.Duration) error {

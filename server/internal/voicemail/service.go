@@ -6,6 +6,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"log/slog"
 	"time"
 
 	"github.com/google/uuid"
@@ -14,10 +15,12 @@ import (
 	"ringwell/internal/apperror"
 	"ringwell/internal/audio"
 	"ringwell/internal/call"
+	"ringwell/internal/clock"
 	"ringwell/internal/events"
 	"ringwell/internal/files"
 	"ringwell/internal/mail"
 	"ringwell/internal/reachability"
+	"ringwell/internal/spool"
 	"ringwell/internal/transcript"
 )
 
@@ -28,6 +31,8 @@ const minDuration = time.Second
 type Options struct {
 	DB           *gorm.DB
 	Bus          *events.Bus
+	Clock        clock.Clock
+	Logger       *slog.Logger
 	Blobs        *files.BlobStore
 	History      *call.History
 	Reachability *reachability.Service
@@ -39,7 +44,9 @@ type Options struct {
 type Service struct {
 	db           *gorm.DB
 	bus          *events.Bus
+	logger       *slog.Logger
 	blobs        *files.BlobStore
+	drafts       *spool.Store
 	history      *call.History
 	reachability *reachability.Service
 	mail         *mail.Queue
@@ -51,7 +58,9 @@ func NewService(options Options) *Service {
 	return &Service{
 		db:           options.DB,
 		bus:          options.Bus,
+		logger:       options.Logger,
 		blobs:        options.Blobs,
+		drafts:       spool.NewStore(options.Blobs, options.Clock, options.Logger),
 		history:      options.History,
 		reachability: options.Reachability,
 		mail:         options.Mail,

@@ -22,7 +22,10 @@ import (
 	"ringwell/internal/testutil/calltest"
 )
 
-const greetingToneHz = 2100
+const (
+	greetingToneHz        = 2100
+	shortGreetingDuration = time.Second
+)
 
 // storeMissedCall gives Ben a call from the customer that ended with reason, and message as its voicemail.
 func storeMissedCall(t *testing.T, f *calltest.Fixture, reason apitypes.CallEndReason, message audio.Clip) (callID uuid.UUID) {
@@ -47,17 +50,9 @@ func storeVoicemail(t *testing.T, f *calltest.Fixture) (callID uuid.UUID) {
 	return storeMissedCall(t, f, apitypes.CallEndReasonNoAnswer, audio.GenerateTone(3*time.Second, calltest.CustomerToneHz))
 }
 
-func saveShortGreeting(t *testing.T, f *calltest.Fixture) {
+func saveGreeting(t *testing.T, f *calltest.Fixture, duration time.Duration) {
 	t.Helper()
-	require.NoError(t, f.Server.Voicemail.SaveGreeting(t.Context(), f.Ben.User.ID, audio.GenerateTone(1500*time.Millisecond, greetingToneHz)))
-}
-
-// speakAfterTone waits for the end of the prompt, then for two seconds' worth of the phone's audio to be sent.
-func speakAfterTone(t *testing.T, f *calltest.Fixture, phone *mediatest.Phone, maxDuration time.Duration, toneHz float64) {
-	t.Helper()
-	testutil.WaitUntil(t, "the recording starts", func() bool { return f.Server.FakeClock.HasTimer(maxDuration) })
-	phone.Speak(audio.GenerateTone(2*time.Second, toneHz))
-	testutil.WaitUntil(t, "the phone has spoken", func() bool { return !phone.IsSpeaking() })
+	require.NoError(t, f.Server.Voicemail.SaveGreeting(t.Context(), f.Ben.User.ID, audio.GenerateTone(duration, greetingToneHz)))
 }
 
 // downloadFrequencies returns the tones in the last half second of the audio at path.
@@ -70,20 +65,24 @@ func downloadFrequencies(t *testing.T, device *calltest.Device, path string) []i
 	return audiotest.DetectFrequencies(clip[len(clip)-audio.CountSamples(500*time.Millisecond):])
 }
 
-func TestVoicemail_RecordsTheCallerAfterThePersonalGreeting(t *testing.T) {
+func TestVoicemail_PlaysThePersonalGreeting(t *testing.T) {
 	f := calltest.Start(t)
-	saveShortGreeting(t, f)
+	saveGreeting(t, f, mediatest.Timeout)
 	f.Ben.EnableDoNotDisturb(t)
-	callID := f.Mei.StartCall(t, f.Ben.ToTarget())
-	missedCallID := f.Ben.WaitForHistory(t).Call.ID
-	phone := f.Mei.ConnectMedia(t)
-	mediatest.WaitForFrequencies(t, phone, greetingToneHz)
 
-	speakAfterTone(t, f, phone, pbx.MaxVoicemailDuration, calltest.MeiToneHz)
-	f.Mei.End(t, callID)
+	f.Mei.StartCall(t, f.Ben.ToTarget())
 
-	require.NotNil(t, f.Ben.WaitForHistory(t).Call.Voicemail)
-	assert.Contains(t, downloadFrequencies(t, f.Ben, calltest.GetPath(missedCallID, "/voicemail")), calltest.MeiToneHz)
+	mediatest.WaitForFrequencies(t, f.Mei.ConnectMedia(t), greetingToneHz)
+}
+
+func TestVoicemail_RecordsTheCallerAfterTheGreeting(t *testing.T) {
+	t.Parallel()
+	v := startVoicemail(t)
+
+	v.Mei.End(t, v.meiCallID)
+
+	require.NotNil(t, v.Ben.WaitForHistory(t).Call.Voicemail)
+	assert.Contains(t, downloadFrequencies(t, v.Ben, calltest.GetPath(v.missedCallID, "/voicemail")), calltest.MeiToneHz)
 }
 
 func TestVoicemail_AppearsUnheardInTheHistory(t *testing.T) {
@@ -145,11 +144,12 @@ func TestDeleteVoicemail_KeepsTheMissedCall(t *testing.T) {
 }
 
 func TestRecordGreeting_StoresWhatTheUserSays(t *testing.T) {
+	t.Parallel()
 	f := calltest.Start(t)
 	callID := uuid.New()
 	f.Ben.Post(t, "/me/greeting", apitypes.NewCallRequest{ID: callID}).RequireStatus(t, http.StatusCreated)
 
-	speakAfterTone(t, f, f.Ben.ConnectMedia(t), pbx.MaxGreetingDuration, calltest.BenToneHz)
+	f.SpeakAfterTone(t, f.Ben.ConnectMedia(t), pbx.MaxGreetingDuration, calltest.BenToneHz)
 	f.Ben.End(t, callID)
 
 	require.NotNil(t, testutil.Receive[apitypes.Reachability](t, f.Ben.Socket, reachability.FrameUpdate).GreetingDurationSec)
@@ -158,7 +158,7 @@ func TestRecordGreeting_StoresWhatTheUserSays(t *testing.T) {
 
 func TestDeleteGreeting_ReturnsToTheDefault(t *testing.T) {
 	f := calltest.Start(t)
-	saveShortGreeting(t, f)
+	saveGreeting(t, f, shortGreetingDuration)
 
 	f.Ben.Do(t, http.MethodDelete, "/me/greeting", nil).RequireStatus(t, http.StatusNoContent)
 

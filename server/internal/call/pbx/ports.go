@@ -44,6 +44,9 @@ type Trunk interface {
 type Observer interface {
 	SaveRecord(record Record)
 	DiscardRecord(record Record)
+	// StartVoicemailDraft stores what legID says while it leaves a voicemail for records, until discard. The
+	// machine calls discard after ReportUnanswered, so that a crash finds either the draft or the voicemail.
+	StartVoicemailDraft(legID uuid.UUID, records []Record) (discard func())
 	ReportUnanswered(unanswered Unanswered)
 	SaveGreeting(userID uuid.UUID, recording []byte)
 	ReportVerification(verification Verification, isVerified bool)

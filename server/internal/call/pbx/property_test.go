@@ -206,6 +206,7 @@ func (s *simulation) requireNothingLeaked() {
 	require.Zero(s.t, s.machine.CountLegs())
 	require.Zero(s.t, s.clock.CountTimers())
 	require.Zero(s.t, s.network.recordingCount)
+	require.Zero(s.t, s.observer.draftCount)
 	require.Empty(s.t, s.network.connections)
 	require.Empty(s.t, s.observer.usersOnCall)
 	require.Empty(s.t, s.observer.speakersByBridge)

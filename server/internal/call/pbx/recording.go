@@ -25,8 +25,10 @@ type recording struct {
 	prompt      audio.Prompt
 	maxDuration time.Duration
 	// stop is nil until the prompt has finished.
-	stop  func() []byte
-	timer timer
+	stop func() []byte
+	// discardDraft is nil until a voicemail is being recorded.
+	discardDraft func()
+	timer        timer
 }
 
 // RecordGreeting starts a call in which the actor speaks a greeting after the prompt. Hanging up saves it.
@@ -74,14 +76,22 @@ func (m *Machine) HandlePromptFinished(legID uuid.UUID, prompt audio.Prompt) {
 		pending := l.bridge.recording
 		switch {
 		case pending != nil && pending.prompt == prompt && pending.stop == nil:
-			pending.stop = m.media.StartRecording(l.id)
-			m.startRecordingTimer(l.bridge, pending.maxDuration, apitypes.CallEndReasonDurationLimit)
+			m.startRecording(l)
 		case l.challenge != nil && l.challenge.prompt == prompt:
 			m.media.PlayPrompt(l.id, prompt)
 		case prompt == audio.PromptGoodbye:
 			m.disconnectLeg(l, apitypes.CallEndReasonHungUp)
 		}
 	})
+}
+
+func (m *Machine) startRecording(speaker *leg) {
+	b := speaker.bridge
+	b.recording.stop = m.media.StartRecording(speaker.id)
+	if b.recording.purpose == apitypes.CallPurposeVoicemail {
+		b.recording.discardDraft = m.observer.StartVoicemailDraft(speaker.id, b.missedRecords)
+	}
+	m.startRecordingTimer(b, b.recording.maxDuration, apitypes.CallEndReasonDurationLimit)
 }
 
 // stopRecording returns the encoded recording of b, or nil if none has started.
@@ -108,5 +118,8 @@ func (m *Machine) reportUnanswered(b *bridge, encodedRecording []byte) {
 	if len(b.missedRecords) > 0 {
 		m.observer.ReportUnanswered(Unanswered{Records: b.missedRecords, Recording: encodedRecording})
 		b.missedRecords = nil
+	}
+	if b.recording != nil && b.recording.discardDraft != nil {
+		b.recording.discardDraft()
 	}
 }

@@ -3,9 +3,12 @@ package calltest
 
 import (
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
+	"ringwell/internal/audio"
+	"ringwell/internal/media/mediatest"
 	"ringwell/internal/testutil"
 	"ringwell/internal/testutil/accounttest"
 	"ringwell/internal/trunk/trunktest"
@@ -61,4 +64,12 @@ func (f *Fixture) AddRoutedNumber(t testing.TB, devices ...*Device) string {
 		users[index] = device.User
 	}
 	return f.AddCompanyNumber(t, users...).E164
+}
+
+// SpeakAfterTone waits for the start of a recording of at most maxDuration, and has phone send two seconds of toneHz.
+func (f *Fixture) SpeakAfterTone(t testing.TB, phone *mediatest.Phone, maxDuration time.Duration, toneHz float64) {
+	t.Helper()
+	testutil.WaitUntil(t, "the recording starts", func() bool { return f.Server.FakeClock.HasTimer(maxDuration) })
+	phone.Speak(audio.GenerateTone(2*time.Second, toneHz))
+	testutil.WaitUntil(t, "the phone has spoken", func() bool { return !phone.IsSpeaking() })
 }
