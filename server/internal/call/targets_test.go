@@ -54,9 +54,9 @@ func TestStartCall_RejectsAnUnusableNumber(t *testing.T) {
 
 func TestStartCall_RejectsAUserOfAnotherOrganization(t *testing.T) {
 	f := calltest.Start(t)
-	stranger := accounttest.CreateOrganization(t, f.Server.DB, 1).Users[0]
+	otherTenantUser := accounttest.CreateOrganization(t, f.Server.DB, 1).Users[0]
 
-	response := f.Mei.RequestCall(t, apitypes.CallTarget{UserID: &stranger.ID})
+	response := f.Mei.RequestCall(t, apitypes.CallTarget{UserID: &otherTenantUser.ID})
 
 	response.RequireError(t, http.StatusNotFound, "not_found")
 }

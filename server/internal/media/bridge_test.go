@@ -57,7 +57,7 @@ func TestBridge_CarriesAudioForAPhoneWithoutRED(t *testing.T) {
 	call := startCallWithCallee(t, mediatest.PhoneOptions{ToneHz: calleeHz, DeclinesRED: true})
 
 	mediatest.WaitForFrequencies(t, call.caller, calleeHz)
-	assert.EqualValues(t, 111, call.callee.ListRecentPackets()[0][0].PayloadType)
+	assert.EqualValues(t, 111, call.callee.WaitForRecentPackets(t)[0].PayloadType)
 }
 
 func TestBridge_CarriesAudioOverTCP(t *testing.T) {
@@ -88,7 +88,16 @@ func TestBridge_PromotesASpeakerWhoJoinedAFullBridge(t *testing.T) {
 	mediatest.WaitForFrequencies(t, call.callee, callerHz, thirdHz)
 }
 
-func TestBridge_ReportsWhenAConferenceMemberStartsAndStopsSpeaking(t *testing.T) {
+func TestBridge_ReportsWhenAConferenceMemberStartsSpeaking(t *testing.T) {
+	t.Parallel()
+	call := startCall(t)
+
+	third := call.addPhone(thirdHz)
+
+	call.engine.Events.WaitFor(t, media.SpeakingChanged{LegID: third.ID, IsSpeaking: true})
+}
+
+func TestBridge_ReportsWhenAConferenceMemberStopsSpeaking(t *testing.T) {
 	t.Parallel()
 	call := startCall(t)
 	third := call.addPhone(thirdHz)

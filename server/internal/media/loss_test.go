@@ -10,17 +10,11 @@ import (
 	"ringwell/internal/red"
 )
 
-func waitForMorePackets(t *testing.T, leg mediatest.Leg, packetCount int) {
-	t.Helper()
-	expectedCount := leg.CountAudioPackets() + packetCount
-	require.Eventually(t, func() bool { return leg.CountAudioPackets() >= expectedCount }, mediatest.Timeout, mediatest.PollInterval)
-}
-
 func TestBridge_RepeatsTheTwoPreviousFramesInEachPacket(t *testing.T) {
 	t.Parallel()
 	call := startCall(t)
 
-	packets := call.callee.ListRecentPackets()[0]
+	packets := call.callee.WaitForRecentPackets(t)
 
 	blocks, err := red.AppendBlocks(nil, packets[len(packets)-1].Payload)
 	require.NoError(t, err)
@@ -34,8 +28,8 @@ func TestBridge_RecoversFramesLostOnTheSendersLink(t *testing.T) {
 
 	call.caller.DropEveryNthPacket(3)
 
-	waitForMorePackets(t, call.callee, 30)
-	packets := call.callee.ListRecentPackets()[0]
+	call.callee.WaitForMorePackets(t, 30)
+	packets := call.callee.WaitForRecentPackets(t)
 	assert.EqualValues(t, len(packets)-1, packets[len(packets)-1].SequenceNumber-packets[0].SequenceNumber)
 }
 

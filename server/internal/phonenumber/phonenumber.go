@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"regexp"
+	"slices"
 	"strings"
 	"unicode"
 
@@ -90,8 +91,7 @@ func Parse(input, region string) (Number, error) {
 // phone number, "" when it is withheld, and otherwise the trimmed input (a short code or a name).
 func NormalizeInbound(input, region string) string {
 	identity := strings.TrimSpace(input)
-	switch strings.ToLower(identity) {
-	case "anonymous", "private", "restricted", "unavailable", "unknown", "withheld":
+	if IsWithheld(identity) {
 		return ""
 	}
 	if strings.ContainsFunc(identity, unicode.IsLetter) {
@@ -104,6 +104,11 @@ func NormalizeInbound(input, region string) string {
 		}
 	}
 	return identity
+}
+
+// IsWithheld reports whether identity is a word that carriers put in place of a number that the caller hides.
+func IsWithheld(identity string) bool {
+	return slices.Contains([]string{"anonymous", "private", "restricted", "unavailable", "unknown", "withheld"}, strings.ToLower(identity))
 }
 
 // removeSpacing folds full-width characters and removes spaces and invisible format characters.

@@ -22,15 +22,6 @@ func IsEmergency(digits, region string) bool {
 	return phonenumbers.IsEmergencyNumber(digits, region)
 }
 
-// GetRegion returns the region of e164, or "" when it is unassigned or not a phone number.
-func GetRegion(e164 string) string {
-	parsed, err := phonenumbers.Parse(e164, phonenumbers.UNKNOWN_REGION)
-	if err != nil {
-		return ""
-	}
-	return phonenumbers.GetRegionCodeForNumber(parsed)
-}
-
 // IsDomestic reports whether e164 belongs to region. The calling code alone does not decide,
 // since regions share codes (+1 includes Jamaica); it counts only for an unassigned number.
 func IsDomestic(e164, region string) bool {

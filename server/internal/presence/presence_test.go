@@ -96,10 +96,10 @@ func TestPresence_AnnouncesADisconnect(t *testing.T) {
 
 func TestListPresence_OmitsOtherOrganizations(t *testing.T) {
 	f := calltest.Start(t)
-	stranger := f.Server.SignIn(t, accounttest.CreateOrganization(t, f.Server.DB, 1).Users[0])
+	otherTenantClient := f.Server.SignIn(t, accounttest.CreateOrganization(t, f.Server.DB, 1).Users[0])
 	waitForStatus(t, f.Rosa, f.Rosa.User.ID, apitypes.PresenceStatusAvailable)
 
-	list := testutil.Decode[apitypes.PresenceList](t, stranger.Get(t, "/presence"), http.StatusOK)
+	list := testutil.Decode[apitypes.PresenceList](t, otherTenantClient.Get(t, "/presence"), http.StatusOK)
 
 	assert.Empty(t, list.Presence)
 }

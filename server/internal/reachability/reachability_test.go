@@ -135,15 +135,30 @@ func TestVerifyMobile_StoresNothingWhenTheCallFails(t *testing.T) {
 	assert.Zero(t, getSettings(t, f.Ben))
 }
 
-func TestVerifyMobile_IsLimitedPerHour(t *testing.T) {
+// exhaustVerifications returns a fixture in which Ben has used up the verification calls of this hour.
+func exhaustVerifications(t *testing.T) *calltest.Fixture {
+	t.Helper()
 	f := calltest.StartWithTrunk(t)
 	f.AddRoutedNumber(t)
 	for range reachability.MaxVerificationsPerHour {
 		requestVerification(t, f.Ben).RequireStatus(t, http.StatusAccepted)
 	}
+	return f
+}
 
-	requestVerification(t, f.Ben).RequireError(t, http.StatusTooManyRequests, "rate_limited")
+func TestVerifyMobile_IsLimitedPerHour(t *testing.T) {
+	f := exhaustVerifications(t)
+
+	response := requestVerification(t, f.Ben)
+
+	response.RequireError(t, http.StatusTooManyRequests, "rate_limited")
+}
+
+func TestVerifyMobile_IsAllowedAgainAfterAnHour(t *testing.T) {
+	f := exhaustVerifications(t)
+
 	f.Server.FakeClock.Advance(time.Hour)
+
 	requestVerification(t, f.Ben).RequireStatus(t, http.StatusAccepted)
 }
 

@@ -3,7 +3,6 @@ package telephony_test
 import (
 	"slices"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 
@@ -14,9 +13,7 @@ import (
 	"ringwell/internal/testutil/calltest"
 )
 
-const networkOutageDuration = 8 * time.Second
-
-// interruptedCall is a call between Mei and Ben, whose network drops every packet for networkOutageDuration.
+// interruptedCall is a call between Mei and Ben, whose network drops every packet.
 type interruptedCall struct {
 	*calltest.Fixture
 	benCallID          uuid.UUID
@@ -26,13 +23,13 @@ type interruptedCall struct {
 // interruptCall returns during the outage, once Mei has been told that Ben is reconnecting.
 func interruptCall(t *testing.T) interruptedCall {
 	t.Helper()
-	f := calltest.Start(t, testutil.WithSystemClock)
+	f := calltest.Start(t)
 	f.Ben.Relay = calltest.StartRelay(t)
 	f.Mei.StartCall(t, f.Ben.ToTarget())
 	c := interruptedCall{Fixture: f, meiPhone: f.Mei.ConnectMedia(t), benCallID: f.Ben.Answer(t), benPhone: f.Ben.ConnectMedia(t)}
 	c.waitForAudioBothWays(t)
 
-	f.Ben.Relay.StartOutage(networkOutageDuration)
+	f.Ben.Relay.StartOutage()
 
 	mediatest.WaitForFrequencies(t, c.benPhone)
 	mediatest.WaitForFrequencies(t, c.meiPhone)
@@ -59,6 +56,8 @@ func (c interruptedCall) waitUntilReconnecting(t *testing.T, expected bool) {
 func TestNetworkOutage_EndsInTheSameCallWithAudioBothWays(t *testing.T) {
 	t.Parallel()
 	c := interruptCall(t)
+
+	c.Ben.Relay.EndOutage()
 
 	c.waitUntilReconnecting(t, false)
 

@@ -28,15 +28,25 @@ func TestShutdown_TellsThePartiesWhyTheirCallEnded(t *testing.T) {
 	assert.Equal(t, new(apitypes.CallEndReasonServerRestart), f.Mei.WaitForState(t, callID, apitypes.CallStateEnded).EndReason)
 }
 
-func TestRestart_LeavesNoCallActiveAndNoSlotTaken(t *testing.T) {
+// restartWithParkedCall returns Mei's device after a restart at which she was parked.
+func restartWithParkedCall(t *testing.T) *calltest.Device {
+	t.Helper()
 	f := calltest.Start(t)
 	f.Mei.StartCall(t, f.Ben.ToTarget())
 	f.Ben.Post(t, calltest.GetPath(f.Ben.Answer(t), "/park"), nil).RequireStatus(t, http.StatusOK)
-
 	f.Server.Restart(t)
+	return calltest.Connect(t, f.Server, f.Mei.User, calltest.MeiToneHz)
+}
 
-	mei := calltest.Connect(t, f.Server, f.Mei.User, calltest.MeiToneHz)
+func TestRestart_LeavesNoCallActiveAndNoSlotTaken(t *testing.T) {
+	mei := restartWithParkedCall(t)
+
 	assert.Equal(t, apitypes.CallList{Calls: []apitypes.CallSnapshot{}, ParkSlots: []apitypes.ParkSlot{}}, mei.Synchronize(t))
+}
+
+func TestRestart_KeepsTheHistoryOfAnInterruptedCall(t *testing.T) {
+	mei := restartWithParkedCall(t)
+
 	assert.Len(t, mei.ListHistory(t).Calls, 1)
 }
 

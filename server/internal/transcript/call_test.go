@@ -49,9 +49,9 @@ func TestGetTranscript_IsNotFoundForANonParticipant(t *testing.T) {
 	f, mei, _ := connectTranscribedColleagues(t)
 	mei.End(t, mei.callID)
 	mei.waitForTranscript(t, f.Server)
-	stranger := f.Server.SignIn(t, accounttest.CreateOrganization(t, f.Server.DB, 1).Users[0])
+	otherTenantClient := f.Server.SignIn(t, accounttest.CreateOrganization(t, f.Server.DB, 1).Users[0])
 
-	for _, client := range []*testutil.Client{f.Rosa.Client, stranger} {
+	for _, client := range []*testutil.Client{f.Rosa.Client, otherTenantClient} {
 		client.Get(t, calltest.GetPath(mei.callID, "/transcript")).RequireError(t, http.StatusNotFound, "not_found")
 	}
 }
@@ -76,8 +76,7 @@ func TestTranscript_LeavesOutHeldTime(t *testing.T) {
 	f, mei, ben := connectTranscribedColleagues(t)
 	ben.SetHeld(t, ben.callID, true)
 	mei.phone.SetTone(otherToneHz)
-	heldPacketCount := mei.phone.CountAudioPackets() + 50
-	testutil.WaitUntil(t, "Mei has talked over a second of hold music", func() bool { return mei.phone.CountAudioPackets() > heldPacketCount })
+	mei.phone.WaitForMorePackets(t, 50)
 
 	mei.End(t, mei.callID)
 
@@ -153,8 +152,7 @@ func TestTranscript_CoversWhatWasRecordedBeforeACrash(t *testing.T) {
 func TestTranscript_FailsWhenTheEndOfTheAudioCannotBeStored(t *testing.T) {
 	f, mei, _ := connectTranscribedColleagues(t)
 	f.Server.FakeClock.Advance(spool.FlushInterval)
-	expectedPacketCount := mei.phone.CountAudioPackets() + 25
-	testutil.WaitUntil(t, "Ben has said more", func() bool { return mei.phone.CountAudioPackets() > expectedPacketCount })
+	mei.phone.WaitForMorePackets(t, 25)
 	temporaryDirectory := filepath.Join(f.Server.Config.DataDirectory, "recordings", "tmp")
 	require.NoError(t, os.Rename(temporaryDirectory, temporaryDirectory+".moved"))
 

@@ -137,6 +137,13 @@ func TestWorker_FailsTheTranscriptWithoutAnEngine(t *testing.T) {
 	f := leaveVoicemail(t)
 
 	assert.Equal(t, apitypes.TranscriptStatusFailed, f.runWorker(t, 0).Status)
+}
+
+func TestWorker_DeletesTheAudioOfAFailedTranscript(t *testing.T) {
+	f := leaveVoicemail(t)
+
+	f.runWorker(t, 0)
+
 	assert.Empty(t, f.listAudioFiles(t))
 }
 

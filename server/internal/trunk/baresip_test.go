@@ -63,9 +63,9 @@ func (l *outputLog) String() string {
 func startBaresip(t *testing.T, settings config.Trunk, mediaEncryption string) *baresip {
 	t.Helper()
 	phone := &baresip{t: t, directory: t.TempDir()}
-	controlAddresses, err := trunktest.FindFreeAddresses(1)
+	controlAddress, err := trunktest.ReserveAddress()
 	require.NoError(t, err)
-	phone.writeConfiguration(settings, controlAddresses[0])
+	phone.writeConfiguration(settings, controlAddress)
 	account := fmt.Sprintf("<sip:%s@127.0.0.1;transport=tls>;regint=0;answermode=auto;audio_codecs=PCMU", customerNumber)
 	if mediaEncryption != "" {
 		account += ";mediaenc=" + mediaEncryption
@@ -80,7 +80,7 @@ func startBaresip(t *testing.T, settings config.Trunk, mediaEncryption string) *
 		require.NoError(t, command.Process.Kill())
 		require.ErrorContains(t, command.Wait(), "killed")
 	})
-	phone.connectControl(controlAddresses[0])
+	phone.connectControl(controlAddress)
 	return phone
 }
 

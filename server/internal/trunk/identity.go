@@ -7,6 +7,8 @@ import (
 	"strings"
 	"unicode"
 
+	"ringwell/internal/phonenumber"
+
 	"github.com/emiago/sipgo/sip"
 )
 
@@ -16,8 +18,6 @@ var (
 	dialablePattern = regexp.MustCompile(`^\+?[0-9]{1,20}$`)
 	// identityPattern finds the subscriber of the first URI in a list of addresses.
 	identityPattern = regexp.MustCompile(`(?i)(?:^|<)(?:sips?|tel):([^@>,]+)`)
-	// withheldUsers are what carriers put in place of a number that the caller hides.
-	withheldUsers = []string{"anonymous", "private", "restricted", "unavailable", "unknown"}
 )
 
 func isDialable(number string) bool {
@@ -35,7 +35,7 @@ func sanitizeText(text string) string {
 // parseCaller prefers the identity that the carrier asserts. Both results are empty for a withheld number.
 func parseCaller(request *sip.Request) (number, name string) {
 	number, name = parseNumber(request.From().Address), request.From().DisplayName
-	if isPrivacyRequested(request) || slices.Contains(withheldUsers, strings.ToLower(number)) {
+	if isPrivacyRequested(request) || phonenumber.IsWithheld(number) {
 		return "", ""
 	}
 	if header := request.GetHeader("P-Asserted-Identity"); header != nil {

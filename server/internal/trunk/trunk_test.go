@@ -78,9 +78,9 @@ func TestTrunk_RefusesAnInviteFromAnUnlistedAddress(t *testing.T) {
 	t.Parallel()
 	companySettings, carrierSettings := createSettingsPair(t)
 	companySettings.CarrierNetworks = []netip.Prefix{netip.MustParsePrefix("127.0.0.2/32")}
-	company, stranger := startTrunk(t, companySettings), startTrunk(t, carrierSettings)
+	company, unlistedPeer := startTrunk(t, companySettings), startTrunk(t, carrierSettings)
 
-	stranger.waitForEnd(t, stranger.dialCustomer(), trunk.ReasonForbidden)
+	unlistedPeer.waitForEnd(t, unlistedPeer.dialCustomer(), trunk.ReasonForbidden)
 
 	assert.Empty(t, company.events.List())
 }

@@ -2,8 +2,10 @@ package pbx_test
 
 import (
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"ringwell/internal/apitypes"
 	"ringwell/internal/call/pbx"
@@ -76,13 +78,21 @@ func TestMute_SurvivesHoldAndASecondCall(t *testing.T) {
 	assert.True(t, f.getConnection(danaCallID).route.IsMuted)
 }
 
-func TestVideo_IsRoutedAndShownToTheOtherParty(t *testing.T) {
+func TestVideo_IsRouted(t *testing.T) {
+	f := newFixture(t)
+	meiCallID, _ := f.connectColleagues(f.mei, f.ben)
+
+	f.mei.updateControls(meiCallID, apitypes.CallControlsRequest{IsVideoEnabled: new(true)})
+
+	assert.True(t, f.getConnection(meiCallID).route.IsSendingVideo)
+}
+
+func TestVideo_IsShownToTheOtherParty(t *testing.T) {
 	f := newFixture(t)
 	meiCallID, benCallID := f.connectColleagues(f.mei, f.ben)
 
 	f.mei.updateControls(meiCallID, apitypes.CallControlsRequest{IsVideoEnabled: new(true)})
 
-	assert.True(t, f.getConnection(meiCallID).route.IsSendingVideo)
 	assert.True(t, f.ben.calls[benCallID].IsVideo)
 }
 
@@ -94,4 +104,39 @@ func TestVideo_SlotsReachTheDevice(t *testing.T) {
 	f.machine.HandleVideoSlotsChanged(benCallID, slots)
 
 	assert.Equal(t, slots, f.ben.media.VideoSlots)
+}
+
+func TestEnd_IgnoresALateDeclineFromAnotherDevice(t *testing.T) {
+	f := newFixture(t)
+	tablet := f.addDevice(f.rosa.party)
+	meiCallID, rosaCallID := f.connectColleagues(f.mei, f.rosa)
+	f.clock.Advance(200 * time.Millisecond)
+
+	tablet.end(rosaCallID)
+
+	f.requireBridged(meiCallID, rosaCallID)
+	require.Len(t, f.rosa.listRecords(), 1)
+	assert.Equal(t, apitypes.CallDirectionIn, f.rosa.listRecords()[0].Direction)
+}
+
+func TestEnd_BeforeTheAnswerLeavesOneMissedCall(t *testing.T) {
+	f := newFixture(t)
+	callID := f.mei.start(f.ben.toDestination())
+	f.clock.Advance(3 * time.Second)
+
+	f.mei.end(callID)
+
+	assert.Empty(t, f.ben.listOpenCalls())
+	require.Len(t, f.ben.listRecords(), 1)
+	assert.Equal(t, apitypes.CallDirectionMissed, f.ben.listRecords()[0].Direction)
+}
+
+func TestEnd_TellsTheOtherPartyWhoHungUp(t *testing.T) {
+	f := newFixture(t)
+	meiCallID, benCallID := f.connectColleagues(f.mei, f.ben)
+
+	f.ben.end(benCallID)
+
+	assert.Equal(t, apitypes.CallEndReasonHungUp, f.ben.getEndReason(benCallID))
+	assert.Equal(t, apitypes.CallEndReasonRemoteHungUp, f.mei.getEndReason(meiCallID))
 }

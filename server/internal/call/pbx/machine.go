@@ -6,7 +6,6 @@
 package pbx
 
 import (
-	"maps"
 	"slices"
 	"sync"
 
@@ -67,10 +66,9 @@ func NewMachine(options Options) *Machine {
 func (m *Machine) Close() {
 	m.update(func() {
 		m.isClosed = true
-		for _, l := range slices.Collect(maps.Values(m.legs)) {
-			if !l.hasEnded() {
-				m.closeBridge(l.bridge, apitypes.CallEndReasonServerRestart)
-			}
+		// The loop does not visit the entries that closeBridge deletes.
+		for _, l := range m.legs {
+			m.closeBridge(l.bridge, apitypes.CallEndReasonServerRestart)
 		}
 	})
 }

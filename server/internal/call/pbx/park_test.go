@@ -98,7 +98,7 @@ func TestPark_GoesToVoicemailWhenTheRingBackIsMissed(t *testing.T) {
 	assert.Empty(t, f.ben.parkSlots)
 }
 
-func TestRetrieve_ConnectsAColleagueAndFreesTheSlot(t *testing.T) {
+func TestRetrieve_ConnectsAColleague(t *testing.T) {
 	f := newFixture(t)
 	slot := f.parkCustomer(danaNumber)
 
@@ -106,6 +106,14 @@ func TestRetrieve_ConnectsAColleagueAndFreesTheSlot(t *testing.T) {
 
 	f.requireBridged(slot.CallID, callID)
 	assert.Equal(t, new(danaNumber), f.ben.calls[callID].Remote.E164)
+}
+
+func TestRetrieve_FreesTheSlot(t *testing.T) {
+	f := newFixture(t)
+	slot := f.parkCustomer(danaNumber)
+
+	f.ben.retrieve(slot.CallID)
+
 	assert.Empty(t, f.mei.parkSlots)
 }
 

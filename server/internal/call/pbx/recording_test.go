@@ -3,6 +3,7 @@ package pbx_test
 import (
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -94,21 +95,32 @@ func TestVoicemail_CountsAsUnansweredForTheCaller(t *testing.T) {
 	assert.Equal(t, apitypes.CallEndReasonNoAnswer, f.observer.records[callID].EndReason)
 }
 
-func TestRecordGreeting_SavesOnHangUpWithoutAHistoryRow(t *testing.T) {
-	f := newFixture(t)
-	callID := f.connectMedia(f.machine.RecordGreeting(f.ben.describeNewCall()))
+// startGreeting returns Ben's call, in which the recording has started.
+func (f *fixture) startGreeting() (callID uuid.UUID) {
+	callID = f.connectMedia(f.machine.RecordGreeting(f.ben.describeNewCall()))
 	f.finishPrompt(callID)
+	return callID
+}
 
-	f.ben.end(callID)
+func TestRecordGreeting_SavesOnHangUp(t *testing.T) {
+	f := newFixture(t)
+
+	f.ben.end(f.startGreeting())
 
 	assert.Equal(t, recordedAudio, f.observer.greetings[f.ben.actor.UserID])
+}
+
+func TestRecordGreeting_LeavesNoHistoryRow(t *testing.T) {
+	f := newFixture(t)
+
+	f.ben.end(f.startGreeting())
+
 	assert.Empty(t, f.observer.records)
 }
 
 func TestRecordGreeting_DiscardsAnInterruptedRecording(t *testing.T) {
 	f := newFixture(t)
-	callID := f.connectMedia(f.machine.RecordGreeting(f.ben.describeNewCall()))
-	f.finishPrompt(callID)
+	callID := f.startGreeting()
 
 	f.machine.HandleMediaFailed(callID)
 

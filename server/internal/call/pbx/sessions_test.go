@@ -18,16 +18,23 @@ func TestEndSessions_EndsTheCallOfASignedOutDevice(t *testing.T) {
 	assert.Equal(t, apitypes.CallEndReasonRemoteHungUp, f.mei.getEndReason(meiCallID))
 }
 
-func TestClose_EndsEveryCallAndFreesEverySlot(t *testing.T) {
+func TestClose_EndsEveryCall(t *testing.T) {
 	f := newFixture(t)
 	meiCallID, _ := f.connectColleagues(f.mei, f.ben)
-	_, rosaCallID := f.connectCustomer(danaNumber, f.rosa)
-	f.rosa.park(rosaCallID)
+	f.parkCustomer(danaNumber)
 
 	f.machine.Close()
 
 	assert.Equal(t, apitypes.CallEndReasonServerRestart, f.mei.getEndReason(meiCallID))
 	assert.Empty(t, f.network.connections)
+}
+
+func TestClose_FreesEverySlot(t *testing.T) {
+	f := newFixture(t)
+	f.parkCustomer(danaNumber)
+
+	f.machine.Close()
+
 	assert.Empty(t, f.ben.parkSlots)
 }
 

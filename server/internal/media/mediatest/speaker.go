@@ -4,10 +4,12 @@ import (
 	"maps"
 	"slices"
 	"sync"
+	"testing"
 	"time"
 
 	"github.com/pion/opus"
 	"github.com/pion/rtp"
+	"github.com/stretchr/testify/require"
 
 	"ringwell/internal/audio"
 	"ringwell/internal/audio/audiotest"
@@ -44,8 +46,26 @@ func (s *Speaker) CountAudioPackets() int {
 	return s.packetCount
 }
 
-// ListRecentPackets returns the newest packets of each slot that is not silent.
-func (s *Speaker) ListRecentPackets() [][]*rtp.Packet {
+// WaitForRecentPackets returns the newest packets of a slot that is not silent.
+func (s *Speaker) WaitForRecentPackets(t testing.TB) []*rtp.Packet {
+	t.Helper()
+	var packetsBySlot [][]*rtp.Packet
+	require.Eventually(t, func() bool {
+		packetsBySlot = s.listRecentPackets()
+		return len(packetsBySlot) > 0
+	}, Timeout, PollInterval)
+	return packetsBySlot[0]
+}
+
+// WaitForMorePackets waits until packetCount further audio packets have arrived.
+func (s *Speaker) WaitForMorePackets(t testing.TB, packetCount int) {
+	t.Helper()
+	expectedCount := s.CountAudioPackets() + packetCount
+	require.Eventually(t, func() bool { return s.CountAudioPackets() >= expectedCount }, Timeout, PollInterval)
+}
+
+// listRecentPackets returns the newest packets of each slot that is not silent.
+func (s *Speaker) listRecentPackets() [][]*rtp.Packet {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	var packetsBySlot [][]*rtp.Packet
@@ -60,7 +80,7 @@ func (s *Speaker) ListRecentPackets() [][]*rtp.Packet {
 // DetectFrequencies returns the tones that the phone hears now, in Hz and in ascending order.
 func (s *Speaker) DetectFrequencies() []int {
 	var frequenciesHz []int
-	for _, packets := range s.ListRecentPackets() {
+	for _, packets := range s.listRecentPackets() {
 		frequenciesHz = append(frequenciesHz, audiotest.DetectFrequencies(decodePackets(packets))...)
 	}
 	slices.Sort(frequenciesHz)

@@ -9,7 +9,6 @@ import (
 	"sync"
 	"sync/atomic"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/require"
 )
@@ -23,7 +22,7 @@ type Relay struct {
 	// phoneSide receives the packets of the phone.
 	phoneSide     *net.UDPConn
 	serverAddress atomic.Pointer[netip.AddrPort]
-	outageEnd     atomic.Pointer[time.Time]
+	isDropping    atomic.Bool
 	workers       sync.WaitGroup
 }
 
@@ -33,7 +32,6 @@ func StartRelay(t testing.TB) *Relay {
 	phoneSide, err := net.ListenUDP("udp4", &net.UDPAddr{IP: net.IPv4(127, 0, 0, 1)})
 	require.NoError(t, err)
 	relay := &Relay{phoneSide: phoneSide}
-	relay.outageEnd.Store(&time.Time{})
 	result := make(chan error, 1)
 	go func() { result <- relay.forwardToServer() }()
 	t.Cleanup(func() {
@@ -44,9 +42,14 @@ func StartRelay(t testing.TB) *Relay {
 	return relay
 }
 
-// StartOutage drops the packets of both directions for duration.
-func (r *Relay) StartOutage(duration time.Duration) {
-	r.outageEnd.Store(new(time.Now().Add(duration)))
+// StartOutage drops the packets of both directions until EndOutage.
+func (r *Relay) StartOutage() {
+	r.isDropping.Store(true)
+}
+
+// EndOutage passes packets on again.
+func (r *Relay) EndOutage() {
+	r.isDropping.Store(false)
 }
 
 // redirectOffer returns sdp with the relay in place of the server's UDP candidate.
@@ -92,7 +95,7 @@ func (r *Relay) readPackets(conn *net.UDPConn, forward func(packet []byte, sourc
 	buffer := make([]byte, maxDatagramSize)
 	for {
 		size, source, err := conn.ReadFromUDPAddrPort(buffer)
-		if err == nil && time.Now().After(*r.outageEnd.Load()) {
+		if err == nil && !r.isDropping.Load() {
 			err = forward(buffer[:size], source)
 		}
 		if err != nil {

@@ -32,8 +32,9 @@ func CreateSettingsPair(directory string) (company, carrier config.Trunk, err er
 	if err := WriteCertificate(certificateFile); err != nil {
 		return company, carrier, err
 	}
-	addresses, err := FindFreeAddresses(2)
-	if err != nil {
+	companyAddress, companyErr := ReserveAddress()
+	carrierAddress, carrierErr := ReserveAddress()
+	if err := errors.Join(companyErr, carrierErr); err != nil {
 		return company, carrier, err
 	}
 	company = config.Trunk{
@@ -46,23 +47,9 @@ func CreateSettingsPair(directory string) (company, carrier config.Trunk, err er
 		MaxCallDuration: MaxCallDuration,
 	}
 	carrier = company
-	company.ListenAddress, company.Address = addresses[0], addresses[1].String()
-	carrier.ListenAddress, carrier.Address = addresses[1], addresses[0].String()
+	company.ListenAddress, company.Address = companyAddress, carrierAddress.String()
+	carrier.ListenAddress, carrier.Address = carrierAddress, companyAddress.String()
 	return company, carrier, nil
-}
-
-// FindFreeAddresses returns distinct loopback addresses on which nothing listens.
-func FindFreeAddresses(count int) (addresses []netip.AddrPort, err error) {
-	for range count {
-		listener, listenErr := net.ListenTCP("tcp", &net.TCPAddr{IP: LoopbackIP.AsSlice()})
-		if listenErr != nil {
-			return nil, fmt.Errorf("find a free port: %w", listenErr)
-		}
-		// Each listener stays open until the return, so that no port is handed out twice.
-		defer func() { err = errors.Join(err, listener.Close()) }()
-		addresses = append(addresses, netip.MustParseAddrPort(listener.Addr().String()))
-	}
-	return addresses, nil
 }
 
 // WriteCertificate writes a self-signed certificate for LoopbackIP and its key into one PEM file.
