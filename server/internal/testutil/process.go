@@ -7,6 +7,8 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/require"
+
+	"ringwell/internal/testutil/loopback"
 )
 
 // Process is a program that listens on a fixed loopback address, and that a test can kill and start again.
@@ -17,12 +19,12 @@ type Process struct {
 	command       *exec.Cmd
 }
 
-// ReserveAddress returns a loopback address whose port was free a moment ago.
+// ReserveAddress returns a loopback address on which nothing listens, and which no other test gets.
 func ReserveAddress(t testing.TB) string {
 	t.Helper()
-	listener := Listen(t)
-	require.NoError(t, listener.Close())
-	return listener.Addr().String()
+	address, err := loopback.ReserveAddress()
+	require.NoError(t, err)
+	return address.String()
 }
 
 // StartProcess starts the program that createCommand describes. It is killed when the test ends.

@@ -25,7 +25,7 @@ import (
 	"ringwell/internal/audio/audiotest"
 	"ringwell/internal/config"
 	"ringwell/internal/media/mediatest"
-	"ringwell/internal/trunk/trunktest"
+	"ringwell/internal/testutil/loopback"
 )
 
 const (
@@ -63,7 +63,7 @@ func (l *outputLog) String() string {
 func startBaresip(t *testing.T, settings config.Trunk, mediaEncryption string) *baresip {
 	t.Helper()
 	phone := &baresip{t: t, directory: t.TempDir()}
-	controlAddress, err := trunktest.ReserveAddress()
+	controlAddress, err := loopback.ReserveAddress()
 	require.NoError(t, err)
 	phone.writeConfiguration(settings, controlAddress)
 	account := fmt.Sprintf("<sip:%s@127.0.0.1;transport=tls>;regint=0;answermode=auto;audio_codecs=PCMU", customerNumber)

@@ -17,6 +17,7 @@ import (
 	"time"
 
 	"ringwell/internal/config"
+	"ringwell/internal/testutil/loopback"
 )
 
 // MaxCallDuration is the duration limit of every trunk that this package configures.
@@ -32,8 +33,8 @@ func CreateSettingsPair(directory string) (company, carrier config.Trunk, err er
 	if err := WriteCertificate(certificateFile); err != nil {
 		return company, carrier, err
 	}
-	companyAddress, companyErr := ReserveAddress()
-	carrierAddress, carrierErr := ReserveAddress()
+	companyAddress, companyErr := loopback.ReserveAddress()
+	carrierAddress, carrierErr := loopback.ReserveAddress()
 	if err := errors.Join(companyErr, carrierErr); err != nil {
 		return company, carrier, err
 	}
