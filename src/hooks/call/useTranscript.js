@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useStore} from '../useRuntime';
 
-/** Returns {transcript, error, reload} for callId, and follows the transcript while it is pending. */
+/** Returns {transcript, error, isReadingCache, reload} for callId, and follows the transcript while it is pending. */
 export const useTranscript = callId => {
   const loadTranscript = useStore('transcripts', state => state.loadTranscript);
   const entry = useStore('transcripts', state => state.entriesByCallId[callId]);
@@ -10,5 +10,9 @@ export const useTranscript = callId => {
     loadTranscript(callId);
   }, [loadTranscript, callId]);
 
-  return {...entry, reload: () => loadTranscript(callId)};
+  return {
+    ...entry,
+    isReadingCache: !entry,
+    reload: () => loadTranscript(callId),
+  };
 };

@@ -1,5 +1,6 @@
 import {CallError} from '../../calls/CallError';
 import {createId} from '../../utils/createId';
+import {classifyNumber} from '../../utils/phoneNumber';
 import {selectCurrentCall} from './callSelectors';
 
 const CALL_GONE_CODES = ['call_not_found', 'invalid_call_state'];
@@ -22,7 +23,7 @@ const getApiTarget = ({userId, e164, number}) =>
  * none rejects: it resolves to whether it succeeded, and stores the error in `lastError`.
  */
 export const createCallCommands = ({context, registry, get, set}) => {
-  const {api, services} = context;
+  const {api, services, session} = context;
   let lastDigitsRequest = Promise.resolve();
   let lastMuteRequest = Promise.resolve();
 
@@ -74,7 +75,7 @@ export const createCallCommands = ({context, registry, get, set}) => {
     return id;
   };
 
-  const dial = ({targets, conversationId, isVideo = false}) =>
+  const startCall = ({targets, conversationId, isVideo = false}) =>
     placeCall(
       {
         remote: targets?.length === 1 ? getTargetParty(targets[0]) : null,
@@ -93,7 +94,29 @@ export const createCallCommands = ({context, registry, get, set}) => {
     );
 
   const commands = {
-    startCall: dial,
+    startCall,
+
+    /** number is typed or pasted text. An emergency number opens the phone's own dialer. */
+    dialNumber: (number, {isVideo} = {}) => {
+      const {region} = session.getState().user.organization;
+      const dialed = classifyNumber(number, region);
+      switch (dialed.kind) {
+        case 'emergency':
+          return services.linking.openUrl(`tel:${dialed.number}`);
+        case 'extension':
+          return startCall({
+            targets: [{number, extension: dialed.number}],
+            isVideo,
+          });
+        case 'external':
+          return startCall({targets: [{number, e164: dialed.number}], isVideo});
+        default:
+          throw new CallError(
+            'invalid_number',
+            'number is neither an extension nor a possible phone number',
+          );
+      }
+    },
 
     retrieveParkedCall: ({callId, party}) =>
       placeCall({remote: party}, id =>
@@ -176,7 +199,7 @@ export const createCallCommands = ({context, registry, get, set}) => {
 
     /** Calls target so that the user can speak to them before completeTransfer. */
     startConsultation: async (callId, target) => {
-      const consultationCallId = await dial({targets: [target]});
+      const consultationCallId = await startCall({targets: [target]});
       if (consultationCallId) {
         set({transfer: {callId, consultationCallId}});
       }

@@ -1,3 +1,4 @@
+import intersectionBy from 'lodash/intersectionBy';
 import orderBy from 'lodash/orderBy';
 import unionBy from 'lodash/unionBy';
 import {createStore} from 'zustand/vanilla';
@@ -13,28 +14,40 @@ const mergeRecords = (newRecords, records) =>
     'desc',
   );
 
+const getVoicemailCacheKey = callId => `voicemail-${callId}`;
+
+export const selectCachedRecords = state => state.records.slice(0, PAGE_SIZE);
+
 /** The user's ended calls, newest first. The newest page is cached. */
 export const createCallHistoryStore = context =>
   createStore((set, get) => {
-    const {api, socket, cache, onDispose} = context;
+    const {api, socket, cache, services, onDispose} = context;
     // Holds the rows that arrive live during a refresh, whose page may predate them.
     let liveRecords = [];
 
-    const writeCache = () => {
-      const {records, missedCount} = get();
-      return cache.writeItem(CACHE_KEY, {
-        records: records.slice(0, PAGE_SIZE),
-        missedCount,
+    const writeCache = () =>
+      cache.writeItem(CACHE_KEY, {
+        records: selectCachedRecords(get()),
+        missedCount: get().missedCount,
       });
-    };
 
-    const storeRecord = record =>
-      set({records: mergeRecords([record], get().records)});
+    /** Deletes the downloaded copy of each listed voicemail that newRecords no longer has. */
+    const deleteStaleVoicemails = newRecords =>
+      intersectionBy(
+        get().records.filter(record => record.voicemail),
+        newRecords.filter(record => !record.voicemail),
+        'id',
+      ).forEach(({id}) =>
+        services.fileSystem
+          .deleteCachedFile(getVoicemailCacheKey(id))
+          .catch(services.errorReporter.reportError),
+      );
 
     const applyUpdate = async ({call, unseenMissedCount}) => {
       if (call) {
+        deleteStaleVoicemails([call]);
         liveRecords = mergeRecords([call], liveRecords).slice(0, PAGE_SIZE);
-        storeRecord(call);
+        set({records: mergeRecords([call], get().records)});
       }
       set({missedCount: unseenMissedCount});
       await writeCache();
@@ -45,8 +58,10 @@ export const createCallHistoryStore = context =>
       set({error: null});
       try {
         const page = await api.callHistory.listCalls({limit: PAGE_SIZE});
+        const records = mergeRecords(liveRecords, page.calls);
+        deleteStaleVoicemails(records);
         set({
-          records: mergeRecords(liveRecords, page.calls),
+          records,
           nextCursor: page.nextCursor ?? null,
           missedCount:
             liveRecords.length > 0 ? get().missedCount : page.unseenMissedCount,
@@ -118,7 +133,7 @@ export const createCallHistoryStore = context =>
         downloadAudio(
           context,
           api.callHistory.getVoicemailPath(callId),
-          `voicemail-${callId}`,
+          getVoicemailCacheKey(callId),
         ),
 
       setVoicemailHeard: (callId, isHeard) =>

@@ -9,7 +9,10 @@ const createRecord = (id, hour) => ({
 
 const createHistory = page => {
   const listCalls = jest.fn(async () => ({unseenMissedCount: 0, ...page}));
-  const context = createTestContext({api: {callHistory: {listCalls}}});
+  const context = createTestContext({
+    api: {callHistory: {listCalls}},
+    services: {fileSystem: {deleteCachedFile: jest.fn(async () => {})}},
+  });
   const store = createCallHistoryStore(context);
   const listIds = () => store.getState().records.map(({id}) => id);
   return {context, listCalls, store, listIds};
@@ -73,4 +76,43 @@ test('appends the next page', async () => {
   await store.getState().loadMore();
 
   expect(listIds()).toEqual(['b', 'a']);
+});
+
+describe('the downloaded copy of a voicemail', () => {
+  const RECORD = createRecord('a', 10);
+
+  const loadVoicemail = async () => {
+    const history = createHistory({
+      calls: [{...RECORD, voicemail: {isHeard: false}}],
+    });
+    await history.store.getState().synchronize();
+    return {...history, ...history.context.services.fileSystem};
+  };
+
+  test('is deleted with the voicemail', async () => {
+    const {context, deleteCachedFile} = await loadVoicemail();
+
+    context.socket.receiveFrame('call:history', {call: RECORD});
+
+    expect(deleteCachedFile).toHaveBeenCalledWith('voicemail-a');
+  });
+
+  test('is deleted when a refresh finds the voicemail gone', async () => {
+    const {listCalls, store, deleteCachedFile} = await loadVoicemail();
+    listCalls.mockResolvedValue({calls: [RECORD]});
+
+    await store.getState().synchronize();
+
+    expect(deleteCachedFile).toHaveBeenCalledWith('voicemail-a');
+  });
+
+  test('is kept when the voicemail is marked as heard', async () => {
+    const {context, deleteCachedFile} = await loadVoicemail();
+
+    context.socket.receiveFrame('call:history', {
+      call: {...RECORD, voicemail: {isHeard: true}},
+    });
+
+    expect(deleteCachedFile).not.toHaveBeenCalled();
+  });
 });

@@ -27,9 +27,12 @@ export const selectCurrentCall = state => {
   );
 };
 
+/** Returns the other ongoing calls, newest first. */
 export const selectOtherCalls = state => {
   const currentCall = selectCurrentCall(state);
-  return selectOngoingCalls(state).filter(call => call !== currentCall);
+  return selectOngoingCalls(state)
+    .filter(call => call !== currentCall)
+    .reverse();
 };
 
 export const getOwnParticipant = call =>

@@ -12,18 +12,19 @@ import {createTranscriptsStore} from './transcriptsStore';
 export const createCallStores = context => {
   const calls = createCallsStore(context);
   const camera = createCameraStore(context, {calls});
+  const callHistory = createCallHistoryStore(context);
   // The system must know a call before the audio route store selects a route for it.
   connectSystemCalls(context, {calls});
 
   return {
     calls,
+    callHistory,
     camera,
     audioRoute: createAudioRouteStore(context, {calls}),
     callerId: createCallerIdStore(context),
-    callHistory: createCallHistoryStore(context),
     callMedia: createCallMediaStore(context, {calls, camera}),
     parkSlots: createParkSlotsStore(context),
     reachability: createReachabilityStore(context),
-    transcripts: createTranscriptsStore(context),
+    transcripts: createTranscriptsStore(context, {callHistory}),
   };
 };

@@ -16,7 +16,12 @@ export const createReachabilityStore = context =>
     const {api, socket, cache, onDispose} = context;
 
     const applySettings = async settings => {
-      set({settings, error: null, greetingCacheKey: createId()});
+      set({
+        settings,
+        isLoaded: true,
+        error: null,
+        greetingCacheKey: createId(),
+      });
       await cache.writeItem(CACHE_KEY, settings);
     };
 
@@ -29,10 +34,12 @@ export const createReachabilityStore = context =>
       }
     };
 
-    const synchronize = () =>
-      api.reachability
+    const synchronize = () => {
+      set({error: null});
+      return api.reachability
         .getReachability()
         .then(applySettings, error => set({error}));
+    };
 
     onDispose(socket.subscribe('reachability:update', applySettings));
     onDispose(socket.subscribe('mobile:verification', applyVerificationResult));
@@ -43,10 +50,15 @@ export const createReachabilityStore = context =>
       verification: null,
       /** Changes with the settings, since a new greeting has the URL of the old one. */
       greetingCacheKey: createId(),
+      isLoaded: false,
       error: null,
 
-      hydrate: async () =>
-        set({settings: (await cache.readItem(CACHE_KEY)) ?? DEFAULT_SETTINGS}),
+      hydrate: async () => {
+        const settings = await cache.readItem(CACHE_KEY);
+        if (settings) {
+          set({settings, isLoaded: true});
+        }
+      },
 
       synchronize,
 

@@ -8,7 +8,12 @@ import {
   isRingingIncoming,
   selectCurrentCall,
   selectHasCall,
+  selectRingingCall,
 } from './callSelectors';
+import {waitForConnection} from './waitForConnection';
+
+/** A tap in the system's recents can launch the app, which must connect before it can dial. */
+export const DIAL_CONNECTION_TIMEOUT_MS = 10_000;
 
 const SYSTEM_SETTING_NAMES = ['ringtoneId', 'showInRecents'];
 const ANSWERED_ELSEWHERE_REASONS = ['answered_elsewhere', 'answered_on_mobile'];
@@ -23,6 +28,9 @@ const getSystemEndReason = ({endReason, wasRinging}) => {
   }
   return wasRinging && endReason !== 'hung_up' ? 'missed' : 'ended';
 };
+
+const selectAudibleCall = state =>
+  selectCurrentCall(state) ? undefined : selectRingingCall(state);
 
 /** Mirrors the calls store to the phone's own call system, and obeys its controls. */
 export const connectSystemCalls = (context, {calls}) => {
@@ -94,6 +102,18 @@ export const connectSystemCalls = (context, {calls}) => {
     reportChanges(call, previous ?? {...report, ...initialState}, report);
   };
 
+  /** A waiting call is announced quietly, and must ring once no other call is ahead of it. */
+  const reportWaitingCall = (state, previousState) => {
+    const call = selectAudibleCall(state);
+    if (
+      call &&
+      call.id !== selectAudibleCall(previousState)?.id &&
+      previousState.callsById[call.id]
+    ) {
+      sendReport('reportCallWaitingEnded', {callId: call.id});
+    }
+  };
+
   const handleCallsChange = (state, previousState) => {
     if (selectHasCall(state) && !selectHasCall(previousState)) {
       context.stores.recording.getState().interruptRecording();
@@ -117,6 +137,7 @@ export const connectSystemCalls = (context, {calls}) => {
     confirmedCalls
       .sort((a, b) => (b.state === 'held') - (a.state === 'held'))
       .forEach(call => reportCall(state, call));
+    reportWaitingCall(state, previousState);
   };
 
   const applySettings = ({user}, previousSession) => {
@@ -137,6 +158,14 @@ export const connectSystemCalls = (context, {calls}) => {
     }
   };
 
+  const handleDial = async ({handle, hasVideo}) => {
+    await waitForConnection(
+      context.stores.connection,
+      DIAL_CONNECTION_TIMEOUT_MS,
+    );
+    await calls.getState().dialNumber(handle, {isVideo: hasVideo});
+  };
+
   applySettings(session.getState());
   onDispose(session.subscribe(applySettings));
   onDispose(calls.subscribe(handleCallsChange));
@@ -147,6 +176,7 @@ export const connectSystemCalls = (context, {calls}) => {
       onHold: (callId, isHeld) => calls.getState().setHeld(callId, isHeld),
       onDigits: (callId, digits) => calls.getState().sendDigits(callId, digits),
       onMute: handleMute,
+      onDial: handleDial,
       onReset: () =>
         Object.keys(calls.getState().callsById).forEach(callId =>
           calls.getState().endCall(callId),

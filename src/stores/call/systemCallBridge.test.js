@@ -1,3 +1,4 @@
+import {DIAL_CONNECTION_TIMEOUT_MS} from './systemCallBridge';
 import {
   createCallTestContext,
   DANA,
@@ -121,4 +122,78 @@ test('leaves the lock screen when the last call ends', () => {
     [true],
     [false],
   ]);
+});
+
+describe('a waiting call', () => {
+  test.each(['ringing', 'active'])(
+    'rings once the %s call ahead of it ends',
+    state => {
+      const {services, receiveCall} = createCallTestContext();
+      receiveCall({state});
+      receiveCall({id: 'call-2'});
+
+      receiveCall({version: 2, state: 'ended', endReason: 'remote_hung_up'});
+
+      expect(services.systemCalls.reportCallWaitingEnded.mock.calls).toEqual([
+        [{callId: 'call-2'}],
+      ]);
+    },
+  );
+
+  test('stays quiet when the call ahead of it is answered', async () => {
+    const {services, getCalls, receiveCall} = createCallTestContext();
+    receiveCall();
+    receiveCall({id: 'call-2'});
+
+    await getCalls().acceptCall('call-1');
+
+    expect(services.systemCalls.reportCallWaitingEnded).not.toHaveBeenCalled();
+  });
+});
+
+describe('an entry of the system’s recents', () => {
+  const pressEntry = (context, handle) =>
+    getSystemHandlers(context).onDial({handle, hasVideo: false});
+
+  const connectAfter = async ({stores}, delayMs) => {
+    await jest.advanceTimersByTimeAsync(delayMs);
+    stores.connection.setState({status: 'online'});
+    await flushPromises();
+  };
+
+  test.each([DANA.e164, '202'])('dials %s', async handle => {
+    const context = createCallTestContext();
+
+    await pressEntry(context, handle);
+
+    expect(context.api.calls.startCall.mock.lastCall[0].targets).toEqual([
+      {number: handle},
+    ]);
+  });
+
+  test('is refused when it has no number', async () => {
+    const context = createCallTestContext();
+
+    await pressEntry(context, 'Private number');
+
+    expect(context.getCalls().lastError.code).toBe('invalid_number');
+  });
+
+  test('is dialed once the launched app has connected', async () => {
+    const context = createCallTestContext({isOnline: false});
+    pressEntry(context, DANA.e164);
+
+    await connectAfter(context, 2000);
+
+    expect(context.api.calls.startCall).toHaveBeenCalledTimes(1);
+  });
+
+  test('is not dialed when the connection comes after the timeout', async () => {
+    const context = createCallTestContext({isOnline: false});
+    pressEntry(context, DANA.e164);
+
+    await connectAfter(context, DIAL_CONNECTION_TIMEOUT_MS);
+
+    expect(context.api.calls.startCall).not.toHaveBeenCalled();
+  });
 });

@@ -1,8 +1,17 @@
 import {createStore} from 'zustand/vanilla';
+import {createTranscriptCache} from './transcriptCache';
 
-/** The transcripts that were opened since launch, as {transcript, error} by call id. */
-export const createTranscriptsStore = ({api, socket, onDispose}) =>
+const needsReload = ({transcript, error}) =>
+  transcript ? transcript.status === 'pending' : error?.isRetryable;
+
+/**
+ * The transcripts that were opened since launch, as {transcript, error} by call id.
+ * An entry exists once the cache has been read for its call.
+ */
+export const createTranscriptsStore = (context, {callHistory}) =>
   createStore((set, get) => {
+    const {api, socket, onDispose} = context;
+    const transcriptCache = createTranscriptCache(context, {callHistory});
     const requestsByCallId = new Map();
 
     const updateEntry = (callId, changes) => {
@@ -21,17 +30,24 @@ export const createTranscriptsStore = ({api, socket, onDispose}) =>
         error => ({error}),
       );
       requestsByCallId.set(callId, request);
-      updateEntry(callId, {error: null});
+      const knownTranscript =
+        get().entriesByCallId[callId]?.transcript ??
+        (await transcriptCache.readTranscript(callId));
+      updateEntry(callId, {transcript: knownTranscript, error: null});
       const result = await request;
       // A slow response that says "pending" must not replace a newer one.
-      if (requestsByCallId.get(callId) === request) {
-        updateEntry(callId, result);
+      if (requestsByCallId.get(callId) !== request) {
+        return;
+      }
+      updateEntry(callId, result);
+      if (result.transcript) {
+        await transcriptCache.writeTranscript(callId, result.transcript);
       }
     };
 
     onDispose(
       socket.subscribe('transcript:update', ({callId}) => {
-        if (get().entriesByCallId[callId]) {
+        if (requestsByCallId.has(callId)) {
           loadTranscript(callId);
         }
       }),
@@ -44,9 +60,7 @@ export const createTranscriptsStore = ({api, socket, onDispose}) =>
       synchronize: () =>
         Promise.all(
           Object.entries(get().entriesByCallId)
-            .filter(([, {transcript, error}]) =>
-              transcript ? transcript.status === 'pending' : error?.isRetryable,
-            )
+            .filter(([, entry]) => needsReload(entry))
             .map(([callId]) => loadTranscript(callId)),
         ),
     };

@@ -30,7 +30,7 @@ export const createSnapshot = overrides => ({
   ...overrides,
 });
 
-export const createOffer = overrides => ({
+const createOffer = overrides => ({
   callId: 'call-1',
   connectionId: 'connection-1',
   offerId: 1,
@@ -99,6 +99,7 @@ const createFakeCallServices = () => ({
       'configure',
       'reportIncoming',
       'reportOutgoing',
+      'reportCallWaitingEnded',
       'reportAnswered',
       'reportConnected',
       'reportRenamed',
