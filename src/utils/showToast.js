@@ -24,3 +24,5 @@ export const showErrorToast = (error, onRetry) =>
     tone: 'error',
     action: onRetry && {label: 'Retry', onPress: onRetry},
   });
+
+export const hideToast = () => Toast.hide();

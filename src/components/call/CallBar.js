@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {useStore} from '../../hooks/useRuntime';
+import {selectCallMedia} from '../../stores/call/callMediaStore';
 import {
   selectCurrentCall,
   selectRingingCall,
@@ -19,9 +20,12 @@ const TEXT_PROPS = {
   maxFontSizeMultiplier: 1.4,
 };
 
-const getStatus = (call, isRinging) => {
+const getStatus = (call, {isRinging, isReconnecting}) => {
   if (isRinging) {
     return 'Incoming call';
+  }
+  if (isReconnecting) {
+    return 'Reconnecting…';
   }
   if (call.state === 'held') {
     return 'On hold';
@@ -36,6 +40,10 @@ const getStatus = (call, isRinging) => {
 const CallBarButton = ({call, isRinging}) => {
   const navigation = useNavigation();
   const {title} = describeCall(call, usePartyResolver());
+  const isReconnecting = useStore(
+    'callMedia',
+    state => selectCallMedia(state, call.id).isReconnecting,
+  );
 
   return (
     <Touchable
@@ -51,7 +59,7 @@ const CallBarButton = ({call, isRinging}) => {
         {title}
       </Typography>
       <Typography {...TEXT_PROPS} isTabular>
-        {getStatus(call, isRinging)}
+        {getStatus(call, {isRinging, isReconnecting})}
       </Typography>
       <Icon name="chevron-forward" size={16} color="on-primary" />
     </Touchable>

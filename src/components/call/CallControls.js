@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useIsCompactHeight} from '../../hooks/call/useIsCompactHeight';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useStore, useStores} from '../../hooks/useRuntime';
 import {
   getOtherParticipants,

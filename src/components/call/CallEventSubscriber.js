@@ -13,7 +13,7 @@ import {
   selectRingingCall,
 } from '../../stores/call/callSelectors';
 import {getEndNotice} from '../../utils/call/callText';
-import {showErrorToast, showToast} from '../../utils/showToast';
+import {hideToast, showErrorToast, showToast} from '../../utils/showToast';
 import PermissionModal from '../PermissionModal';
 
 const PERMISSION_EXPLANATIONS = {
@@ -43,6 +43,11 @@ const changeRoutes = (applyRoute, callId) => {
 };
 
 const showCallNotices = (state, previousState) => {
+  const ringingCall = selectRingingCall(state);
+  // An earlier notice would cover the dialed extension, and may be untrue of a returning call.
+  if (ringingCall && !previousState.callsById[ringingCall.id]) {
+    hideToast();
+  }
   if (state.lastParkedSlot !== previousState.lastParkedSlot) {
     showToast(`Parked in slot ${state.lastParkedSlot.slot}`, {tone: 'success'});
   }
@@ -66,15 +71,17 @@ const CallEventSubscriber = () => {
     'calls',
     state => selectCurrentCall(state)?.id,
   );
+  const hasCurrentCall = Boolean(currentCallId);
   const [permissionPrompt, setPermissionPrompt] = useState(null);
 
   useEffect(
     () => changeRoutes(applyInCallRoute, currentCallId),
     [currentCallId],
   );
+  // A waiting call that the user left takes the screen again when the other calls have ended.
   useEffect(
     () => changeRoutes(applyRingingRoute, ringingCallId),
-    [ringingCallId],
+    [ringingCallId, hasCurrentCall],
   );
   useEffect(() => calls.subscribe(showCallNotices), [calls]);
 

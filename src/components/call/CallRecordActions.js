@@ -1,26 +1,27 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useBlockAction} from '../../hooks/contact/useBlockAction';
+import {useOnlineAction} from '../../hooks/contact/useOnlineAction';
 import {useCopyText} from '../../hooks/useCopyText';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
-import {useIsOffline, useStore, useStores} from '../../hooks/useRuntime';
+import {useSession} from '../../hooks/useRuntime';
 import {useStartCall} from '../../hooks/useStartCall';
 import {
   describeCallParty,
   describeRecord,
   getCallBackTargets,
 } from '../../utils/call/callParty';
-import {showToast} from '../../utils/showToast';
 import ActionSheet from '../ActionSheet';
-import ConfirmModal from '../ConfirmModal';
+import BlockModal from '../contact/BlockModal';
 
-/** The long-press actions of a history row. */
+/** The long-press sheet of a history row. */
 const CallRecordActions = ({record, isVisible, onClose}) => {
   const navigation = useNavigation();
   const startCall = useStartCall();
   const resolveParty = usePartyResolver();
+  const requireOnline = useOnlineAction();
   const copyNumber = useCopyText('Number copied');
-  const {blockNumber, unblockNumber} = useStores().blockList.getState();
+  const canText = useSession(state => state.user?.capabilities.sms);
   const [isConfirmingBlock, setIsConfirmingBlock] = useState(false);
 
   const {title} = describeRecord(record, resolveParty);
@@ -28,34 +29,30 @@ const CallRecordActions = ({record, isVisible, onClose}) => {
   const isGroup = targets.length > 1;
   const {userId, e164, extension} = isGroup ? {} : record.remote;
   const {isContact} = describeCallParty(record.remote, resolveParty);
-  const isBlocked = useStore('blockList', state =>
-    Boolean(state.entriesByNumber[e164]),
-  );
-  const needsConnection = useIsOffline() && {
-    disabled: true,
-    description: 'Unavailable until you reconnect',
-  };
-
-  const blocking = useAsyncAction(async () => {
-    await (isBlocked ? unblockNumber : blockNumber)(e164);
-    setIsConfirmingBlock(false);
-    showToast(`${title} ${isBlocked ? 'unblocked' : 'blocked'}`, {
-      tone: 'success',
-    });
+  const {blockAction} = useBlockAction({
+    name: title,
+    numbers: e164 ? [e164] : [],
+    onBlock: () => setIsConfirmingBlock(true),
   });
 
   const actions = [
-    {
+    requireOnline({
       label: isGroup ? 'Call everyone again' : 'Call',
       icon: 'call-outline',
-      ...needsConnection,
       ...(targets.length === 0 && {
         disabled: true,
         description: 'The caller withheld their number',
       }),
       onPress: () => startCall({targets}),
-    },
-    (userId || isContact) && {
+    }),
+    e164 &&
+      canText &&
+      requireOnline({
+        label: 'Send a text',
+        icon: 'chatbox-outline',
+        onPress: () => navigation.navigate('NewText', {numbers: [e164]}),
+      }),
+    (userId || (e164 && isContact)) && {
       label: 'View profile',
       icon: 'person-outline',
       onPress: () => navigation.navigate('ContactProfile', {userId, e164}),
@@ -71,15 +68,7 @@ const CallRecordActions = ({record, isVisible, onClose}) => {
         icon: 'person-add-outline',
         onPress: () => navigation.navigate('ContactEditor', {e164}),
       },
-    e164 && {
-      label: isBlocked ? 'Unblock' : 'Block',
-      icon: 'ban-outline',
-      isDestructive: !isBlocked,
-      ...needsConnection,
-      onPress: isBlocked
-        ? blocking.runAction
-        : () => setIsConfirmingBlock(true),
-    },
+    blockAction,
   ];
 
   return (
@@ -90,15 +79,11 @@ const CallRecordActions = ({record, isVisible, onClose}) => {
         actions={actions}
         onClose={onClose}
       />
-      <ConfirmModal
-        isDestructive
+      <BlockModal
         isVisible={isConfirmingBlock}
-        isLoading={blocking.isPending}
-        title={`Block ${title}?`}
-        message="Calls and texts from this number won’t reach you. Colleagues who share your line still get them."
-        confirmLabel="Block"
-        onConfirm={blocking.runAction}
-        onCancel={() => setIsConfirmingBlock(false)}
+        name={title}
+        e164={e164}
+        onClose={() => setIsConfirmingBlock(false)}
       />
     </>
   );

@@ -1,7 +1,7 @@
 import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {describeRecord} from '../../utils/call/callParty';
-import {joinDetails} from '../../utils/joinDetails';
 import {formatDayAndTime, formatDuration} from '../../utils/formatTime';
+import {joinDetails} from '../../utils/joinDetails';
 import Avatar from '../Avatar';
 import ListRow from '../ListRow';
 

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
+import clsx from 'clsx';
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {useStartCall} from '../../hooks/useStartCall';
 import {describeRecord, getCallBackTargets} from '../../utils/call/callParty';
@@ -12,6 +13,9 @@ import Icon from '../Icon';
 import IconButton from '../IconButton';
 import ListRow from '../ListRow';
 import Typography from '../Typography';
+
+// Below this width, in points at the default text size, the time goes under the icon.
+const MIN_INLINE_TIME_WIDTH = 350;
 
 const DIRECTION_NAMES = {in: 'Incoming', out: 'Outgoing', missed: 'Incoming'};
 
@@ -51,6 +55,8 @@ const CallRecordRow = ({record, onShowActions}) => {
   const navigation = useNavigation();
   const startCall = useStartCall();
   const {title, avatar} = describeRecord(record, usePartyResolver());
+  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_INLINE_TIME_WIDTH;
   const summary = getRecordSummary(record);
   const time = formatClockTime(record.startedAt);
   const targets = getCallBackTargets(record);
@@ -105,7 +111,11 @@ const CallRecordRow = ({record, onShowActions}) => {
       trailing={!hasAttachment && timeLabel}
       action={
         hasAttachment && (
-          <View className="flex-row items-center pr-2">
+          <View
+            className={clsx(
+              'pr-2',
+              isNarrow ? 'items-end' : 'flex-row items-center',
+            )}>
             <AttachmentButton record={record} title={title} />
             {timeLabel}
           </View>

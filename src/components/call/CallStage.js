@@ -49,12 +49,13 @@ const VideoCallStage = ({call, title, ...videoProps}) => {
 };
 
 /** The middle of the in-call screen: the other person, the participants, or the video. */
-const CallStage = ({call}) => {
+const CallStage = ({call, hasOtherCall}) => {
   const isCompact = useIsCompactHeight();
   const {title, subtitle, avatar} = describeCall(call, usePartyResolver());
   const media = useStore('callMedia', state => selectCallMedia(state, call.id));
   const isSendingVideo = useStore('camera', state => state.callId === call.id);
   const remoteVideos = getRemoteVideos(call, media);
+  const showsAvatar = !(isCompact && hasOtherCall);
 
   if (isSendingVideo || remoteVideos.length > 0) {
     return (
@@ -80,9 +81,11 @@ const CallStage = ({call}) => {
   }
   return (
     <View className="grow items-center justify-center self-stretch">
-      <View className={isCompact ? 'mb-2' : 'mb-4'}>
-        <Avatar {...avatar} size={isCompact ? 64 : 112} />
-      </View>
+      {showsAvatar && (
+        <View className={isCompact ? 'mb-2' : 'mb-4'}>
+          <Avatar {...avatar} size={isCompact ? 64 : 112} />
+        </View>
+      )}
       <CallHeading title={title} subtitle={subtitle} />
       <CallStatusLine call={call} />
     </View>

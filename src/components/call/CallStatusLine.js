@@ -29,7 +29,8 @@ const CallStatusLine = ({call, prefix}) => {
       )}
       {status && (
         <Typography
-          aria-live="polite"
+          role="status"
+          accessibilityLiveRegion="polite"
           weight="medium"
           color={isWaiting ? 'warning' : 'text'}
           className="mt-1 text-center">

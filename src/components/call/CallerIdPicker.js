@@ -63,7 +63,7 @@ const CallerIdPicker = () => {
       </Touchable>
       <ActionSheet
         isVisible={isSheetVisible}
-        title="The number that people see when you call"
+        title="The number that people see"
         actions={companyNumbers.map(({e164, label}) => ({
           label: formatPhoneNumber(e164, region),
           description: label,

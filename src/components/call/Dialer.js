@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import clsx from 'clsx';
 import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useIsCompactHeight} from '../../hooks/call/useIsCompactHeight';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useRegion} from '../../hooks/useRegion';
 import {
   useIsOffline,
@@ -15,6 +15,7 @@ import {useStartCall} from '../../hooks/useStartCall';
 import {extractDialString} from '../../utils/call/dialString';
 import {getErrorMessage} from '../../utils/errorMessages';
 import {classifyNumber, formatPartialNumber} from '../../utils/phoneNumber';
+import Banner from '../Banner';
 import IconButton from '../IconButton';
 import CallerIdPicker from './CallerIdPicker';
 import DialedDigits from './DialedDigits';
@@ -78,16 +79,22 @@ const Dialer = () => {
   return (
     <>
       <ScrollView className="flex-1" contentContainerClassName="grow px-4">
+        {isOffline && (
+          <Banner
+            icon="cloud-offline-outline"
+            title="No calls until you reconnect"
+            className="mt-1"
+          />
+        )}
         <View className="grow items-center justify-center">
-          <CallerIdPicker />
+          {!isOffline && <CallerIdPicker />}
           <View
-            className={
-              isCompact
-                ? 'h-9 justify-end self-stretch'
-                : 'h-[52px] justify-end self-stretch'
-            }>
+            className={clsx(
+              'justify-end self-stretch',
+              isCompact ? 'h-9' : 'h-[52px]',
+            )}>
             <DialedDigits
-              aria-live="polite"
+              accessibilityLiveRegion="polite"
               text={formatPartialNumber(input, region)}
             />
           </View>

@@ -8,16 +8,21 @@ import {
 import ActionSheet from '../ActionSheet';
 import RoundCallButton from './RoundCallButton';
 
+const isConnected = participant => !participant.isRinging;
+
 /** Hangs up. The organizer of a conference first chooses between leaving and ending it. */
 const EndCallButton = ({call}) => {
   const {endCall, endConference} = useStores().calls.getState();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const others = getOtherParticipants(call);
+  const colleagues = others.filter(({party}) => party.userId);
+  // Without a colleague the conference ends when its organizer leaves.
   const hasChoice =
     call.isConference &&
     getOwnParticipant(call)?.isOrganizer &&
     others.length > 1 &&
-    others.some(participant => !participant.isRinging);
+    colleagues.length > 0 &&
+    others.some(isConnected);
 
   return (
     <>
@@ -32,7 +37,9 @@ const EndCallButton = ({call}) => {
         actions={[
           {
             label: 'Leave conference',
-            description: 'A colleague who is still in it becomes the organizer',
+            description: colleagues.some(isConnected)
+              ? 'A colleague who is still in it becomes the organizer'
+              : undefined,
             icon: 'exit-outline',
             onPress: () => endCall(call.id),
           },

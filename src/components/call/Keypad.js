@@ -21,10 +21,27 @@ const KEYS = [
   {digit: '#', label: 'Pound'},
 ];
 
-/** The twelve keys. With allowsAlternates, holding 0 enters + and holding * a pause. */
+const REGULAR_LAYOUT = {
+  keypad: 'max-h-[302px] gap-2.5',
+  row: 'gap-2.5',
+  key: 'min-h-[50px] rounded-tile',
+  digitVariant: 'display',
+};
+
+const COMPACT_LAYOUT = {
+  keypad: 'max-h-[242px] gap-1.5',
+  row: 'gap-1.5',
+  key: 'min-h-11 rounded-card',
+  digitVariant: 'title',
+};
+
+/**
+ * The twelve keys, which take free height before their siblings do.
+ * With allowsAlternates, holding 0 enters + and holding * a pause.
+ */
 const Keypad = ({allowsAlternates = false, onDigit}) => {
   const {haptics} = useServices();
-  const isCompact = useIsCompactHeight();
+  const layout = useIsCompactHeight() ? COMPACT_LAYOUT : REGULAR_LAYOUT;
 
   const handlePress = digit => {
     haptics.triggerFeedback('keypad');
@@ -41,10 +58,10 @@ const Keypad = ({allowsAlternates = false, onDigit}) => {
       }
       className={clsx(
         'flex-1 items-center justify-center bg-control-background',
-        isCompact ? 'h-[46px] rounded-card' : 'h-[68px] rounded-tile',
+        layout.key,
       )}>
       <Typography
-        variant={isCompact ? 'title' : 'display'}
+        variant={layout.digitVariant}
         weight="medium"
         maxFontSizeMultiplier={1.1}>
         {digit}
@@ -55,7 +72,7 @@ const Keypad = ({allowsAlternates = false, onDigit}) => {
         color="text-secondary"
         maxFontSizeMultiplier={1.1}
         className="tracking-widest">
-        {letters}
+        {alternate && !allowsAlternates ? ' ' : letters}
       </Typography>
     </Touchable>
   );
@@ -63,13 +80,11 @@ const Keypad = ({allowsAlternates = false, onDigit}) => {
   return (
     <View
       className={clsx(
-        'w-full max-w-[318px] self-center',
-        isCompact ? 'gap-1.5' : 'gap-2.5',
+        'w-full max-w-[318px] grow-[100] self-center',
+        layout.keypad,
       )}>
       {chunk(KEYS, 3).map(row => (
-        <View
-          key={row[0].digit}
-          className={clsx('flex-row', isCompact ? 'gap-1.5' : 'gap-2.5')}>
+        <View key={row[0].digit} className={clsx('grow flex-row', layout.row)}>
           {row.map(renderKey)}
         </View>
       ))}

@@ -3,7 +3,10 @@ import {View} from 'react-native';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {useStore, useStores} from '../../hooks/useRuntime';
 import {selectCallMedia} from '../../stores/call/callMediaStore';
-import {getOwnParticipant} from '../../stores/call/callSelectors';
+import {
+  getOtherParticipants,
+  getOwnParticipant,
+} from '../../stores/call/callSelectors';
 import {describeCallParty} from '../../utils/call/callParty';
 import {joinDetails} from '../../utils/joinDetails';
 import Avatar from '../Avatar';
@@ -80,6 +83,10 @@ const ParticipantRow = ({call, participant, onRemove}) => {
 const ParticipantList = ({call}) => {
   const {removeParticipant} = useStores().calls.getState();
   const [removal, setRemoval] = useState({isVisible: false});
+  const participants = [
+    getOwnParticipant(call),
+    ...getOtherParticipants(call),
+  ].filter(Boolean);
   const closeConfirmation = () => setRemoval({...removal, isVisible: false});
 
   const handleRemove = (participant, name) => {
@@ -99,7 +106,7 @@ const ParticipantList = ({call}) => {
     <>
       <View role="list" aria-label="Participants" className="mt-4 self-stretch">
         <Card>
-          {call.participants.map(participant => (
+          {participants.map(participant => (
             <ParticipantRow
               key={participant.id}
               call={call}

@@ -14,7 +14,7 @@ const TranscriptRow = ({
   currentRangeIndex,
 }) => (
   <View
-    aria-current={isMarked}
+    aria-selected={isMarked}
     className={clsx(
       'flex-row gap-3 px-4 py-2',
       isMarked && 'bg-control-background',

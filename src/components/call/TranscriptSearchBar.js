@@ -14,7 +14,7 @@ const TranscriptSearchBar = ({
   const stepper = (
     <View className="flex-row items-center">
       <Typography
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="caption"
         color="text-secondary"
         maxFontSizeMultiplier={1.3}
@@ -51,7 +51,7 @@ const TranscriptSearchBar = ({
   );
 
   return (
-    <View className="px-4 pb-1">
+    <View className="px-4 py-1.5">
       <SearchField
         placeholder="Search this call"
         value={query}

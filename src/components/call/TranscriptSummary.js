@@ -7,7 +7,7 @@ const TranscriptSummary = ({segments}) => (
   <View
     role="region"
     aria-label="Summary"
-    className="mx-4 mt-1 gap-1 rounded-card bg-primary-soft p-3.5">
+    className="mx-4 mb-1.5 mt-1 gap-1 rounded-card bg-primary-soft p-3.5">
     <View className="flex-row items-center gap-1.5">
       <Icon name="list" size={14} color="link" />
       <Typography

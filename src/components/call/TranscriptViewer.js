@@ -1,18 +1,11 @@
-import {FlashList} from '@shopify/flash-list';
 import {useDeferredValue, useEffect, useMemo, useRef, useState} from 'react';
-import {View} from 'react-native';
 import {useSession} from '../../hooks/useRuntime';
 import {searchSegments} from '../../utils/call/transcriptText';
+import StickyBarList from './StickyBarList';
 import TranscriptRow from './TranscriptRow';
 import TranscriptSearchBar from './TranscriptSearchBar';
 
-// Keeps the end of the previous line visible above the target.
-const SCROLL_OFFSET = -48;
-
-/**
- * A search bar above header and the lines of a transcript. It opens at the line spoken at
- * startMs. The bar is outside the list, where recycling would drop the focus of its field.
- */
+/** header, a search bar and the lines of a transcript. It opens at the line spoken at startMs. */
 const TranscriptViewer = ({header, segments, startMs}) => {
   const userId = useSession(state => state.user?.id);
   const listRef = useRef(null);
@@ -28,18 +21,17 @@ const TranscriptViewer = ({header, segments, startMs}) => {
     segment => segment.startMs <= startMs,
   );
 
-  const scrollToSegment = (index, animated) =>
-    listRef.current.scrollToIndex({index, animated, viewOffset: SCROLL_OFFSET});
-
+  // Segments are renamed whenever a colleague or contact changes, which must not scroll the list.
+  const matchSegmentIndex = currentMatch?.segmentIndex;
   useEffect(() => {
-    if (currentMatch) {
-      scrollToSegment(currentMatch.segmentIndex, true);
+    if (matchSegmentIndex !== undefined) {
+      listRef.current.scrollToIndex({index: matchSegmentIndex, animated: true});
     }
-  }, [currentMatch]);
+  }, [matchSegmentIndex, matchIndex, searchedQuery]);
 
   const handleLoad = () => {
     if (openingIndex >= 0) {
-      scrollToSegment(openingIndex, false);
+      listRef.current.scrollToIndex({index: openingIndex, animated: false});
     }
   };
 
@@ -55,33 +47,33 @@ const TranscriptViewer = ({header, segments, startMs}) => {
       isMarked={index === openingIndex}
       ranges={rangesBySegment[index]}
       currentRangeIndex={
-        currentMatch?.segmentIndex === index ? currentMatch.rangeIndex : -1
+        matchSegmentIndex === index ? currentMatch.rangeIndex : -1
       }
     />
   );
 
   return (
-    <View className="flex-1">
-      <TranscriptSearchBar
-        query={query}
-        matchIndex={matchIndex}
-        matchCount={matches.length}
-        onQueryChange={handleQueryChange}
-        onStep={step =>
-          setMatchIndex((matchIndex + step + matches.length) % matches.length)
-        }
-      />
-      <FlashList
-        ref={listRef}
-        data={segments}
-        renderItem={renderItem}
-        keyExtractor={(_, index) => String(index)}
-        ListHeaderComponent={<View className="pb-2">{header}</View>}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
-        onLoad={handleLoad}
-      />
-    </View>
+    <StickyBarList
+      ref={listRef}
+      header={header}
+      bar={
+        <TranscriptSearchBar
+          query={query}
+          matchIndex={matchIndex}
+          matchCount={matches.length}
+          onQueryChange={handleQueryChange}
+          onStep={step =>
+            setMatchIndex((matchIndex + step + matches.length) % matches.length)
+          }
+        />
+      }
+      data={segments}
+      renderItem={renderItem}
+      keyExtractor={(_, index) => String(index)}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      onLoad={handleLoad}
+    />
   );
 };
 

@@ -55,7 +55,9 @@ const OwnVideo = ({isOverlay = false}) => {
     <View
       className={clsx(
         'items-end justify-end overflow-hidden rounded-tile border-2 border-surface bg-surface',
-        isOverlay ? 'absolute right-2.5 top-2.5 h-[120px] w-[88px]' : 'flex-1',
+        isOverlay
+          ? 'absolute right-2.5 top-2.5 h-[120px] w-[88px]'
+          : 'flex-1 p-1',
       )}>
       <View accessible role="img" aria-label="Your video" style={FILL_STYLE}>
         <VideoView

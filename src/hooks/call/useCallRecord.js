@@ -1,5 +1,5 @@
-import {useLoadedValue} from './useLoadedValue';
 import {useStore} from '../useRuntime';
+import {useLoadedValue} from './useLoadedValue';
 
 /** Returns {record, error, reload} for a history row, which may be older than the loaded pages. */
 export const useCallRecord = callId => {

@@ -1,15 +1,17 @@
 import PeopleSelection from '../../components/call/PeopleSelection';
 import ScreenContainer from '../../components/ScreenContainer';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {useStore, useStores} from '../../hooks/useRuntime';
 
-const CallInviteScreen = ({navigation, route}) => {
+const CallInviteScreen = ({route}) => {
   const {callId} = route.params;
+  const closeScreen = useCloseScreen();
   const {inviteParticipants} = useStores().calls.getState();
   const call = useStore('calls', state => state.callsById[callId]);
 
   const handleSubmit = async targets => {
-    if ((await inviteParticipants(callId, targets)) && navigation.isFocused()) {
-      navigation.goBack();
+    if (await inviteParticipants(callId, targets)) {
+      closeScreen();
     }
   };
 

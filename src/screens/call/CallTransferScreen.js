@@ -1,6 +1,8 @@
 import {useState} from 'react';
 import ActionSheet from '../../components/ActionSheet';
+import TransferCandidates from '../../components/call/TransferCandidates';
 import PeoplePicker from '../../components/contact/PeoplePicker';
+import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import {useCallablePeople} from '../../hooks/call/useCallablePeople';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
@@ -46,8 +48,10 @@ const CallTransferScreen = ({route}) => {
 
   return (
     <ScreenContainer isCallScreen hasHeader title="Transfer to">
+      <OfflineBanner message="You can transfer once you reconnect." />
       <PeoplePicker
         {...pickerProps}
+        header={<TransferCandidates callId={route.params.callId} />}
         onPick={target => setSheet({target, isVisible: true})}
       />
       {call && sheet && (

@@ -1,12 +1,14 @@
 import {useState} from 'react';
 import CallHistoryList from '../../components/call/CallHistoryList';
 import Dialer from '../../components/call/Dialer';
+import DoNotDisturbBanner from '../../components/call/DoNotDisturbBanner';
 import ParkIndicators from '../../components/call/ParkIndicators';
 import ConnectionPill from '../../components/ConnectionPill';
 import IconButton from '../../components/IconButton';
 import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import SegmentedControl from '../../components/SegmentedControl';
+import {useIsCompactHeight} from '../../hooks/call/useIsCompactHeight';
 
 const SEGMENTS = [
   {value: 'history', label: 'History'},
@@ -15,6 +17,7 @@ const SEGMENTS = [
 
 const CallsScreen = ({navigation}) => {
   const [segment, setSegment] = useState('history');
+  const isCompact = useIsCompactHeight();
 
   return (
     <ScreenContainer
@@ -30,7 +33,6 @@ const CallsScreen = ({navigation}) => {
           />
         </>
       }>
-      <OfflineBanner />
       <SegmentedControl
         segments={SEGMENTS}
         value={segment}
@@ -38,9 +40,14 @@ const CallsScreen = ({navigation}) => {
         className="mx-4 mb-1"
       />
       {segment === 'keypad' ? (
-        <Dialer />
+        <>
+          {!isCompact && <ParkIndicators />}
+          <Dialer />
+        </>
       ) : (
         <>
+          <OfflineBanner className="mx-4 mt-1" />
+          <DoNotDisturbBanner />
           <ParkIndicators />
           <CallHistoryList onOpenKeypad={() => setSegment('keypad')} />
         </>

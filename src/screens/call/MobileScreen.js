@@ -2,30 +2,37 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
+import ReachabilityScreenContainer from '../../components/call/ReachabilityScreenContainer';
 import SettingsNote from '../../components/call/SettingsNote';
 import Card from '../../components/Card';
 import ConfirmModal from '../../components/ConfirmModal';
 import PhoneField from '../../components/contact/PhoneField';
 import EmptyState from '../../components/EmptyState';
-import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import SettingRow from '../../components/SettingRow';
 import SwitchRow from '../../components/SwitchRow';
 import Typography from '../../components/Typography';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useRegion} from '../../hooks/useRegion';
-import {useSession, useStore, useStores} from '../../hooks/useRuntime';
+import {
+  useIsOffline,
+  useSession,
+  useStore,
+  useStores,
+} from '../../hooks/useRuntime';
 import {getErrorMessage} from '../../utils/errorMessages';
 import {formatPhoneNumber} from '../../utils/phoneNumber';
 
-const NumberForm = () => {
+const TITLE = 'Also ring my mobile';
+
+const NumberForm = ({isOffline}) => {
   const {verifyMobile} = useStores().reachability.getState();
   const [number, setNumber] = useState('');
   const {runAction, isPending, error} = useAsyncAction(
     () => verifyMobile(number),
     {onError: null},
   );
-  const isEmpty = number.trim() === '';
+  const canSubmit = number.trim() !== '' && !isOffline;
 
   return (
     <View className="gap-4 rounded-card bg-surface p-4">
@@ -37,11 +44,11 @@ const NumberForm = () => {
         hint="We’ll call it once to check that it’s yours."
         error={error && getErrorMessage(error)}
         onChangeText={setNumber}
-        onSubmitEditing={isEmpty ? undefined : runAction}
+        onSubmitEditing={canSubmit ? runAction : undefined}
       />
       <Button
         label="Call me to verify"
-        disabled={isEmpty}
+        disabled={!canSubmit}
         isLoading={isPending}
         onPress={runAction}
       />
@@ -49,7 +56,10 @@ const NumberForm = () => {
   );
 };
 
-const VerificationCode = ({verification: {e164, code, hasFailed}}) => {
+const VerificationCode = ({
+  verification: {e164, code, hasFailed},
+  isOffline,
+}) => {
   const {verifyMobile, clearVerification} = useStores().reachability.getState();
   const number = formatPhoneNumber(e164, useRegion());
   const retry = useAsyncAction(() => verifyMobile(e164));
@@ -82,6 +92,7 @@ const VerificationCode = ({verification: {e164, code, hasFailed}}) => {
       <Button
         variant={hasFailed ? 'primary' : 'secondary'}
         label="Call again"
+        disabled={isOffline}
         isLoading={retry.isPending}
         onPress={retry.runAction}
       />
@@ -94,7 +105,7 @@ const VerificationCode = ({verification: {e164, code, hasFailed}}) => {
   );
 };
 
-const VerifiedNumber = ({settings}) => {
+const VerifiedNumber = ({settings, isOffline}) => {
   const {updateSettings, deleteMobile} = useStores().reachability.getState();
   const number = formatPhoneNumber(settings.mobileNumber, useRegion());
   const [isConfirming, setIsConfirming] = useState(false);
@@ -109,6 +120,7 @@ const VerifiedNumber = ({settings}) => {
           label="Also ring my mobile"
           description={`${number} · Verified`}
           value={settings.ringsMobile}
+          disabled={isOffline}
           onValueChange={update.runAction}
         />
         <SettingRow
@@ -116,6 +128,7 @@ const VerifiedNumber = ({settings}) => {
           icon="trash-outline"
           label="Remove this number"
           trailing={null}
+          disabled={isOffline}
           onPress={() => setIsConfirming(true)}
         />
       </Card>
@@ -135,14 +148,15 @@ const VerifiedNumber = ({settings}) => {
 
 const MobileSettings = () => {
   const {settings, verification} = useStore('reachability', state => state);
+  const isOffline = useIsOffline();
 
   if (settings.mobileNumber) {
-    return <VerifiedNumber settings={settings} />;
+    return <VerifiedNumber settings={settings} isOffline={isOffline} />;
   }
   return verification ? (
-    <VerificationCode verification={verification} />
+    <VerificationCode verification={verification} isOffline={isOffline} />
   ) : (
-    <NumberForm />
+    <NumberForm isOffline={isOffline} />
   );
 };
 
@@ -151,31 +165,27 @@ const MobileScreen = () => {
     state => state.user?.capabilities.outsideCalls,
   );
 
-  return (
-    <ScreenContainer
-      title="Also ring my mobile"
-      isGrouped
-      isScrollable={hasOutsideCalls}>
-      {hasOutsideCalls ? (
-        <View className="pt-2">
-          <OfflineBanner
-            message="This can be changed once you reconnect."
-            className="mb-2"
-          />
-          <MobileSettings />
-          <SettingsNote>
-            Your calls also ring this number as ordinary phone calls, even when
-            Ringwell is closed. Answer and press 1 to take one.
-          </SettingsNote>
-        </View>
-      ) : (
+  if (!hasOutsideCalls) {
+    return (
+      <ScreenContainer title={TITLE} isGrouped>
         <EmptyState
           icon="phone-portrait-outline"
           title="Outside calls are not set up"
           message="Ask your provider to connect a phone line. Then your calls can ring your mobile too."
         />
-      )}
-    </ScreenContainer>
+      </ScreenContainer>
+    );
+  }
+  return (
+    <ReachabilityScreenContainer title={TITLE}>
+      <View className="pt-2">
+        <MobileSettings />
+      </View>
+      <SettingsNote>
+        Your calls also ring this number as ordinary phone calls, even when
+        Ringwell is closed. Answer and press 1 to take one.
+      </SettingsNote>
+    </ReachabilityScreenContainer>
   );
 };
 

@@ -1,5 +1,8 @@
+import {useNavigation} from '@react-navigation/native';
+import clsx from 'clsx';
 import {ScrollView, View} from 'react-native';
 import Avatar from '../../components/Avatar';
+import Button from '../../components/Button';
 import CallerContextCard from '../../components/call/CallerContextCard';
 import CallHeading from '../../components/call/CallHeading';
 import PulsingRings from '../../components/call/PulsingRings';
@@ -42,6 +45,33 @@ const getNote = (call, resolveParty) => {
   return call.isVideo ? {icon: 'videocam', label: 'Video call'} : null;
 };
 
+/** Lets the user finish, park or transfer the current call while the new one keeps ringing. */
+const CurrentCallNotice = ({call}) => {
+  const navigation = useNavigation();
+  const {title} = describeCall(call, usePartyResolver());
+
+  return (
+    <View className="items-center px-4 pt-2">
+      {call.state === 'active' && (
+        <Typography
+          variant="secondary"
+          color="text-secondary"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          className="text-center">
+          Accepting puts {title} on hold
+        </Typography>
+      )}
+      <Button
+        variant="link"
+        textVariant="secondary"
+        label="Back to current call"
+        onPress={() => navigation.popTo('InCall')}
+      />
+    </View>
+  );
+};
+
 const RingingCall = ({call}) => {
   const {acceptCall, endCall} = useStores().calls.getState();
   const currentCall = useStore('calls', selectCurrentCall);
@@ -71,22 +101,12 @@ const RingingCall = ({call}) => {
         {note && <RingingNote {...note} className="mt-3" />}
         {call.remote.e164 && <CallerContextCard callId={call.id} />}
       </ScrollView>
-      {currentCall?.state === 'active' && (
-        <Typography
-          variant="secondary"
-          color="text-secondary"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
-          className="px-4 pt-2 text-center">
-          Accepting puts {describeCall(currentCall, resolveParty).title} on hold
-        </Typography>
-      )}
+      {currentCall && <CurrentCallNotice call={currentCall} />}
       <View
-        className={
-          isCompact
-            ? 'flex-row justify-between px-10 py-4'
-            : 'flex-row justify-between px-[52px] pb-10 pt-5'
-        }>
+        className={clsx(
+          'flex-row justify-between',
+          isCompact ? 'px-10 py-4' : 'px-[52px] pb-10 pt-5',
+        )}>
         <RoundCallButton
           isEnding
           showsLabel

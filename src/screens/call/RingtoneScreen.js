@@ -1,11 +1,11 @@
-import Card from '../../components/Card';
 import SettingsNote from '../../components/call/SettingsNote';
+import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import SettingRow from '../../components/SettingRow';
 import {useRingtonePreview} from '../../hooks/call/useRingtonePreview';
-import {useSession} from '../../hooks/useRuntime';
+import {useIsOffline, useSession} from '../../hooks/useRuntime';
 import {getRingtone, RINGTONES} from '../../utils/call/ringtones';
 import {showErrorToast} from '../../utils/showToast';
 
@@ -14,18 +14,21 @@ const RingtoneScreen = () => {
     state => getRingtone(state.user?.ringtoneId).id,
   );
   const updateUser = useSession(state => state.updateUser);
+  const isOffline = useIsOffline();
   const {playingId, playPreview} = useRingtonePreview();
 
   const handleSelect = ringtoneId => {
     playPreview(ringtoneId);
-    updateUser({ringtoneId}).catch(showErrorToast);
+    if (!isOffline) {
+      updateUser({ringtoneId}).catch(showErrorToast);
+    }
   };
 
   return (
     <ScreenContainer title="Ringtone" isGrouped isScrollable>
       <OfflineBanner
         message="You can listen now, and choose once you reconnect."
-        className="mb-2"
+        className="mt-2"
       />
       <Card className="mt-2">
         {RINGTONES.map(({id, name}) => (

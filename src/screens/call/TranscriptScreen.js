@@ -5,12 +5,13 @@ import TranscriptSummary from '../../components/call/TranscriptSummary';
 import TranscriptViewer from '../../components/call/TranscriptViewer';
 import EmptyState from '../../components/EmptyState';
 import ListState from '../../components/ListState';
+import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCallRecord} from '../../hooks/call/useCallRecord';
+import {useTranscript} from '../../hooks/call/useTranscript';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {useServices} from '../../hooks/useRuntime';
-import {useTranscript} from '../../hooks/call/useTranscript';
 import {describeRecord} from '../../utils/call/callParty';
 import {
   formatTranscriptText,
@@ -49,6 +50,7 @@ const TranscriptScreen = ({route}) => {
   const {
     transcript,
     error: transcriptError,
+    isReadingCache,
     reload: reloadTranscript,
   } = useTranscript(callId);
   const isLoaded = Boolean(record && transcript);
@@ -101,24 +103,29 @@ const TranscriptScreen = ({route}) => {
           />
         )
       }>
-      <ListState
-        isLoading={!isLoaded}
-        error={isLoaded ? null : (transcriptError ?? recordError)}
-        errorTitle="Couldn’t load the transcript"
-        onRetry={handleRetry}>
-        {hasText ? (
-          <TranscriptViewer
-            header={header}
-            segments={segments}
-            startMs={startMs}
-          />
-        ) : (
-          <>
-            {header}
-            <EmptyState {...EMPTY_STATES[transcript?.status]} />
-          </>
-        )}
-      </ListState>
+      {isLoaded && (
+        <OfflineBanner message="This is the copy saved on your phone." />
+      )}
+      {!isReadingCache && (
+        <ListState
+          isLoading={!isLoaded}
+          error={isLoaded ? null : (transcriptError ?? recordError)}
+          errorTitle="Couldn’t load the transcript"
+          onRetry={handleRetry}>
+          {hasText ? (
+            <TranscriptViewer
+              header={header}
+              segments={segments}
+              startMs={startMs}
+            />
+          ) : (
+            <>
+              {header}
+              <EmptyState {...EMPTY_STATES[transcript?.status]} />
+            </>
+          )}
+        </ListState>
+      )}
     </ScreenContainer>
   );
 };

@@ -1,31 +1,29 @@
-import {useNavigation} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
-import {View} from 'react-native';
+import {useState} from 'react';
 import Button from '../../components/Button';
 import CallRecordHeader from '../../components/call/CallRecordHeader';
+import RecordingPlayer from '../../components/call/RecordingPlayer';
 import VoicemailTranscript from '../../components/call/VoicemailTranscript';
 import Card from '../../components/Card';
-import AudioPlayer from '../../components/chat/AudioPlayer';
 import ConfirmModal from '../../components/ConfirmModal';
 import EmptyState from '../../components/EmptyState';
 import ListState from '../../components/ListState';
 import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import SettingRow from '../../components/SettingRow';
-import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCallRecord} from '../../hooks/call/useCallRecord';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {useIsOffline, useStores} from '../../hooks/useRuntime';
 import {useStartCall} from '../../hooks/useStartCall';
 import {describeRecord, getCallBackTargets} from '../../utils/call/callParty';
 
 const VoicemailDetails = ({record}) => {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const startCall = useStartCall();
   const isOffline = useIsOffline();
-  const {callHistory, playback} = useStores();
   const {downloadVoicemail, setVoicemailHeard, deleteVoicemail} =
-    callHistory.getState();
+    useStores().callHistory.getState();
   const {title} = describeRecord(record, usePartyResolver());
   const [isConfirming, setIsConfirming] = useState(false);
   const {isHeard, durationSec} = record.voicemail;
@@ -33,10 +31,8 @@ const VoicemailDetails = ({record}) => {
   const marking = useAsyncAction(value => setVoicemailHeard(record.id, value));
   const deletion = useAsyncAction(async () => {
     await deleteVoicemail(record.id);
-    navigation.goBack();
+    closeScreen();
   });
-
-  useEffect(() => () => playback.getState().stopPlayback(), [playback]);
 
   const getUri = async () => {
     const uri = await downloadVoicemail(record.id);
@@ -48,17 +44,18 @@ const VoicemailDetails = ({record}) => {
 
   return (
     <>
-      <OfflineBanner className="mb-2" />
+      <OfflineBanner
+        message="You can call back, mark or delete once you reconnect."
+        className="mt-2"
+      />
       <Card className="mt-2">
         <CallRecordHeader record={record} />
-        <View className="px-3.5 py-2">
-          <AudioPlayer
-            id={record.id}
-            label="voicemail"
-            getUri={getUri}
-            durationSec={durationSec}
-          />
-        </View>
+        <RecordingPlayer
+          id={record.id}
+          label="voicemail"
+          getUri={getUri}
+          durationSec={durationSec}
+        />
       </Card>
       {record.transcriptId && <VoicemailTranscript callId={record.id} />}
       {targets.length > 0 && (
@@ -75,6 +72,7 @@ const VoicemailDetails = ({record}) => {
           icon={isHeard ? 'ellipse-outline' : 'checkmark'}
           label={isHeard ? 'Mark as new' : 'Mark as heard'}
           trailing={null}
+          disabled={isOffline}
           onPress={() => marking.runAction(!isHeard)}
         />
         <SettingRow
@@ -82,6 +80,7 @@ const VoicemailDetails = ({record}) => {
           icon="trash-outline"
           label="Delete voicemail"
           trailing={null}
+          disabled={isOffline}
           onPress={() => setIsConfirming(true)}
         />
       </Card>

@@ -1,16 +1,19 @@
 import {useState} from 'react';
-import {View} from 'react-native';
+import ReachabilityScreenContainer from '../../components/call/ReachabilityScreenContainer';
+import RecordingPlayer from '../../components/call/RecordingPlayer';
 import SettingsNote from '../../components/call/SettingsNote';
 import Card from '../../components/Card';
-import AudioPlayer from '../../components/chat/AudioPlayer';
 import ConfirmModal from '../../components/ConfirmModal';
-import OfflineBanner from '../../components/OfflineBanner';
-import ScreenContainer from '../../components/ScreenContainer';
 import SectionHeader from '../../components/SectionHeader';
 import SettingRow from '../../components/SettingRow';
 import SwitchRow from '../../components/SwitchRow';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {useSession, useStore, useStores} from '../../hooks/useRuntime';
+import {
+  useIsOffline,
+  useSession,
+  useStore,
+  useStores,
+} from '../../hooks/useRuntime';
 
 const VoicemailSettingsScreen = () => {
   const {recordGreeting} = useStores().calls.getState();
@@ -22,6 +25,7 @@ const VoicemailSettingsScreen = () => {
     updateSettings,
   } = useStore('reachability', state => state);
   const email = useSession(state => state.user?.email);
+  const isOffline = useIsOffline();
   const [isConfirming, setIsConfirming] = useState(false);
   const hasGreeting = settings.greetingDurationSec !== undefined;
   const recording = useAsyncAction(() => recordGreeting());
@@ -34,11 +38,7 @@ const VoicemailSettingsScreen = () => {
   });
 
   return (
-    <ScreenContainer title="Voicemail" isGrouped isScrollable>
-      <OfflineBanner
-        message="These settings can be changed once you reconnect."
-        className="mb-2"
-      />
+    <ReachabilityScreenContainer title="Voicemail">
       <SectionHeader title="Greeting" />
       <Card>
         <SettingRow
@@ -49,18 +49,17 @@ const VoicemailSettingsScreen = () => {
           }
         />
         {hasGreeting && (
-          <View className="px-3.5 py-2">
-            <AudioPlayer
-              label="greeting"
-              id={greetingCacheKey}
-              getUri={downloadGreeting}
-              durationSec={settings.greetingDurationSec}
-            />
-          </View>
+          <RecordingPlayer
+            label="greeting"
+            id={greetingCacheKey}
+            getUri={downloadGreeting}
+            durationSec={settings.greetingDurationSec}
+          />
         )}
         <SettingRow
           icon="mic-outline"
           label={hasGreeting ? 'Record it again' : 'Record your own'}
+          disabled={isOffline}
           onPress={recording.runAction}
         />
         {hasGreeting && (
@@ -69,6 +68,7 @@ const VoicemailSettingsScreen = () => {
             icon="trash-outline"
             label="Use the standard greeting"
             trailing={null}
+            disabled={isOffline}
             onPress={() => setIsConfirming(true)}
           />
         )}
@@ -82,11 +82,12 @@ const VoicemailSettingsScreen = () => {
         <SwitchRow
           icon="mail-outline"
           label="Email me missed calls and voicemail"
-          description={email}
           value={settings.emailsMissedCalls}
+          disabled={isOffline}
           onValueChange={emailUpdate.runAction}
         />
       </Card>
+      <SettingsNote>Emails go to {email}.</SettingsNote>
       <ConfirmModal
         isDestructive
         isVisible={isConfirming}
@@ -97,7 +98,7 @@ const VoicemailSettingsScreen = () => {
         onConfirm={deletion.runAction}
         onCancel={() => setIsConfirming(false)}
       />
-    </ScreenContainer>
+    </ReachabilityScreenContainer>
   );
 };
 

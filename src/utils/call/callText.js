@@ -74,9 +74,14 @@ const UNANSWERED_OUTCOMES = {
   answered_elsewhere: 'Answered elsewhere',
 };
 
+const HANDOFF_OUTCOMES = {transferred: 'Transferred', parked: 'Parked'};
+
 const getCallKind = record => {
   if (record.isConference) {
     return 'Conference';
+  }
+  if (record.endReason in HANDOFF_OUTCOMES) {
+    return HANDOFF_OUTCOMES[record.endReason];
   }
   if (record.isVideo) {
     return 'Video';

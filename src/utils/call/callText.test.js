@@ -14,6 +14,10 @@ test.each([
     'Missed · Voicemail 0:24',
     {direction: 'missed', voicemail: {durationSec: 24}},
   ],
+  [
+    'Parked · 18 s',
+    {direction: 'in', isAnswered: true, endReason: 'parked', durationSec: 18},
+  ],
   ['Declined', {direction: 'missed', endReason: 'declined'}],
   ['No answer', {direction: 'out', endReason: 'no_answer'}],
   ['Call failed', {direction: 'out', endReason: 'carrier_unavailable'}],

@@ -1,0 +1,34 @@
+import {usePartyResolver} from '../../hooks/usePartyResolver';
+import {useStores} from '../../hooks/useRuntime';
+import {describeCall} from '../../utils/call/callParty';
+import Chip from '../Chip';
+import CallCard from './CallCard';
+
+/** A second call that keeps ringing while the user is back on the current one. */
+const RingingCallCard = ({call}) => {
+  const {acceptCall, endCall} = useStores().calls.getState();
+  const {title, avatar} = describeCall(call, usePartyResolver());
+
+  return (
+    <CallCard
+      title={title}
+      avatar={avatar}
+      status="Incoming call"
+      statusColor="success">
+      <Chip
+        label="Decline"
+        tone="danger"
+        aria-label={`Decline call from ${title}`}
+        onPress={() => endCall(call.id)}
+      />
+      <Chip
+        label="Accept"
+        tone="success"
+        aria-label={`Accept call from ${title}`}
+        onPress={() => acceptCall(call.id)}
+      />
+    </CallCard>
+  );
+};
+
+export default RingingCallCard;
