@@ -2,6 +2,7 @@ const {
   acceptCall,
   dialNumber,
   getButton,
+  getCallStatus,
   setCallTimeouts,
 } = require('./support/callActions');
 const {expectToHear} = require('./support/callAudio');
@@ -31,13 +32,13 @@ test('a call shows "Reconnecting" while its packets are lost, then has audio bot
   await expectToHear(ben, ['rosa']);
 
   await setPacketLoss(100);
-  await expect(ben.getByText('Reconnecting…')).toBeVisible();
+  await expect(getCallStatus(ben, 'Reconnecting…')).toBeVisible();
   await expect(rosa.getByText('Waiting for them to reconnect…')).toBeVisible();
   await setPacketLoss(0);
 
   await expectToHear(ben, ['rosa']);
   await expectToHear(rosa, ['ben']);
-  await expect(ben.getByText('Reconnecting…')).toHaveCount(0);
+  await expect(getCallStatus(ben, 'Reconnecting…')).toHaveCount(0);
 });
 
 test('a call comes back after the app is relaunched', async ({openPhone}) => {

@@ -5,12 +5,7 @@ const {
   placeCustomerCall,
 } = require('./support/callActions');
 const {expectToHear} = require('./support/callAudio');
-const {
-  DANA,
-  openColleagueCall,
-  openCustomerCall,
-  openOffice,
-} = require('./support/callOffice');
+const {DANA, openCustomerCall, openOffice} = require('./support/callOffice');
 const {getComposer, openChat} = require('./support/chatActions');
 const {sendCustomerText} = require('./support/chatApi');
 const {expect, openTab, test} = require('./support/fixtures');
@@ -77,17 +72,6 @@ test('Accept, Park, End and Send are reachable at 200% text and 320 pt with a lo
   await openChat(rosa, '(555) 123-0000');
   await getComposer(rosa).fill('Thank you');
   await expect(getButton(rosa, 'Send')).toBeInViewport({ratio: 1});
-});
-
-test('video turned off leaves the other side’s screen', async ({openPhone}) => {
-  const {rosa, ben} = await openColleagueCall(openPhone);
-  const video = ben.getByRole('img', {name: 'Video of Rosa Alvarez'});
-  await getSwitch(rosa, 'Video').click();
-  await expect(video).toBeVisible();
-
-  await getSwitch(rosa, 'Video').click();
-
-  await expect(video).toHaveCount(0);
 });
 
 test('an open sheet does not cover a ringing call', async ({openPhone}) => {

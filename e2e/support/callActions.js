@@ -7,6 +7,8 @@ const getButton = (page, name) =>
 
 const getSwitch = (page, name) => page.getByRole('switch', {name, exact: true});
 
+const getCallStatus = (page, text) => page.getByRole('status').getByText(text);
+
 /** Opens a phone for each user, whose microphone plays the tone of that user's first name. */
 const openTonePhones = (openPhone, users) =>
   Promise.all(
@@ -65,6 +67,8 @@ const expectNoCallScreen = page =>
   expect(getButton(page, /^(End call|Accept|Return to call.*)$/)).toHaveCount(
     0,
   );
+
+const expectNoToast = page => expect(page.getByRole('alert')).toHaveCount(0);
 
 const countDecodedFrames = (page, name) =>
   page
@@ -147,8 +151,10 @@ module.exports = {
   countDecodedFrames,
   dialNumber,
   expectNoCallScreen,
+  expectNoToast,
   expectPlayback,
   getButton,
+  getCallStatus,
   getSwitch,
   openHistory,
   openTonePhones,

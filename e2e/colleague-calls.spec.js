@@ -29,9 +29,7 @@ const openBenAndMei = async openPhone => {
 };
 
 test.describe('a call between colleagues', () => {
-  test('carries each side’s tone to the other, and ends in both histories', async ({
-    openPhone,
-  }) => {
+  test('carries each side’s tone to the other', async ({openPhone}) => {
     const {ben, mei} = await openBenAndMei(openPhone);
 
     await dialNumber(ben, '202');
@@ -41,8 +39,15 @@ test.describe('a call between colleagues', () => {
 
     await expectToHear(ben, ['mei']);
     await expectToHear(mei, ['ben']);
+  });
+
+  test('ends in both histories', async ({openPhone}) => {
+    const {ben, mei} = await openBenAndMei(openPhone);
+    await dialNumber(ben, '202');
+    await acceptCall(mei);
 
     await getButton(ben, 'End call').click();
+
     await expectNoCallScreen(mei);
     await openHistory(ben);
     await openHistory(mei);

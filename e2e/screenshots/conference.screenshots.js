@@ -1,0 +1,57 @@
+const {acceptCall, getButton, getSwitch} = require('../support/callActions');
+const {withTone} = require('../support/callAudio');
+const {createNorthwind, openSam} = require('../support/callDemoData');
+const {captureScreen} = require('../support/captureScreen');
+const {expect, openTab, setAirplaneMode, test} = require('../support/fixtures');
+
+const pickPeople = async (page, names) => {
+  for (const name of names) {
+    await page.getByRole('checkbox', {name: new RegExp(`^${name}`)}).click();
+  }
+};
+
+test('conference and video', async ({openPhone}) => {
+  const {users} = await createNorthwind();
+  const sam = await openPhone(users[0]);
+  const priya = await openPhone(users[1], withTone('mei'));
+  const marco = await openPhone(users[2]);
+
+  await openTab(sam, 'Calls');
+  await getButton(sam, 'New conference').click();
+  await pickPeople(sam, ['Priya Nair', 'Marco Silva']);
+  await captureScreen(sam, 'new-conference');
+  await getButton(sam, 'Call 2 people').click();
+  await acceptCall(priya);
+  await captureScreen(marco, 'ringing-conference');
+  await acceptCall(marco);
+  await getSwitch(marco, 'Mute').click();
+  await getButton(sam, 'Add').click();
+  await pickPeople(sam, ['Lena Fischer']);
+  await captureScreen(sam, 'conference-add');
+  await getButton(sam, 'Add 1 person').click();
+  await getSwitch(sam, 'Mute').click();
+  await expect(sam.getByText('Speaking')).toHaveCount(1);
+  await expect(sam.getByRole('status', {name: /^Call quality/})).toBeVisible();
+  await captureScreen(sam, 'conference');
+  await getButton(sam, 'Remove Marco Silva').click();
+  await captureScreen(sam, 'conference-remove');
+  await getButton(sam, 'Cancel').click();
+
+  for (const page of [sam, priya, marco]) {
+    await getSwitch(page, 'Video').click();
+  }
+  await expect(sam.getByRole('img', {name: /^Video of/})).toHaveCount(2);
+  await captureScreen(sam, 'conference-video');
+  await getButton(sam, 'End call').click();
+  await captureScreen(sam, 'conference-end');
+});
+
+test('new conference, offline', async ({openPhone}) => {
+  const {sam} = await openSam(openPhone);
+  await openTab(sam, 'Calls');
+  await getButton(sam, 'New conference').click();
+  await expect(sam.getByText('Priya Nair')).toBeVisible();
+
+  await setAirplaneMode(sam, true);
+  await captureScreen(sam, 'new-conference-offline');
+});
