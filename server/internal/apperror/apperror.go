@@ -2,7 +2,6 @@
 package apperror
 
 import (
-	"errors"
 	"fmt"
 	"slices"
 	"time"
@@ -63,14 +62,6 @@ func New(kind Kind, code, message string) *Error {
 
 func newGeneric(kind Kind, code, message string) *Error {
 	return &Error{Kind: kind, Code: code, Message: message, isGeneric: true}
-}
-
-// GetCode returns the Code of the Error in err's chain, or the code of ErrInternal if there is none.
-func GetCode(err error) string {
-	if coded, ok := errors.AsType[*Error](err); ok {
-		return coded.Code
-	}
-	return ErrInternal.Code
 }
 
 func (e *Error) Error() string {
