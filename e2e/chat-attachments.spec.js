@@ -17,6 +17,14 @@ const {openDirectThread} = require('./support/openDirectThread');
 const listAttachments = async (user, chat) =>
   (await listMessages(user, chat)).flatMap(({attachment}) => attachment ?? []);
 
+/** The gallery lays its gesture layer over an image once it has measured it. */
+const isCovered = element => {
+  const {x, y, width, height} = element.getBoundingClientRect();
+  return !element.contains(
+    document.elementFromPoint(x + width / 2, y + height / 2),
+  );
+};
+
 test('acceptance 9: one send makes ten image messages, and an eleventh photo is refused', async ({
   openPhone,
 }) => {
@@ -59,6 +67,7 @@ test('a double tap zooms a photo in the viewer', async ({openPhone}) => {
   await pressButton(page, 'Photo');
   const image = page.getByTestId('zoomable-image');
   await expect(image).toBeInViewport({ratio: 1});
+  await expect.poll(() => image.evaluate(isCovered)).toBe(true);
   const {x, y, width, height} = await image.boundingBox();
 
   await page.mouse.dblclick(x + width / 2, y + height / 2);
@@ -66,6 +75,22 @@ test('a double tap zooms a photo in the viewer', async ({openPhone}) => {
   await expect
     .poll(async () => (await image.boundingBox()).width)
     .toBeGreaterThan(width * 2);
+});
+
+test('Retry in the viewer loads a photo that failed', async ({openPhone}) => {
+  const {page, chat, mei} = await openDirectThread(openPhone);
+  await page.route(/\/files\//, route => route.abort());
+  const [picture] = await createPictures(page, 1);
+  await postAttachment(mei, chat, picture, {kind: 'image'});
+  await pressButton(page, 'Photo');
+  await expect(page.getByText('Couldn’t load this photo')).toBeVisible();
+  await page.unroute(/\/files\//);
+
+  await pressButton(page, 'Retry');
+
+  await expect(
+    page.getByTestId('zoomable-image').locator('img'),
+  ).toHaveJSProperty('naturalWidth', 640);
 });
 
 test('a large photo is reduced to a 2048 px long edge', async ({openPhone}) => {

@@ -104,6 +104,18 @@ test('after leaving and rejoining a group, only later messages show', async ({
   await expect(page.getByRole('article')).toHaveText(['After the rejoin']);
 });
 
+test('the members of a channel are sorted by name', async ({openPhone}) => {
+  const [rosa, ben, mei] = (await createOrganization()).users;
+  await createChannel(rosa, {title: 'field-team'}, [mei, ben]);
+
+  const page = await openInfoScreen(openPhone, ben, 'field-team');
+
+  await expect(page.getByRole('button', {name: /^(Mei|Rosa) /})).toHaveText([
+    /Mei/,
+    /Rosa/,
+  ]);
+});
+
 test('an added member gets the group', async ({openPhone}) => {
   const {page, rosa} = await openGroupInfo(openPhone);
 

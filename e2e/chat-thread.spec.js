@@ -74,6 +74,40 @@ test('a deletion reaches a device that was offline', async ({openPhone}) => {
   await expect(page.getByRole('article')).toHaveCount(0);
 });
 
+test('a thread opens at the end of a message taller than the screen', async ({
+  openPhone,
+}) => {
+  const [, ben, mei] = (await createOrganization()).users;
+  await postMessage(mei, await createDirectChat(mei, ben), 'Line\n'.repeat(60));
+  const page = await openPhone(ben);
+
+  await openChat(page, 'Mei Tanaka');
+
+  await expect(page.getByTestId('message-status')).toBeInViewport();
+});
+
+test('a thread stays at its first unread message when an older page loads', async ({
+  openPhone,
+}) => {
+  const [, ben, mei] = (await createOrganization()).users;
+  const chat = await createDirectChat(mei, ben);
+  await fillConversation(chat, 80, ben);
+  await requestServer('POST', '/conversations/read-all', {user: ben, body: {}});
+  await fillConversation(chat, 30, mei);
+  const page = await openPhone(ben);
+  const olderPage = page.waitForResponse(/beforeSequenceNumber/);
+
+  await openChat(page, 'Mei Tanaka');
+  await (await olderPage).finished();
+
+  await expect
+    .poll(() =>
+      page.getByTestId('message-list').evaluate(list => list.scrollTop),
+    )
+    .toBeGreaterThan(2000);
+  await expect(page.getByText('30 new messages')).toBeInViewport();
+});
+
 test('a bubble of one line is a 44 pt touch target', async ({openPhone}) => {
   const {page} = await openDirectThread(openPhone);
 

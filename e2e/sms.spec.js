@@ -19,9 +19,11 @@ const {
   sendCustomerText,
   setTextOutcome,
 } = require('./support/chatApi');
-const {expect, test} = require('./support/fixtures');
+const {expect, setAirplaneMode, test} = require('./support/fixtures');
 const {SMALL_VIEWPORT, enlargeText} = require('./support/largeText');
 const {createOrganization, requestServer} = require('./support/serverApi');
+
+const KEYBOARD_HEIGHT = 260;
 
 /** The carrier is shared between tests, so each has its own customers. */
 const createCustomer = () => {
@@ -226,6 +228,23 @@ test('Send stays reachable at 200% text size on a small phone', async ({
   await page.setViewportSize(SMALL_VIEWPORT);
   await enlargeText(page);
 
+  await expect(getButton(page, 'Send')).toBeInViewport({ratio: 1});
+});
+
+test('Send stays reachable offline above a keyboard at 200% text size', async ({
+  openPhone,
+}) => {
+  const {page} = await openCustomerThread(openPhone);
+  await getComposer(page).fill('Yes, until 6');
+  await setAirplaneMode(page, true);
+
+  await page.setViewportSize({
+    ...SMALL_VIEWPORT,
+    height: SMALL_VIEWPORT.height - KEYBOARD_HEIGHT,
+  });
+  await enlargeText(page);
+
+  await expect(page.getByText('You’re offline').last()).toBeAttached();
   await expect(getButton(page, 'Send')).toBeInViewport({ratio: 1});
 });
 

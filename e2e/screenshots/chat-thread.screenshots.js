@@ -105,6 +105,13 @@ test('direct thread', async ({openPhone}) => {
   await pressButton(page, 'Camera');
   await captureScreen(page, 'thread-camera-refused');
   await confirmDialog(page, 'Not now');
+  await refusePermission(page, 'microphone');
+  await getButton(page, 'Hold to record a voice message').hover();
+  await page.mouse.down();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await page.mouse.up();
+  await captureScreen(page, 'thread-microphone-refused');
+  await confirmDialog(page, 'Not now');
   await attachFiles(page, 'Photos', await createPictures(page, 5));
   await getComposer(page).fill(
     'Here is the rack before and after, and the new cable run along the ceiling.',
@@ -144,4 +151,16 @@ test('loading and failed thread', async ({openPhone}) => {
     await postMessage(priya, await createDirectChat(priya, sam), 'Hello');
     await openChat(page, 'Priya Nair');
   });
+});
+
+test('photo that fails to load', async ({openPhone}) => {
+  const team = await createTeam();
+  const page = await openPhone(team.sam);
+  await page.route(/\/files\//, route => route.abort());
+  await fillChannel(page, team);
+  await openChat(page, 'field-team');
+  await captureScreen(page, 'thread-photos-failed');
+  await pressButton(page, 'Photo 1 of 4');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'image-viewer-failed');
 });

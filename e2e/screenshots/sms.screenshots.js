@@ -21,7 +21,12 @@ const {
   createTeam,
   fillSmsThread,
 } = require('../support/chatDemoData');
-const {expect, test} = require('../support/fixtures');
+const {
+  expect,
+  setAirplaneMode,
+  test,
+  waitUntilOnline,
+} = require('../support/fixtures');
 const {requestServer} = require('../support/serverApi');
 
 test('group SMS thread', async ({openPhone}) => {
@@ -54,6 +59,10 @@ test('new text, failed delivery and STOP', async ({openPhone}) => {
   await page.getByRole('textbox').fill(number);
   await page.getByRole('checkbox', {name: /555-0199/}).click();
   await captureScreen(page, 'new-text');
+  await setAirplaneMode(page, true);
+  await captureScreen(page, 'new-text-offline');
+  await setAirplaneMode(page, false);
+  await waitUntilOnline(page);
   await pressButton(page, 'Write message');
   await sendCustomerText(
     number,

@@ -22,9 +22,6 @@ const createChannel = async (user, fields, members = []) => {
   return channel;
 };
 
-const createSmsThread = (user, companyNumber, externalNumbers) =>
-  sendPost(user, '/conversations/sms', {companyNumber, externalNumbers});
-
 /** content is a text, or the fields of a SendMessageRequest. */
 const postMessage = (user, conversation, content) =>
   sendPost(user, '/messages', {
@@ -76,7 +73,6 @@ module.exports = {
   createChannel,
   createDirectChat,
   createGroup,
-  createSmsThread,
   fillConversation,
   listCarrierTexts,
   listMessages,

@@ -1,24 +1,36 @@
 import {Image} from 'expo-image';
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useIsOffline, useStore} from '../../hooks/useRuntime';
+import {useStore} from '../../hooks/useRuntime';
 import Icon from '../Icon';
 
-/** Fills its parent with an image. One that failed offline loads again on reconnect. */
+/**
+ * Fills its parent with an image. One that failed loads again when the
+ * connection status changes. `onLoadEnd` receives whether it failed.
+ */
 const AttachmentImage = ({
   attachment: {uri, key},
   recyclingKey = key ?? uri,
   contentFit = 'cover',
+  onLoadEnd,
 }) => {
   const getImageSource = useStore('downloads', state => state.getImageSource);
   const source = useMemo(
     () => getImageSource({uri, key}),
     [getImageSource, uri, key],
   );
-  const isOffline = useIsOffline();
+  const connectionStatus = useStore('connection', state => state.status);
   const [failure, setFailure] = useState(null);
 
-  if (failure?.source === source && failure.isOffline === isOffline) {
+  const handleError = () => {
+    setFailure({source, connectionStatus});
+    onLoadEnd?.(true);
+  };
+
+  if (
+    failure?.source === source &&
+    failure.connectionStatus === connectionStatus
+  ) {
     return (
       <View className="absolute inset-0 items-center justify-center">
         <Icon name="image-outline" size={28} color="text-secondary" />
@@ -32,7 +44,8 @@ const AttachmentImage = ({
       recyclingKey={recyclingKey}
       contentFit={contentFit}
       style={StyleSheet.absoluteFill}
-      onError={() => setFailure({source, isOffline})}
+      onLoad={() => onLoadEnd?.(false)}
+      onError={handleError}
     />
   );
 };

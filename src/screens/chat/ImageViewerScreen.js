@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {Gallery, fitContainer} from 'react-native-zoom-toolkit';
+import Banner from '../../components/Banner';
 import AttachmentImage from '../../components/chat/AttachmentImage';
 import IconButton from '../../components/IconButton';
 import ScreenContainer from '../../components/ScreenContainer';
@@ -20,13 +21,32 @@ const ImageViewerScreen = ({navigation, route}) => {
   const [index, setIndex] = useState(initialIndex);
   const [viewport, setViewport] = useState(null);
   const {shareAttachment, isPending} = useAttachmentActions();
+  const [failuresById, setFailuresById] = useState({});
+  const [attempt, setAttempt] = useState({count: 0, index: initialIndex});
   const message = messages[index];
 
-  const renderImage = ({attachment}) => (
+  // An unchanged result keeps the state, so that a loaded photo renders nothing.
+  const saveLoadResult = (id, hasFailed) =>
+    setFailuresById(failures =>
+      Boolean(failures[id]) === hasFailed
+        ? failures
+        : {...failures, [id]: hasFailed},
+    );
+
+  const reloadImages = () => {
+    setFailuresById({});
+    setAttempt({count: attempt.count + 1, index});
+  };
+
+  const renderImage = ({id, attachment}) => (
     <View
       testID="zoomable-image"
       style={fitContainer(attachment.width / attachment.height, viewport)}>
-      <AttachmentImage attachment={attachment} contentFit="contain" />
+      <AttachmentImage
+        attachment={attachment}
+        contentFit="contain"
+        onLoadEnd={hasFailed => saveLoadResult(id, hasFailed)}
+      />
     </View>
   );
 
@@ -67,8 +87,9 @@ const ImageViewerScreen = ({navigation, route}) => {
         onLayout={({nativeEvent}) => setViewport(nativeEvent.layout)}>
         {viewport && (
           <Gallery
+            key={attempt.count}
             data={messages}
-            initialIndex={initialIndex}
+            initialIndex={attempt.index}
             maxScale={MAX_ZOOM_SCALE}
             keyExtractor={({id}) => id}
             renderItem={renderImage}
@@ -76,6 +97,14 @@ const ImageViewerScreen = ({navigation, route}) => {
           />
         )}
       </View>
+      {failuresById[message.id] && (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          title="Couldn’t load this photo"
+          action={{label: 'Retry', onPress: reloadImages}}
+        />
+      )}
     </ScreenContainer>
   );
 };

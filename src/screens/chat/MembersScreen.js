@@ -7,8 +7,7 @@ import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import SearchField from '../../components/SearchField';
 import {useConversation} from '../../hooks/chat/useConversation';
-import {useMemberIds} from '../../hooks/chat/useMemberIds';
-import {useViewer} from '../../hooks/chat/useViewer';
+import {useSortedMembers} from '../../hooks/chat/useSortedMembers';
 import {useStore} from '../../hooks/useRuntime';
 import {selectMembers} from '../../stores/chat/chatListsStore';
 import {matchesQuery} from '../../utils/searchText';
@@ -16,13 +15,12 @@ import {matchesQuery} from '../../utils/searchText';
 const MembersScreen = ({route}) => {
   const {conversationId} = route.params;
   const conversation = useConversation(conversationId);
-  const memberIds = useMemberIds(conversation);
+  const members = useSortedMembers(conversation);
   const {error} = useStore('chatLists', selectMembers(conversationId));
   const loadMembers = useStore('chatLists', state => state.loadMembers);
-  const {getName} = useViewer();
   const [query, setQuery] = useState('');
-  const matchingIds = memberIds.filter(
-    userId => !query.trim() || matchesQuery(getName({userId}), query),
+  const matchingMembers = members.filter(
+    ({name}) => !query.trim() || matchesQuery(name, query),
   );
 
   return (
@@ -34,20 +32,20 @@ const MembersScreen = ({route}) => {
         className="mx-4 mb-1"
         onChangeText={setQuery}
       />
-      {matchingIds.length > 0 ? (
+      {matchingMembers.length > 0 ? (
         <FlashList
           key={query}
-          data={matchingIds}
-          keyExtractor={userId => userId}
+          data={matchingMembers}
+          keyExtractor={({id}) => id}
           keyboardShouldPersistTaps="handled"
           renderItem={({item}) => (
-            <MemberRow conversation={conversation} userId={item} />
+            <MemberRow conversation={conversation} userId={item.id} />
           )}
         />
       ) : (
         <ListState
-          isLoading={memberIds.length === 0}
-          error={memberIds.length === 0 ? error : null}
+          isLoading={members.length === 0}
+          error={members.length === 0 ? error : null}
           errorTitle="Couldn’t load members"
           onRetry={() => loadMembers(conversationId)}>
           <NoResultsState query={query} />

@@ -1,4 +1,5 @@
 import {useEffect} from 'react';
+import {View} from 'react-native';
 import DialChips from '../../components/chat/DialChips';
 import MessageFeed from '../../components/chat/feed/MessageFeed';
 import ThreadCallButtons from '../../components/chat/ThreadCallButtons';
@@ -52,11 +53,14 @@ const Thread = ({conversation, target}) => {
       headerRight={
         canCall && <ThreadCallButtons conversation={conversation} />
       }>
-      <OfflineBanner
-        message="Calls are unavailable, and messages can’t be sent yet."
-        className="mx-3 my-2"
-      />
-      {isSms && <DialChips numbers={conversation.externalNumbers} />}
+      {/* With large text and a keyboard these shrink first, so that Send stays on screen. */}
+      <View className="shrink-[1000] overflow-hidden">
+        <OfflineBanner
+          message="Calls are unavailable, and messages can’t be sent yet."
+          className="mx-3 my-2"
+        />
+        {isSms && <DialChips numbers={conversation.externalNumbers} />}
+      </View>
       <MessageFeed conversation={conversation} target={target} />
       <ThreadFooter conversation={conversation} />
     </ScreenContainer>

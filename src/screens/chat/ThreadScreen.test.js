@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import Toast from 'react-native-toast-message';
 import {createStore} from 'zustand/vanilla';
 import {CONVERSATION_ID} from '../../stores/chat/testing/createFakeChatServer';
 import {
@@ -167,4 +168,19 @@ test('a screen reader opens a link through an action of its message', async () =
   });
 
   expect(openUrl).toHaveBeenCalledWith('https://example.com');
+});
+
+test('a tap on the microphone explains that it must be held', async () => {
+  await renderThread();
+  const showSpy = jest.spyOn(Toast, 'show');
+  const button = screen.getByRole('button', {name: /^Hold to record/});
+
+  await act(async () => {
+    fireEvent(button, 'pressIn');
+    fireEvent(button, 'pressOut');
+  });
+
+  expect(showSpy).toHaveBeenCalledWith(
+    expect.objectContaining({text1: 'Hold the button to record, then let go.'}),
+  );
 });

@@ -1,7 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 import {createTimers} from './createTimers';
 
-export const TYPING_SEND_INTERVAL_MS = 3000;
+const TYPING_SEND_INTERVAL_MS = 3000;
 export const TYPING_TIMEOUT_MS = 5000;
 
 export const createTypingStore = ({socket, onDispose}) =>

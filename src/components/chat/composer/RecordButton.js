@@ -8,6 +8,8 @@ import PermissionModal from '../../PermissionModal';
 // A finger may drift this far from the button without ending the recording.
 const PRESS_RETENTION_OFFSET = 160;
 
+const showHoldHint = () => showToast('Hold the button to record, then let go.');
+
 /** Records while it is held. A screen reader starts and stops it by an action. */
 const RecordButton = ({conversationId, isRecording}) => {
   const {recording, calls} = useStores();
@@ -23,10 +25,15 @@ const RecordButton = ({conversationId, isRecording}) => {
     isHeldRef.current = true;
     const isGranted = await permissions.requestPermission('microphone');
     setIsRefused(!isGranted);
-    // Answering the system's permission dialog releases the button.
-    if (isGranted && isHeldRef.current) {
+    if (!isGranted) {
+      return;
+    }
+    // A tap, or the system's permission dialog, has already released the button.
+    if (isHeldRef.current) {
       haptics.triggerFeedback('impact');
       await recording.getState().startRecording(conversationId);
+    } else {
+      showHoldHint();
     }
   };
 
@@ -34,7 +41,7 @@ const RecordButton = ({conversationId, isRecording}) => {
     isHeldRef.current = false;
     const wasTooShort = await recording.getState().finishRecording();
     if (wasTooShort) {
-      showToast('Hold the button to record, then let go.');
+      showHoldHint();
     }
   };
 

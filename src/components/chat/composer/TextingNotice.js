@@ -51,7 +51,7 @@ const getNotice = (
     return {
       icon: 'ban-outline',
       title: `You blocked ${blockedNames}`,
-      message: 'You won’t see their replies until you unblock them.',
+      message: 'You won’t get their replies while they’re blocked.',
     };
   }
   return isSentSeparately ? SEPARATE_TEXTS_NOTICE : null;

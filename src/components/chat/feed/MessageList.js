@@ -14,10 +14,13 @@ const PAGING_THRESHOLD_SCREENS = 1.5;
 // By default the first screen is filled two rows per layout pass.
 const FIRST_DRAW_OPTIONS = {initialDrawBatchSize: 20};
 const DRAW_DISTANCE = 250;
-// Rows outside the viewport are not rendered during the screen's transition.
-const OFFSCREEN_DRAW_DELAY_MS = 500;
+// Rows outside the viewport are not rendered during the screen's transition. Older
+// pages wait too: FlashList loses its position to one prepended during its first scroll.
+const SETTLE_DELAY_MS = 500;
 const POSITIONING = {startRenderingFromBottom: true};
-const INITIAL_SCROLL_PARAMS = {viewOffset: -120};
+const TARGET_SCROLL_PARAMS = {viewOffset: -120};
+// FlashList scrolls to the top of the last row. The scroll view clamps this offset to its end.
+const END_SCROLL_PARAMS = {viewOffset: 1000000};
 
 const getKey = ({key}) => key;
 const getItemType = ({messages}) => messages[0].kind;
@@ -76,8 +79,8 @@ const MessageList = ({
   const startsAtEnd = start.index === undefined;
   const isHighlightExpired = useHasElapsed(HIGHLIGHT_DURATION_MS);
   const highlightKey = isHighlightExpired ? null : start.highlightKey;
-  const drawsOffscreenRows =
-    useHasElapsed(OFFSCREEN_DRAW_DELAY_MS) || !startsAtEnd;
+  const isSettled = useHasElapsed(SETTLE_DELAY_MS);
+  const drawsOffscreenRows = isSettled || !startsAtEnd;
   const {isAtStart, isFarFromEnd, followEnd, onLayout, listProps} =
     useFeedScroll({startsAtEnd, hasNewer});
 
@@ -117,14 +120,14 @@ const MessageList = ({
         renderItem={renderItem}
         initialScrollIndex={start.index}
         initialScrollIndexParams={
-          startsAtEnd ? undefined : INITIAL_SCROLL_PARAMS
+          startsAtEnd ? END_SCROLL_PARAMS : TARGET_SCROLL_PARAMS
         }
         drawDistance={drawsOffscreenRows ? DRAW_DISTANCE : 0}
         overrideProps={FIRST_DRAW_OPTIONS}
         maintainVisibleContentPosition={POSITIONING}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
-        onStartReached={hasOlder ? loadOlder : undefined}
+        onStartReached={hasOlder && isSettled ? loadOlder : undefined}
         onStartReachedThreshold={PAGING_THRESHOLD_SCREENS}
         onEndReached={hasNewer ? loadNewer : undefined}
         onEndReachedThreshold={PAGING_THRESHOLD_SCREENS}

@@ -16,6 +16,8 @@ import Typography from '../../Typography';
 
 // Extends one line of caption text to a 44 pt touch target.
 const HIT_SLOP = 14;
+// A longer text can wrap, which would detach the separator from it.
+const MAX_SEPARATED_TEXT_LENGTH = 24;
 
 const StatusLine = ({text, isFailure = false, trailingIcon, action}) => {
   const color = isFailure ? 'danger' : 'text-secondary';
@@ -42,7 +44,7 @@ const StatusLine = ({text, isFailure = false, trailingIcon, action}) => {
           />
         </View>
       )}
-      {action && (
+      {action && text.length <= MAX_SEPARATED_TEXT_LENGTH && (
         <Typography aria-hidden variant="caption" color={color}>
           ·
         </Typography>

@@ -5,12 +5,14 @@ import {useStores} from '../../../hooks/useRuntime';
 import {showErrorToast} from '../../../utils/showToast';
 import Touchable from '../../Touchable';
 import Typography from '../../Typography';
+import {useThreadContext} from './ThreadContext';
 
 const REACTION_EMOJIS = ['👍', '❤️', '😂', '🎉', '👀', '✅'];
 
 const ReactionPicker = ({message, selectAction}) => {
   const {messages} = useStores();
   const {userId} = useViewer();
+  const {type} = useThreadContext();
 
   const renderButton = emoji => {
     const isSelected = Boolean(
@@ -41,8 +43,15 @@ const ReactionPicker = ({message, selectAction}) => {
   };
 
   return (
-    <View className="flex-row justify-between px-5 pb-2 pt-1">
-      {REACTION_EMOJIS.map(renderButton)}
+    <View className="gap-1.5 px-5 pb-2 pt-1">
+      <View className="flex-row justify-between">
+        {REACTION_EMOJIS.map(renderButton)}
+      </View>
+      {type === 'sms_group' && (
+        <Typography variant="caption" color="text-secondary">
+          Only your team sees reactions.
+        </Typography>
+      )}
     </View>
   );
 };

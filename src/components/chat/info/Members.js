@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemberIds} from '../../../hooks/chat/useMemberIds';
+import {useSortedMembers} from '../../../hooks/chat/useSortedMembers';
 import {isActiveMember} from '../../../stores/chat/conversationSelectors';
 import Card from '../../Card';
 import SectionHeader from '../../SectionHeader';
@@ -12,7 +12,10 @@ const MAX_SHOWN_MEMBER_COUNT = 8;
 const Members = ({conversation}) => {
   const {id: conversationId, type, memberCount} = conversation;
   const navigation = useNavigation();
-  const shownIds = useMemberIds(conversation).slice(0, MAX_SHOWN_MEMBER_COUNT);
+  const shownMembers = useSortedMembers(conversation).slice(
+    0,
+    MAX_SHOWN_MEMBER_COUNT,
+  );
   const isSms = type === 'sms_group';
 
   return (
@@ -28,10 +31,10 @@ const Members = ({conversation}) => {
             onPress={() => navigation.navigate('AddMembers', {conversationId})}
           />
         )}
-        {shownIds.map(userId => (
-          <MemberRow key={userId} conversation={conversation} userId={userId} />
+        {shownMembers.map(({id}) => (
+          <MemberRow key={id} conversation={conversation} userId={id} />
         ))}
-        {memberCount > shownIds.length && (
+        {memberCount > shownMembers.length && (
           <SettingRow
             icon="people-outline"
             label="Show all"

@@ -1,11 +1,11 @@
 import {ApiError} from '../../../api/ApiError';
 import {toQuote} from '../../../utils/chat/messages';
+import {MAX_UNREAD_COUNT} from '../conversations/conversationRecord';
 
 export const CONVERSATION_ID = 'conversation-1';
 export const COLLEAGUE_ID = 'colleague-1';
 const PAGE_SIZE = 50;
 const MAX_CHANGE_COUNT = 200;
-const MAX_UNREAD_COUNT = 100;
 
 const slicePage = (messages, position) => {
   const {
