@@ -15,7 +15,7 @@ const {
   scriptDialogue,
   VOICEMAIL_TEXT,
 } = require('./support/callDemoData');
-const {expect, test} = require('./support/fixtures');
+const {expect, openTab, test} = require('./support/fixtures');
 
 const openTranscript = async page => {
   await openHistory(page);
@@ -89,6 +89,23 @@ test('the search bar moves from below the summary to the top as the text scrolls
 
   await expect(summary).not.toBeInViewport();
   await expect(searchField).toBeInViewport({ratio: 1});
+});
+
+test('a search result opens the transcript at its line', async ({
+  openPhone,
+}) => {
+  const sam = await openLongTranscript(openPhone);
+  await expect(sam.getByRole('region', {name: 'Summary'})).toBeVisible();
+  await getButton(sam, 'Back').click();
+  await openTab(sam, 'Chats');
+  await getButton(sam, /^Search/).click();
+  await sam.getByRole('textbox').fill('item 640');
+
+  await getButton(sam, /640/).click();
+
+  await expect(
+    sam.getByText('Item 640 is in stock.', {exact: true}),
+  ).toBeInViewport({ratio: 1});
 });
 
 test('a pending transcript that fails shows "Transcript unavailable"', async ({

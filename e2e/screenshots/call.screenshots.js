@@ -176,6 +176,7 @@ test('a long name at 200% text', async ({openPhone}) => {
   await expect(getButton(sam, 'Accept')).toBeVisible();
   await captureScreen(sam, 'ringing-large-text');
   await acceptCall(sam);
+  await expect(sam.getByRole('status', {name: /^Call quality/})).toBeVisible();
   await captureScreen(sam, 'in-call-large-text');
   await getButton(sam, 'Park').click();
   await openHistory(sam);

@@ -117,7 +117,11 @@ const CallRecordRow = ({record, onShowActions}) => {
               isNarrow ? 'items-end' : 'flex-row items-center',
             )}>
             <AttachmentButton record={record} title={title} />
-            {timeLabel}
+            <View
+              pointerEvents="none"
+              className={clsx(isNarrow && '-mt-2.5 pb-2.5')}>
+              {timeLabel}
+            </View>
           </View>
         )
       }

@@ -5,6 +5,9 @@ import {selectCallMedia} from '../../stores/call/callMediaStore';
 import IconButton from '../IconButton';
 import Pill from '../Pill';
 
+// Both pills share one line with the Minimize button.
+const MAX_PILL_FONT_SCALE = 1.15;
+
 const QUALITY_PILLS = {
   good: {label: 'Good', tone: 'success'},
   fair: {label: 'Fair', tone: 'warning'},
@@ -34,11 +37,19 @@ const CallTopBar = ({call}) => {
             role="status"
             aria-label={`Call quality: ${QUALITY_PILLS[quality].label}`}
             className="shrink">
-            <Pill icon="cellular" {...QUALITY_PILLS[quality]} />
+            <Pill
+              icon="cellular"
+              maxFontSizeMultiplier={MAX_PILL_FONT_SCALE}
+              {...QUALITY_PILLS[quality]}
+            />
           </View>
         )}
         {call.isTranscribing && (
-          <Pill icon="document-text-outline" label="Transcribing" />
+          <Pill
+            icon="document-text-outline"
+            label="Transcribing"
+            maxFontSizeMultiplier={MAX_PILL_FONT_SCALE}
+          />
         )}
       </View>
     </View>

@@ -23,7 +23,7 @@ const StickyBarList = ({ref, header, bar, ...listProps}) => {
   const listRef = useRef(null);
   const scrollOffset = useSharedValue(0);
   const [headerHeight, setHeaderHeight] = useState(null);
-  const [barHeight, setBarHeight] = useState(0);
+  const [barHeight, setBarHeight] = useState(null);
 
   const handleScroll = useAnimatedScrollHandler(
     event => {
@@ -71,19 +71,22 @@ const StickyBarList = ({ref, header, bar, ...listProps}) => {
           {bar}
         </View>
       </Animated.View>
-      <AnimatedFlashList
-        ref={listRef}
-        ListHeaderComponent={
-          <View style={{paddingBottom: barHeight}}>
-            <View onLayout={event => setHeaderHeight(getHeight(event))}>
-              {header}
+      {/* onLoad may scroll to a row, whose offset depends on barHeight. */}
+      {barHeight !== null && (
+        <AnimatedFlashList
+          ref={listRef}
+          ListHeaderComponent={
+            <View style={{paddingBottom: barHeight}}>
+              <View onLayout={event => setHeaderHeight(getHeight(event))}>
+                {header}
+              </View>
             </View>
-          </View>
-        }
-        scrollEventThrottle={16}
-        onScroll={handleScroll}
-        {...listProps}
-      />
+          }
+          scrollEventThrottle={16}
+          onScroll={handleScroll}
+          {...listProps}
+        />
+      )}
     </View>
   );
 };

@@ -11,6 +11,7 @@ const TranscriptViewer = ({header, segments, startMs}) => {
   const listRef = useRef(null);
   const [query, setQuery] = useState('');
   const [matchIndex, setMatchIndex] = useState(0);
+  const [isListLoaded, setIsListLoaded] = useState(false);
   const searchedQuery = useDeferredValue(query);
   const {rangesBySegment, matches} = useMemo(
     () => searchSegments(segments, searchedQuery),
@@ -24,12 +25,13 @@ const TranscriptViewer = ({header, segments, startMs}) => {
   // Segments are renamed whenever a colleague or contact changes, which must not scroll the list.
   const matchSegmentIndex = currentMatch?.segmentIndex;
   useEffect(() => {
-    if (matchSegmentIndex !== undefined) {
+    if (isListLoaded && matchSegmentIndex !== undefined) {
       listRef.current.scrollToIndex({index: matchSegmentIndex, animated: true});
     }
-  }, [matchSegmentIndex, matchIndex, searchedQuery]);
+  }, [isListLoaded, matchSegmentIndex, matchIndex, searchedQuery]);
 
   const handleLoad = () => {
+    setIsListLoaded(true);
     if (openingIndex >= 0) {
       listRef.current.scrollToIndex({index: openingIndex, animated: false});
     }
