@@ -34,7 +34,7 @@ export const createMemoryStorage = () => {
 };
 
 /** Records sent frames in sentFrames; receiveFrame delivers one from the server. */
-export const createFakeSocket = ({isOpen = true} = {}) => {
+const createFakeSocket = ({isOpen = true} = {}) => {
   const emitter = mitt();
   const socket = {
     isOpen,
