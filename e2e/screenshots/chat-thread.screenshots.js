@@ -119,7 +119,7 @@ test('direct thread', async ({openPhone}) => {
   await captureScreen(page, 'thread-photos');
   await setAirplaneMode(page, true);
   await pressButton(page, 'Send');
-  await expect(page.getByText('Sending…')).toBeVisible();
+  await expect(page.getByText('Sending…')).toBeInViewport();
   await captureScreen(page, 'thread-sending');
   await page.clock.fastForward(60000);
   await captureScreen(page, 'thread-not-sent');

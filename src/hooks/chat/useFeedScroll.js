@@ -11,7 +11,7 @@ const FAR_DISTANCE = 400;
 export const useFeedScroll = ({startsAtEnd, hasNewer}) => {
   const listRef = useRef(null);
   const isFollowingRef = useRef(startsAtEnd);
-  const offsetRef = useRef(0);
+  const lastScrollRef = useRef({offset: 0, viewportHeight: Infinity});
   const viewportHeightRef = useRef(0);
   const [isAtStart, setIsAtStart] = useState(false);
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
@@ -25,12 +25,19 @@ export const useFeedScroll = ({startsAtEnd, hasNewer}) => {
     ({nativeEvent: {contentSize, contentOffset, layoutMeasurement}}) => {
       const endDistance =
         contentSize.height - contentOffset.y - layoutMeasurement.height;
+      // A viewport that grows, as when the composer empties, also lowers the offset.
+      const isScrolledUp =
+        contentOffset.y < lastScrollRef.current.offset &&
+        layoutMeasurement.height <= lastScrollRef.current.viewportHeight;
       if (endDistance < EDGE_DISTANCE) {
         isFollowingRef.current = !hasNewer;
-      } else if (contentOffset.y < offsetRef.current) {
+      } else if (isScrolledUp) {
         isFollowingRef.current = false;
       }
-      offsetRef.current = contentOffset.y;
+      lastScrollRef.current = {
+        offset: contentOffset.y,
+        viewportHeight: layoutMeasurement.height,
+      };
       setIsAtStart(contentOffset.y < EDGE_DISTANCE);
       setIsFarFromEnd(endDistance > FAR_DISTANCE && !isFollowingRef.current);
     },

@@ -116,7 +116,7 @@ const Composer = ({conversation}) => {
               setCursorIndex(nativeEvent.selection.end)
             }
             className={clsx(
-              'max-h-32 min-h-11 flex-1 rounded-[22px] px-3.5 py-[11px] leading-[22px]',
+              'max-h-32 min-h-11 flex-1 rounded-[22px] px-3.5 py-[11px] text-body',
               rules.isComment ? 'bg-warning-soft' : 'bg-control-background',
             )}
           />

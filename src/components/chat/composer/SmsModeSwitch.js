@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import Chip from '../../Chip';
 
 const SmsModeSwitch = ({isComment, onChange}) => (
-  <View role="radiogroup" className="flex-row flex-wrap gap-x-2 gap-y-1 px-3">
+  <View role="radiogroup" className="flex-row flex-wrap gap-x-2 px-3">
     <Chip
       role="radio"
       aria-checked={!isComment}

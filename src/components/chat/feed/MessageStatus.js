@@ -21,6 +21,7 @@ const MAX_SEPARATED_TEXT_LENGTH = 24;
 
 const StatusLine = ({text, isFailure = false, trailingIcon, action}) => {
   const color = isFailure ? 'danger' : 'text-secondary';
+  const isSeparated = text.length <= MAX_SEPARATED_TEXT_LENGTH;
   return (
     <View
       testID="message-status"
@@ -44,13 +45,16 @@ const StatusLine = ({text, isFailure = false, trailingIcon, action}) => {
           />
         </View>
       )}
-      {action && text.length <= MAX_SEPARATED_TEXT_LENGTH && (
+      {action && isSeparated && (
         <Typography aria-hidden variant="caption" color={color}>
           ·
         </Typography>
       )}
       {action && (
-        <Touchable hitSlop={HIT_SLOP} onPress={() => action.onPress()}>
+        <Touchable
+          hitSlop={HIT_SLOP}
+          className={isSeparated ? 'ml-0' : 'ml-1.5'}
+          onPress={() => action.onPress()}>
           <Typography
             variant="caption"
             weight="bold"
