@@ -1,5 +1,5 @@
 const {
-  acceptCall,
+  answerCall,
   getButton,
   placeCustomerCall,
   setCallTimeouts,
@@ -29,7 +29,7 @@ test('a parked call rings the parker back', async ({openPhone}) => {
   const {organization, rosa} = await openOffice(openPhone, 1);
   await setCallTimeouts(organization, {parkMs: 500});
   await placeCustomerCall(organization, DANA);
-  await acceptCall(rosa);
+  await answerCall(rosa);
 
   await getButton(rosa, 'Park').click();
 
@@ -44,12 +44,12 @@ test('with ten calls parked, an eleventh gets "No free park slot" and goes on', 
   const {organization, rosa} = await openOffice(openPhone, 1);
   for (let slot = 1; slot <= PARK_SLOT_COUNT; slot++) {
     await placeCustomerCall(organization, {e164: `+1415555${1000 + slot}`});
-    await acceptCall(rosa);
+    await answerCall(rosa);
     await getButton(rosa, 'Park').click();
     await expect(getButton(rosa, /^Pick up/)).toHaveCount(slot);
   }
   await placeCustomerCall(organization, DANA);
-  await acceptCall(rosa);
+  await answerCall(rosa);
 
   await getButton(rosa, 'Park').click();
 

@@ -1,8 +1,8 @@
 const {
-  acceptCall,
+  answerCall,
   dialNumber,
   getButton,
-  getCallStatus,
+  getCallStatusText,
   setCallTimeouts,
 } = require('./support/callActions');
 const {expectToHear} = require('./support/callAudio');
@@ -28,17 +28,17 @@ test('a call shows "Reconnecting" while its packets are lost, then has audio bot
   const {rosa, ben} = await openOffice(openPhone, 2);
   const setPacketLoss = await createPacketLossControl(ben);
   await dialNumber(rosa, '201');
-  await acceptCall(ben);
+  await answerCall(ben);
   await expectToHear(ben, ['rosa']);
 
   await setPacketLoss(100);
-  await expect(getCallStatus(ben, 'Reconnecting…')).toBeVisible();
+  await expect(getCallStatusText(ben, 'Reconnecting…')).toBeVisible();
   await expect(rosa.getByText('Waiting for them to reconnect…')).toBeVisible();
   await setPacketLoss(0);
 
   await expectToHear(ben, ['rosa']);
   await expectToHear(rosa, ['ben']);
-  await expect(getCallStatus(ben, 'Reconnecting…')).toHaveCount(0);
+  await expect(getCallStatusText(ben, 'Reconnecting…')).toHaveCount(0);
 });
 
 test('a call comes back after the app is relaunched', async ({openPhone}) => {
@@ -57,7 +57,7 @@ test('a call whose other side stays away ends with a reason', async ({
   const {organization, rosa, ben} = await openOffice(openPhone, 2);
   await setCallTimeouts(organization, {reconnectMs: 5000});
   await dialNumber(rosa, '201');
-  await acceptCall(ben);
+  await answerCall(ben);
   await expectToHear(rosa, ['ben']);
 
   await ben.close();

@@ -1,5 +1,5 @@
 const {
-  acceptCall,
+  answerCall,
   getButton,
   getSwitch,
   placeCustomerCall,
@@ -60,7 +60,7 @@ test('Accept, Park, End and Send are reachable at 200% text and 320 pt with a lo
   });
 
   await expect(getButton(rosa, 'Accept')).toBeInViewport({ratio: 1});
-  await acceptCall(rosa);
+  await answerCall(rosa);
   await expect(getButton(rosa, 'Park')).toBeInViewport({ratio: 1});
   await expect(getButton(rosa, 'End call')).toBeInViewport({ratio: 1});
   await getButton(rosa, 'Minimize call').click();
@@ -82,7 +82,7 @@ test('an open sheet does not cover a ringing call', async ({openPhone}) => {
 
   await placeCustomerCall(organization, DANA);
 
-  await acceptCall(rosa);
+  await answerCall(rosa);
   await expect(getButton(rosa, /^For 1 hour/)).toHaveCount(0);
 });
 
@@ -95,7 +95,7 @@ test('an open dialog is hidden during a call, and returns after it', async ({
   await expect(rosa.getByRole('alertdialog')).toBeVisible();
 
   await placeCustomerCall(organization, DANA);
-  await acceptCall(rosa);
+  await answerCall(rosa);
   await getButton(rosa, 'End call').click();
 
   await expect(rosa.getByRole('alertdialog')).toBeVisible();

@@ -1,5 +1,5 @@
 const {
-  acceptCall,
+  answerCall,
   expectNoCallScreen,
   getButton,
   placeCustomerCall,
@@ -25,7 +25,7 @@ test('a blind transfer connects the customer to the colleague', async ({
 
   await transferToBen(rosa, 'Transfer now');
   await expect(ben.getByText('Transferred by Rosa Alvarez')).toBeVisible();
-  await acceptCall(ben);
+  await answerCall(ben);
 
   await expectToHear(ben, ['dana']);
   await dana.expectToHear(['ben']);
@@ -37,7 +37,7 @@ test('an attended transfer keeps the consultation from the customer', async ({
 }) => {
   const {rosa, ben, dana} = await openCustomerCall(openPhone, 2);
   await transferToBen(rosa, 'Ask first');
-  await acceptCall(ben);
+  await answerCall(ben);
   await expectToHear(ben, ['rosa']);
   await dana.expectToHear([]);
 
@@ -59,7 +59,7 @@ test('a transfer completed while the colleague rings returns when they decline',
   await getButton(ben, 'Decline').click();
 
   await expect(rosa.getByText('Your transfer wasn’t answered')).toBeVisible();
-  await acceptCall(rosa);
+  await answerCall(rosa);
   await expectToHear(rosa, ['dana']);
   await expectNoCallScreen(ben);
 });
@@ -69,7 +69,7 @@ test('a call is transferred to a colleague who is already on hold', async ({
 }) => {
   const {organization, rosa, ben} = await openColleagueCall(openPhone);
   await placeCustomerCall(organization, DANA);
-  await acceptCall(rosa);
+  await answerCall(rosa);
 
   await getButton(rosa, 'Transfer').click();
   await getButton(rosa, 'Connect to Ben Okafor').click();

@@ -1,5 +1,5 @@
 const {
-  acceptCall,
+  answerCall,
   countDecodedFrames,
   getButton,
   getSwitch,
@@ -55,7 +55,7 @@ test('a video call from a chat rings as one, and shows the caller once accepted'
 
   await getButton(rosa, 'Start video call').click();
   await expect(ben.getByText('Video call')).toBeVisible();
-  await acceptCall(ben);
+  await answerCall(ben);
 
   await expect
     .poll(() => countDecodedFrames(ben, 'Rosa Alvarez'))

@@ -1,6 +1,6 @@
 const {listAlerts, waitForPushToken} = require('./support/accountActions');
 const {
-  acceptCall,
+  answerCall,
   dialNumber,
   getButton,
   getSwitch,
@@ -27,7 +27,7 @@ test('acceptance 6: a blocked number does not ring or notify', async ({
   const {organization, rosa} = await openOffice(openPhone, 1);
   const blockedCaller = {e164: '+15559870000'};
   const firstCall = await placeCustomerCall(organization, blockedCaller);
-  await acceptCall(rosa);
+  await answerCall(rosa);
   await firstCall.sendCommand('hangup');
   await openHistory(rosa);
   await pressLong(getButton(rosa, /^\(555\) 987-0000, Incoming/));
@@ -104,7 +104,7 @@ test.describe('hold', () => {
     const {organization, rosa, dana} = await openCustomerCall(openPhone);
     await getSwitch(rosa, 'Mute').click();
     const luis = await placeCustomerCall(organization, LUIS);
-    await acceptCall(rosa);
+    await answerCall(rosa);
     await expectToHear(rosa, ['luis']);
     await luis.expectToHear(['rosa']);
 
@@ -127,7 +127,7 @@ test('a waiting call keeps ringing while the current one is parked, and is then 
   await expect(getButton(rosa, 'Accept call from Luis Ortega')).toBeVisible();
 
   await getButton(rosa, 'Park').click();
-  await acceptCall(rosa);
+  await answerCall(rosa);
 
   await expectToHear(rosa, ['luis']);
 });

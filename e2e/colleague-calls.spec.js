@@ -1,5 +1,5 @@
 const {
-  acceptCall,
+  answerCall,
   dialNumber,
   expectNoCallScreen,
   getButton,
@@ -35,7 +35,7 @@ test.describe('a call between colleagues', () => {
     await dialNumber(ben, '202');
     await expect(mei.getByRole('heading', {name: 'Ben Okafor'})).toBeVisible();
     await expect(mei.getByText('For Sales · Ext. 202')).toBeVisible();
-    await acceptCall(mei);
+    await answerCall(mei);
 
     await expectToHear(ben, ['mei']);
     await expectToHear(mei, ['ben']);
@@ -44,7 +44,7 @@ test.describe('a call between colleagues', () => {
   test('ends in both histories', async ({openPhone}) => {
     const {ben, mei} = await openBenAndMei(openPhone);
     await dialNumber(ben, '202');
-    await acceptCall(mei);
+    await answerCall(mei);
 
     await getButton(ben, 'End call').click();
 
@@ -60,7 +60,7 @@ test.describe('a call between colleagues', () => {
   test('is silent for the other side while muted', async ({openPhone}) => {
     const {ben, mei} = await openBenAndMei(openPhone);
     await dialNumber(ben, '202');
-    await acceptCall(mei);
+    await answerCall(mei);
     await expectToHear(mei, ['ben']);
 
     await getSwitch(ben, 'Mute').click();
@@ -125,7 +125,7 @@ test.describe('a call between colleagues', () => {
     await dialNumber(caller, '100');
     await expect(getButton(tablet, 'Accept')).toBeVisible();
 
-    await acceptCall(phone);
+    await answerCall(phone);
 
     await expectNoCallScreen(tablet);
     await expectToHear(phone, ['ben']);
@@ -156,7 +156,7 @@ test('offline, calls are disabled behind a banner and history stays readable', a
 }) => {
   const {ben, mei} = await openBenAndMei(openPhone);
   await dialNumber(ben, '202');
-  await acceptCall(mei);
+  await answerCall(mei);
   await getButton(ben, 'End call').click();
   await openHistory(ben);
   await expect(getButton(ben, /^Mei Tanaka, Outgoing/)).toBeVisible();

@@ -1,5 +1,5 @@
 const {
-  acceptCall,
+  answerCall,
   expectNoCallScreen,
   getButton,
   placeCustomerCall,
@@ -22,7 +22,7 @@ test('acceptance 7: the organizer removes one of three, whose call ends, and the
   await getButton(rosa, 'Add').click();
   await rosa.getByRole('checkbox', {name: /^Mei Tanaka/}).click();
   await getButton(rosa, 'Add 1 person').click();
-  await acceptCall(mei);
+  await answerCall(mei);
   await expectToHear(mei, ['rosa', 'ben']);
   await expect(getButton(ben, /^Remove/)).toHaveCount(0);
 
@@ -46,8 +46,8 @@ test('one started from a group chat rings its members, and ends for everyone', a
   );
   await openChat(rosa, 'Quarter close');
   await getButton(rosa, 'Start call').click();
-  await acceptCall(ben);
-  await acceptCall(mei);
+  await answerCall(ben);
+  await answerCall(mei);
   await expectToHear(rosa, ['ben', 'mei']);
 
   await getButton(rosa, 'End call').click();
@@ -61,7 +61,7 @@ test('two customers’ calls can be swapped, then merged', async ({
 }) => {
   const {organization, rosa, dana} = await openCustomerCall(openPhone);
   await placeCustomerCall(organization, LUIS);
-  await acceptCall(rosa);
+  await answerCall(rosa);
 
   await getButton(rosa, 'Swap to Dana Reed').click();
   await expectToHear(rosa, ['dana']);

@@ -1,5 +1,5 @@
 const {
-  acceptCall,
+  answerCall,
   dialNumber,
   expectNoCallScreen,
   getButton,
@@ -32,7 +32,7 @@ test('the preview’s customer phone calls in, hears the answer and hangs up', a
   const rosa = await openRosaAndCustomer(openPhone, customer);
 
   await getButton(customer, 'Call the company').click();
-  await acceptCall(rosa);
+  await answerCall(rosa);
 
   await expectToHear(customer, ['rosa']);
   await getButton(customer, 'Hang up').click();

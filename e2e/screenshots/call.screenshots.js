@@ -1,9 +1,9 @@
 const {
-  acceptCall,
+  answerCall,
   dialNumber,
   expectNoToast,
   getButton,
-  getCallStatus,
+  getCallStatusText,
   getSwitch,
   openHistory,
   placeCustomerCall,
@@ -76,7 +76,7 @@ test('a customer’s call', async ({openPhone}) => {
   await expect(sam.getByText(/^Last call/)).toBeVisible();
   await expectNoToast(sam);
   await captureScreen(sam, 'ringing');
-  await acceptCall(sam);
+  await answerCall(sam);
   await getSwitch(sam, 'Mute').click();
   await expect(sam.getByRole('status', {name: /^Call quality/})).toBeVisible();
   await captureScreen(sam, 'in-call');
@@ -110,7 +110,7 @@ test('a customer’s call', async ({openPhone}) => {
   await getButton(sam, /^Priya Nair/).click();
   await captureScreen(sam, 'transfer-options');
   await getButton(sam, /^Ask first/).click();
-  await acceptCall(priya);
+  await answerCall(priya);
   await captureScreen(sam, 'transfer-consultation');
   await getButton(sam, 'Complete transfer').click();
   await expect(priya.getByRole('heading', {name: 'Dana Reed'})).toBeVisible();
@@ -140,7 +140,7 @@ test('a transfer that nobody answers', async ({openPhone}) => {
   const {organization, sam} = await openSam(openPhone);
   const priya = await openPhone(organization.users[1]);
   await placeCustomerCall(organization, DANA);
-  await acceptCall(sam);
+  await answerCall(sam);
   await getButton(sam, 'Transfer').click();
   await getButton(sam, /^Priya Nair/).click();
   await getButton(sam, /^Transfer now/).click();
@@ -157,11 +157,11 @@ test('a lost connection', async ({openPhone}) => {
   const {organization, sam} = await openSam(openPhone);
   const setPacketLoss = await createPacketLossControl(sam);
   await placeCustomerCall(organization, DANA);
-  await acceptCall(sam);
+  await answerCall(sam);
   await expect(sam.getByRole('status', {name: /^Call quality/})).toBeVisible();
 
   await setPacketLoss(100);
-  await expect(getCallStatus(sam, 'Reconnecting…')).toBeVisible();
+  await expect(getCallStatusText(sam, 'Reconnecting…')).toBeVisible();
   await captureScreen(sam, 'in-call-reconnecting');
 });
 
@@ -175,7 +175,7 @@ test('a long name at 200% text', async ({openPhone}) => {
   });
   await expect(getButton(sam, 'Accept')).toBeVisible();
   await captureScreen(sam, 'ringing-large-text');
-  await acceptCall(sam);
+  await answerCall(sam);
   await expect(sam.getByRole('status', {name: /^Call quality/})).toBeVisible();
   await captureScreen(sam, 'in-call-large-text');
   await getButton(sam, 'Park').click();

@@ -1,4 +1,4 @@
-const {acceptCall, getButton, getSwitch} = require('../support/callActions');
+const {answerCall, getButton, getSwitch} = require('../support/callActions');
 const {withTone} = require('../support/callAudio');
 const {createNorthwind, openSam} = require('../support/callDemoData');
 const {captureScreen} = require('../support/captureScreen');
@@ -21,9 +21,9 @@ test('conference and video', async ({openPhone}) => {
   await pickPeople(sam, ['Priya Nair', 'Marco Silva']);
   await captureScreen(sam, 'new-conference');
   await getButton(sam, 'Call 2 people').click();
-  await acceptCall(priya);
+  await answerCall(priya);
   await captureScreen(marco, 'ringing-conference');
-  await acceptCall(marco);
+  await answerCall(marco);
   await getSwitch(marco, 'Mute').click();
   await getButton(sam, 'Add').click();
   await pickPeople(sam, ['Lena Fischer']);

@@ -7,7 +7,8 @@ const getButton = (page, name) =>
 
 const getSwitch = (page, name) => page.getByRole('switch', {name, exact: true});
 
-const getCallStatus = (page, text) => page.getByRole('status').getByText(text);
+const getCallStatusText = (page, text) =>
+  page.getByRole('status').getByText(text);
 
 /** Opens a phone for each user, whose microphone plays the tone of that user's first name. */
 const openTonePhones = (openPhone, users) =>
@@ -30,7 +31,7 @@ const dialNumber = async (page, digits) => {
   await getButton(page, 'Call').click();
 };
 
-const acceptCall = async page => {
+const answerCall = async page => {
   await getButton(page, 'Accept').click();
   await expect(getSwitch(page, 'Hold')).toBeEnabled();
   await expect(getButton(page, 'Accept')).toHaveCount(0);
@@ -147,14 +148,14 @@ const waitForCustomerCall = async (organization, e164) => {
 };
 
 module.exports = {
-  acceptCall,
+  answerCall,
   countDecodedFrames,
   dialNumber,
   expectNoCallScreen,
   expectNoToast,
   expectPlayback,
   getButton,
-  getCallStatus,
+  getCallStatusText,
   getSwitch,
   openHistory,
   openTonePhones,

@@ -1,6 +1,6 @@
 const {randomUUID} = require('node:crypto');
 const {
-  acceptCall,
+  answerCall,
   expectNoCallScreen,
   dialNumber,
   getButton,
@@ -60,7 +60,7 @@ const scriptDialogue = (organization, outcome = 'ready') => {
 /** Dana calls, Sam answers on page, and she hangs up once he has heard her. */
 const completeCallWithDana = async (organization, page) => {
   const call = await placeCustomerCall(organization, DANA);
-  await acceptCall(page);
+  await answerCall(page);
   await expectToHear(page, ['dana']);
   await call.sendCommand('hangup');
   await expectNoCallScreen(page);

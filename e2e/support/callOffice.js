@@ -1,5 +1,5 @@
 const {
-  acceptCall,
+  answerCall,
   dialNumber,
   openTonePhones,
   placeCustomerCall,
@@ -26,7 +26,7 @@ const openOffice = async (openPhone, phoneCount) => {
 const openCustomerCall = async (openPhone, phoneCount = 1) => {
   const office = await openOffice(openPhone, phoneCount);
   const dana = await placeCustomerCall(office.organization, DANA);
-  await acceptCall(office.rosa);
+  await answerCall(office.rosa);
   await expectToHear(office.rosa, ['dana']);
   return {...office, dana};
 };
@@ -35,7 +35,7 @@ const openCustomerCall = async (openPhone, phoneCount = 1) => {
 const openColleagueCall = async (openPhone, phoneCount = 2) => {
   const office = await openOffice(openPhone, phoneCount);
   await dialNumber(office.rosa, '201');
-  await acceptCall(office.ben);
+  await answerCall(office.ben);
   await expectToHear(office.rosa, ['ben']);
   return office;
 };

@@ -16,7 +16,7 @@ const fullDateFormatter = createFormatter({
 });
 
 /** 'Jan 4', or 'Jan 4, 2025' when referenceDate is in another year */
-export const formatDate = (date, referenceDate = new Date()) =>
+export const formatCalendarDate = (date, referenceDate = new Date()) =>
   (isSameYear(date, referenceDate)
     ? monthDayFormatter
     : fullDateFormatter
@@ -34,7 +34,7 @@ const formatDay = (time, weekdayFormatter) => {
   if (dayCount > 1 && dayCount < DAYS_PER_WEEK) {
     return weekdayFormatter.format(date);
   }
-  return formatDate(date);
+  return formatCalendarDate(date);
 };
 
 /** '9:38 AM' */
@@ -61,7 +61,7 @@ export const formatTimer = (totalSeconds, minuteDigitCount = 1) => {
 };
 
 /** '52 s', '4 min 12 s' or '1 h 5 min' */
-export const formatDuration = totalSeconds => {
+export const formatDurationInUnits = totalSeconds => {
   const hours = Math.floor(totalSeconds / 3600);
   const minutes = Math.floor(totalSeconds / 60) % 60;
   const seconds = Math.floor(totalSeconds % 60);

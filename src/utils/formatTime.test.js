@@ -1,4 +1,4 @@
-import {formatDayLabel, formatDuration, formatTimer} from './formatTime';
+import {formatDayLabel, formatDurationInUnits, formatTimer} from './formatTime';
 
 test.each([
   [0, '0 s'],
@@ -6,8 +6,8 @@ test.each([
   [252, '4 min 12 s'],
   [1680, '28 min'],
   [3912, '1 h 5 min'],
-])('formatDuration(%i) is %s', (seconds, expected) => {
-  expect(formatDuration(seconds)).toBe(expected);
+])('formatDurationInUnits(%i) is %s', (seconds, expected) => {
+  expect(formatDurationInUnits(seconds)).toBe(expected);
 });
 
 test('keeps counting minutes past an hour', () => {

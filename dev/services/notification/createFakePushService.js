@@ -9,7 +9,7 @@ export const createFakePushService = ({launchTarget} = {}) => {
   };
 
   return {
-    register: async () => `fake-push-token-${crypto.randomUUID()}`,
+    registerDevice: async () => `fake-push-token-${crypto.randomUUID()}`,
     onMessage: listener => subscribe('message', listener),
     onOpen: listener => {
       if (launchTarget) {

@@ -1,6 +1,6 @@
 import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {describeRecord} from '../../utils/call/callParty';
-import {formatDayAndTime, formatDuration} from '../../utils/formatTime';
+import {formatDayAndTime, formatDurationInUnits} from '../../utils/formatTime';
 import {joinDetails} from '../../utils/joinDetails';
 import Avatar from '../Avatar';
 import ListRow from '../ListRow';
@@ -16,7 +16,7 @@ const CallRecordHeader = ({record}) => {
       title={title}
       subtitle={joinDetails(
         formatDayAndTime(record.startedAt),
-        formatDuration(durationSec),
+        formatDurationInUnits(durationSec),
       )}
     />
   );

@@ -1,6 +1,6 @@
 import {useStore} from '../../hooks/useRuntime';
 import {selectCallMedia} from '../../stores/call/callMediaStore';
-import {getCallStatus} from '../../utils/call/callText';
+import {describeCallState} from '../../utils/call/callText';
 import Typography from '../Typography';
 import CallTimer from './CallTimer';
 
@@ -10,7 +10,7 @@ const CallStatusLine = ({call, prefix}) => {
     'callMedia',
     state => selectCallMedia(state, call.id).isReconnecting,
   );
-  const status = getCallStatus(call, {isReconnecting});
+  const status = describeCallState(call, {isReconnecting});
   const isWaiting = isReconnecting || call.state === 'held';
 
   return (

@@ -1,14 +1,16 @@
 import {View} from 'react-native';
 import {useLoadedValue} from '../../hooks/call/useLoadedValue';
 import {useStore} from '../../hooks/useRuntime';
-import {formatDayLabel, formatDuration} from '../../utils/formatTime';
+import {formatDayLabel, formatDurationInUnits} from '../../utils/formatTime';
 import Typography from '../Typography';
 
 const getBody = ({excerpt, durationSec}) => {
   if (excerpt) {
     return `“${excerpt}”`;
   }
-  return durationSec ? `You talked for ${formatDuration(durationSec)}` : null;
+  return durationSec
+    ? `You talked for ${formatDurationInUnits(durationSec)}`
+    : null;
 };
 
 /** The last call or text with the caller. It is an extra, so a failure to load it shows nothing. */

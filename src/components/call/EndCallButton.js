@@ -12,7 +12,7 @@ const isConnected = participant => !participant.isRinging;
 
 /** Hangs up. The organizer of a conference first chooses between leaving and ending it. */
 const EndCallButton = ({call}) => {
-  const {endCall, endConference} = useStores().calls.getState();
+  const {hangUpCall, endConference} = useStores().calls.getState();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const others = getOtherParticipants(call);
   const colleagues = others.filter(({party}) => party.userId);
@@ -30,7 +30,9 @@ const EndCallButton = ({call}) => {
         isEnding
         label="End call"
         size={useIsCompactHeight() ? 60 : 72}
-        onPress={() => (hasChoice ? setIsSheetVisible(true) : endCall(call.id))}
+        onPress={() =>
+          hasChoice ? setIsSheetVisible(true) : hangUpCall(call.id)
+        }
       />
       <ActionSheet
         isVisible={isSheetVisible}
@@ -41,7 +43,7 @@ const EndCallButton = ({call}) => {
               ? 'A colleague who is still in it becomes the organizer'
               : undefined,
             icon: 'exit-outline',
-            onPress: () => endCall(call.id),
+            onPress: () => hangUpCall(call.id),
           },
           {
             label: 'End for everyone',

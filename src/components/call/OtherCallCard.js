@@ -8,7 +8,7 @@ import CallCard from './CallCard';
 
 /** A call that waits while currentCall is on screen, with what can be done with the two. */
 const OtherCallCard = ({call, currentCall}) => {
-  const {setHeld, mergeCalls, completeTransfer, endCall} =
+  const {setHeld, mergeCalls, completeTransfer, hangUpCall} =
     useStores().calls.getState();
   const transfer = useStore('calls', state => state.transfer);
   const {title, avatar} = describeCall(call, usePartyResolver());
@@ -57,7 +57,7 @@ const OtherCallCard = ({call, currentCall}) => {
           label="End"
           tone="danger"
           aria-label={`End call with ${title}`}
-          onPress={() => endCall(call.id)}
+          onPress={() => hangUpCall(call.id)}
         />
       )}
     </CallCard>

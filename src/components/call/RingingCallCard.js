@@ -6,7 +6,7 @@ import CallCard from './CallCard';
 
 /** A second call that keeps ringing while the user is back on the current one. */
 const RingingCallCard = ({call}) => {
-  const {acceptCall, endCall} = useStores().calls.getState();
+  const {answerCall, hangUpCall} = useStores().calls.getState();
   const {title, avatar} = describeCall(call, usePartyResolver());
 
   return (
@@ -19,13 +19,13 @@ const RingingCallCard = ({call}) => {
         label="Decline"
         tone="danger"
         aria-label={`Decline call from ${title}`}
-        onPress={() => endCall(call.id)}
+        onPress={() => hangUpCall(call.id)}
       />
       <Chip
         label="Accept"
         tone="success"
         aria-label={`Accept call from ${title}`}
-        onPress={() => acceptCall(call.id)}
+        onPress={() => answerCall(call.id)}
       />
     </CallCard>
   );

@@ -7,7 +7,7 @@ import {
 } from '../../utils/contact/contactForm';
 import {useRegion} from '../useRegion';
 
-/** Holds the editor's values. Errors appear once validateForm has run, and then follow the typing. */
+/** Holds the editor's values. Errors appear once validateContactForm has run, and then follow the typing. */
 export const useContactForm = initialFields => {
   const region = useRegion();
   const [initialForm] = useState(() => createForm(initialFields, region));
@@ -24,7 +24,7 @@ export const useContactForm = initialFields => {
     hasChanges: form !== initialForm && (!isEmpty(changes) || !isEmpty(errors)),
     setValue: (name, value) =>
       setForm(previous => ({...previous, [name]: value})),
-    validateForm: () => {
+    validateContactForm: () => {
       setShowsErrors(true);
       return isEmpty(errors);
     },

@@ -73,7 +73,7 @@ const CurrentCallNotice = ({call}) => {
 };
 
 const RingingCall = ({call}) => {
-  const {acceptCall, endCall} = useStores().calls.getState();
+  const {answerCall, hangUpCall} = useStores().calls.getState();
   const currentCall = useStore('calls', selectCurrentCall);
   const resolveParty = usePartyResolver();
   const isCompact = useIsCompactHeight();
@@ -111,12 +111,12 @@ const RingingCall = ({call}) => {
           isEnding
           showsLabel
           label="Decline"
-          onPress={() => endCall(call.id)}
+          onPress={() => hangUpCall(call.id)}
         />
         <RoundCallButton
           showsLabel
           label="Accept"
-          onPress={() => acceptCall(call.id)}
+          onPress={() => answerCall(call.id)}
         />
       </View>
     </>

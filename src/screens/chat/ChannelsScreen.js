@@ -17,7 +17,7 @@ const renderItem = ({item}) => <ChannelRow channel={item} />;
 
 const ChannelsScreen = ({navigation}) => {
   const {items, error} = useStore('chatLists', selectChannels);
-  const loadChannels = useStore('chatLists', state => state.loadChannels);
+  const loadChannelList = useStore('chatLists', state => state.loadChannelList);
   const [query, setQuery] = useState('');
   const isOffline = useIsOffline();
   const channels = (items ?? []).filter(
@@ -28,9 +28,9 @@ const ChannelsScreen = ({navigation}) => {
   useFocusEffect(
     useCallback(() => {
       if (!isOffline) {
-        loadChannels();
+        loadChannelList();
       }
-    }, [isOffline, loadChannels]),
+    }, [isOffline, loadChannelList]),
   );
 
   const handleCreate = () => navigation.navigate('NewChannel');
@@ -80,7 +80,7 @@ const ChannelsScreen = ({navigation}) => {
           isLoading={!items}
           error={items ? null : error}
           errorTitle="Couldn’t load channels"
-          onRetry={loadChannels}>
+          onRetry={loadChannelList}>
           {emptyState}
         </ListState>
       )}

@@ -24,11 +24,18 @@ const ContactEditorScreen = ({route}) => {
   const contacts = useStores().contacts.getState();
   // Changes are measured against the contact as it was opened, so a colleague's edit meanwhile is kept.
   const [original] = useState(contacts.contactsById[contactId]);
-  const {form, fields, changes, errors, hasChanges, setValue, validateForm} =
-    useContactForm(
-      original ??
-        rejectedWrite?.draft ?? {phones: e164 ? [{label: 'Mobile', e164}] : []},
-    );
+  const {
+    form,
+    fields,
+    changes,
+    errors,
+    hasChanges,
+    setValue,
+    validateContactForm,
+  } = useContactForm(
+    original ??
+      rejectedWrite?.draft ?? {phones: e164 ? [{label: 'Mobile', e164}] : []},
+  );
 
   const {runSave, isSaving, isSaved} = useSaveAndLeave(async () => {
     await (original
@@ -40,7 +47,7 @@ const ContactEditorScreen = ({route}) => {
   });
 
   const handleSave = () =>
-    validateForm()
+    validateContactForm()
       ? runSave()
       : showToast('Check the marked fields.', {tone: 'error'});
 

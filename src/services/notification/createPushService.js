@@ -6,7 +6,7 @@ const TOKEN_KEY = 'push:token';
  * @typedef {import('../../api/schema').components['schemas']['Notification']} Notification
  *
  * @typedef {object} PushService
- * @property {() => Promise<string>} register Resolves to the token of this installation.
+ * @property {() => Promise<string>} registerDevice Resolves to the token of this installation.
  * @property {(listener: (notification: Notification) => void) => () => void} onMessage
  * @property {(listener: (target: object) => void) => () => void} onOpen Reports the target of
  *   a pressed alert, including the one that launched the app.
@@ -18,7 +18,7 @@ const TOKEN_KEY = 'push:token';
  * @returns {PushService}
  */
 export const createPushService = ({socket, storage, notifier}) => ({
-  register: async () => {
+  registerDevice: async () => {
     const token = (await storage.getItem(TOKEN_KEY)) ?? createId();
     await storage.setItem(TOKEN_KEY, token);
     return token;

@@ -100,7 +100,7 @@ test('finishes the service’s task when it stops', async () => {
 
 test('registers one token per installation', async () => {
   const storage = createMemoryStorage();
-  const firstToken = await createPushService({storage}).register();
+  const firstToken = await createPushService({storage}).registerDevice();
 
-  expect(await createPushService({storage}).register()).toBe(firstToken);
+  expect(await createPushService({storage}).registerDevice()).toBe(firstToken);
 });

@@ -126,7 +126,7 @@ export const createCallCommands = ({context, registry, get, set}) => {
     recordGreeting: () =>
       placeCall({purpose: 'greeting'}, api.reachability.recordGreeting),
 
-    acceptCall: async callId => {
+    answerCall: async callId => {
       const isAnswerable = () =>
         get().callsById[callId]?.state === 'ringing' &&
         get().acceptedCallId !== callId;

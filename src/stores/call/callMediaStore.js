@@ -40,13 +40,13 @@ export const createCallMediaStore = (context, {calls, camera}) => {
   };
 
   const failCall = (callId, cause) => {
-    const {endCall, reportError} = calls.getState();
+    const {hangUpCall, reportError} = calls.getState();
     reportError(
       new CallError('call_media_failed', `Media of call ${callId} failed`, {
         cause,
       }),
     );
-    endCall(callId);
+    hangUpCall(callId);
   };
 
   const applyCamera = () => {
@@ -66,7 +66,7 @@ export const createCallMediaStore = (context, {calls, camera}) => {
       microphone,
       onChange: changes => updateMedia(callId, changes),
       onConnectionLost: () =>
-        calls.getState().endCall(callId, 'connection_lost'),
+        calls.getState().hangUpCall(callId, 'connection_lost'),
       onError: error => failCall(callId, error),
     });
     sessionsByCallId.set(callId, session);

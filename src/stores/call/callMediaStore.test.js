@@ -71,7 +71,7 @@ describe('the microphone', () => {
   test('is released when the last call ends', async () => {
     const {services, getCalls} = await createConnectedCall();
 
-    await getCalls().endCall('call-1');
+    await getCalls().hangUpCall('call-1');
 
     expect(services.webRtc.streams[0].isOpen).toBe(false);
   });
@@ -99,7 +99,7 @@ describe('the microphone', () => {
       await context.getCalls().setMuted('call-1', true);
       await context.getCalls().setHeld('call-1', true);
       context.receiveCall({id: 'call-2'});
-      await context.getCalls().acceptCall('call-2');
+      await context.getCalls().answerCall('call-2');
       await context.receiveOffer({callId: 'call-2'});
       return context;
     };
@@ -115,7 +115,7 @@ describe('the microphone', () => {
     test('is still open and muted when the first call resumes', async () => {
       const {services, peerConnection, getCalls} = await answerSecondCall();
 
-      await getCalls().endCall('call-2');
+      await getCalls().hangUpCall('call-2');
       await getCalls().setHeld('call-1', false);
 
       expect(services.webRtc.streams.map(({isOpen}) => isOpen)).toEqual([true]);

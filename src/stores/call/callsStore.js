@@ -59,7 +59,7 @@ export const createCallsStore = context => {
       },
 
       /** Declines, cancels or hangs up. The call ends on this phone at once, also offline. */
-      endCall: async (callId, endReason = 'hung_up') => {
+      hangUpCall: async (callId, endReason = 'hung_up') => {
         if (get().callsById[callId]) {
           registry.abandonCall(callId, endReason);
           await requestEnd(callId);

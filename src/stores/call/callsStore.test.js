@@ -49,7 +49,7 @@ describe('an incoming call', () => {
   test('outlasts the ring timeout once accepted', async () => {
     const {getCalls, receiveCall} = createCallTestContext();
     receiveCall();
-    await getCalls().acceptCall('call-1');
+    await getCalls().answerCall('call-1');
 
     jest.advanceTimersByTime(RING_TIMEOUT_MS + RING_TIMEOUT_GRACE_MS);
 
@@ -61,7 +61,7 @@ describe('an incoming call', () => {
     receiveCall();
     receiveCall({version: 2, state: 'ended', endReason: 'answered_elsewhere'});
 
-    await getCalls().endCall('call-1');
+    await getCalls().hangUpCall('call-1');
 
     expect(api.calls.endCall).not.toHaveBeenCalled();
   });
@@ -71,8 +71,8 @@ describe('an incoming call', () => {
     receiveCall();
 
     await Promise.all([
-      getCalls().acceptCall('call-1'),
-      getCalls().acceptCall('call-1'),
+      getCalls().answerCall('call-1'),
+      getCalls().answerCall('call-1'),
     ]);
 
     expect(api.calls.answerCall).toHaveBeenCalledTimes(1);
@@ -85,7 +85,7 @@ describe('an incoming call', () => {
     );
     receiveCall();
 
-    await getCalls().acceptCall('call-1');
+    await getCalls().answerCall('call-1');
 
     expect(getCalls().callsById).toEqual({});
   });
@@ -95,7 +95,7 @@ describe('an incoming call', () => {
     api.calls.answerCall.mockRejectedValue(createNetworkError());
     receiveCall();
 
-    await getCalls().acceptCall('call-1');
+    await getCalls().answerCall('call-1');
 
     expect(selectRingingCall(getCalls()).id).toBe('call-1');
   });
@@ -105,7 +105,7 @@ describe('an incoming call', () => {
     services.permissions.requestPermission.mockResolvedValue(false);
     receiveCall();
 
-    await getCalls().acceptCall('call-1');
+    await getCalls().answerCall('call-1');
 
     expect(api.calls.answerCall).not.toHaveBeenCalled();
   });
@@ -192,7 +192,7 @@ describe('an outgoing call', () => {
   test('is ended again when the hang-up overtook its creation', async () => {
     const {api, getCalls} = createCallTestContext();
     api.calls.startCall.mockImplementation(async ({id}) => {
-      await getCalls().endCall(id);
+      await getCalls().hangUpCall(id);
       api.calls.endCall.mockClear();
       return createSnapshot({id, direction: 'out'});
     });
@@ -254,7 +254,7 @@ describe('an ongoing call', () => {
     const {api, socket, getCalls, receiveCall} = createCallTestContext();
     api.calls.endCall.mockRejectedValueOnce(createNetworkError());
     receiveCall({state: 'active'});
-    await getCalls().endCall('call-1');
+    await getCalls().hangUpCall('call-1');
 
     socket.receiveFrame('call:list', {
       calls: [createSnapshot({state: 'active'})],

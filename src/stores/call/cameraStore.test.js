@@ -50,7 +50,7 @@ describe('the camera', () => {
     await stores.camera.getState().startVideo('call-1');
     receiveCall({id: 'call-2'});
 
-    await getCalls().acceptCall('call-2');
+    await getCalls().answerCall('call-2');
 
     expect(services.webRtc.streams.at(-1).isOpen).toBe(false);
   });

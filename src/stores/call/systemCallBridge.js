@@ -171,15 +171,15 @@ export const connectSystemCalls = (context, {calls}) => {
   onDispose(calls.subscribe(handleCallsChange));
   onDispose(
     systemCalls.subscribe({
-      onAnswer: callId => calls.getState().acceptCall(callId),
-      onEnd: callId => calls.getState().endCall(callId),
+      onAnswer: callId => calls.getState().answerCall(callId),
+      onEnd: callId => calls.getState().hangUpCall(callId),
       onHold: (callId, isHeld) => calls.getState().setHeld(callId, isHeld),
       onDigits: (callId, digits) => calls.getState().sendDigits(callId, digits),
       onMute: handleMute,
       onDial: handleDial,
       onReset: () =>
         Object.keys(calls.getState().callsById).forEach(callId =>
-          calls.getState().endCall(callId),
+          calls.getState().hangUpCall(callId),
         ),
     }),
   );

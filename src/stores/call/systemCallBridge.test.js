@@ -145,7 +145,7 @@ describe('a waiting call', () => {
     receiveCall();
     receiveCall({id: 'call-2'});
 
-    await getCalls().acceptCall('call-1');
+    await getCalls().answerCall('call-1');
 
     expect(services.systemCalls.reportCallWaitingEnded).not.toHaveBeenCalled();
   });

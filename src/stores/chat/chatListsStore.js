@@ -49,7 +49,7 @@ export const createChatListsStore = ({api}) =>
     return {
       listsByKey: {},
 
-      loadChannels: () =>
+      loadChannelList: () =>
         loadList(CHANNELS_KEY, async () => ({
           items: (await api.channels.listChannels()).channels,
         })),

@@ -35,7 +35,7 @@ export const createPushStore = context =>
     };
 
     const registerPushToken = async () => {
-      const pushToken = await pushService.register();
+      const pushToken = await pushService.registerDevice();
       if (pushToken !== session.getState().user.pushToken) {
         await api.notifications.setPushToken(pushToken);
       }

@@ -7,7 +7,7 @@ test('registers the push token', async () => {
   await app.synchronize();
 
   expect(app.api.notifications.setPushToken).toHaveBeenCalledWith(
-    await createPushService(app.services).register(),
+    await createPushService(app.services).registerDevice(),
   );
 });
 

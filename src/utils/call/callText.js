@@ -1,4 +1,4 @@
-import {formatDuration, formatTimer} from '../formatTime';
+import {formatDurationInUnits, formatTimer} from '../formatTime';
 import {joinDetails} from '../joinDetails';
 
 const END_NOTICES = {
@@ -35,7 +35,7 @@ export const getEndNotice = ({endReason, wasRinging}) =>
   wasRinging ? undefined : END_NOTICES[endReason];
 
 /** Returns what a call is doing, or null when it is an ordinary conversation. */
-export const getCallStatus = (call, {isReconnecting}) => {
+export const describeCallState = (call, {isReconnecting}) => {
   const others = call.participants.filter(({id}) => id !== call.id);
   const hasOther = flag =>
     !call.isConference && others.some(other => other[flag]);
@@ -101,5 +101,8 @@ export const getRecordSummary = record => {
   if (!record.isAnswered) {
     return UNANSWERED_OUTCOMES[record.endReason] ?? 'Call failed';
   }
-  return joinDetails(getCallKind(record), formatDuration(record.durationSec));
+  return joinDetails(
+    getCallKind(record),
+    formatDurationInUnits(record.durationSec),
+  );
 };

@@ -4,7 +4,7 @@ import {startOfMonth} from 'date-fns/startOfMonth';
 import {startOfWeek} from 'date-fns/startOfWeek';
 import chunk from 'lodash/chunk';
 import range from 'lodash/range';
-import {formatDate} from '../formatTime';
+import {formatCalendarDate} from '../formatTime';
 
 const DAYS_PER_WEEK = 7;
 // Every month gets as many rows as the longest needs, so that paging moves no control.
@@ -39,5 +39,5 @@ export const selectDay = (dateRange, day) => {
 /** 'Jan 4' or 'Jan 4 – Jan 8' */
 export const formatDateRange = ({start, end}) =>
   isSameDay(start, end)
-    ? formatDate(start)
-    : `${formatDate(start, end)} – ${formatDate(end)}`;
+    ? formatCalendarDate(start)
+    : `${formatCalendarDate(start, end)} – ${formatCalendarDate(end)}`;

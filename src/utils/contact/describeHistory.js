@@ -1,7 +1,11 @@
 import {describeContent} from '../chat/describeChat';
 import {formatPartyList} from '../call/callParty';
 import {getRecordSummary} from '../call/callText';
-import {formatDayAndTime, formatDuration, formatTimer} from '../formatTime';
+import {
+  formatDayAndTime,
+  formatDurationInUnits,
+  formatTimer,
+} from '../formatTime';
 import {joinDetails} from '../joinDetails';
 import {getFirstName} from '../names';
 
@@ -37,7 +41,7 @@ const describeCallOutcome = call => {
     };
   }
   const outcome = call.isAnswered
-    ? formatDuration(call.durationSec)
+    ? formatDurationInUnits(call.durationSec)
     : getRecordSummary(call);
   if (call.isConference) {
     return {icon: 'people-outline', title: joinDetails('Conference', outcome)};

@@ -3,7 +3,8 @@ import {createTestPhone, flushPromises} from '../testing/createTestPhone';
 
 jest.useFakeTimers();
 
-const getUnreadCount = phone => phone.getConversation().membership.unreadCount;
+const getUnreadMessageCount = phone =>
+  phone.getConversation().membership.unreadCount;
 
 const createPhoneWithUnread = async unreadCount => {
   const phone = await createTestPhone();
@@ -15,7 +16,7 @@ const createPhoneWithUnread = async unreadCount => {
 test('counts live messages from others as unread', async () => {
   const phone = await createPhoneWithUnread(4);
 
-  expect(getUnreadCount(phone)).toBe(4);
+  expect(getUnreadMessageCount(phone)).toBe(4);
 });
 
 test('does not count the user’s own message', async () => {
@@ -24,7 +25,7 @@ test('does not count the user’s own message', async () => {
   phone.stores.outbox.getState().sendText(CONVERSATION_ID, 'Hello');
   await flushPromises();
 
-  expect(getUnreadCount(phone)).toBe(0);
+  expect(getUnreadMessageCount(phone)).toBe(0);
 });
 
 test('clears the count when another device reads, and counts the next message', async () => {
@@ -32,11 +33,11 @@ test('clears the count when another device reads, and counts the next message', 
 
   phone.server.readThrough(4);
   await flushPromises();
-  const countAfterRead = getUnreadCount(phone);
+  const countAfterRead = getUnreadMessageCount(phone);
   phone.server.appendMessages(1);
   await flushPromises();
 
-  expect([countAfterRead, getUnreadCount(phone)]).toEqual([0, 1]);
+  expect([countAfterRead, getUnreadMessageCount(phone)]).toEqual([0, 1]);
 });
 
 test('stops counting an unread message that was deleted', async () => {
@@ -45,7 +46,7 @@ test('stops counting an unread message that was deleted', async () => {
   phone.server.changeMessage('message-1', {deletedAt: '2027-01-04T10:00:00Z'});
   await flushPromises();
 
-  expect(getUnreadCount(phone)).toBe(1);
+  expect(getUnreadMessageCount(phone)).toBe(1);
 });
 
 test('counts nothing while left, and only later messages after a rejoin', async () => {
@@ -53,7 +54,7 @@ test('counts nothing while left, and only later messages after a rejoin', async 
   const counts = [];
   const recordCount = async () => {
     await flushPromises();
-    counts.push(getUnreadCount(phone));
+    counts.push(getUnreadMessageCount(phone));
   };
 
   phone.server.changeMembership({state: 'left'});
@@ -106,10 +107,10 @@ test('marks all read offline, covering only what this device had', async () => {
   phone.server.appendMessages(1);
 
   await phone.stores.conversations.getState().markAllRead();
-  const offlineCount = getUnreadCount(phone);
+  const offlineCount = getUnreadMessageCount(phone);
   await phone.connect();
 
-  expect([offlineCount, getUnreadCount(phone)]).toEqual([0, 1]);
+  expect([offlineCount, getUnreadMessageCount(phone)]).toEqual([0, 1]);
 });
 
 test('sends a pin that was made offline after a restart', async () => {
