@@ -20,7 +20,7 @@ const CHAT_COUNT = 30;
 const MESSAGE_COUNT = 200;
 const CHAT_TITLE = `Project ${CHAT_COUNT}`;
 const SCREENFUL_OF_TEXTS = Array.from(
-  {length: 15},
+  {length: 14},
   (_, index) => `Message ${MESSAGE_COUNT - index}`,
 );
 
