@@ -27,13 +27,22 @@ export const serializeValue = value =>
 
 export const isChunkKey = key => key.includes(CHUNK_INFIX);
 
-/** Stores JSON values of any size in storage. Operations on one key must not overlap. */
+/** Stores JSON values of any size in storage. Its operations must not overlap. */
 export const createJsonStorage = storage => {
-  // The keys that were read or written in chunks; only their writes look for obsolete chunks.
-  const chunkedKeys = new Set();
+  // The keys that may have chunks, listed once, so that other writes need no search for them.
+  let chunkedKeys = null;
+
+  const getChunkedKeys = async () => {
+    chunkedKeys ??= new Set(
+      (await storage.getAllKeys())
+        .filter(isChunkKey)
+        .map(chunkKey => chunkKey.split(CHUNK_INFIX)[0]),
+    );
+    return chunkedKeys;
+  };
 
   const removeObsoleteChunks = async (key, currentChunkKeys) => {
-    if (chunkedKeys.has(key)) {
+    if ((await getChunkedKeys()).has(key)) {
       const obsoleteKeys = (await storage.getAllKeys()).filter(
         storedKey =>
           storedKey.startsWith(key + CHUNK_INFIX) &&
@@ -47,14 +56,19 @@ export const createJsonStorage = storage => {
   const writeChunks = async (key, json) => {
     const chunks = splitText(json);
     const chunkKeys = chunks.map(() => key + CHUNK_INFIX + createId());
-    chunkedKeys.add(key);
-    await Promise.all(
-      chunks.map((chunk, index) => storage.setItem(chunkKeys[index], chunk)),
-    );
-    await storage.setItem(
-      key,
-      JSON.stringify({version: CHUNKED_VERSION, chunkKeys}),
-    );
+    (await getChunkedKeys()).add(key);
+    try {
+      for (const [index, chunk] of chunks.entries()) {
+        await storage.setItem(chunkKeys[index], chunk);
+      }
+      await storage.setItem(
+        key,
+        JSON.stringify({version: CHUNKED_VERSION, chunkKeys}),
+      );
+    } catch (error) {
+      await storage.removeMany(chunkKeys);
+      throw error;
+    }
     await removeObsoleteChunks(key, chunkKeys);
   };
 
@@ -65,7 +79,6 @@ export const createJsonStorage = storage => {
       if (item?.version !== CHUNKED_VERSION) {
         return item && item.value;
       }
-      chunkedKeys.add(key);
       const chunks = await Promise.all(
         item.chunkKeys.map(chunkKey => storage.getItem(chunkKey)),
       );

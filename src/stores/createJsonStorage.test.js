@@ -77,3 +77,31 @@ test('removes the chunks of a removed value', async () => {
 
   expect(await storage.getAllKeys()).toEqual([]);
 });
+
+test('removes the chunks of a value that was not read since a restart', async () => {
+  await writeValue(LONG_TEXT);
+
+  await createJsonStorage(storage).removeValue('key');
+
+  expect(await storage.getAllKeys()).toEqual([]);
+});
+
+test('removes the chunks of an interrupted write at the next write', async () => {
+  await storage.setItem('key:chunk:interrupted', '{"version":1');
+
+  await writeValue('short');
+
+  expect(await storage.getAllKeys()).toEqual(['key']);
+});
+
+test('leaves no chunk of a write that fails', async () => {
+  const {setItem} = storage;
+  jest
+    .spyOn(storage, 'setItem')
+    .mockImplementationOnce(setItem)
+    .mockRejectedValueOnce(new Error('disk full'));
+
+  await expect(writeValue(LONG_TEXT)).rejects.toThrow('disk full');
+
+  expect(await storage.getAllKeys()).toEqual([]);
+});
