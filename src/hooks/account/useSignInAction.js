@@ -1,5 +1,4 @@
-import Toast from 'react-native-toast-message';
-import {showErrorToast} from '../../utils/showToast';
+import {hideToast, showErrorToast} from '../../utils/showToast';
 import {useAsyncAction} from '../useAsyncAction';
 
 const isTransient = error => error.isRetryable && error.code !== 'rate_limited';
@@ -12,7 +11,7 @@ export const useSignInAction = action => {
   const {runAction, isPending, error} = useAsyncAction(
     async (...args) => {
       // The previous attempt's Retry must not outlive this one.
-      Toast.hide();
+      hideToast();
       try {
         await action(...args);
       } catch (actionError) {
