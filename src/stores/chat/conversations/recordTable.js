@@ -1,5 +1,4 @@
 import {toQuote} from '../../../utils/chat/messages';
-import {takeWithinCacheLimit} from '../cacheLimit';
 import {createThrottledWriter} from '../createThrottledWriter';
 import {compareConversations} from '../conversationSelectors';
 import {
@@ -31,12 +30,10 @@ export const createRecordTable = (context, store) => {
   const scheduleWrite = createThrottledWriter(context);
 
   const getCacheValue = () =>
-    takeWithinCacheLimit(
-      Object.values(store.getState().conversationsById)
-        .sort(compareConversations)
-        .slice(0, MAX_CACHED_CONVERSATION_COUNT)
-        .map(({id}) => shortenPreview(records.get(id))),
-    );
+    Object.values(store.getState().conversationsById)
+      .sort(compareConversations)
+      .slice(0, MAX_CACHED_CONVERSATION_COUNT)
+      .map(({id}) => shortenPreview(records.get(id)));
 
   const showRecords = changedRecords => {
     const conversationsById = {...store.getState().conversationsById};

@@ -2,7 +2,7 @@ import {createStore} from 'zustand/vanilla';
 import {createAttachmentActions} from './attachmentActions';
 import {createDraftTable} from './draftTable';
 
-// Far above what can be sent. A larger paste could make the cache value unreadable.
+// Far above what can be sent. It bounds the cache write of each keystroke.
 export const MAX_DRAFT_LENGTH = 50000;
 
 /** Holds each composer's state. */

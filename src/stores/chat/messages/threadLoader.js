@@ -3,7 +3,6 @@ import {
   applyCatchUp,
   createWindow,
   extendWindow,
-  toCacheValue,
   trimWindow,
 } from './threadWindow';
 
@@ -41,7 +40,7 @@ export const createThreadLoader = (context, store, retainedIds) => {
     if (!thread.hasNewer) {
       cacheableThreads.set(id, getThread(id));
       scheduleWrite(getCacheKey(id), () =>
-        toCacheValue(cacheableThreads.get(id)),
+        trimWindow(cacheableThreads.get(id)),
       );
     }
   };

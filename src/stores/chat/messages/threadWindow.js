@@ -11,7 +11,6 @@
  */
 import takeRight from 'lodash/takeRight';
 import {toQuote} from '../../../utils/chat/messages';
-import {takeWithinCacheLimit} from '../cacheLimit';
 
 export const MAX_CACHED_MESSAGE_COUNT = 200;
 
@@ -93,16 +92,11 @@ export const applyLiveMessage = (thread, message) => {
   };
 };
 
-const keepNewest = (thread, count) =>
-  count >= thread.messages.length
-    ? thread
-    : {...thread, messages: takeRight(thread.messages, count), hasOlder: true};
-
 export const trimWindow = thread =>
-  keepNewest(thread, MAX_CACHED_MESSAGE_COUNT);
-
-/** Keeps the newest messages that fit one cache value. */
-export const toCacheValue = thread => {
-  const newestFirst = [...trimWindow(thread).messages].reverse();
-  return keepNewest(thread, takeWithinCacheLimit(newestFirst).length);
-};
+  thread.messages.length <= MAX_CACHED_MESSAGE_COUNT
+    ? thread
+    : {
+        ...thread,
+        messages: takeRight(thread.messages, MAX_CACHED_MESSAGE_COUNT),
+        hasOlder: true,
+      };
