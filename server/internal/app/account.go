@@ -77,7 +77,7 @@ func (a *App) createAccountServices() (err error) {
 	if a.MailQueue, err = mail.NewQueue(a.DB, a.Clock, a.Config.DeriveKey("mail queue")); err != nil {
 		return err
 	}
-	a.Auth = auth.NewService(auth.Options{
+	a.Auth, err = auth.NewService(auth.Options{
 		DB:                a.DB,
 		Bus:               a.Bus,
 		Clock:             a.Clock,
@@ -87,7 +87,7 @@ func (a *App) createAccountServices() (err error) {
 		PublicURL:         a.Config.PublicURL,
 		IdentityProviders: a.listIdentityProviders(),
 	})
-	return nil
+	return err
 }
 
 func (a *App) listIdentityProviders() []auth.IdentityProvider {

@@ -9,13 +9,18 @@ import (
 
 	"ringwell/internal/apperror"
 	"ringwell/internal/database"
+	"ringwell/internal/events"
 )
 
-// sessionCheckTimeout is how long AuthenticateDespiteOutage waits for a database that does not respond.
-const sessionCheckTimeout = 2 * time.Second
+const (
+	// sessionCheckTimeout is how long AuthenticateDespiteOutage waits for a database that does not respond.
+	sessionCheckTimeout = 2 * time.Second
+	// failureCacheSize holds every session of a large organization whose plan lapses.
+	failureCacheSize = 100_000
+)
 
-// AuthenticateDespiteOutage is Authenticate, except that it accepts any genuine, unexpired token while the
-// database is unavailable. Use it only for an operation that a revoked session cannot abuse.
+// AuthenticateDespiteOutage is Authenticate, except that while the database is unavailable it accepts a genuine,
+// unexpired token unless this node knows that its session has ended. Use it only for a call in progress.
 func (s *Service) AuthenticateDespiteOutage(ctx context.Context, token string) (Actor, error) {
 	actor, err := s.parseToken(token)
 	if err != nil {
@@ -28,8 +33,28 @@ func (s *Service) AuthenticateDespiteOutage(ctx context.Context, token string) (
 	case err == nil:
 		return actor, failures[actor.SessionID]
 	case errors.Is(ctx.Err(), context.DeadlineExceeded), errors.Is(database.ClassifyError(err), apperror.ErrUnavailable):
-		return actor, nil
+		failure, _ := s.knownFailures.Get(actor.SessionID)
+		return actor, failure
 	default:
 		return Actor{}, err
+	}
+}
+
+func (s *Service) cacheSessionEnd(end events.SessionEnd) {
+	failure := apperror.ErrUnauthorized
+	if end.IsPlanLapsed {
+		failure = apperror.ErrPaymentRequired
+	}
+	for _, sessionID := range end.SessionIDs {
+		s.knownFailures.Add(sessionID, failure)
+	}
+}
+
+// cacheCheckResult forgets only a lapsed plan. A revocation is final, and may be newer than a check that passed.
+func (s *Service) cacheCheckResult(sessionID uuid.UUID, failure error) {
+	if failure != nil {
+		s.knownFailures.Add(sessionID, failure)
+	} else if previous, _ := s.knownFailures.Peek(sessionID); errors.Is(previous, apperror.ErrPaymentRequired) {
+		s.knownFailures.Remove(sessionID)
 	}
 }

@@ -5,6 +5,8 @@ import (
 	"fmt"
 	"runtime"
 
+	"github.com/google/uuid"
+	lru "github.com/hashicorp/golang-lru/v2"
 	"gorm.io/gorm"
 
 	"ringwell/internal/clock"
@@ -39,11 +41,17 @@ type Service struct {
 	signOutKey        []byte
 	publicURL         string
 	identityProviders []IdentityProvider
+	// knownFailures maps each session that this node knows to have ended to its error, for a database outage.
+	knownFailures *lru.Cache[uuid.UUID, error]
 }
 
 // NewService returns a Service.
-func NewService(options Options) *Service {
-	return &Service{
+func NewService(options Options) (*Service, error) {
+	knownFailures, err := lru.New[uuid.UUID, error](failureCacheSize)
+	if err != nil {
+		return nil, fmt.Errorf("create session failure cache: %w", err)
+	}
+	service := &Service{
 		db:                options.DB,
 		bus:               options.Bus,
 		clock:             options.Clock,
@@ -53,7 +61,10 @@ func NewService(options Options) *Service {
 		signOutKey:        options.SignOutKey,
 		publicURL:         options.PublicURL,
 		identityProviders: options.IdentityProviders,
+		knownFailures:     knownFailures,
 	}
+	events.SessionsEnded.Subscribe(options.Bus, service.cacheSessionEnd)
+	return service, nil
 }
 
 // DeleteExpired deletes the expired codes, sessions and attempt counters.

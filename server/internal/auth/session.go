@@ -110,6 +110,9 @@ func (s *Service) CheckSessions(ctx context.Context, sessionIDs []uuid.UUID) (ma
 			failures[plan.ID] = apperror.ErrPaymentRequired
 		}
 	}
+	for _, sessionID := range sessionIDs {
+		s.cacheCheckResult(sessionID, failures[sessionID])
+	}
 	return failures, nil
 }
 

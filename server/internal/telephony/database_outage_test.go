@@ -7,6 +7,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -14,6 +15,7 @@ import (
 	"ringwell/internal/apitypes"
 	"ringwell/internal/call/pbx"
 	"ringwell/internal/media/mediatest"
+	"ringwell/internal/organization"
 	"ringwell/internal/testutil"
 	"ringwell/internal/testutil/calltest"
 )
@@ -110,6 +112,61 @@ func TestDatabaseOutage_RefusesACommandWithAnInvalidToken(t *testing.T) {
 	response := testutil.NewRemoteClient(f.Server.URL, "invalid").Post(t, calltest.GetPath(callID, "/end"), nil)
 
 	response.RequireStatus(t, http.StatusUnauthorized)
+}
+
+// answerInOutage returns the response to Ben's answer of callID while the database is unavailable.
+func answerInOutage(t *testing.T, f *calltest.Fixture, callID uuid.UUID) testutil.Response {
+	t.Helper()
+	endOutage := startDatabaseOutage(t, f)
+	defer endOutage()
+	return f.Ben.Post(t, calltest.GetPath(callID, "/answer"), apitypes.AnswerCallRequest{})
+}
+
+func ringBen(t *testing.T, f *calltest.Fixture) (callID uuid.UUID) {
+	t.Helper()
+	f.Mei.StartCall(t, f.Ben.ToTarget())
+	return f.Ben.WaitForRing(t).ID
+}
+
+func savePlan(t *testing.T, f *calltest.Fixture, status organization.SubscriptionStatus) {
+	t.Helper()
+	f.Organization.SubscriptionStatus = status
+	require.NoError(t, f.Server.Auth.SaveOrganization(t.Context(), &f.Organization))
+}
+
+func TestDatabaseOutage_RefusesTheAnswerOfADeactivatedUser(t *testing.T) {
+	f := calltest.Start(t)
+	callID := ringBen(t, f)
+	require.NoError(t, f.Server.Auth.DeactivateUser(t.Context(), f.Ben.User.User))
+
+	answerInOutage(t, f, callID).RequireStatus(t, http.StatusUnauthorized)
+}
+
+func TestDatabaseOutage_RefusesASessionThatFailedAnEarlierCheck(t *testing.T) {
+	f := calltest.Start(t)
+	callID := ringBen(t, f)
+	require.NoError(t, f.Server.DB.Delete(&f.Ben.User.Session).Error)
+	f.Ben.Get(t, "/me").RequireStatus(t, http.StatusUnauthorized)
+
+	answerInOutage(t, f, callID).RequireStatus(t, http.StatusUnauthorized)
+}
+
+func TestDatabaseOutage_RefusesAnAnswerUnderALapsedPlan(t *testing.T) {
+	f := calltest.Start(t)
+	callID := ringBen(t, f)
+	savePlan(t, f, organization.SubscriptionLapsed)
+
+	answerInOutage(t, f, callID).RequireStatus(t, http.StatusPaymentRequired)
+}
+
+func TestDatabaseOutage_LetsAUserAnswerUnderARenewedPlan(t *testing.T) {
+	f := calltest.Start(t)
+	savePlan(t, f, organization.SubscriptionLapsed)
+	savePlan(t, f, organization.SubscriptionActive)
+	f.Mei = calltest.Connect(t, f.Server, f.Mei.User, calltest.MeiToneHz)
+	f.Ben = calltest.Connect(t, f.Server, f.Ben.User, calltest.BenToneHz)
+
+	answerInOutage(t, f, ringBen(t, f)).RequireStatus(t, http.StatusOK)
 }
 
 func TestStalledDatabase_LetsAUserHangUp(t *testing.T) {
