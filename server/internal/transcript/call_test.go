@@ -115,14 +115,15 @@ func TestTranscript_StoresALongCallInPartsWhileItLasts(t *testing.T) {
 
 func TestTranscript_SurvivesADatabaseOutageAtTheEndOfTheCall(t *testing.T) {
 	f, mei, _ := connectTranscribedColleagues(t)
-	// The next two writes of a transcript fail with the error of a PostgreSQL server that is shutting down.
+	// The next two attempts to make a job due fail with the error of a PostgreSQL server that is shutting down.
 	require.NoError(t, f.Server.DB.Exec(`
 		CREATE SEQUENCE write_count;
 		CREATE FUNCTION fail_first_writes() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
 			IF nextval('write_count') <= 2 THEN RAISE admin_shutdown; END IF;
-			RETURN NULL;
+			RETURN NEW;
 		END $$;
-		CREATE TRIGGER outage BEFORE INSERT ON transcripts EXECUTE FUNCTION fail_first_writes()`).Error)
+		CREATE TRIGGER outage BEFORE UPDATE ON transcript_recordings
+			FOR EACH ROW WHEN (NEW.attempt_count = 0) EXECUTE FUNCTION fail_first_writes()`).Error)
 
 	mei.End(t, mei.callID)
 
@@ -147,6 +148,17 @@ func TestTranscript_CoversWhatWasRecordedBeforeACrash(t *testing.T) {
 	require.NoError(t, successor.Jobs.RunNow(t.Context(), transcript.JobName))
 
 	assert.Contains(t, listLines(mei.waitForTranscript(t, successor).Segments), mei.describeLine(calltest.MeiToneHz))
+}
+
+func TestRecording_StopsFlushingWhileTheDatabaseIsStalled(t *testing.T) {
+	f, mei, _ := connectTranscribedColleagues(t)
+	lock := f.Server.DB.Begin()
+	defer lock.Rollback()
+	require.NoError(t, lock.Exec("LOCK TABLE transcript_recordings").Error)
+
+	mei.End(t, mei.callID)
+
+	testutil.WaitUntil(t, "no flush is scheduled", func() bool { return !f.Server.FakeClock.HasTimer(spool.FlushInterval) })
 }
 
 func TestTranscript_FailsWhenTheEndOfTheAudioCannotBeStored(t *testing.T) {

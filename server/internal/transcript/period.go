@@ -34,6 +34,8 @@ type period struct {
 	// listeners each receive what all speakers said.
 	listeners []listener
 	speakers  []*speaker
+	// isRegistered is true once its rows are committed.
+	isRegistered bool
 }
 
 type listener struct {
@@ -73,6 +75,16 @@ func (s *Service) openPeriod(ctx context.Context, period *period) error {
 
 // registerPeriod makes the listeners' transcripts pending, and adds jobs that are not yet due. It is idempotent.
 func (s *Service) registerPeriod(ctx context.Context, period *period) error {
+	// An open period must close its audio without the database, and must not recreate jobs that another node has finished.
+	if period.isRegistered {
+		return nil
+	}
+	err := s.insertPeriod(ctx, period)
+	period.isRegistered = err == nil
+	return err
+}
+
+func (s *Service) insertPeriod(ctx context.Context, period *period) error {
 	transcripts, recordings := period.createTranscripts(), period.createRecordings()
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		reopenReady := clause.OnConflict{
