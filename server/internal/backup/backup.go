@@ -42,7 +42,7 @@ func Create(ctx context.Context, settings config.Config, directory, keyFile stri
 		return errors.New("the backup directory must be outside DATA_DIRECTORY")
 	}
 	for _, path := range []string{directory, keyFile} {
-		if err := os.MkdirAll(filepath.Dir(path), privateDirectoryMode); err != nil {
+		if err := os.MkdirAll(filepath.Dir(filepath.Clean(path)), privateDirectoryMode); err != nil {
 			return err
 		}
 	}

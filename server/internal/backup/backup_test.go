@@ -135,6 +135,12 @@ func TestInteropCreate_CreatesMissingParentDirectories(t *testing.T) {
 	require.NoError(t, backup.Create(t.Context(), testutil.StartServer(t).Config, directory, keyFile))
 }
 
+func TestInteropCreate_AcceptsATrailingSlash(t *testing.T) {
+	directory, keyFile := filepath.Join(t.TempDir(), "monday")+"/", filepath.Join(t.TempDir(), "key")
+
+	require.NoError(t, backup.Create(t.Context(), testutil.StartServer(t).Config, directory, keyFile))
+}
+
 func TestInteropCreate_LeavesNoPartialBackup(t *testing.T) {
 	directory := filepath.Join(t.TempDir(), "backup")
 	settings := config.Config{SecretKey: "key", DataDirectory: t.TempDir(), DatabaseURL: "invalid"}
