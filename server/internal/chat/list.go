@@ -15,7 +15,9 @@ import (
 const defaultConversationPageSize = 100
 
 const conversationColumns = membershipColumns + `,
-	type, title, description, company_number, external_numbers, member_count,
+	type, company_number, external_numbers, member_count,
+	CASE memberships.state WHEN 'removed' THEN title_at_removal ELSE title END AS title,
+	CASE memberships.state WHEN 'removed' THEN description_at_removal ELSE description END AS description,
 	(SELECT id FROM list_visible_messages(memberships) ORDER BY sequence_number DESC LIMIT 1) AS last_message_id,
 	CASE WHEN type <> 'channel' AND memberships.state <> 'removed' THEN ARRAY(
 		SELECT user_id FROM memberships AS members

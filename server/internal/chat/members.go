@@ -137,6 +137,9 @@ func (s *Service) RemoveMember(ctx context.Context, actor auth.Actor, conversati
 		if err := t.recordMemberEvent(actor.UserID, event); err != nil {
 			return err
 		}
+		if err := t.createTitleSnapshot(userID); err != nil {
+			return err
+		}
 		return t.deactivateMember(userID, stateRemoved)
 	})
 }

@@ -27,3 +27,13 @@ func (t *transaction) deleteSnapshots(messageID uuid.UUID) error {
 	}
 	return nil
 }
+
+// createTitleSnapshot keeps the current title and description for userID, who is being removed.
+func (t *transaction) createTitleSnapshot(userID uuid.UUID) error {
+	err := t.db.Exec("UPDATE memberships SET title_at_removal = ?, description_at_removal = ? WHERE user_id = ? AND conversation_id = ?",
+		t.conversation.Title, t.conversation.Description, userID, t.conversation.ID).Error
+	if err != nil {
+		return fmt.Errorf("create title snapshot for user %s: %w", userID, err)
+	}
+	return nil
+}

@@ -109,3 +109,28 @@ func TestDeliveryAfterLeaving_ReachesFormerMember(t *testing.T) {
 
 	require.Equal(t, []apitypes.TextDelivery{delivered}, team.ben.getMessage(sent.ID).Deliveries)
 }
+
+func TestRenameAfterRemoval_IsHiddenFromRemovedMember(t *testing.T) {
+	team := startTeam(t)
+	conversationID := team.mei.createGroup(team.ben)
+	team.mei.rename(conversationID, "Budget").RequireStatus(t, http.StatusOK)
+	team.mei.removeMember(conversationID, team.ben)
+
+	update := apitypes.UpdateConversationRequest{Title: new("Layoffs"), Description: new("Confidential")}
+	team.mei.patch(buildConversationPath(conversationID, ""), update).RequireStatus(t, http.StatusOK)
+
+	conversation := team.ben.getConversation(conversationID)
+	require.Equal(t, "Budget", conversation.Title)
+	require.Empty(t, conversation.Description)
+}
+
+func TestRenameAfterRemoval_ReachesMemberWhoIsAddedAgain(t *testing.T) {
+	team := startTeam(t)
+	conversationID := team.mei.createGroup(team.ben)
+	team.mei.removeMember(conversationID, team.ben)
+	team.mei.rename(conversationID, "Forecast").RequireStatus(t, http.StatusOK)
+
+	team.mei.addMembers(conversationID, team.ben)
+
+	require.Equal(t, "Forecast", team.ben.getConversation(conversationID).Title)
+}
