@@ -2,6 +2,7 @@ package app
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"path/filepath"
 
@@ -20,8 +21,12 @@ import (
 	"ringwell/internal/voicemail"
 )
 
-// CallCheckJobName is the name of the job that ends the calls of revoked sessions and lapsed plans.
-const CallCheckJobName = "check call sessions"
+const (
+	// CallCheckJobName is the name of the job that ends the calls of revoked sessions and lapsed plans.
+	CallCheckJobName = "check call sessions"
+	// CallProgressJobName is the name of the job that stores the duration of the calls in progress.
+	CallProgressJobName = "save call progress"
+)
 
 // CallOptions holds what a caller may replace in the call area.
 type CallOptions struct {
@@ -92,7 +97,10 @@ func (a *App) wireTelephony() (err error) {
 	a.OnShutdown(a.Telephony.Close)
 	a.Metrics.AddFlag("telephony_running", "Whether this node runs the calls.", a.Telephony.IsRunning)
 	a.Metrics.AddGauge("call_legs", "Ringing and connected call legs on this node.", func() float64 { return float64(a.Telephony.CountLegs()) })
-	return a.Jobs.Schedule(CallCheckJobName, "@every "+realtime.CheckInterval.String(), a.endUnauthorizedCalls)
+	return errors.Join(
+		a.Jobs.Schedule(CallCheckJobName, "@every "+realtime.CheckInterval.String(), a.endUnauthorizedCalls),
+		a.Jobs.Schedule(CallProgressJobName, "@every 30s", a.Telephony.SaveProgress),
+	)
 }
 
 // endUnauthorizedCalls completes the hub's own check: a call needs no socket, and one between outside parties has no session.

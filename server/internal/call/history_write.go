@@ -3,6 +3,7 @@ package call
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -10,6 +11,7 @@ import (
 
 	"ringwell/internal/apitypes"
 	"ringwell/internal/call/pbx"
+	"ringwell/internal/database"
 	"ringwell/internal/events"
 	"ringwell/internal/optional"
 	"ringwell/internal/organization"
@@ -82,14 +84,25 @@ func (h *History) Discard(ctx context.Context, record pbx.Record) error {
 	return nil
 }
 
-// EndStaleCalls ends the rows that a crashed node left in progress, whose duration is unknown, and tells the
+// SaveProgress records that the answered calls among callIDs are still in progress at now.
+func (h *History) SaveProgress(ctx context.Context, callIDs []uuid.UUID, now time.Time) error {
+	err := gorm.G[callRow](h.db).Exec(ctx, "UPDATE calls SET checked_at = ? WHERE id = ANY(?) AND state <> 'ended' AND answered_at IS NOT NULL",
+		now, database.Array[uuid.UUID](callIDs))
+	if err != nil {
+		return fmt.Errorf("save progress of %d calls: %w", len(callIDs), err)
+	}
+	return nil
+}
+
+// EndStaleCalls ends the rows that a crashed node left in progress, as of their last SaveProgress, and tells the
 // devices on the surviving nodes that no call or park slot remains. Only the node that is about to run the
 // state machine may call it.
 func (h *History) EndStaleCalls(ctx context.Context) error {
 	err := gorm.G[callRow](h.db).Exec(ctx, `
 		UPDATE calls SET
 			direction = CASE WHEN direction = 'in' AND state = 'ringing' THEN 'missed' ELSE direction END,
-			state = 'ended', end_reason = ?, ended_at = coalesce(answered_at, started_at)
+			state = 'ended', end_reason = ?, ended_at = greatest(checked_at, answered_at, started_at),
+			duration_sec = greatest(0, extract(epoch FROM checked_at - answered_at))
 		WHERE state <> 'ended'`, apitypes.CallEndReasonServerRestart)
 	if err != nil {
 		return fmt.Errorf("end stale calls: %w", err)

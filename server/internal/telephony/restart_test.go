@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"net/netip"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -72,6 +73,25 @@ func TestRestart_EndsTheRowsThatACrashLeftInProgress(t *testing.T) {
 	require.Len(t, history, 1)
 	assert.Equal(t, apitypes.CallDirectionMissed, history[0].Direction)
 	assert.Equal(t, new(apitypes.CallEndReasonServerRestart), history[0].EndReason)
+}
+
+func TestCrash_KeepsTheDurationOfACallUpToItsLastCheck(t *testing.T) {
+	f := calltest.Start(t)
+	f.Mei.StartCall(t, f.Ben.ToTarget())
+	f.Ben.Answer(t)
+	testutil.WaitUntil(t, "both rows are answered", func() (isAnswered bool) {
+		require.NoError(t, f.Server.DB.Raw("SELECT count(answered_at) = 2 FROM calls").Scan(&isAnswered).Error)
+		return isAnswered
+	})
+	f.Server.FakeClock.Advance(12 * time.Second)
+	require.NoError(t, f.Server.Jobs.RunNow(t.Context(), app.CallProgressJobName))
+
+	// A second node finds the data as after a crash of the first.
+	f.Server.StartPeer(t)
+
+	history := f.Ben.ListHistory(t).Calls
+	require.Len(t, history, 1)
+	assert.Equal(t, 12, history[0].DurationSec)
 }
 
 func TestShutdown_LetsTheCarrierRerouteACallThatStillRings(t *testing.T) {

@@ -35,7 +35,7 @@ type Options struct {
 
 // Runtime runs every call of a deployment. Only one may run at a time.
 type Runtime struct {
-	calls       *call.Service
+	options     Options
 	machine     *pbx.Machine
 	media       *mediaAdapter
 	trunk       *trunkAdapter
@@ -47,7 +47,7 @@ type Runtime struct {
 // and the call commands of every node. The port comes first, so that a second server on the same host fails
 // before it touches the calls of the first.
 func startRuntime(ctx context.Context, options Options) (*Runtime, error) {
-	r := &Runtime{calls: options.Calls, media: &mediaAdapter{options: options}, trunk: &trunkAdapter{options: options}, stopServing: func() {}}
+	r := &Runtime{options: options, media: &mediaAdapter{options: options}, trunk: &trunkAdapter{options: options}, stopServing: func() {}}
 	engine, err := media.NewEngine(media.Options{Settings: options.Settings.Media, Logger: options.Logger, OnEvent: r.media.handleEvent})
 	if err != nil {
 		return nil, fmt.Errorf("start media engine: %w", err)

@@ -68,12 +68,21 @@ func (s *Supervisor) EndLapsedCalls(ctx context.Context) error {
 	if runtime == nil {
 		return nil
 	}
-	lapsedIDs, err := runtime.calls.FilterLapsedOrganizations(ctx, runtime.machine.ListOrganizationIDs())
+	lapsedIDs, err := runtime.options.Calls.FilterLapsedOrganizations(ctx, runtime.machine.ListOrganizationIDs())
 	if err != nil {
 		return err
 	}
 	runtime.machine.EndOrganizationCalls(lapsedIDs)
 	return nil
+}
+
+// SaveProgress stores how long the calls on this node have lasted, so that a crash does not lose their duration.
+func (s *Supervisor) SaveProgress(ctx context.Context) error {
+	runtime := s.runtime.Load()
+	if runtime == nil {
+		return nil
+	}
+	return runtime.options.History.SaveProgress(ctx, runtime.machine.ListLegIDs(), runtime.options.Clock.Now())
 }
 
 // Close ends the calls of this node and gives up the lease.

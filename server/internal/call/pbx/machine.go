@@ -6,6 +6,7 @@
 package pbx
 
 import (
+	"maps"
 	"slices"
 	"sync"
 
@@ -78,6 +79,13 @@ func (m *Machine) CountLegs() int {
 	m.mutex.Lock()
 	defer m.mutex.Unlock()
 	return len(m.legs)
+}
+
+// ListLegIDs returns the id of each leg that has not ended.
+func (m *Machine) ListLegIDs() []uuid.UUID {
+	m.mutex.Lock()
+	defer m.mutex.Unlock()
+	return slices.Collect(maps.Keys(m.legs))
 }
 
 // update runs transition under the mutex and emits its effects.
