@@ -7,9 +7,9 @@ import (
 	"strings"
 	"unicode"
 
-	"ringwell/internal/phonenumber"
-
 	"github.com/emiago/sipgo/sip"
+
+	"ringwell/internal/phonenumber"
 )
 
 const maxDisplayNameRunes = 64
