@@ -19,7 +19,7 @@ const {
   setAirplaneMode,
   test,
 } = require('../support/fixtures');
-const {enlargeText} = require('../support/largeText');
+const {SMALL_VIEWPORT, enlargeText} = require('../support/largeText');
 const {
   createOrganization,
   getServerUrl,
@@ -87,6 +87,7 @@ test('sign-in', async ({openPhone}) => {
 test('server address', async ({openPhone}) => {
   const phone = await openPhone(null);
   await phone.getByRole('button', {name: 'Change server'}).click();
+  await captureWithText(phone, 'invitation email', 'server-address');
   await getField(phone, 'Server address').fill('sam@northwind.example');
   await pressButton(phone, 'Save');
   await captureWithText(phone, 'Enter an address', 'server-address-invalid');
@@ -119,8 +120,10 @@ test('QR scanner', async ({openPhone}) => {
 test('password reset', async ({openPhone}) => {
   const [sam] = (await createSamsOrganization()).users;
   const phone = await openPhone(null);
-  await getField(phone, 'Email').fill(sam.email);
   await pressButton(phone, 'Forgot password?');
+  await pressButton(phone, 'Send reset link');
+  await captureWithText(phone, 'Enter your email.', 'forgot-password-invalid');
+  await getField(phone, 'Email').fill(sam.email);
   await captureWithText(phone, 'Send reset link', 'forgot-password');
   await pressButton(phone, 'Send reset link');
   await captureWithText(phone, 'Check your inbox', 'forgot-password-sent');
@@ -185,6 +188,12 @@ test('settings', async ({openPhone}) => {
   await pressButton(phone, 'Back');
   await setAirplaneMode(phone, true);
   await captureWithText(phone, 'Changes can’t be saved', 'settings-offline');
+  await openSetting(phone, 'Notifications');
+  await captureWithText(phone, 'Show previews', 'notifications-offline');
+  await pressButton(phone, 'Back');
+  await openSetting(phone, 'Sign in on another phone');
+  await captureWithText(phone, 'Retry', 'sign-in-code-offline');
+  await pressButton(phone, 'Back');
   await pressButton(phone, 'Sign out');
   await captureWithText(phone, 'Sign out of Ringwell?', 'settings-sign-out');
 });
@@ -201,7 +210,7 @@ test('devices and an expired sign-in code', async ({openPhone}) => {
   await pressButton(phone, 'Back');
   await setAirplaneMode(phone, true);
   await openSetting(phone, 'Signed-in devices');
-  await captureWithText(phone, 'out of date', 'devices-offline');
+  await captureWithText(phone, 'You can sign out a device', 'devices-offline');
   await pressButton(phone, 'Back');
   await setAirplaneMode(phone, false);
 
@@ -237,4 +246,23 @@ test('large text and a long name', async ({openPhone}) => {
   await captureWithText(phone, 'Default extension', 'settings-large-text');
   await openSetting(phone, 'Signed-in devices');
   await captureWithText(phone, 'This phone', 'devices-large-text');
+  await pressButton(phone, 'Back');
+  await openSetting(phone, 'Notifications');
+  await captureWithText(phone, 'Show previews', 'notifications-large-text');
+});
+
+test('the word Password fits its field at 200% text size and 320 pt', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone(null, {viewport: SMALL_VIEWPORT});
+  await enlargeText(phone);
+  const field = getField(phone, 'Password');
+
+  // A placeholder has no measurable width, so the same text is entered.
+  await pressButton(phone, 'Show password');
+  await field.fill('Password');
+
+  expect(
+    await field.evaluate(input => input.scrollWidth - input.clientWidth),
+  ).toBe(0);
 });

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {useStore} from '../../hooks/useRuntime';
+import {useIsOffline, useStore} from '../../hooks/useRuntime';
 import {formatDayAndTime} from '../../utils/formatTime';
 import ConfirmModal from '../ConfirmModal';
 import IconButton from '../IconButton';
@@ -8,6 +8,7 @@ import SettingRow from '../SettingRow';
 
 const DeviceRow = ({session}) => {
   const revokeSession = useStore('devices', state => state.revokeSession);
+  const isOffline = useIsOffline();
   const [isConfirming, setIsConfirming] = useState(false);
   const name = session.deviceName || 'Unnamed device';
   const {runAction: handleConfirm, isPending} = useAsyncAction(() => {
@@ -31,7 +32,8 @@ const DeviceRow = ({session}) => {
               icon="log-out-outline"
               color="danger"
               label={`Sign out ${name}`}
-              disabled={isPending}
+              disabled={isPending || isOffline}
+              className="-my-1 -mr-2"
               onPress={() => setIsConfirming(true)}
             />
           )

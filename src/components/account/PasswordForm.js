@@ -7,6 +7,8 @@ import TextField from '../TextField';
 import EmailField from './EmailField';
 
 const MAX_PASSWORD_LENGTH = 256;
+// On a 320 pt screen, a larger scale clips the password placeholder and wraps the link.
+const MAX_TEXT_SCALE = 1.6;
 
 const PasswordForm = ({initialEmail = '', isPending, onSubmit}) => {
   const navigation = useNavigation();
@@ -28,6 +30,7 @@ const PasswordForm = ({initialEmail = '', isPending, onSubmit}) => {
     <View>
       <EmailField
         isLabelHidden
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         value={email}
         error={isSubmitted && emailError}
         returnKeyType="next"
@@ -45,6 +48,7 @@ const PasswordForm = ({initialEmail = '', isPending, onSubmit}) => {
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={MAX_PASSWORD_LENGTH}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         returnKeyType="go"
         className="mt-3"
         value={password}
@@ -56,6 +60,7 @@ const PasswordForm = ({initialEmail = '', isPending, onSubmit}) => {
         variant="link"
         textVariant="secondary"
         label="Forgot password?"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         className="-mr-2 self-end"
         onPress={() => navigation.navigate('ForgotPassword', {email})}
       />

@@ -9,7 +9,7 @@ import TextField from '../TextField';
 
 const describeError = error =>
   error.code === 'network_error'
-    ? 'Can’t reach that address. Check it, and your connection.'
+    ? 'Can’t reach that server. Check the address and your connection.'
     : getErrorMessage(error);
 
 const ServerAddressCard = ({submitLabel, onSaved}) => {

@@ -1,21 +1,25 @@
 import {useEffect} from 'react';
 import DeviceRow from '../../components/account/DeviceRow';
 import Banner from '../../components/Banner';
+import SettingsNote from '../../components/call/SettingsNote';
 import Card from '../../components/Card';
 import ListState from '../../components/ListState';
+import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
-import Typography from '../../components/Typography';
-import {useStore} from '../../hooks/useRuntime';
+import {useIsOffline, useStore} from '../../hooks/useRuntime';
 import {getErrorMessage} from '../../utils/errorMessages';
 
 const TITLE = 'Signed-in devices';
 
 const DevicesScreen = () => {
   const {sessions, error, loadSessions} = useStore('devices', state => state);
+  const isOffline = useIsOffline();
 
   useEffect(() => {
-    loadSessions();
-  }, [loadSessions]);
+    if (!isOffline) {
+      loadSessions();
+    }
+  }, [isOffline, loadSessions]);
 
   if (!sessions) {
     return (
@@ -31,7 +35,11 @@ const DevicesScreen = () => {
   }
   return (
     <ScreenContainer title={TITLE} isGrouped isScrollable>
-      {error && (
+      <OfflineBanner
+        message="You can sign out a device once you reconnect."
+        className="mb-3"
+      />
+      {error && !isOffline && (
         <Banner
           icon="alert-circle-outline"
           title="This list may be out of date"
@@ -45,13 +53,10 @@ const DevicesScreen = () => {
           <DeviceRow key={session.id} session={session} />
         ))}
       </Card>
-      <Typography
-        variant="caption"
-        color="text-secondary"
-        className="mt-2 px-3.5">
+      <SettingsNote>
         Lost a phone, or don’t recognize one? Sign it out here. Resetting your
-        password signs out all of them.
-      </Typography>
+        password signs them all out.
+      </SettingsNote>
     </ScreenContainer>
   );
 };

@@ -12,8 +12,8 @@ const ScanQrScreen = () => {
   return (
     <ScreenContainer title="Scan QR" isGrouped isScrollable>
       <View className="gap-4">
-        <RefusalBanner error={refusal} />
         <QrViewfinder onScan={submitScan} />
+        <RefusalBanner error={refusal} />
         <Typography
           variant="secondary"
           color="text-secondary"

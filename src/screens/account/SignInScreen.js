@@ -9,6 +9,9 @@ import Typography from '../../components/Typography';
 import {useSession} from '../../hooks/useRuntime';
 import {formatServerUrl} from '../../utils/account/serverUrl';
 
+// The name and tagline must leave room for the form on a small screen.
+const MAX_BRAND_TEXT_SCALE = 1.3;
+
 const SignInScreen = ({navigation}) => {
   const serverUrl = useSession(state => state.serverUrl);
 
@@ -16,10 +19,17 @@ const SignInScreen = ({navigation}) => {
     <ScreenContainer hasHeader={false} isGrouped isScrollable>
       <View className="items-center pb-6 pt-10">
         <Logo />
-        <Typography role="heading" variant="display" className="mt-4">
+        <Typography
+          role="heading"
+          variant="display"
+          maxFontSizeMultiplier={MAX_BRAND_TEXT_SCALE}
+          className="mt-4">
           Ringwell
         </Typography>
-        <Typography color="text-secondary" className="mt-1.5 text-center">
+        <Typography
+          color="text-secondary"
+          maxFontSizeMultiplier={MAX_BRAND_TEXT_SCALE}
+          className="mt-1.5 text-center">
           Your office line, wherever you work
         </Typography>
       </View>
