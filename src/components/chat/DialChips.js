@@ -17,7 +17,7 @@ const DialChips = ({numbers}) => {
     return null;
   }
   return (
-    <View className="py-0.5">
+    <View className="-mx-1 py-0.5">
       <ChipRow>
         {callableNumbers.map(e164 => (
           <Chip

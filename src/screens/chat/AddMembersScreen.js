@@ -7,13 +7,14 @@ import {useConversation} from '../../hooks/chat/useConversation';
 import {useMemberIds} from '../../hooks/chat/useMemberIds';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCloseScreen} from '../../hooks/useCloseScreen';
-import {useStore} from '../../hooks/useRuntime';
+import {useIsOffline, useStore} from '../../hooks/useRuntime';
 
 const AddMembersScreen = ({route}) => {
   const closeScreen = useCloseScreen();
   const conversation = useConversation(route.params.conversationId);
   const memberIds = useMemberIds(conversation);
   const addMembers = useStore('conversations', state => state.addMembers);
+  const isOffline = useIsOffline();
   const [selection, setSelection] = useState([]);
 
   const {runAction, isPending} = useAsyncAction(async () => {
@@ -37,7 +38,7 @@ const AddMembersScreen = ({route}) => {
       />
       <SubmitBar
         label="Add"
-        disabled={selection.length === 0}
+        disabled={selection.length === 0 || isOffline}
         isLoading={isPending}
         onPress={runAction}
       />

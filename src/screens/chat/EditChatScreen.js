@@ -6,7 +6,7 @@ import ScreenContainer from '../../components/ScreenContainer';
 import {useChatNameForm} from '../../hooks/chat/useChatNameForm';
 import {useConversation} from '../../hooks/chat/useConversation';
 import {useCloseScreen} from '../../hooks/useCloseScreen';
-import {useStore} from '../../hooks/useRuntime';
+import {useIsOffline, useStore} from '../../hooks/useRuntime';
 
 const EditChatScreen = ({route}) => {
   const closeScreen = useCloseScreen();
@@ -20,6 +20,7 @@ const EditChatScreen = ({route}) => {
     'conversations',
     state => state.updateConversation,
   );
+  const isOffline = useIsOffline();
   const form = useChatNameForm({
     isChannel: type === 'channel',
     initialValues: {title, description},
@@ -38,6 +39,7 @@ const EditChatScreen = ({route}) => {
       <ChatNameFields {...form} />
       <Button
         label="Save"
+        disabled={isOffline}
         isLoading={form.isPending}
         className="mt-2"
         onPress={form.onSubmit}

@@ -5,6 +5,7 @@ import Banner from '../../components/Banner';
 import AttachmentImage from '../../components/chat/AttachmentImage';
 import IconButton from '../../components/IconButton';
 import ScreenContainer from '../../components/ScreenContainer';
+import Spinner from '../../components/Spinner';
 import Typography from '../../components/Typography';
 import {useAttachmentActions} from '../../hooks/chat/useAttachmentActions';
 import {useViewer} from '../../hooks/chat/useViewer';
@@ -13,6 +14,30 @@ import {formatDayAndTime} from '../../utils/formatTime';
 import {joinDetails} from '../../utils/joinDetails';
 
 const MAX_ZOOM_SCALE = 6;
+const MAX_HEADER_TEXT_SCALE = 1.4;
+
+const ZoomableImage = ({attachment, viewport, onLoadEnd}) => {
+  const [isLoading, setIsLoading] = useState(true);
+
+  const handleLoadEnd = hasFailed => {
+    setIsLoading(false);
+    onLoadEnd(hasFailed);
+  };
+
+  return (
+    <View
+      testID="zoomable-image"
+      className="items-center justify-center"
+      style={fitContainer(attachment.width / attachment.height, viewport)}>
+      {isLoading && <Spinner size="large" />}
+      <AttachmentImage
+        attachment={attachment}
+        contentFit="contain"
+        onLoadEnd={handleLoadEnd}
+      />
+    </View>
+  );
+};
 
 /** Full-screen photos: pinch or double-tap to zoom, swipe to the next. */
 const ImageViewerScreen = ({navigation, route}) => {
@@ -39,15 +64,11 @@ const ImageViewerScreen = ({navigation, route}) => {
   };
 
   const renderImage = ({id, attachment}) => (
-    <View
-      testID="zoomable-image"
-      style={fitContainer(attachment.width / attachment.height, viewport)}>
-      <AttachmentImage
-        attachment={attachment}
-        contentFit="contain"
-        onLoadEnd={hasFailed => saveLoadResult(id, hasFailed)}
-      />
-    </View>
+    <ZoomableImage
+      attachment={attachment}
+      viewport={viewport}
+      onLoadEnd={hasFailed => saveLoadResult(id, hasFailed)}
+    />
   );
 
   return (
@@ -64,10 +85,14 @@ const ImageViewerScreen = ({navigation, route}) => {
           <Typography
             weight="semibold"
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}
             className="max-w-full">
             {getSenderName(message, viewer)}
           </Typography>
-          <Typography variant="caption" color="text-secondary">
+          <Typography
+            variant="caption"
+            color="text-secondary"
+            maxFontSizeMultiplier={MAX_HEADER_TEXT_SCALE}>
             {joinDetails(
               formatDayAndTime(message.sentAt),
               messages.length > 1 && `${index + 1} of ${messages.length}`,

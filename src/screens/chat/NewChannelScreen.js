@@ -6,11 +6,12 @@ import ScreenContainer from '../../components/ScreenContainer';
 import Typography from '../../components/Typography';
 import {useChatNameForm} from '../../hooks/chat/useChatNameForm';
 import {useReplaceWithThread} from '../../hooks/chat/useReplaceWithThread';
-import {useStore} from '../../hooks/useRuntime';
+import {useIsOffline, useStore} from '../../hooks/useRuntime';
 
 const NewChannelScreen = () => {
   const replaceWithThread = useReplaceWithThread();
   const createChannel = useStore('conversations', state => state.createChannel);
+  const isOffline = useIsOffline();
   const form = useChatNameForm({
     isChannel: true,
     initialValues: {title: '', description: ''},
@@ -30,6 +31,7 @@ const NewChannelScreen = () => {
       <ChatNameFields {...form} />
       <Button
         label="Create channel"
+        disabled={isOffline}
         isLoading={form.isPending}
         className="mt-2"
         onPress={form.onSubmit}

@@ -8,13 +8,14 @@ import TextField from '../../components/TextField';
 import {useReplaceWithThread} from '../../hooks/chat/useReplaceWithThread';
 import {useViewer} from '../../hooks/chat/useViewer';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {useStore} from '../../hooks/useRuntime';
+import {useIsOffline, useStore} from '../../hooks/useRuntime';
 import {MAX_CHAT_NAME_LENGTH, MAX_GROUP_SIZE} from '../../utils/chat/limits';
 
 const NewGroupScreen = () => {
   const replaceWithThread = useReplaceWithThread();
   const viewer = useViewer();
   const createGroup = useStore('conversations', state => state.createGroup);
+  const isOffline = useIsOffline();
   const [title, setTitle] = useState('');
   const [selection, setSelection] = useState([]);
 
@@ -35,6 +36,7 @@ const NewGroupScreen = () => {
         icon="people-outline"
         value={title}
         maxLength={MAX_CHAT_NAME_LENGTH}
+        maxFontSizeMultiplier={1.3}
         enterKeyHint="done"
         className="mx-4 mb-2"
         onChangeText={setTitle}
@@ -47,7 +49,7 @@ const NewGroupScreen = () => {
       />
       <SubmitBar
         label="Create group"
-        disabled={selection.length === 0}
+        disabled={selection.length === 0 || isOffline}
         isLoading={isPending}
         onPress={runAction}
       />

@@ -44,7 +44,7 @@ const RecipientForm = ({companyNumbers, initialNumbers = []}) => {
 
   return (
     <>
-      <OfflineBanner message="You can start a new text once you reconnect." />
+      <OfflineBanner message="You can open existing texts, but not start new ones." />
       <CompanyNumberPicker
         companyNumbers={companyNumbers}
         value={companyNumber}

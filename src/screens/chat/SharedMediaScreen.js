@@ -25,12 +25,12 @@ const EMPTY_STATES = {
   image: {
     icon: 'images-outline',
     title: 'No photos yet',
-    message: 'Photos shared in this chat will show here.',
+    message: 'Shared photos will show here.',
   },
   file: {
     icon: 'document-outline',
     title: 'No files yet',
-    message: 'Files shared in this chat will show here.',
+    message: 'Shared files will show here.',
   },
 };
 

@@ -15,7 +15,7 @@ import {useConversation} from '../../hooks/chat/useConversation';
 import {useConversationSubtitle} from '../../hooks/chat/useConversationSubtitle';
 import {useRejoin} from '../../hooks/chat/useRejoin';
 import {useViewer} from '../../hooks/chat/useViewer';
-import {useStores} from '../../hooks/useRuntime';
+import {useIsOffline, useStores} from '../../hooks/useRuntime';
 import {isActiveMember} from '../../stores/chat/conversationSelectors';
 import {
   CONVERSATION_NOUNS,
@@ -57,6 +57,7 @@ const ThreadInfoScreen = ({navigation, route}) => {
   const {setPinned, setMuted} = useStores().conversations.getState();
   const [isLeaving, setIsLeaving] = useState(false);
   const {rejoinConversation, isPending} = useRejoin(conversationId);
+  const isOffline = useIsOffline();
   const isActive = isActiveMember(conversation);
   const canEdit = isActive && (type === 'group' || type === 'channel');
 
@@ -69,6 +70,7 @@ const ThreadInfoScreen = ({navigation, route}) => {
           <Button
             variant="link"
             label="Edit"
+            maxFontSizeMultiplier={1.4}
             onPress={() => navigation.navigate('EditChat', {conversationId})}
           />
         )
@@ -113,6 +115,7 @@ const ThreadInfoScreen = ({navigation, route}) => {
           <Button
             variant="dangerLink"
             label={`Leave ${CONVERSATION_NOUNS[type]}`}
+            disabled={isOffline}
             className="my-1"
             onPress={() => setIsLeaving(true)}
           />
@@ -121,6 +124,7 @@ const ThreadInfoScreen = ({navigation, route}) => {
           <Button
             variant="link"
             label="Rejoin"
+            disabled={isOffline}
             isLoading={isPending}
             className="my-1"
             onPress={rejoinConversation}

@@ -54,6 +54,7 @@ const RecordButton = ({conversationId, isRecording}) => {
         variant={isRecording ? 'primary' : 'tonal'}
         icon={isRecording ? 'mic' : 'mic-outline'}
         label="Hold to record a voice message"
+        className={isRecording && '!opacity-100'}
         pressRetentionOffset={PRESS_RETENTION_OFFSET}
         customActions={[
           isRecording

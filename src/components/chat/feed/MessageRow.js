@@ -64,7 +64,10 @@ const MessageContent = ({row}) => {
             className="shrink">
             {getSenderName(message, viewer)}
           </Typography>
-          <Typography variant="caption" color="text-secondary">
+          <Typography
+            variant="caption"
+            color="text-secondary"
+            className="shrink-0">
             {` · ${formatClockTime(message.sentAt)}`}
           </Typography>
         </View>

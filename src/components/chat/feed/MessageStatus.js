@@ -36,13 +36,12 @@ const StatusLine = ({text, isFailure = false, trailingIcon, action}) => {
         {text}
       </Typography>
       {trailingIcon && (
-        <View accessible role="img" aria-label={trailingIcon.label}>
-          <Icon
-            name={trailingIcon.name}
-            size={13}
-            color={color}
-            style={styles.icon}
-          />
+        <View
+          accessible
+          role="img"
+          aria-label={trailingIcon.label}
+          className="self-center">
+          <Icon name={trailingIcon.name} size={13} color={color} />
         </View>
       )}
       {action && isSeparated && (

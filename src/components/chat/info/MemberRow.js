@@ -2,17 +2,18 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useViewer} from '../../../hooks/chat/useViewer';
 import {useParty} from '../../../hooks/useParty';
-import {useStore} from '../../../hooks/useRuntime';
+import {useIsOffline, useStore} from '../../../hooks/useRuntime';
 import {isActiveMember} from '../../../stores/chat/conversationSelectors';
 import {joinDetails} from '../../../utils/joinDetails';
 import {showErrorToast} from '../../../utils/showToast';
-import Chip from '../../Chip';
 import ConfirmModal from '../../ConfirmModal';
 import PartyAvatar from '../../contact/PartyAvatar';
+import IconButton from '../../IconButton';
 import ListRow from '../../ListRow';
 
 const RemoveMemberButton = ({conversationId, userId, name}) => {
   const removeMember = useStore('conversations', state => state.removeMember);
+  const isOffline = useIsOffline();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const handleConfirm = () => {
@@ -22,11 +23,11 @@ const RemoveMemberButton = ({conversationId, userId, name}) => {
 
   return (
     <>
-      <Chip
-        tone="danger"
-        label="Remove"
-        aria-label={`Remove ${name} from group`}
-        className="px-1.5"
+      <IconButton
+        icon="remove-circle-outline"
+        color="danger"
+        label={`Remove ${name} from group`}
+        disabled={isOffline}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmModal

@@ -20,7 +20,7 @@ const ChatsEmptyState = ({filter, onStartChat, onShowAll}) => {
     unread: {
       icon: 'checkmark-done-outline',
       title: 'You’re all caught up',
-      message: 'Chats with new messages will show here.',
+      message: 'Unread chats will show here.',
       action: showAll,
     },
     sms: {
@@ -34,7 +34,7 @@ const ChatsEmptyState = ({filter, onStartChat, onShowAll}) => {
     },
     channels: {
       icon: 'megaphone-outline',
-      title: 'No channels yet',
+      title: 'No channels joined',
       message: 'Channels are open to everyone in your company.',
       action: browseChannels,
     },

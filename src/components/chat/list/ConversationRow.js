@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {useConversationPreview} from '../../../hooks/chat/useConversationPreview';
 import {useViewer} from '../../../hooks/chat/useViewer';
+import {useRowLineCount} from '../../../hooks/useRowLineCount';
 import {useStores} from '../../../hooks/useRuntime';
 import {
   isActiveMember,
@@ -56,6 +57,7 @@ const RowLayout = memo(({conversation, preview, ...touchableProps}) => {
   const title = getConversationTitle(conversation, useViewer());
   const time = formatListTime(conversation.lastMessageAt);
   const hasUnread = isUnread(conversation);
+  const lineCount = useRowLineCount();
 
   const label = [
     title,
@@ -77,7 +79,10 @@ const RowLayout = memo(({conversation, preview, ...touchableProps}) => {
       <ConversationAvatar conversation={conversation} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
-          <Typography weight="semibold" numberOfLines={1} className="flex-1">
+          <Typography
+            weight="semibold"
+            numberOfLines={lineCount}
+            className="flex-1">
             {title}
           </Typography>
           <Typography
@@ -95,7 +100,7 @@ const RowLayout = memo(({conversation, preview, ...touchableProps}) => {
           <Typography
             variant="secondary"
             color={hasUnread ? 'text' : 'text-secondary'}
-            numberOfLines={1}
+            numberOfLines={lineCount}
             className="flex-1">
             {preview.alert && (
               <Typography variant="secondary" color="danger">
