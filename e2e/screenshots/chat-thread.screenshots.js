@@ -116,6 +116,7 @@ test('direct thread', async ({openPhone}) => {
   await getComposer(page).fill(
     'Here is the rack before and after, and the new cable run along the ceiling.',
   );
+  await expect(page.getByText('5 of 10 photos')).toBeVisible();
   await captureScreen(page, 'thread-photos');
   await setAirplaneMode(page, true);
   await pressButton(page, 'Send');
@@ -151,6 +152,17 @@ test('loading and failed thread', async ({openPhone}) => {
     await postMessage(priya, await createDirectChat(priya, sam), 'Hello');
     await openChat(page, 'Priya Nair');
   });
+});
+
+test('photo that is loading', async ({openPhone}) => {
+  const team = await createTeam();
+  const page = await openPhone(team.sam);
+  await page.route(/\/files\//, () => {});
+  await fillChannel(page, team);
+  await openChat(page, 'field-team');
+  await pressButton(page, 'Photo 1 of 4');
+  await expect(page.getByRole('progressbar').first()).toBeInViewport();
+  await captureScreen(page, 'image-viewer-loading');
 });
 
 test('photo that fails to load', async ({openPhone}) => {
