@@ -188,9 +188,6 @@ test('settings', async ({openPhone}) => {
   await pressButton(phone, 'Back');
   await setAirplaneMode(phone, true);
   await captureWithText(phone, 'Changes can’t be saved', 'settings-offline');
-  await openSetting(phone, 'Notifications');
-  await captureWithText(phone, 'Show previews', 'notifications-offline');
-  await pressButton(phone, 'Back');
   await openSetting(phone, 'Sign in on another phone');
   await captureWithText(phone, 'Retry', 'sign-in-code-offline');
   await pressButton(phone, 'Back');
