@@ -86,6 +86,9 @@ test('a customer’s call', async ({openPhone}) => {
   await getButton(sam, 'Hide keypad').click();
   await getButton(sam, 'Minimize call').click();
   await captureScreen(sam, 'call-bar');
+  await typeNumber(sam, '311');
+  await captureScreen(sam, 'keypad-call-bar');
+  await openHistory(sam);
   await getButton(sam, /^Return to call/).click();
 
   await placeCustomerCall(organization, {e164: '+14155550134'});
@@ -107,6 +110,9 @@ test('a customer’s call', async ({openPhone}) => {
   const priya = await openPhone(organization.users[1]);
   await getButton(sam, 'Transfer').click();
   await captureScreen(sam, 'transfer');
+  await sam.getByRole('textbox', {name: 'Name or number'}).fill('zebra');
+  await captureScreen(sam, 'transfer-no-results');
+  await getButton(sam, 'Clear search').click();
   await getButton(sam, /^Priya Nair/).click();
   await captureScreen(sam, 'transfer-options');
   await getButton(sam, /^Ask first/).click();

@@ -14,6 +14,7 @@ const {openDemoPhone} = require('../support/contactDemoData');
 const {captureWithText} = require('../support/contactScreenshots');
 const {
   expect,
+  openTab,
   refusePermission,
   setAirplaneMode,
   test,
@@ -52,6 +53,10 @@ for (const {name, handleRoute, getIndicator} of LOAD_STATES) {
       await openSegment(page, segment);
       await captureState(page, segment.toLowerCase());
     }
+    await openTab(page, 'Calls');
+    await pressButton(page, 'New conference');
+    await captureState(page, 'picker');
+    await pressButton(page, 'Back');
     await openBlockList(page);
     await captureState(page, 'block-list');
     await page.getByRole('tab', {name: 'Log'}).click();
@@ -92,6 +97,10 @@ test('empty states', async ({openPhone}) => {
   await getRow(page, 'Suppliers').click();
   await captureWithText(page, 'No one is in this group', 'group-empty');
   await pressButton(page, 'Back');
+  await openTab(page, 'Calls');
+  await pressButton(page, 'New conference');
+  await captureWithText(page, 'No one else to choose', 'picker-empty');
+  await pressButton(page, 'Back');
   await openBlockList(page);
   await captureWithText(page, 'No one is blocked', 'block-list-empty');
   await page.getByRole('tab', {name: 'Log'}).click();
@@ -115,6 +124,16 @@ test('offline and refused edits', async ({openPhone}) => {
   });
   await setAirplaneMode(page, false);
   await captureWithText(page, 'Couldn’t save Dana Reed', 'edit-refused');
+});
+
+test('a contact deleted by a colleague', async ({openPhone}) => {
+  const {organization, dana, page} = await openDemoPhone(openPhone);
+  await openProfile(page, 'Shared', 'Dana Reed');
+
+  await requestServer('DELETE', `/contacts/${dana.id}`, {
+    user: organization.users[1],
+  });
+  await captureWithText(page, 'Contact unavailable', 'unavailable');
 });
 
 test('offline import and notifications', async ({openPhone}) => {

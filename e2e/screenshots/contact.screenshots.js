@@ -41,6 +41,8 @@ test('contact lists', async ({openPhone}) => {
   await captureWithText(page, 'Ext. 203, 305 · Available', 'colleagues');
   await pressButton(page, 'Add');
   await captureWithText(page, 'Import from a file', 'add');
+  await getRow(page, 'New contact').click();
+  await captureWithText(page, 'First name', 'editor-new');
 });
 
 test('long list', async ({openPhone}) => {
@@ -86,7 +88,15 @@ test('groups', async ({openPhone}) => {
   await setAirplaneMode(page, true);
   await captureWithText(page, 'Saving a group needs', 'group-editor-offline');
   await pressButton(page, 'Back');
-  await captureWithText(page, 'Changing a group needs', 'group-offline');
+  await captureWithText(page, 'changes to a group', 'group-offline');
+});
+
+test('group membership', async ({openPhone}) => {
+  const {page} = await openDemoPhone(openPhone);
+  await openProfile(page, 'Shared', 'Dana Reed');
+
+  await chooseSheetAction(page, 'More', 'Add to group');
+  await captureWithText(page, 'New group', 'group-membership');
 });
 
 test('profiles', async ({openPhone}) => {

@@ -12,6 +12,7 @@ const {
 } = require('../support/callDemoData');
 const {captureScreen} = require('../support/captureScreen');
 const {expect, setAirplaneMode, test} = require('../support/fixtures');
+const {enlargeText} = require('../support/largeText');
 
 const RECORD_REQUEST = /\/calls\/[\w-]+$/;
 const TRANSCRIPT_REQUEST = /\/transcript$/;
@@ -47,6 +48,18 @@ test('transcripts and voicemail', async ({openPhone}) => {
   await getButton(sam, /^New voicemail/).click();
   await getButton(sam, 'Delete voicemail').click();
   await captureScreen(sam, 'voicemail-delete');
+});
+
+test('a transcript at 200% text', async ({openPhone}) => {
+  const {organization, sam} = await openSam(openPhone);
+  await completeCallWithDana(organization, sam);
+  await enlargeText(sam);
+  await openHistory(sam);
+  await getButton(sam, /^Transcript of/).click();
+
+  await expect(getButton(sam, 'Share TXT')).toBeVisible();
+  await expectNoToast(sam);
+  await captureScreen(sam, 'transcript-large-text');
 });
 
 test('transcript states', async ({openPhone}) => {

@@ -10,6 +10,7 @@ const Chip = ({
   icon,
   trailingIcon,
   dot,
+  maxFontSizeMultiplier,
   className,
   ...touchableProps
 }) => (
@@ -24,6 +25,7 @@ const Chip = ({
       icon={icon}
       trailingIcon={trailingIcon}
       dot={dot}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
     />
   </Touchable>
 );

@@ -22,7 +22,7 @@ const EmptyState = ({icon, tone, title, message, action, secondaryAction}) => (
       {message}
     </Typography>
     <View className="mt-5 max-w-full items-center gap-2">
-      {action && <Button className="max-w-full" {...action} />}
+      {action && <Button className="min-w-32 max-w-full" {...action} />}
       {secondaryAction && (
         <Button variant="link" className="max-w-full" {...secondaryAction} />
       )}

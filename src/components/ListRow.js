@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import {View} from 'react-native';
 import {useRowLineCount} from '../hooks/useRowLineCount';
+import {useShowsRowAvatar} from '../hooks/useShowsRowAvatar';
 import Touchable from './Touchable';
 import Typography from './Typography';
 
@@ -19,6 +20,7 @@ const ListRow = ({
   ...touchableProps
 }) => {
   const lineCount = useRowLineCount();
+  const showsAvatar = useShowsRowAvatar();
   const isInteractive = Boolean(
     touchableProps.onPress || touchableProps.onLongPress,
   );
@@ -33,7 +35,7 @@ const ListRow = ({
           action ? 'pr-1' : 'pr-4',
         )}
         {...touchableProps}>
-        {leading}
+        {showsAvatar && leading}
         <View className="flex-1">
           <Typography
             weight="semibold"

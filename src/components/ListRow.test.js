@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {Dimensions} from 'react-native';
+import {Dimensions, View} from 'react-native';
 import {renderWithContext} from '../testing/renderWithContext';
 import ListRow from './ListRow';
 
@@ -15,4 +15,17 @@ test.each([
     'numberOfLines',
     expectedCount,
   );
+});
+
+test.each([
+  [390, 1],
+  [320, 0],
+])('at font scale 2 and width %i, shows %i avatars', (width, expectedCount) => {
+  Dimensions.set({window: {...Dimensions.get('window'), width, fontScale: 2}});
+
+  renderWithContext(
+    <ListRow leading={<View testID="avatar" />} title="(555) 987-0000" />,
+  );
+
+  expect(screen.queryAllByTestId('avatar')).toHaveLength(expectedCount);
 });

@@ -56,7 +56,7 @@ const SearchField = ({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="flex-1 py-2.5"
+        className={clsx('flex-1 py-2.5', value === '' && 'mr-3')}
         {...inputProps}
       />
       {trailing ?? clearButton}

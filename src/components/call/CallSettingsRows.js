@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {useSession, useStore} from '../../hooks/useRuntime';
+import {useIsOffline, useSession, useStore} from '../../hooks/useRuntime';
 import {getRingtone} from '../../utils/call/ringtones';
 import Card from '../Card';
 import SettingRow from '../SettingRow';
@@ -16,6 +16,7 @@ const CallSettingsRows = () => {
     'reachability',
     state => state.settings.ringsMobile,
   );
+  const isOffline = useIsOffline();
   const recentsUpdate = useAsyncAction(showInRecents =>
     updateUser({showInRecents}),
   );
@@ -32,6 +33,7 @@ const CallSettingsRows = () => {
         icon="time-outline"
         label="Show calls in system recents"
         value={Boolean(user?.showInRecents)}
+        disabled={isOffline}
         onValueChange={recentsUpdate.runAction}
       />
       <DoNotDisturbRow />

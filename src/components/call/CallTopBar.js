@@ -12,7 +12,7 @@ const QUALITY_PILLS = {
   good: {label: 'Good', tone: 'success'},
   fair: {label: 'Fair', tone: 'warning'},
   poor: {label: 'Poor', tone: 'danger'},
-  lost: {label: 'No signal', tone: 'danger'},
+  lost: {label: 'No signal', tone: 'danger', icon: 'cloud-offline'},
 };
 
 const CallTopBar = ({call}) => {

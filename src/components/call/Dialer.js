@@ -17,8 +17,7 @@ import {getErrorMessage} from '../../utils/errorMessages';
 import {classifyNumber, formatPartialNumber} from '../../utils/phoneNumber';
 import Banner from '../Banner';
 import IconButton from '../IconButton';
-import CallerIdPicker from './CallerIdPicker';
-import DialedDigits from './DialedDigits';
+import DialerDisplay from './DialerDisplay';
 import DialerHint from './DialerHint';
 import Keypad from './Keypad';
 import RoundCallButton from './RoundCallButton';
@@ -87,17 +86,10 @@ const Dialer = () => {
           />
         )}
         <View className="grow items-center justify-center">
-          {!isOffline && <CallerIdPicker />}
-          <View
-            className={clsx(
-              'justify-end self-stretch',
-              isCompact ? 'h-9' : 'h-[52px]',
-            )}>
-            <DialedDigits
-              accessibilityLiveRegion="polite"
-              text={formatPartialNumber(input, region)}
-            />
-          </View>
+          <DialerDisplay
+            text={formatPartialNumber(input, region)}
+            showsCallerId={!isOffline}
+          />
           <View className="min-h-11 max-w-full justify-center">
             <DialerHint
               input={input}

@@ -7,7 +7,12 @@ import Typography from '../Typography';
 const MIN_MATCH_LENGTH = 3;
 
 const HintButton = buttonProps => (
-  <Button variant="link" textVariant="secondary" {...buttonProps} />
+  <Button
+    variant="link"
+    textVariant="secondary"
+    maxFontSizeMultiplier={1.3}
+    {...buttonProps}
+  />
 );
 
 /** The line under the dialed number: whose it is, or what can be done with it. */

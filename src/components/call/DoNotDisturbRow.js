@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useDoNotDisturb} from '../../hooks/call/useDoNotDisturb';
+import {useIsOffline} from '../../hooks/useRuntime';
 import {
   DO_NOT_DISTURB_DURATIONS,
   formatDoNotDisturbEnd,
@@ -9,6 +10,7 @@ import SwitchRow from '../SwitchRow';
 
 const DoNotDisturbRow = () => {
   const {isEnabled, until, saveDoNotDisturb} = useDoNotDisturb();
+  const isOffline = useIsOffline();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   const createAction = ({label, getEnd}) => ({
@@ -28,6 +30,7 @@ const DoNotDisturbRow = () => {
         label="Do not disturb"
         description={isEnabled ? formatDoNotDisturbEnd(until) : undefined}
         value={isEnabled}
+        disabled={isOffline}
         onValueChange={isOn =>
           isOn ? setIsSheetVisible(true) : saveDoNotDisturb({isEnabled: false})
         }

@@ -1,7 +1,9 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
+import {useRowLineCount} from '../../hooks/useRowLineCount';
 import {useStore, useStores} from '../../hooks/useRuntime';
+import {useShowsRowAvatar} from '../../hooks/useShowsRowAvatar';
 import {selectCallMedia} from '../../stores/call/callMediaStore';
 import {
   getOtherParticipants,
@@ -34,6 +36,8 @@ const ParticipantRow = ({call, participant, onRemove}) => {
       participant.id,
     ),
   );
+  const lineCount = useRowLineCount();
+  const showsAvatar = useShowsRowAvatar();
   const isOwn = participant.id === call.id;
   const role = joinDetails(
     isOwn && 'You',
@@ -47,16 +51,16 @@ const ParticipantRow = ({call, participant, onRemove}) => {
     <View
       role="listitem"
       className="min-h-[58px] flex-row items-center gap-3 px-3.5 py-1.5">
-      <Avatar {...avatar} size={40} />
+      {showsAvatar && <Avatar {...avatar} size={40} />}
       <View className="flex-1">
-        <Typography weight="semibold" numberOfLines={1}>
+        <Typography weight="semibold" numberOfLines={lineCount}>
           {name}
         </Typography>
         {Boolean(detail) && (
           <Typography
             variant="caption"
             color={activity?.color ?? 'text-secondary'}
-            numberOfLines={1}>
+            numberOfLines={lineCount}>
             {detail}
           </Typography>
         )}
@@ -73,6 +77,7 @@ const ParticipantRow = ({call, participant, onRemove}) => {
             participant.isRinging ? `Cancel call to ${name}` : `Remove ${name}`
           }
           tone={participant.isRinging ? 'neutral' : 'danger'}
+          maxFontSizeMultiplier={1.2}
           onPress={() => onRemove(participant, name)}
         />
       )}

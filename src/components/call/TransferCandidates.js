@@ -34,6 +34,7 @@ const TransferCandidates = ({callId}) => {
             label="Connect"
             tone="primary"
             aria-label={`Connect to ${title}`}
+            maxFontSizeMultiplier={1.2}
             className="mr-2"
             onPress={() =>
               completeTransfer({callId, consultationCallId: call.id})

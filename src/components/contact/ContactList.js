@@ -2,16 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {memo, useMemo} from 'react';
 import {useSearchableContacts} from '../../hooks/contact/useSearchableContacts';
 import {useSession} from '../../hooks/useRuntime';
-import {
-  getContactName,
-  getDialString,
-  getOwnership,
-} from '../../utils/contact/contactFields';
+import {getOwnership} from '../../utils/contact/contactFields';
 import {groupByInitial} from '../../utils/contact/directory';
 import {filterContacts} from '../../utils/contact/directorySearch';
 import EmptyState from '../EmptyState';
-import CallButton from './CallButton';
-import ContactRow from './ContactRow';
+import DialableContactRow from './DialableContactRow';
 import DirectoryState from './DirectoryState';
 import SectionedList from './SectionedList';
 
@@ -41,29 +36,6 @@ const EmptySegment = ({scope}) => {
     />
   );
 };
-
-const DialableContactRow = memo(({contact, query}) => {
-  const navigation = useNavigation();
-  const [phone] = contact.phones;
-
-  return (
-    <ContactRow
-      contact={contact}
-      query={query}
-      action={
-        phone && (
-          <CallButton
-            name={getContactName(contact)}
-            target={{number: getDialString(phone)}}
-          />
-        )
-      }
-      onPress={() =>
-        navigation.navigate('ContactProfile', {contactId: contact.id})
-      }
-    />
-  );
-});
 
 /** The user's own contacts (scope 'personal'), or everything shared with them ('shared'). */
 const ContactList = ({scope, query}) => {

@@ -17,7 +17,7 @@ import {
 import {joinDetails} from '../../utils/joinDetails';
 import ActionSheet from '../ActionSheet';
 import Avatar from '../Avatar';
-import Button from '../Button';
+import HeaderButton from '../HeaderButton';
 import BlockModal from './BlockModal';
 import DeleteContactModal from './DeleteContactModal';
 import DetailRow from './DetailRow';
@@ -127,8 +127,7 @@ const ContactProfile = ({contact, ownership}) => {
       ))}
       headerRight={
         canEdit && (
-          <Button
-            variant="link"
+          <HeaderButton
             label="Edit"
             onPress={() =>
               navigation.navigate('ContactEditor', {contactId: contact.id})

@@ -49,7 +49,7 @@ const NumberProfile = ({e164}) => {
           disabled: !isPhoneNumber,
           onPress: () => navigation.navigate('ContactEditor', {e164}),
         },
-        blockAction,
+        {...blockAction, icon: isBlocked ? 'checkmark-circle' : 'ban'},
       ]}
     />
   );

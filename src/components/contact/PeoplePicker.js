@@ -17,13 +17,16 @@ const NUMBER_HINT = 'Type a phone number with its area code.';
 
 const PickerEmptyState = ({sources, query}) => {
   const hasColleagues = sources.includes('colleagues');
+  const storeName = hasColleagues ? 'colleagues' : 'contacts';
   const hint = sources.includes('numbers') ? NUMBER_HINT : undefined;
 
   if (query.trim() !== '') {
     return <NoResultsState query={query} message={hint} />;
   }
   return (
-    <StoreListState storeName={hasColleagues ? 'colleagues' : 'contacts'}>
+    <StoreListState
+      storeName={storeName}
+      errorTitle={`Couldn’t load ${storeName}`}>
       <EmptyState
         icon="people-outline"
         title={

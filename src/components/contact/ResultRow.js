@@ -1,17 +1,19 @@
 import {View} from 'react-native';
 import {useRowLineCount} from '../../hooks/useRowLineCount';
+import {useShowsRowAvatar} from '../../hooks/useShowsRowAvatar';
 import Touchable from '../Touchable';
 import Typography from '../Typography';
 
 /** A ListRow whose time is level with the title, which leaves the whole width to the excerpt. */
 const ResultRow = ({leading, title, time, subtitle, onPress}) => {
   const lineCount = useRowLineCount();
+  const showsAvatar = useShowsRowAvatar();
   const Container = onPress ? Touchable : View;
   return (
     <Container
       {...(onPress && {feedback: 'highlight', onPress})}
       className="min-h-[62px] flex-row items-center gap-3 px-4 py-2">
-      {leading}
+      {showsAvatar && leading}
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
           <Typography

@@ -150,13 +150,23 @@ const MobileSettings = () => {
   const {settings, verification} = useStore('reachability', state => state);
   const isOffline = useIsOffline();
 
-  if (settings.mobileNumber) {
-    return <VerifiedNumber settings={settings} isOffline={isOffline} />;
+  if (verification && !settings.mobileNumber) {
+    return (
+      <VerificationCode verification={verification} isOffline={isOffline} />
+    );
   }
-  return verification ? (
-    <VerificationCode verification={verification} isOffline={isOffline} />
-  ) : (
-    <NumberForm isOffline={isOffline} />
+  return (
+    <>
+      {settings.mobileNumber ? (
+        <VerifiedNumber settings={settings} isOffline={isOffline} />
+      ) : (
+        <NumberForm isOffline={isOffline} />
+      )}
+      <SettingsNote>
+        Your calls also ring this number as ordinary phone calls, even when
+        Ringwell is closed. Answer and press 1 to take one.
+      </SettingsNote>
+    </>
   );
 };
 
@@ -181,10 +191,6 @@ const MobileScreen = () => {
       <View className="pt-2">
         <MobileSettings />
       </View>
-      <SettingsNote>
-        Your calls also ring this number as ordinary phone calls, even when
-        Ringwell is closed. Answer and press 1 to take one.
-      </SettingsNote>
     </ReachabilityScreenContainer>
   );
 };

@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import Button from '../../components/Button';
+import HeaderButton from '../../components/HeaderButton';
 import CallRecordHeader from '../../components/call/CallRecordHeader';
 import TranscriptSummary from '../../components/call/TranscriptSummary';
 import TranscriptViewer from '../../components/call/TranscriptViewer';
@@ -95,8 +95,7 @@ const TranscriptScreen = ({route}) => {
       title="Transcript"
       headerRight={
         hasText && (
-          <Button
-            variant="link"
+          <HeaderButton
             textVariant="secondary"
             label="Share TXT"
             onPress={sharing.runAction}

@@ -74,7 +74,7 @@ const VoicemailSettingsScreen = () => {
         )}
       </Card>
       <SettingsNote>
-        Callers hear it when you don’t answer, decline, or have Do not disturb
+        Callers hear it when you miss or decline a call, or have Do not disturb
         on.
       </SettingsNote>
       <SectionHeader title="Email" />

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import Avatar from '../../components/Avatar';
 import Banner from '../../components/Banner';
-import Button from '../../components/Button';
+import HeaderButton from '../../components/HeaderButton';
 import ContactForm from '../../components/contact/ContactForm';
 import DiscardChangesModal from '../../components/DiscardChangesModal';
 import OfflineBanner from '../../components/OfflineBanner';
@@ -56,12 +56,7 @@ const ContactEditorScreen = ({route}) => {
       isScrollable
       title={original ? 'Edit contact' : 'New contact'}
       headerRight={
-        <Button
-          variant="link"
-          label="Save"
-          isLoading={isSaving}
-          onPress={handleSave}
-        />
+        <HeaderButton label="Save" isLoading={isSaving} onPress={handleSave} />
       }>
       <OfflineBanner
         className="mb-3"

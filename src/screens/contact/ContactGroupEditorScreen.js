@@ -1,6 +1,6 @@
 import difference from 'lodash/difference';
 import {useState} from 'react';
-import Button from '../../components/Button';
+import HeaderButton from '../../components/HeaderButton';
 import PeoplePicker from '../../components/contact/PeoplePicker';
 import DiscardChangesModal from '../../components/DiscardChangesModal';
 import OfflineBanner from '../../components/OfflineBanner';
@@ -50,8 +50,7 @@ const ContactGroupEditorScreen = ({route}) => {
     <ScreenContainer
       title={groupId ? 'Edit group' : 'New group'}
       headerRight={
-        <Button
-          variant="link"
+        <HeaderButton
           label="Save"
           disabled={useIsOffline()}
           isLoading={isSaving}

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import Avatar from '../../components/Avatar';
 import ConfirmModal from '../../components/ConfirmModal';
-import ContactRow from '../../components/contact/ContactRow';
+import DialableContactRow from '../../components/contact/DialableContactRow';
 import ProfileHeading from '../../components/contact/ProfileHeading';
 import SectionedList from '../../components/contact/SectionedList';
 import UnavailableScreen from '../../components/contact/UnavailableScreen';
@@ -82,17 +82,10 @@ const ContactGroupScreen = ({navigation, route}) => {
 
   return (
     <ScreenContainer>
-      <OfflineBanner message="Changing a group needs a connection." />
+      <OfflineBanner message="Calls and changes to a group need a connection." />
       <SectionedList
         sections={[{title: 'Contacts', items: members}]}
-        renderRow={contact => (
-          <ContactRow
-            contact={contact}
-            onPress={() =>
-              navigation.navigate('ContactProfile', {contactId: contact.id})
-            }
-          />
-        )}
+        renderRow={contact => <DialableContactRow contact={contact} />}
         ListHeaderComponent={heading}
         ListEmptyComponent={
           <Typography

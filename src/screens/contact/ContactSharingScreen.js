@@ -1,6 +1,6 @@
 import xor from 'lodash/xor';
 import {useState} from 'react';
-import Button from '../../components/Button';
+import HeaderButton from '../../components/HeaderButton';
 import PeoplePicker from '../../components/contact/PeoplePicker';
 import DiscardChangesModal from '../../components/DiscardChangesModal';
 import OfflineBanner from '../../components/OfflineBanner';
@@ -25,8 +25,7 @@ const ContactSharingScreen = ({route}) => {
     <ScreenContainer
       title="Share with"
       headerRight={
-        <Button
-          variant="link"
+        <HeaderButton
           label="Save"
           disabled={!hasChanges || isOffline}
           isLoading={isSaving}

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import Button from '../../components/Button';
+import HeaderButton from '../../components/HeaderButton';
 import NoResultsState from '../../components/contact/NoResultsState';
 import RecentSearches from '../../components/contact/RecentSearches';
 import SearchFilters from '../../components/contact/SearchFilters';
@@ -36,12 +36,7 @@ const SearchScreen = ({navigation, route}) => {
           maxLength={MAX_QUERY_LENGTH}
           onChangeText={setQuery}
         />
-        <Button
-          variant="link"
-          maxFontSizeMultiplier={1.2}
-          label="Cancel"
-          onPress={() => navigation.goBack()}
-        />
+        <HeaderButton label="Cancel" onPress={() => navigation.goBack()} />
       </View>
       <SearchFilters filters={filters} onChange={updateFilters} />
       <OfflineBanner
