@@ -6,6 +6,8 @@ import Button from './Button';
 import Icon from './Icon';
 import Typography from './Typography';
 
+const HEADER_HEIGHT = 52;
+
 const TONE_ICONS = {
   info: {name: 'information-circle', color: 'link'},
   success: {name: 'checkmark-circle', color: 'success'},
@@ -47,9 +49,17 @@ const TOAST_CONFIG = {
   ),
 };
 
-/** Draws what showToast() requests. */
+/**
+ * Draws what showToast() requests. The toast is clipped at the bottom of the header, because it
+ * would otherwise take presses on the header's buttons while it slides in or out.
+ */
 const ToastHost = () => (
-  <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 56} />
+  <View
+    pointerEvents="box-none"
+    className="absolute inset-x-0 bottom-0 overflow-hidden"
+    style={{top: useSafeAreaInsets().top + HEADER_HEIGHT}}>
+    <Toast config={TOAST_CONFIG} topOffset={4} />
+  </View>
 );
 
 export default ToastHost;
