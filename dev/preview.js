@@ -4,6 +4,7 @@ import {registerRootComponent} from 'expo';
 import {loadAsync} from 'expo-font';
 import App from '../src/App';
 import {createRuntime} from '../src/createRuntime';
+import {setFontScale} from './fontScale';
 import PhoneInsetsProvider from './PhoneInsetsProvider';
 import {createBrowserServices} from './services/createBrowserServices';
 
@@ -28,6 +29,7 @@ const runtime = createRuntime({
 
 // The preview page and the browser specs reach the session and the services through this.
 window.ringwell = runtime;
+window.setFontScale = setFontScale;
 
 loadAsync(FONTS).then(() =>
   registerRootComponent(() => (

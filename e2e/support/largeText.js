@@ -29,6 +29,7 @@ const applyTextScale = textScale => {
         element.style.setProperty('--text-scale', getScale(element)),
       );
 
+  window.setFontScale(textScale);
   scaleElements();
   new MutationObserver(scaleElements).observe(document.body, {
     childList: true,
