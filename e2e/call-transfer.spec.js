@@ -77,3 +77,16 @@ test('a call is transferred to a colleague who is already on hold', async ({
   await expectToHear(ben, ['dana']);
   await expectNoCallScreen(rosa);
 });
+
+test('Transfer lists a held colleague only under On hold', async ({
+  openPhone,
+}) => {
+  const {organization, rosa} = await openColleagueCall(openPhone);
+  await placeCustomerCall(organization, DANA);
+  await answerCall(rosa);
+
+  await getButton(rosa, 'Transfer').click();
+
+  await expect(getButton(rosa, /^Mei Tanaka/)).toBeVisible();
+  await expect(getButton(rosa, /^Ben Okafor/)).toHaveCount(0);
+});

@@ -1,25 +1,15 @@
-import {useShallow} from 'zustand/react/shallow';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
-import {useStore, useStores} from '../../hooks/useRuntime';
-import {selectOngoingCalls} from '../../stores/call/callSelectors';
+import {useStores} from '../../hooks/useRuntime';
 import {describeCall} from '../../utils/call/callParty';
 import Avatar from '../Avatar';
 import Chip from '../Chip';
 import ListRow from '../ListRow';
 import SectionHeader from '../SectionHeader';
 
-const isCandidate = call =>
-  call.state === 'held' &&
-  call.purpose === 'conversation' &&
-  call.participants.length === 2;
-
 /** The user's held calls, to any of which the call with callId can be connected. */
-const TransferCandidates = ({callId}) => {
+const TransferCandidates = ({callId, candidates}) => {
   const {completeTransfer} = useStores().calls.getState();
   const resolveParty = usePartyResolver();
-  const candidates = useStore('calls', useShallow(selectOngoingCalls)).filter(
-    call => call.id !== callId && isCandidate(call),
-  );
 
   const renderCandidate = call => {
     const {title, subtitle, avatar} = describeCall(call, resolveParty);

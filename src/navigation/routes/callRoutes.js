@@ -12,6 +12,8 @@ import VoicemailScreen from '../../screens/call/VoicemailScreen';
 import VoicemailSettingsScreen from '../../screens/call/VoicemailSettingsScreen';
 
 const CALL_SCREEN_OPTIONS = {animation: 'fade', gestureEnabled: false};
+// A screen above a call also animates the call's card. Another animation would stop its fade halfway.
+const CALL_PICKER_OPTIONS = {animation: 'fade'};
 
 const useMissedCount = () =>
   useStore('callHistory', state => state.missedCount);
@@ -26,8 +28,16 @@ export const callsTab = {
 export const callRoutes = [
   {name: 'Ringing', component: RingingScreen, options: CALL_SCREEN_OPTIONS},
   {name: 'InCall', component: InCallScreen, options: CALL_SCREEN_OPTIONS},
-  {name: 'CallTransfer', component: CallTransferScreen},
-  {name: 'CallInvite', component: CallInviteScreen},
+  {
+    name: 'CallTransfer',
+    component: CallTransferScreen,
+    options: CALL_PICKER_OPTIONS,
+  },
+  {
+    name: 'CallInvite',
+    component: CallInviteScreen,
+    options: CALL_PICKER_OPTIONS,
+  },
   {name: 'NewConference', component: NewConferenceScreen},
   {name: 'Transcript', component: TranscriptScreen},
   {name: 'Voicemail', component: VoicemailScreen},

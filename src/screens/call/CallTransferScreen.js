@@ -5,6 +5,7 @@ import PeoplePicker from '../../components/contact/PeoplePicker';
 import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import {useCallablePeople} from '../../hooks/call/useCallablePeople';
+import {useTransferCandidates} from '../../hooks/call/useTransferCandidates';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {useStore, useStores} from '../../hooks/useRuntime';
 import {describeCall, describeCallParty} from '../../utils/call/callParty';
@@ -40,9 +41,13 @@ const TransferSheet = ({call, target, isVisible, onClose}) => {
 
 /** CallEventSubscriber closes this screen when the transfer ends the call or starts another. */
 const CallTransferScreen = ({route}) => {
-  const call = useStore('calls', state => state.callsById[route.params.callId]);
+  const {callId} = route.params;
+  const call = useStore('calls', state => state.callsById[callId]);
+  const candidates = useTransferCandidates(callId);
   const pickerProps = useCallablePeople(
-    call?.participants.map(({party}) => party) ?? [],
+    [call, ...candidates]
+      .flatMap(listedCall => listedCall?.participants ?? [])
+      .map(({party}) => party),
   );
   const [sheet, setSheet] = useState(null);
 
@@ -51,7 +56,7 @@ const CallTransferScreen = ({route}) => {
       <OfflineBanner message="You can transfer once you reconnect." />
       <PeoplePicker
         {...pickerProps}
-        header={<TransferCandidates callId={route.params.callId} />}
+        header={<TransferCandidates callId={callId} candidates={candidates} />}
         onPick={target => setSheet({target, isVisible: true})}
       />
       {call && sheet && (
