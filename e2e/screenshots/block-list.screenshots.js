@@ -21,7 +21,8 @@ test('block list', async ({openPhone}) => {
   await getRow(page, 'Amara Nwosu').click();
   await captureWithText(page, 'Block Amara Nwosu?', 'block-confirmation');
   await confirmDialog(page, 'Cancel');
-  await pressButton(page, 'Back');
   await setAirplaneMode(page, true);
+  await captureWithText(page, 'Amara Nwosu', 'block-number-offline');
+  await pressButton(page, 'Back');
   await captureWithText(page, 'Changing the block list', 'block-list-offline');
 });

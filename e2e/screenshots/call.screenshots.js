@@ -142,6 +142,16 @@ test('a customer’s call', async ({openPhone}) => {
   await captureScreen(sam, 'calls-offline');
 });
 
+test('a transfer offline', async ({openPhone}) => {
+  const {organization, sam} = await openSam(openPhone);
+  await placeCustomerCall(organization, {e164: '+14155550134'});
+  await answerCall(sam);
+  await getButton(sam, 'Transfer').click();
+
+  await setAirplaneMode(sam, true);
+  await captureScreen(sam, 'transfer-offline');
+});
+
 test('a transfer that nobody answers', async ({openPhone}) => {
   const {organization, sam} = await openSam(openPhone);
   const priya = await openPhone(organization.users[1]);

@@ -66,17 +66,24 @@ test('call settings', async ({openPhone}) => {
   await captureScreen(sam, 'ringtone-offline');
 });
 
-test('call settings states', async ({openPhone}) => {
-  const {sam} = await openSam(openPhone, {
-    preparePage: page =>
-      page.route(REACHABILITY_REQUEST, route => route.abort()),
-  });
-  await openTab(sam, 'Settings');
-  await getButton(sam, 'Voicemail').click();
+const SETTING_NAMES = {
+  'voicemail-settings': 'Voicemail',
+  mobile: /^Also ring my mobile/,
+};
 
-  await expect(getButton(sam, 'Retry')).toBeVisible();
-  await captureScreen(sam, 'voicemail-settings-failed');
-  await sam.route(REACHABILITY_REQUEST, () => {});
-  await getButton(sam, 'Retry').click();
-  await captureScreen(sam, 'voicemail-settings-loading');
-});
+for (const [screenName, settingName] of Object.entries(SETTING_NAMES)) {
+  test(`${screenName} states`, async ({openPhone}) => {
+    const {sam} = await openSam(openPhone, {
+      preparePage: page =>
+        page.route(REACHABILITY_REQUEST, route => route.abort()),
+    });
+    await openTab(sam, 'Settings');
+    await getButton(sam, settingName).click();
+
+    await expect(getButton(sam, 'Retry')).toBeVisible();
+    await captureScreen(sam, `${screenName}-failed`);
+    await sam.route(REACHABILITY_REQUEST, () => {});
+    await getButton(sam, 'Retry').click();
+    await captureScreen(sam, `${screenName}-loading`);
+  });
+}

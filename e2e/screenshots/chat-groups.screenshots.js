@@ -94,4 +94,8 @@ test('members of a channel', async ({openPhone}) => {
   await captureScreen(page, 'members');
   await setAirplaneMode(page, true);
   await captureScreen(page, 'members-offline');
+  await setAirplaneMode(page, false);
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Edit');
+  await captureScreen(page, 'edit-channel');
 });

@@ -131,6 +131,9 @@ test('editing and sharing', async ({openPhone}) => {
   await page.getByRole('button', {name: 'Chosen colleagues'}).click();
   await page.getByRole('checkbox', {name: 'Marco Silva'}).click();
   await captureWithText(page, 'Share with', 'sharing');
+  await setAirplaneMode(page, true);
+  await captureWithText(page, 'Share with', 'sharing-offline');
+  await setAirplaneMode(page, false);
   await pressButton(page, 'Save');
   await chooseSheetAction(page, 'Share', 'Organization');
   await captureWithText(page, 'It moves to Shared', 'share-organization');
