@@ -8,6 +8,8 @@ import Typography from './Typography';
 
 const FRAME_CLASSES =
   'min-h-11 flex-row items-center gap-2 rounded-control bg-control-background pl-3.5';
+// A placeholder cannot wrap.
+const MAX_FONT_SCALE = 1.6;
 
 /** A search input. With onPress it is instead a button that looks like one. */
 const SearchField = ({
@@ -28,7 +30,11 @@ const SearchField = ({
         onPress={onPress}
         className={clsx(FRAME_CLASSES, 'pr-3', className)}>
         {searchIcon}
-        <Typography color="text-secondary" numberOfLines={1} className="flex-1">
+        <Typography
+          color="text-secondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          className="flex-1">
           {placeholder}
         </Typography>
       </Touchable>
@@ -56,6 +62,7 @@ const SearchField = ({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         className={clsx('flex-1 py-2.5', value === '' && 'mr-3')}
         {...inputProps}
       />

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {useSession} from '../../hooks/useRuntime';
+import {useShowsRowAvatar} from '../../hooks/useShowsRowAvatar';
 import {joinDetails} from '../../utils/joinDetails';
 import Avatar from '../Avatar';
 import PresencePill from '../call/PresencePill';
@@ -7,10 +8,11 @@ import Typography from '../Typography';
 
 const ProfileCard = () => {
   const user = useSession(state => state.user);
+  const showsAvatar = useShowsRowAvatar();
 
   return (
     <View className="flex-row items-center gap-3 rounded-card bg-surface p-3.5">
-      <Avatar id={user.id} name={user.name} size={52} />
+      {showsAvatar && <Avatar id={user.id} name={user.name} size={52} />}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1.5">
         <View className="shrink">
           <Typography weight="semibold">{user.name}</Typography>
