@@ -22,6 +22,11 @@ const AttachmentImage = ({
   const connectionStatus = useStore('connection', state => state.status);
   const [failure, setFailure] = useState(null);
 
+  const handleLoad = () => {
+    setFailure(null);
+    onLoadEnd?.(false);
+  };
+
   const handleError = () => {
     setFailure({source, connectionStatus});
     onLoadEnd?.(true);
@@ -44,7 +49,7 @@ const AttachmentImage = ({
       recyclingKey={recyclingKey}
       contentFit={contentFit}
       style={StyleSheet.absoluteFill}
-      onLoad={() => onLoadEnd?.(false)}
+      onLoad={handleLoad}
       onError={handleError}
     />
   );
