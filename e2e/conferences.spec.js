@@ -35,7 +35,7 @@ test('acceptance 7: the organizer removes one of three, whose call ends, and the
   await expectToHear(ben, ['rosa']);
 });
 
-test('one started from a group chat rings its members, and ends for everyone', async ({
+test('a conference started from a group chat rings its members, and ends for everyone', async ({
   openPhone,
 }) => {
   const {organization, rosa, ben, mei} = await openOffice(openPhone, 3);

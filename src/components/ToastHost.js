@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import ThemeScope from '../theme/ThemeScope';
+import {hideToast} from '../utils/showToast';
 import Button from './Button';
 import Icon from './Icon';
 import Typography from './Typography';
@@ -16,7 +17,7 @@ const TONE_ICONS = {
 
 const ToastNotice = ({isVisible, message, tone, action}) => {
   const handleActionPress = () => {
-    Toast.hide();
+    hideToast();
     action.onPress();
   };
 

@@ -2,20 +2,14 @@ import clsx from 'clsx';
 import {View} from 'react-native';
 import {useIsCompactHeight} from '../../hooks/call/useIsCompactHeight';
 import {useStore} from '../../hooks/useRuntime';
-import {
-  selectCurrentCall,
-  selectRingingCall,
-} from '../../stores/call/callSelectors';
+import {selectHasCall} from '../../stores/call/callSelectors';
 import CallerIdPicker from './CallerIdPicker';
 import DialedDigits from './DialedDigits';
-
-const selectHasCallBar = state =>
-  Boolean(selectRingingCall(state) ?? selectCurrentCall(state));
 
 /** The caller ID and the dialed digits. Under the call bar of a short screen, they share one row. */
 const DialerDisplay = ({text, showsCallerId}) => {
   const isCompact = useIsCompactHeight();
-  const hasCallBar = useStore('calls', selectHasCallBar);
+  const hasCallBar = useStore('calls', selectHasCall);
   const digits = <DialedDigits accessibilityLiveRegion="polite" text={text} />;
 
   if (isCompact && hasCallBar) {

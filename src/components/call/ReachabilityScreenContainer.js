@@ -1,7 +1,6 @@
 import {useStore} from '../../hooks/useRuntime';
-import ListState from '../ListState';
 import OfflineBanner from '../OfflineBanner';
-import ScreenContainer from '../ScreenContainer';
+import SettingsScreenContainer from '../SettingsScreenContainer';
 
 /** A settings screen that shows children once the reachability settings are known. */
 const ReachabilityScreenContainer = ({title, children}) => {
@@ -11,19 +10,17 @@ const ReachabilityScreenContainer = ({title, children}) => {
   );
 
   return (
-    <ScreenContainer title={title} isGrouped isScrollable={isLoaded}>
-      <ListState
-        isLoading={!isLoaded}
-        error={isLoaded ? null : error}
-        errorTitle="Couldn’t load your settings"
-        onRetry={synchronize}>
-        <OfflineBanner
-          message="These settings can be changed once you reconnect."
-          className="mt-2"
-        />
-        {children}
-      </ListState>
-    </ScreenContainer>
+    <SettingsScreenContainer
+      title={title}
+      isLoaded={isLoaded}
+      error={error}
+      onRetry={synchronize}>
+      <OfflineBanner
+        message="These settings can be changed once you reconnect."
+        className="mt-2"
+      />
+      {children}
+    </SettingsScreenContainer>
   );
 };
 

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useBlockAction} from '../../hooks/contact/useBlockAction';
 import {useContactDetails} from '../../hooks/contact/useContactDetails';
-import {useOnlineAction} from '../../hooks/contact/useOnlineAction';
+import {useOnlineAction} from '../../hooks/useOnlineAction';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {useRegion} from '../../hooks/useRegion';
 import {useIsOffline} from '../../hooks/useRuntime';

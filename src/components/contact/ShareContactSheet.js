@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {useOnlineAction} from '../../hooks/contact/useOnlineAction';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useOnlineAction} from '../../hooks/useOnlineAction';
 import {useSession, useStores} from '../../hooks/useRuntime';
 import {getContactName} from '../../utils/contact/contactFields';
 import {showToast} from '../../utils/showToast';

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import SettingsNote from '../call/SettingsNote';
 import Card from '../Card';
 import SectionHeader from '../SectionHeader';
 import SettingRow from '../SettingRow';
+import SettingsNote from '../SettingsNote';
 
 /** Explains that iOS cannot wake the app, and offers the two ways around that. */
 const BackgroundLimitSection = () => {

@@ -10,7 +10,7 @@ import {useAsyncAction} from '../useAsyncAction';
 
 const NAME_ERROR_CODES = ['channel_name_taken', 'title_invalid'];
 
-/** Returns the props of ChatNameFields. `onSave` receives the trimmed values. */
+/** Holds the state of ChatNameForm. `onSave` receives the trimmed values. */
 export const useChatNameForm = ({isChannel, initialValues, onSave}) => {
   const [values, setValues] = useState(initialValues);
   const [nameError, setNameError] = useState(null);
@@ -41,7 +41,6 @@ export const useChatNameForm = ({isChannel, initialValues, onSave}) => {
   };
 
   return {
-    isChannel,
     values,
     nameError,
     isPending,

@@ -1,7 +1,7 @@
 import {showToast} from '../../utils/showToast';
 import {useAsyncAction} from '../useAsyncAction';
+import {useOnlineAction} from '../useOnlineAction';
 import {useStore} from '../useRuntime';
-import {useOnlineAction} from './useOnlineAction';
 
 /** Returns whether all of numbers are blocked, and the sheet action that unblocks them or calls onBlock. */
 export const useBlockAction = ({name, numbers, onBlock}) => {

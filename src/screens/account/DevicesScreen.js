@@ -1,15 +1,12 @@
 import {useEffect} from 'react';
 import DeviceRow from '../../components/account/DeviceRow';
 import Banner from '../../components/Banner';
-import SettingsNote from '../../components/call/SettingsNote';
 import Card from '../../components/Card';
-import ListState from '../../components/ListState';
 import OfflineBanner from '../../components/OfflineBanner';
-import ScreenContainer from '../../components/ScreenContainer';
+import SettingsNote from '../../components/SettingsNote';
+import SettingsScreenContainer from '../../components/SettingsScreenContainer';
 import {useIsOffline, useStore} from '../../hooks/useRuntime';
 import {getErrorMessage} from '../../utils/errorMessages';
-
-const TITLE = 'Signed-in devices';
 
 const DevicesScreen = () => {
   const {sessions, error, loadSessions} = useStore('devices', state => state);
@@ -21,20 +18,13 @@ const DevicesScreen = () => {
     }
   }, [isOffline, loadSessions]);
 
-  if (!sessions) {
-    return (
-      <ScreenContainer title={TITLE} isGrouped>
-        <ListState
-          isLoading
-          error={error}
-          errorTitle="Couldn’t load your devices"
-          onRetry={loadSessions}
-        />
-      </ScreenContainer>
-    );
-  }
   return (
-    <ScreenContainer title={TITLE} isGrouped isScrollable>
+    <SettingsScreenContainer
+      title="Signed-in devices"
+      isLoaded={Boolean(sessions)}
+      error={error}
+      errorTitle="Couldn’t load your devices"
+      onRetry={loadSessions}>
       <OfflineBanner
         message="You can sign out a device once you reconnect."
         className="mb-3"
@@ -49,7 +39,7 @@ const DevicesScreen = () => {
         />
       )}
       <Card>
-        {sessions.map(session => (
+        {sessions?.map(session => (
           <DeviceRow key={session.id} session={session} />
         ))}
       </Card>
@@ -57,7 +47,7 @@ const DevicesScreen = () => {
         Lost a phone, or don’t recognize one? Sign it out here. Resetting your
         password signs them all out.
       </SettingsNote>
-    </ScreenContainer>
+    </SettingsScreenContainer>
   );
 };
 

@@ -3,13 +3,12 @@ import {View} from 'react-native';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ReachabilityScreenContainer from '../../components/call/ReachabilityScreenContainer';
-import SettingsNote from '../../components/call/SettingsNote';
 import Card from '../../components/Card';
-import ConfirmModal from '../../components/ConfirmModal';
 import PhoneField from '../../components/contact/PhoneField';
+import DeletionRow from '../../components/DeletionRow';
 import EmptyState from '../../components/EmptyState';
 import ScreenContainer from '../../components/ScreenContainer';
-import SettingRow from '../../components/SettingRow';
+import SettingsNote from '../../components/SettingsNote';
 import SwitchRow from '../../components/SwitchRow';
 import Typography from '../../components/Typography';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
@@ -108,41 +107,26 @@ const VerificationCode = ({
 const VerifiedNumber = ({settings, isOffline}) => {
   const {updateSettings, deleteMobile} = useStores().reachability.getState();
   const number = formatPhoneNumber(settings.mobileNumber, useRegion());
-  const [isConfirming, setIsConfirming] = useState(false);
   const update = useAsyncAction(ringsMobile => updateSettings({ringsMobile}));
-  const removal = useAsyncAction(deleteMobile);
 
   return (
-    <>
-      <Card>
-        <SwitchRow
-          icon="phone-portrait-outline"
-          label="Also ring my mobile"
-          description={`${number} · Verified`}
-          value={settings.ringsMobile}
-          disabled={isOffline}
-          onValueChange={update.runAction}
-        />
-        <SettingRow
-          isDestructive
-          icon="trash-outline"
-          label="Remove this number"
-          trailing={null}
-          disabled={isOffline}
-          onPress={() => setIsConfirming(true)}
-        />
-      </Card>
-      <ConfirmModal
-        isDestructive
-        isVisible={isConfirming}
-        isLoading={removal.isPending}
+    <Card>
+      <SwitchRow
+        icon="phone-portrait-outline"
+        label="Also ring my mobile"
+        description={`${number} · Verified`}
+        value={settings.ringsMobile}
+        disabled={isOffline}
+        onValueChange={update.runAction}
+      />
+      <DeletionRow
+        label="Remove this number"
         title={`Remove ${number}?`}
         message="Your calls will ring only in Ringwell."
         confirmLabel="Remove"
-        onConfirm={removal.runAction}
-        onCancel={() => setIsConfirming(false)}
+        onDelete={deleteMobile}
       />
-    </>
+    </Card>
   );
 };
 

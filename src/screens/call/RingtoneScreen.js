@@ -1,9 +1,9 @@
-import SettingsNote from '../../components/call/SettingsNote';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import SettingRow from '../../components/SettingRow';
+import SettingsNote from '../../components/SettingsNote';
 import {useRingtonePreview} from '../../hooks/call/useRingtonePreview';
 import {useIsOffline, useSession} from '../../hooks/useRuntime';
 import {getRingtone, RINGTONES} from '../../utils/call/ringtones';

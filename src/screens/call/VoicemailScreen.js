@@ -1,10 +1,9 @@
-import {useState} from 'react';
 import Button from '../../components/Button';
 import CallRecordHeader from '../../components/call/CallRecordHeader';
 import RecordingPlayer from '../../components/call/RecordingPlayer';
 import VoicemailTranscript from '../../components/call/VoicemailTranscript';
 import Card from '../../components/Card';
-import ConfirmModal from '../../components/ConfirmModal';
+import DeletionRow from '../../components/DeletionRow';
 import EmptyState from '../../components/EmptyState';
 import ListState from '../../components/ListState';
 import OfflineBanner from '../../components/OfflineBanner';
@@ -25,14 +24,14 @@ const VoicemailDetails = ({record}) => {
   const {downloadVoicemail, setVoicemailHeard, deleteVoicemail} =
     useStores().callHistory.getState();
   const {title} = describeRecord(record, usePartyResolver());
-  const [isConfirming, setIsConfirming] = useState(false);
   const {isHeard, durationSec} = record.voicemail;
   const targets = getCallBackTargets(record);
   const marking = useAsyncAction(value => setVoicemailHeard(record.id, value));
-  const deletion = useAsyncAction(async () => {
+
+  const handleDelete = async () => {
     await deleteVoicemail(record.id);
     closeScreen();
-  });
+  };
 
   const getUri = async () => {
     const uri = await downloadVoicemail(record.id);
@@ -75,25 +74,13 @@ const VoicemailDetails = ({record}) => {
           disabled={isOffline}
           onPress={() => marking.runAction(!isHeard)}
         />
-        <SettingRow
-          isDestructive
-          icon="trash-outline"
+        <DeletionRow
           label="Delete voicemail"
-          trailing={null}
-          disabled={isOffline}
-          onPress={() => setIsConfirming(true)}
+          title={`Delete the voicemail from ${title}?`}
+          message="The recording and its transcript are deleted from all your phones."
+          onDelete={handleDelete}
         />
       </Card>
-      <ConfirmModal
-        isDestructive
-        isVisible={isConfirming}
-        isLoading={deletion.isPending}
-        title={`Delete the voicemail from ${title}?`}
-        message="The recording and its transcript are deleted from all your phones."
-        confirmLabel="Delete"
-        onConfirm={deletion.runAction}
-        onCancel={() => setIsConfirming(false)}
-      />
     </>
   );
 };

@@ -1,11 +1,10 @@
-import {useState} from 'react';
 import ReachabilityScreenContainer from '../../components/call/ReachabilityScreenContainer';
 import RecordingPlayer from '../../components/call/RecordingPlayer';
-import SettingsNote from '../../components/call/SettingsNote';
 import Card from '../../components/Card';
-import ConfirmModal from '../../components/ConfirmModal';
+import DeletionRow from '../../components/DeletionRow';
 import SectionHeader from '../../components/SectionHeader';
 import SettingRow from '../../components/SettingRow';
+import SettingsNote from '../../components/SettingsNote';
 import SwitchRow from '../../components/SwitchRow';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {
@@ -26,16 +25,11 @@ const VoicemailSettingsScreen = () => {
   } = useStore('reachability', state => state);
   const email = useSession(state => state.user?.email);
   const isOffline = useIsOffline();
-  const [isConfirming, setIsConfirming] = useState(false);
   const hasGreeting = settings.greetingDurationSec !== undefined;
   const recording = useAsyncAction(() => recordGreeting());
   const emailUpdate = useAsyncAction(emailsMissedCalls =>
     updateSettings({emailsMissedCalls}),
   );
-  const deletion = useAsyncAction(async () => {
-    await deleteGreeting();
-    setIsConfirming(false);
-  });
 
   return (
     <ReachabilityScreenContainer title="Voicemail">
@@ -63,13 +57,11 @@ const VoicemailSettingsScreen = () => {
           onPress={recording.runAction}
         />
         {hasGreeting && (
-          <SettingRow
-            isDestructive
-            icon="trash-outline"
+          <DeletionRow
             label="Use the standard greeting"
-            trailing={null}
-            disabled={isOffline}
-            onPress={() => setIsConfirming(true)}
+            title="Delete your greeting?"
+            message="Callers will hear the standard greeting."
+            onDelete={deleteGreeting}
           />
         )}
       </Card>
@@ -88,16 +80,6 @@ const VoicemailSettingsScreen = () => {
         />
       </Card>
       <SettingsNote>Emails go to {email}.</SettingsNote>
-      <ConfirmModal
-        isDestructive
-        isVisible={isConfirming}
-        isLoading={deletion.isPending}
-        title="Delete your greeting?"
-        message="Callers will hear the standard greeting."
-        confirmLabel="Delete"
-        onConfirm={deletion.runAction}
-        onCancel={() => setIsConfirming(false)}
-      />
     </ReachabilityScreenContainer>
   );
 };

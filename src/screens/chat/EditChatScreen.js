@@ -1,12 +1,9 @@
-import Button from '../../components/Button';
-import ChatNameFields from '../../components/chat/ChatNameFields';
-import DiscardChangesModal from '../../components/DiscardChangesModal';
+import ChatNameForm from '../../components/chat/ChatNameForm';
 import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
-import {useChatNameForm} from '../../hooks/chat/useChatNameForm';
 import {useConversation} from '../../hooks/chat/useConversation';
 import {useCloseScreen} from '../../hooks/useCloseScreen';
-import {useIsOffline, useStore} from '../../hooks/useRuntime';
+import {useStore} from '../../hooks/useRuntime';
 
 const EditChatScreen = ({route}) => {
   const closeScreen = useCloseScreen();
@@ -20,15 +17,11 @@ const EditChatScreen = ({route}) => {
     'conversations',
     state => state.updateConversation,
   );
-  const isOffline = useIsOffline();
-  const form = useChatNameForm({
-    isChannel: type === 'channel',
-    initialValues: {title, description},
-    onSave: async values => {
-      await updateConversation(id, values);
-      closeScreen();
-    },
-  });
+
+  const handleSave = async values => {
+    await updateConversation(id, values);
+    closeScreen();
+  };
 
   return (
     <ScreenContainer isScrollable title={`Edit ${type}`}>
@@ -36,15 +29,12 @@ const EditChatScreen = ({route}) => {
         message="You can save changes once you reconnect."
         className="mb-2"
       />
-      <ChatNameFields {...form} />
-      <Button
-        label="Save"
-        disabled={isOffline}
-        isLoading={form.isPending}
-        className="mt-2"
-        onPress={form.onSubmit}
+      <ChatNameForm
+        isChannel={type === 'channel'}
+        initialValues={{title, description}}
+        submitLabel="Save"
+        onSave={handleSave}
       />
-      <DiscardChangesModal hasChanges={form.hasChanges && !form.isPending} />
     </ScreenContainer>
   );
 };

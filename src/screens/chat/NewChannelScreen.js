@@ -1,22 +1,16 @@
-import Button from '../../components/Button';
-import ChatNameFields from '../../components/chat/ChatNameFields';
-import DiscardChangesModal from '../../components/DiscardChangesModal';
+import ChatNameForm from '../../components/chat/ChatNameForm';
 import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import Typography from '../../components/Typography';
-import {useChatNameForm} from '../../hooks/chat/useChatNameForm';
 import {useReplaceWithThread} from '../../hooks/chat/useReplaceWithThread';
-import {useIsOffline, useStore} from '../../hooks/useRuntime';
+import {useStore} from '../../hooks/useRuntime';
 
 const NewChannelScreen = () => {
   const replaceWithThread = useReplaceWithThread();
   const createChannel = useStore('conversations', state => state.createChannel);
-  const isOffline = useIsOffline();
-  const form = useChatNameForm({
-    isChannel: true,
-    initialValues: {title: '', description: ''},
-    onSave: async values => replaceWithThread(await createChannel(values)),
-  });
+
+  const handleSave = async values =>
+    replaceWithThread(await createChannel(values));
 
   return (
     <ScreenContainer isScrollable title="New channel">
@@ -28,15 +22,12 @@ const NewChannelScreen = () => {
         Anyone in your company can find this channel, join it and read its
         history.
       </Typography>
-      <ChatNameFields {...form} />
-      <Button
-        label="Create channel"
-        disabled={isOffline}
-        isLoading={form.isPending}
-        className="mt-2"
-        onPress={form.onSubmit}
+      <ChatNameForm
+        isChannel
+        initialValues={{title: '', description: ''}}
+        submitLabel="Create channel"
+        onSave={handleSave}
       />
-      <DiscardChangesModal hasChanges={form.hasChanges && !form.isPending} />
     </ScreenContainer>
   );
 };

@@ -6,6 +6,7 @@ import ConversationAvatar from '../../components/chat/ConversationAvatar';
 import ExternalParticipants from '../../components/chat/info/ExternalParticipants';
 import Members from '../../components/chat/info/Members';
 import LeaveModal from '../../components/chat/LeaveModal';
+import HeaderButton from '../../components/HeaderButton';
 import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import SettingRow from '../../components/SettingRow';
@@ -67,10 +68,8 @@ const ThreadInfoScreen = ({navigation, route}) => {
       isScrollable
       headerRight={
         canEdit && (
-          <Button
-            variant="link"
+          <HeaderButton
             label="Edit"
-            maxFontSizeMultiplier={1.4}
             onPress={() => navigation.navigate('EditChat', {conversationId})}
           />
         )

@@ -10,7 +10,7 @@ import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import SearchField from '../../components/SearchField';
 import SegmentedControl from '../../components/SegmentedControl';
-import {useOnlineAction} from '../../hooks/contact/useOnlineAction';
+import {useOnlineAction} from '../../hooks/useOnlineAction';
 
 const SEGMENTS = [
   {value: 'personal', label: 'Personal'},

@@ -1,17 +1,14 @@
 import {useEffect} from 'react';
-import SettingsNote from '../../components/call/SettingsNote';
 import Card from '../../components/Card';
-import ListState from '../../components/ListState';
 import BackgroundLimitSection from '../../components/notification/BackgroundLimitSection';
 import NotificationPermissionBanner from '../../components/notification/NotificationPermissionBanner';
 import OfflineBanner from '../../components/OfflineBanner';
-import ScreenContainer from '../../components/ScreenContainer';
 import SectionHeader from '../../components/SectionHeader';
+import SettingsNote from '../../components/SettingsNote';
+import SettingsScreenContainer from '../../components/SettingsScreenContainer';
 import SwitchRow from '../../components/SwitchRow';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useIsOffline, useServices, useStore} from '../../hooks/useRuntime';
-
-const TITLE = 'Notifications';
 
 const PreferenceRow = ({name, ...rowProps}) => {
   const {preferences, setPreference} = useStore(
@@ -41,20 +38,12 @@ const NotificationsScreen = () => {
     loadPreferences();
   }, [loadPreferences]);
 
-  if (!preferences) {
-    return (
-      <ScreenContainer title={TITLE} isGrouped>
-        <ListState
-          isLoading
-          error={error}
-          errorTitle="Couldn’t load your settings"
-          onRetry={loadPreferences}
-        />
-      </ScreenContainer>
-    );
-  }
   return (
-    <ScreenContainer title={TITLE} isGrouped isScrollable>
+    <SettingsScreenContainer
+      title="Notifications"
+      isLoaded={Boolean(preferences)}
+      error={error}
+      onRetry={loadPreferences}>
       <OfflineBanner
         message="Changes can’t be saved until you reconnect."
         className="mb-2"
@@ -88,7 +77,7 @@ const NotificationsScreen = () => {
         />
       </Card>
       {!backgroundConnection.isSupported && <BackgroundLimitSection />}
-    </ScreenContainer>
+    </SettingsScreenContainer>
   );
 };
 

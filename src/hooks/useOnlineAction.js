@@ -1,4 +1,4 @@
-import {useIsOffline} from '../useRuntime';
+import {useIsOffline} from './useRuntime';
 
 /** Returns a function that disables an ActionSheet action, with the reason, while offline. */
 export const useOnlineAction = () => {

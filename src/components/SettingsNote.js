@@ -1,4 +1,4 @@
-import Typography from '../Typography';
+import Typography from './Typography';
 
 /** An explanation above or below a Card. */
 const SettingsNote = ({children}) => (
