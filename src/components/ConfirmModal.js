@@ -3,10 +3,13 @@ import {ScrollView, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useScheme} from '../hooks/useColors';
 import ThemeScope from '../theme/ThemeScope';
+import {getWordFitScale} from '../utils/getWordFitScale';
 import Button from './Button';
 import Typography from './Typography';
 
 const TRANSITION_MS = 150;
+// lineWidth is that of the dialog on a 320 pt screen.
+const TITLE_LAYOUT = {fontSize: 20, lineWidth: 246};
 
 /**
  * A dialog with one confirming action. children go above the buttons.
@@ -14,7 +17,7 @@ const TRANSITION_MS = 150;
  */
 const ConfirmModal = ({
   isVisible,
-  title,
+  title = '',
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
@@ -47,7 +50,10 @@ const ConfirmModal = ({
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="gap-3 p-5">
-          <Typography role="heading" variant="title">
+          <Typography
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={getWordFitScale(title, TITLE_LAYOUT)}>
             {title}
           </Typography>
           {Boolean(message) && (

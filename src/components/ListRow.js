@@ -2,16 +2,18 @@ import clsx from 'clsx';
 import {View} from 'react-native';
 import {useRowLineCount} from '../hooks/useRowLineCount';
 import {useShowsRowAvatar} from '../hooks/useShowsRowAvatar';
+import RowTitle from './RowTitle';
 import Touchable from './Touchable';
 import Typography from './Typography';
 
 /**
- * A person or call row. title and subtitle take text or elements. trailing is part of the
- * row's touch target; action is a separate control beside it.
+ * A person or call row. The matches of query are marked in title; subtitle takes text or elements.
+ * trailing is part of the row's touch target; action is a separate control beside it.
  */
 const ListRow = ({
   leading,
   title,
+  query,
   titleColor = 'text',
   subtitle,
   trailing,
@@ -37,13 +39,7 @@ const ListRow = ({
         {...touchableProps}>
         {showsAvatar && leading}
         <View className="flex-1">
-          <Typography
-            weight="semibold"
-            color={titleColor}
-            numberOfLines={lineCount}
-            className="text-left">
-            {title}
-          </Typography>
+          <RowTitle text={title} query={query} color={titleColor} />
           {Boolean(subtitle) && (
             <Typography
               variant="secondary"

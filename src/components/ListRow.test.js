@@ -3,18 +3,20 @@ import {Dimensions, View} from 'react-native';
 import {renderWithContext} from '../testing/renderWithContext';
 import ListRow from './ListRow';
 
-test.each([
-  [1, 1],
-  [2, 2],
-])('at font scale %i, gives a title %i lines', (fontScale, expectedCount) => {
-  Dimensions.set({window: {...Dimensions.get('window'), fontScale}});
+test('at font scale 1, gives a title one line', () => {
+  Dimensions.set({window: {...Dimensions.get('window'), fontScale: 1}});
 
   renderWithContext(<ListRow title="Dana Reed" />);
 
-  expect(screen.getByText('Dana Reed')).toHaveProp(
-    'numberOfLines',
-    expectedCount,
-  );
+  expect(screen.getByText('Dana Reed')).toHaveProp('numberOfLines', 1);
+});
+
+test('at font scale 2, sets no line limit on a title', () => {
+  Dimensions.set({window: {...Dimensions.get('window'), fontScale: 2}});
+
+  renderWithContext(<ListRow title="Dana Reed" />);
+
+  expect(screen.getByText('Dana Reed')).not.toHaveProp('numberOfLines');
 });
 
 test.each([

@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import Input from './Input';
@@ -10,8 +10,21 @@ const FRAME_CLASSES =
   'min-h-11 flex-row items-center gap-2 rounded-control bg-control-background pl-3.5';
 // A placeholder cannot wrap.
 const MAX_FONT_SCALE = 1.6;
+// In points: the margins, padding and icon around the text, and an average character at font scale 1.
+const FRAME_WIDTH = 85;
+const CHARACTER_WIDTH = 8.2;
 
-/** A search input. With onPress it is instead a button that looks like one. */
+const useVisiblePlaceholder = placeholder => {
+  const {width, fontScale} = useWindowDimensions();
+  const textWidth =
+    placeholder.length * CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  return textWidth <= width - FRAME_WIDTH ? placeholder : 'Search';
+};
+
+/**
+ * A search input. With onPress it is instead a button that looks like one. placeholder is its
+ * accessible name, and is shown as "Search" where it would be cut.
+ */
 const SearchField = ({
   placeholder,
   value,
@@ -21,6 +34,7 @@ const SearchField = ({
   className,
   ...inputProps
 }) => {
+  const visiblePlaceholder = useVisiblePlaceholder(placeholder);
   const searchIcon = <Icon name="search" size={19} color="text-secondary" />;
 
   if (onPress) {
@@ -35,7 +49,7 @@ const SearchField = ({
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           className="flex-1">
-          {placeholder}
+          {visiblePlaceholder}
         </Typography>
       </Touchable>
     );
@@ -56,7 +70,7 @@ const SearchField = ({
       {searchIcon}
       <Input
         aria-label={placeholder}
-        placeholder={placeholder}
+        placeholder={visiblePlaceholder}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"

@@ -1,7 +1,11 @@
 import clsx from 'clsx';
-import {ScrollView, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import Touchable from './Touchable';
 import Typography from './Typography';
+
+const MAX_FONT_SCALE = 1.3;
+// In points at the default text size: the screen width that four labels need.
+const MIN_SINGLE_ROW_WIDTH = 298;
 
 const Segment = ({label, isSelected, className, onPress}) => (
   <Touchable
@@ -20,7 +24,7 @@ const Segment = ({label, isSelected, className, onPress}) => (
         variant="secondary"
         weight={isSelected ? 'semibold' : 'medium'}
         color={isSelected ? 'text' : 'text-secondary'}
-        maxFontSizeMultiplier={1.3}>
+        maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </Typography>
     </View>
@@ -29,32 +33,32 @@ const Segment = ({label, isSelected, className, onPress}) => (
 
 /**
  * segments is a list of {value, label}. Two segments are equally wide. More are as wide as their
- * labels, and scroll sideways when those do not fit.
+ * labels, or form two columns when enlarged labels do not fit one row.
  */
-const SegmentedControl = ({segments, value, onChange, className}) => (
-  <View
-    role="tablist"
-    className={clsx(
-      'overflow-hidden rounded-control bg-control-background',
-      className,
-    )}>
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName="grow px-[3px]">
+const SegmentedControl = ({segments, value, onChange, className}) => {
+  const {width, fontScale} = useWindowDimensions();
+  const isNarrow =
+    width / Math.min(fontScale, MAX_FONT_SCALE) < MIN_SINGLE_ROW_WIDTH;
+  const hasTwoColumns = segments.length === 2 || isNarrow;
+
+  return (
+    <View
+      role="tablist"
+      className={clsx(
+        'flex-row flex-wrap rounded-control bg-control-background px-[3px]',
+        className,
+      )}>
       {segments.map(segment => (
         <Segment
           key={segment.value}
           label={segment.label}
           isSelected={segment.value === value}
-          className={segments.length === 2 ? 'flex-1' : 'grow'}
+          className={clsx('grow', hasTwoColumns && 'basis-2/5')}
           onPress={() => onChange(segment.value)}
         />
       ))}
-    </ScrollView>
-  </View>
-);
+    </View>
+  );
+};
 
 export default SegmentedControl;

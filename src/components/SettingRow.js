@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {useShowsRowAvatar} from '../hooks/useShowsRowAvatar';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
@@ -14,6 +15,7 @@ const SettingRow = ({
   trailing,
   ...touchableProps
 }) => {
+  const showsIcon = useShowsRowAvatar();
   const isInteractive = Boolean(touchableProps.onPress);
   const Container = isInteractive ? Touchable : View;
   const chevron = isInteractive && (
@@ -27,7 +29,7 @@ const SettingRow = ({
       {...(isInteractive && {feedback: 'highlight'})}
       className="min-h-[50px] flex-row items-center gap-3 px-3.5 py-2"
       {...touchableProps}>
-      {icon && (
+      {icon && showsIcon && (
         <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />
       )}
       <View className="flex-1">

@@ -41,7 +41,8 @@ const CallResultRow = ({match: {call, transcriptMatch}, query, onPress}) => {
   return (
     <ResultRow
       leading={<Avatar {...avatar} />}
-      title={<MatchedText text={title} query={query} />}
+      title={title}
+      query={query}
       subtitle={subtitle}
       time={formatListTime(call.startedAt)}
       onPress={onPress}

@@ -18,7 +18,8 @@ const ColleagueRow = ({colleague, query, ...rowProps}) => {
       leading={
         <Avatar id={colleague.id} name={colleague.name} presence={presence} />
       }
-      title={<MatchedText text={colleague.name} query={query} />}
+      title={colleague.name}
+      query={query}
       subtitle={
         <MatchedText
           text={joinDetails(

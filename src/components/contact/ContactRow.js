@@ -56,7 +56,8 @@ const ContactRow = ({contact, query = '', ...rowProps}) => {
   return (
     <ListRow
       leading={<Avatar id={contact.id} name={name} />}
-      title={<MatchedText text={name} query={query} />}
+      title={name}
+      query={query}
       subtitle={details && <MatchedText text={details} query={query} />}
       trailing={
         contact.isPending && (

@@ -7,7 +7,6 @@ import EmptyState from '../EmptyState';
 import Icon from '../Icon';
 import ListRow from '../ListRow';
 import DirectoryState from './DirectoryState';
-import MatchedText from './MatchedText';
 import SectionedList from './SectionedList';
 
 const GroupList = ({query}) => {
@@ -24,7 +23,8 @@ const GroupList = ({query}) => {
   const renderRow = ({id, name, contactIds}) => (
     <ListRow
       leading={<Avatar id={id} icon="people" />}
-      title={<MatchedText text={name} query={query} />}
+      title={name}
+      query={query}
       subtitle={formatCount(
         contactIds.filter(contactId => contactsById[contactId]).length,
         'contact',

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {useRowLineCount} from '../../hooks/useRowLineCount';
 import {useSession} from '../../hooks/useRuntime';
+import {useShowsRowAvatar} from '../../hooks/useShowsRowAvatar';
 import {describeHistoryItem} from '../../utils/contact/describeHistory';
 import Icon from '../Icon';
 import IconTile from '../IconTile';
@@ -19,6 +20,7 @@ const HistoryRow = ({item, isFirst, isLast}) => {
     resolveParty: usePartyResolver(),
   });
   const lineCount = useRowLineCount();
+  const showsIcon = useShowsRowAvatar();
   const Container = route ? Touchable : View;
 
   return (
@@ -34,7 +36,7 @@ const HistoryRow = ({item, isFirst, isLast}) => {
           onPress: () => navigation.navigate(...route),
         })}
         className="min-h-14 flex-row items-center gap-3 px-3.5 py-2">
-        <IconTile icon={icon} tone={tone} />
+        {showsIcon && <IconTile icon={icon} tone={tone} />}
         <View className="flex-1">
           <Typography numberOfLines={lineCount}>{title}</Typography>
           <Typography variant="caption" color="text-secondary">

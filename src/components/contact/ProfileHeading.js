@@ -1,9 +1,13 @@
 import clsx from 'clsx';
 import {View} from 'react-native';
+import {getWordFitScale} from '../../utils/getWordFitScale';
 import Icon from '../Icon';
 import Pill from '../Pill';
 import Touchable from '../Touchable';
 import Typography from '../Typography';
+
+// lineWidth is that of a 320 pt screen.
+const NAME_LAYOUT = {fontSize: 20, lineWidth: 288};
 
 // The label's minimum width keeps the tiles equal until enlarged text needs more.
 const ActionTile = ({
@@ -49,6 +53,7 @@ const ProfileHeading = ({
     <Typography
       role="heading"
       variant="title"
+      maxFontSizeMultiplier={getWordFitScale(name, NAME_LAYOUT)}
       className="mt-2.5 max-w-full text-center">
       {name}
     </Typography>

@@ -1,11 +1,12 @@
 import {View} from 'react-native';
 import {useRowLineCount} from '../../hooks/useRowLineCount';
 import {useShowsRowAvatar} from '../../hooks/useShowsRowAvatar';
+import RowTitle from '../RowTitle';
 import Touchable from '../Touchable';
 import Typography from '../Typography';
 
 /** A ListRow whose time is level with the title, which leaves the whole width to the excerpt. */
-const ResultRow = ({leading, title, time, subtitle, onPress}) => {
+const ResultRow = ({leading, title, query, time, subtitle, onPress}) => {
   const lineCount = useRowLineCount();
   const showsAvatar = useShowsRowAvatar();
   const Container = onPress ? Touchable : View;
@@ -16,12 +17,7 @@ const ResultRow = ({leading, title, time, subtitle, onPress}) => {
       {showsAvatar && leading}
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
-          <Typography
-            weight="semibold"
-            numberOfLines={lineCount}
-            className="flex-1 text-left">
-            {title}
-          </Typography>
+          <RowTitle text={title} query={query} className="flex-1" />
           <Typography
             variant="caption"
             color="text-secondary"
