@@ -9,6 +9,7 @@ import Spinner from '../../components/Spinner';
 import Typography from '../../components/Typography';
 import {useAttachmentActions} from '../../hooks/chat/useAttachmentActions';
 import {useViewer} from '../../hooks/chat/useViewer';
+import {useIsOffline} from '../../hooks/useRuntime';
 import {getSenderName} from '../../utils/chat/describeChat';
 import {formatDayAndTime} from '../../utils/formatTime';
 import {joinDetails} from '../../utils/joinDetails';
@@ -43,6 +44,7 @@ const ZoomableImage = ({attachment, viewport, onLoadEnd}) => {
 const ImageViewerScreen = ({navigation, route}) => {
   const {messages, initialIndex} = route.params;
   const viewer = useViewer();
+  const isOffline = useIsOffline();
   const [index, setIndex] = useState(initialIndex);
   const [viewport, setViewport] = useState(null);
   const {shareAttachment, isPending} = useAttachmentActions();
@@ -127,6 +129,7 @@ const ImageViewerScreen = ({navigation, route}) => {
           tone="danger"
           icon="alert-circle-outline"
           title="Couldn’t load this photo"
+          message={isOffline && 'You’re offline.'}
           action={{label: 'Retry', onPress: reloadImages}}
         />
       )}
