@@ -13,19 +13,23 @@ import {permissions} from './permissions';
 import {share} from './share';
 import {createStorage} from './storage';
 
-export const createDeviceServices = () => ({
-  appState,
-  clipboard,
-  connectivity,
-  errorReporter,
-  haptics,
-  launchScreen,
-  linking,
-  permissions,
-  share,
-  storage: createStorage('ringwell'),
-  ...createAccountServices(),
-  ...createCallServices(),
-  ...createChatServices(),
-  ...createNotificationServices(),
-});
+export const createDeviceServices = () => {
+  const storage = createStorage('ringwell');
+
+  return {
+    appState,
+    clipboard,
+    connectivity,
+    errorReporter,
+    haptics,
+    launchScreen,
+    linking,
+    permissions,
+    share,
+    storage,
+    ...createAccountServices(),
+    ...createCallServices(),
+    ...createChatServices({appState, errorReporter, storage}),
+    ...createNotificationServices(),
+  };
+};

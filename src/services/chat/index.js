@@ -6,12 +6,12 @@ import {createFileViewer} from './fileViewer';
 import {createImageCache} from './imageCache';
 import {createImagePicker} from './imagePicker';
 
-export const createChatServices = () => ({
+export const createChatServices = ({appState, errorReporter, storage}) => ({
   audioPlayer: createAudioPlayer(),
   audioRecorder: createAudioRecorder(),
   filePicker: createFilePicker(),
   fileSystem: createFileSystem(),
   fileViewer: createFileViewer(),
-  imageCache: createImageCache(),
+  imageCache: createImageCache({appState, errorReporter, storage}),
   imagePicker: createImagePicker(),
 });
