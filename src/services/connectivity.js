@@ -9,13 +9,14 @@ export const connectivity = {
    * Returns a function that unsubscribes.
    */
   subscribe: listener => {
-    let previousNetwork = null;
-    return NetInfo.addEventListener(({type, isConnected}) => {
-      // NetInfo also reports changes of signal strength.
-      const network = `${type}:${isConnected}`;
-      if (network !== previousNetwork) {
-        previousNetwork = network;
-        listener({isConnected: isConnected !== false});
+    let previousType = null;
+    return NetInfo.addEventListener(({type}) => {
+      // NetInfo also reports changes of reachability and cellular generation.
+      if (type !== previousType) {
+        previousType = type;
+        // Its isConnected is false for the type 'unknown', which Android gives at launch and for
+        // a transport that NetInfo does not list, such as USB.
+        listener({isConnected: type !== 'none'});
       }
     });
   },

@@ -20,14 +20,20 @@ test('reports a move from Wi-Fi to cellular', () => {
   ).toHaveBeenCalledTimes(2);
 });
 
-test('ignores a change of signal strength', () => {
+test('ignores a change within one network', () => {
   expect(
-    reportStates([WIFI, {...WIFI, details: {strength: 40}}]),
+    reportStates([WIFI, {...WIFI, isInternetReachable: true}]),
   ).toHaveBeenCalledTimes(1);
 });
 
 test('treats an unknown state as connected', () => {
   expect(
-    reportStates([{type: 'unknown', isConnected: null}]),
+    reportStates([{type: 'unknown', isConnected: false}]),
   ).toHaveBeenCalledWith({isConnected: true});
+});
+
+test('reports the loss of the network', () => {
+  expect(
+    reportStates([WIFI, {type: 'none', isConnected: false}]),
+  ).toHaveBeenLastCalledWith({isConnected: false});
 });
