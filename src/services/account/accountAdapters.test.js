@@ -1,6 +1,7 @@
 import {render} from '@testing-library/react-native';
 import {authorize} from 'react-native-app-auth';
 import * as Keychain from 'react-native-keychain';
+import {Camera} from 'react-native-vision-camera';
 import {
   createBarcodeScanner,
   useBarcodeScannerOutput,
@@ -16,10 +17,7 @@ jest.mock('react-native-keychain', () => ({
 jest.mock('react-native-nitro-image', () => ({
   loadImage: async () => ({dispose: jest.fn()}),
 }));
-jest.mock('react-native-vision-camera', () => ({
-  Camera: () => null,
-  useCameraDevice: () => ({}),
-}));
+jest.mock('react-native-vision-camera', () => ({Camera: jest.fn()}));
 jest.mock('react-native-vision-camera-barcode-scanner', () => ({
   createBarcodeScanner: jest.fn(),
   useBarcodeScannerOutput: jest.fn(),
@@ -94,4 +92,21 @@ test('reports only the camera frames that hold a code', () => {
   onBarcodeScanned([{rawValue: 'text'}]);
 
   expect(handleScan.mock.calls).toEqual([['text']]);
+});
+
+test('selects the camera by position, so that a missing one reaches onError', () => {
+  const handleError = jest.fn();
+
+  render(<qrScanner.CameraView isActive onError={handleError} />);
+
+  expect(Camera.mock.lastCall[0]).toMatchObject({
+    device: 'back',
+    onError: handleError,
+  });
+});
+
+test('previews in the mode that allows a guide over the camera', () => {
+  render(<qrScanner.CameraView isActive />);
+
+  expect(Camera.mock.lastCall[0].implementationMode).toBe('compatible');
 });

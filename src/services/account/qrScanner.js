@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {loadImage} from 'react-native-nitro-image';
-import {Camera, useCameraDevice} from 'react-native-vision-camera';
+import {Camera} from 'react-native-vision-camera';
 import {
   createBarcodeScanner,
   useBarcodeScannerOutput,
@@ -10,9 +10,11 @@ const BARCODE_FORMATS = ['qr-code'];
 
 const getFirstText = barcodes => barcodes[0]?.rawValue ?? null;
 
-/** Fills its parent with the back camera, and calls onScan with the text of each frame's code. */
+/**
+ * Fills its parent with the back camera, and calls onScan with the text of each frame's code.
+ * A missing camera goes to onError, like any other failure.
+ */
 const CameraView = ({isActive, onScan, onError}) => {
-  const device = useCameraDevice('back');
   const output = useBarcodeScannerOutput({
     barcodeFormats: BARCODE_FORMATS,
     onBarcodeScanned: barcodes => {
@@ -24,15 +26,19 @@ const CameraView = ({isActive, onScan, onError}) => {
     onError,
   });
 
-  return device ? (
+  return (
     <Camera
       style={StyleSheet.absoluteFill}
-      device={device}
+      device="back"
+      // The default, a SurfaceView on Android, supports neither transparency nor view layering.
+      implementationMode="compatible"
+      // The default throws on an iOS simulator, which has no accelerometer.
+      orientationSource="interface"
       isActive={isActive}
       outputs={[output]}
       onError={onError}
     />
-  ) : null;
+  );
 };
 
 export const qrScanner = {
