@@ -21,6 +21,11 @@ const getPermission = name =>
     },
   })[name];
 
+const requestStatus = async name =>
+  name === 'notifications'
+    ? (await requestNotifications(['alert', 'badge', 'sound'])).status
+    : request(getPermission(name));
+
 /** name is 'camera', 'microphone' or 'notifications'. Both queries resolve to isGranted. */
 export const permissions = {
   checkPermission: async name => {
@@ -32,11 +37,15 @@ export const permissions = {
   },
 
   requestPermission: async name => {
-    const status =
-      name === 'notifications'
-        ? (await requestNotifications(['alert', 'badge', 'sound'])).status
-        : await request(getPermission(name));
-    return status === RESULTS.GRANTED;
+    try {
+      return (await requestStatus(name)) === RESULTS.GRANTED;
+    } catch (error) {
+      // Android cannot prompt without an activity, as when a call is answered from a headset.
+      if (error.code === 'E_INVALID_ACTIVITY') {
+        return false;
+      }
+      throw error;
+    }
   },
 
   openSettings: () => openSettings('application'),

@@ -22,6 +22,12 @@ test('reports a blocked permission as refused', async () => {
   expect(await permissions.requestPermission('camera')).toBe(false);
 });
 
+test('reports a request without an Android activity as refused', async () => {
+  request.mockRejectedValueOnce({code: 'E_INVALID_ACTIVITY'});
+
+  expect(await permissions.requestPermission('microphone')).toBe(false);
+});
+
 test('checks notifications through their own API', async () => {
   checkNotifications.mockResolvedValueOnce({status: RESULTS.DENIED});
 
