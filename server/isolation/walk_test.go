@@ -2,7 +2,6 @@ package isolation_test
 
 import (
 	"fmt"
-	"log/slog"
 	"net/http"
 	"slices"
 	"strings"
@@ -12,7 +11,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"ringwell/dev/textcarrier"
+	"ringwell/dev/textcarrier/textcarriertest"
 	"ringwell/internal/testutil"
 	"ringwell/internal/testutil/accounttest"
 )
@@ -26,9 +25,7 @@ type walk struct {
 }
 
 func startServer(t *testing.T) *testutil.Server {
-	carrier, err := textcarrier.Start(slog.New(slog.DiscardHandler))
-	require.NoError(t, err)
-	t.Cleanup(carrier.Close)
+	carrier := textcarriertest.Start(t)
 	return testutil.StartServer(t, func(setup *testutil.Setup) { carrier.Configure(&setup.Config.SMSConfig) })
 }
 

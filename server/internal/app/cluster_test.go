@@ -4,7 +4,6 @@ package app_test
 
 import (
 	"context"
-	"log/slog"
 	"net/http"
 	"os"
 	"strconv"
@@ -13,7 +12,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
-	"ringwell/dev/textcarrier"
+	"ringwell/dev/textcarrier/textcarriertest"
 	"ringwell/internal/apitypes"
 	"ringwell/internal/apperror"
 	"ringwell/internal/events"
@@ -97,9 +96,7 @@ func TestInteropCluster_ReportsAProcedureWithoutAHandlerAsUnavailable(t *testing
 
 func TestInteropCluster_SubmitsEachTextOnceAcrossAHandover(t *testing.T) {
 	const customer = "+12025550143"
-	carrier, err := textcarrier.Start(slog.New(slog.DiscardHandler))
-	require.NoError(t, err)
-	t.Cleanup(carrier.Close)
+	carrier := textcarriertest.Start(t)
 	c := startCluster(t, func(setup *testutil.Setup) { carrier.Configure(&setup.Config.SMSConfig) })
 	testutil.WaitUntil(t, "a node is bound", func() bool { return c.first.SMS.IsBound() || c.second.SMS.IsBound() })
 	bound, standby := c.first, c.second

@@ -3,7 +3,6 @@
 package backup_test
 
 import (
-	"log/slog"
 	"net/http"
 	"os"
 	"path/filepath"
@@ -13,7 +12,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
-	"ringwell/dev/textcarrier"
+	"ringwell/dev/textcarrier/textcarriertest"
 	"ringwell/internal/apitypes"
 	"ringwell/internal/backup"
 	"ringwell/internal/config"
@@ -87,9 +86,7 @@ func TestInteropRestore_SignsEveryDeviceOut(t *testing.T) {
 
 func TestInteropRestore_DoesNotSendATextThatWasQueuedAtTheBackup(t *testing.T) {
 	const customer = "+12025550143"
-	carrier, err := textcarrier.Start(slog.New(slog.DiscardHandler))
-	require.NoError(t, err)
-	t.Cleanup(carrier.Close)
+	carrier := textcarriertest.Start(t)
 	carrier.SetDown(true)
 	server := testutil.StartServer(t, testutil.WithSystemClock, func(setup *testutil.Setup) { carrier.Configure(&setup.Config.SMSConfig) })
 	accounts := accounttest.CreateOrganization(t, server.DB, 1)

@@ -70,17 +70,7 @@ func (f *fixture) receiveText() {
 
 // missCall stores a customer's unanswered call to Ben.
 func (f *fixture) missCall() pbx.Record {
-	record := pbx.Record{
-		CallID:         uuid.New(),
-		OrganizationID: f.Organization.ID,
-		User:           pbx.Party{UserID: f.Ben.User.ID},
-		Remote:         pbx.Party{Number: calltest.CustomerNumber},
-		Direction:      apitypes.CallDirectionMissed,
-		State:          apitypes.CallStateEnded,
-		EndReason:      apitypes.CallEndReasonNoAnswer,
-		StartedAt:      f.Server.Clock.Now(),
-		EndedAt:        f.Server.Clock.Now(),
-	}
+	record := f.BuildMissedCall()
 	require.NoError(f.t, f.Server.CallHistory.Save(f.t.Context(), record))
 	return record
 }

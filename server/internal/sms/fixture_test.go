@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"image"
 	"image/png"
-	"log/slog"
 	"math/rand/v2"
 	"net/http"
 	"testing"
@@ -15,6 +14,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"ringwell/dev/textcarrier"
+	"ringwell/dev/textcarrier/textcarriertest"
 	"ringwell/internal/apitypes"
 	"ringwell/internal/app"
 	"ringwell/internal/files"
@@ -44,9 +44,7 @@ type fixture struct {
 // startFixture returns a fixture that is bound to a stand-in carrier.
 func startFixture(t testing.TB, options ...testutil.Option) *fixture {
 	t.Helper()
-	carrier, err := textcarrier.Start(slog.New(slog.DiscardHandler))
-	require.NoError(t, err)
-	t.Cleanup(carrier.Close)
+	carrier := textcarriertest.Start(t)
 	configure := func(setup *testutil.Setup) { carrier.Configure(&setup.Config.SMSConfig) }
 	f := startFixtureWithoutCarrier(t, append([]testutil.Option{configure}, options...)...)
 	f.carrier = carrier

@@ -30,16 +30,9 @@ const (
 // storeMissedCall gives Ben a call from the customer that ended with reason, and message as its voicemail.
 func storeMissedCall(t *testing.T, f *calltest.Fixture, reason apitypes.CallEndReason, message audio.Clip) (callID uuid.UUID) {
 	t.Helper()
-	record := pbx.Record{
-		CallID:         uuid.New(),
-		OrganizationID: f.Organization.ID,
-		User:           pbx.Party{UserID: f.Ben.User.ID},
-		Remote:         pbx.Party{Number: calltest.CustomerNumber},
-		Direction:      apitypes.CallDirectionMissed,
-		State:          apitypes.CallStateEnded,
-		EndReason:      reason,
-		StartedAt:      time.Date(2027, time.January, 11, 14, 5, 0, 0, time.UTC),
-	}
+	record := f.BuildMissedCall()
+	record.EndReason = reason
+	record.StartedAt = time.Date(2027, time.January, 11, 14, 5, 0, 0, time.UTC)
 	require.NoError(t, f.Server.CallHistory.Save(t.Context(), record))
 	require.NoError(t, f.Server.Voicemail.ConcludeMissedCall(t.Context(), record, message))
 	return record.CallID

@@ -5,9 +5,12 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
+	"ringwell/internal/apitypes"
 	"ringwell/internal/audio"
+	"ringwell/internal/call/pbx"
 	"ringwell/internal/media/mediatest"
 	"ringwell/internal/testutil"
 	"ringwell/internal/testutil/accounttest"
@@ -64,6 +67,21 @@ func (f *Fixture) AddRoutedNumber(t testing.TB, devices ...*Device) string {
 		users[index] = device.User
 	}
 	return f.AddCompanyNumber(t, users...).E164
+}
+
+// BuildMissedCall returns the record of a customer's unanswered call to Ben, which has just ended.
+func (f *Fixture) BuildMissedCall() pbx.Record {
+	return pbx.Record{
+		CallID:         uuid.New(),
+		OrganizationID: f.Organization.ID,
+		User:           pbx.Party{UserID: f.Ben.User.ID},
+		Remote:         pbx.Party{Number: CustomerNumber},
+		Direction:      apitypes.CallDirectionMissed,
+		State:          apitypes.CallStateEnded,
+		EndReason:      apitypes.CallEndReasonNoAnswer,
+		StartedAt:      f.Server.Clock.Now(),
+		EndedAt:        f.Server.Clock.Now(),
+	}
 }
 
 // SpeakAfterTone waits for the start of a recording of at most maxDuration, and has phone send two seconds of toneHz.
