@@ -2,6 +2,7 @@ import {Image} from 'expo-image';
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from '../../hooks/useRuntime';
+import {MAX_IMAGE_EDGE_PX} from '../../utils/chat/limits';
 import Icon from '../Icon';
 
 /**
@@ -9,9 +10,10 @@ import Icon from '../Icon';
  * connection status changes. `onLoadEnd` receives whether it failed.
  */
 const AttachmentImage = ({
-  attachment: {uri, key},
+  attachment: {uri, key, width, height},
   recyclingKey = key ?? uri,
   contentFit = 'cover',
+  isZoomable = false,
   onLoadEnd,
 }) => {
   const getImageSource = useStore('downloads', state => state.getImageSource);
@@ -21,6 +23,9 @@ const AttachmentImage = ({
   );
   const connectionStatus = useStore('connection', state => state.status);
   const [failure, setFailure] = useState(null);
+  // Phones decode an image at the size of its view, which blurs a zoom. At full size, an image
+  // larger than the app's own photos could exceed Android's bitmap limit.
+  const isFullSize = isZoomable && Math.max(width, height) <= MAX_IMAGE_EDGE_PX;
 
   const handleLoad = () => {
     setFailure(null);
@@ -48,6 +53,7 @@ const AttachmentImage = ({
       source={source}
       recyclingKey={recyclingKey}
       contentFit={contentFit}
+      allowDownscaling={!isFullSize}
       style={StyleSheet.absoluteFill}
       onLoad={handleLoad}
       onError={handleError}

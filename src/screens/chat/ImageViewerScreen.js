@@ -34,6 +34,7 @@ const ZoomableImage = ({attachment, viewport, onLoadEnd}) => {
       <AttachmentImage
         attachment={attachment}
         contentFit="contain"
+        isZoomable
         onLoadEnd={handleLoadEnd}
       />
     </View>
