@@ -69,6 +69,7 @@ const ActionSheet = ({isVisible, title, actions, renderHeader, onClose}) => {
               weight="semibold"
               color="text-secondary"
               numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
               className="px-5 pb-2">
               {title}
             </Typography>

@@ -9,7 +9,9 @@ import Typography from './Typography';
 
 const TRANSITION_MS = 150;
 // lineWidth is that of the dialog on a 320 pt screen.
-const TITLE_LAYOUT = {fontSize: 20, lineWidth: 246};
+const TITLE_LAYOUT = {fontSize: 20, lineWidth: 236};
+// Where a long word limits the title's size, the message stops at that size too.
+const MESSAGE_LAYOUT = {...TITLE_LAYOUT, fontSize: 16};
 
 /**
  * A dialog with one confirming action. children go above the buttons.
@@ -57,7 +59,11 @@ const ConfirmModal = ({
             {title}
           </Typography>
           {Boolean(message) && (
-            <Typography color="text-secondary">{message}</Typography>
+            <Typography
+              color="text-secondary"
+              maxFontSizeMultiplier={getWordFitScale(title, MESSAGE_LAYOUT)}>
+              {message}
+            </Typography>
           )}
           {children}
           <View className="gap-2 pt-2">

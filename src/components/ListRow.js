@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import {View} from 'react-native';
 import {useRowLineCount} from '../hooks/useRowLineCount';
 import {useShowsRowAvatar} from '../hooks/useShowsRowAvatar';
-import RowTitle from './RowTitle';
+import RowTitle, {getRowTextScale} from './RowTitle';
 import Touchable from './Touchable';
 import Typography from './Typography';
 
@@ -45,6 +45,7 @@ const ListRow = ({
               variant="secondary"
               color="text-secondary"
               numberOfLines={lineCount}
+              maxFontSizeMultiplier={getRowTextScale(title)}
               className="text-left">
               {subtitle}
             </Typography>

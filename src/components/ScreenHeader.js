@@ -1,12 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import clsx from 'clsx';
 import {View} from 'react-native';
+import {useRowLineCount} from '../hooks/useRowLineCount';
 import IconButton from './IconButton';
 import Typography from './Typography';
 
 /** The header of a tab screen (isLarge) or of a pushed screen, which has a Back button. */
 const ScreenHeader = ({title, isLarge, content, right}) => {
   const navigation = useNavigation();
+  const lineCount = useRowLineCount();
 
   if (isLarge) {
     return (
@@ -49,8 +51,8 @@ const ScreenHeader = ({title, isLarge, content, right}) => {
           role="heading"
           weight="semibold"
           maxFontSizeMultiplier={1.4}
-          numberOfLines={1}
-          className="shrink px-1">
+          numberOfLines={lineCount}
+          className="shrink px-1 text-center">
           {title}
         </Typography>
       )}

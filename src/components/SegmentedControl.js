@@ -15,7 +15,7 @@ const Segment = ({label, isSelected, className, onPress}) => (
     className={clsx('min-h-11 py-[3px]', className)}>
     <View
       className={clsx(
-        'grow items-center justify-center rounded-[10px] border px-1',
+        'grow items-center justify-center rounded-[10px] border px-0.5',
         isSelected
           ? 'border-border bg-control-selected'
           : 'border-transparent bg-transparent',

@@ -8,6 +8,8 @@ import Icon from './Icon';
 import Typography from './Typography';
 
 const HEADER_HEIGHT = 52;
+// On a 320 pt screen, a larger scale breaks the words beside the action.
+const MAX_TEXT_SCALE = 1.4;
 
 const TONE_ICONS = {
   info: {name: 'information-circle', color: 'link'},
@@ -26,15 +28,20 @@ const ToastNotice = ({isVisible, message, tone, action}) => {
       <View
         role="alert"
         aria-hidden={!isVisible}
-        className="min-h-[52px] flex-row items-center gap-3 rounded-card border border-control-selected bg-control-background px-4">
+        className="min-h-[52px] flex-row items-center gap-3 rounded-card border border-control-track bg-control-background px-4">
         <Icon {...TONE_ICONS[tone]} />
-        <Typography variant="secondary" weight="medium" className="flex-1 py-3">
+        <Typography
+          variant="secondary"
+          weight="medium"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          className="flex-1 py-3">
           {message}
         </Typography>
         {action && (
           <Button
             variant="link"
             textVariant="secondary"
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
             label={action.label}
             onPress={handleActionPress}
           />

@@ -10,12 +10,13 @@ const FEEDBACK_CLASSES = {
 /**
  * The base of every control: a role, pressed feedback, and long-press haptics.
  * A long press is also offered to screen readers, beside any other customActions
- * ({label, onPress}).
+ * ({label, onPress}). A control that draws its own disabled state sets isDimmed to false.
  */
 const Touchable = ({
   role = 'button',
   feedback = 'opacity',
   disabled = false,
+  isDimmed = disabled,
   onLongPress,
   customActions = [],
   className,
@@ -43,7 +44,7 @@ const Touchable = ({
       onAccessibilityAction={handleAccessibilityAction}
       className={clsx(
         FEEDBACK_CLASSES[feedback],
-        disabled && 'opacity-50',
+        isDimmed && 'opacity-50',
         className,
       )}
       {...pressableProps}

@@ -13,18 +13,20 @@ const NAME_LAYOUT = {fontSize: 16, lineWidth: 260};
 const ProfileCard = () => {
   const user = useSession(state => state.user);
   const showsAvatar = useShowsRowAvatar();
+  const maxFontScale = getWordFitScale(user.name, NAME_LAYOUT);
 
   return (
     <View className="flex-row items-center gap-3 rounded-card bg-surface p-3.5">
       {showsAvatar && <Avatar id={user.id} name={user.name} size={52} />}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1.5">
         <View className="shrink">
-          <Typography
-            weight="semibold"
-            maxFontSizeMultiplier={getWordFitScale(user.name, NAME_LAYOUT)}>
+          <Typography weight="semibold" maxFontSizeMultiplier={maxFontScale}>
             {user.name}
           </Typography>
-          <Typography variant="secondary" color="text-secondary">
+          <Typography
+            variant="secondary"
+            color="text-secondary"
+            maxFontSizeMultiplier={maxFontScale}>
             {joinDetails(user.departmentName, user.organization.name)}
           </Typography>
         </View>

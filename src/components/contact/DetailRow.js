@@ -1,6 +1,9 @@
 import {useCopyText} from '../../hooks/useCopyText';
 import SettingRow from '../SettingRow';
 
+// A zero-width space lets a long email address wrap before its domain, not inside a word.
+const addLineBreakHint = text => text.replace('@', '\u200B@');
+
 /** One value of a profile. A long press copies it; so does a tap when there is no onPress. */
 const DetailRow = ({icon, value, caption, onPress}) => {
   const copyText = useCopyText();
@@ -9,7 +12,7 @@ const DetailRow = ({icon, value, caption, onPress}) => {
   return (
     <SettingRow
       icon={icon}
-      label={value}
+      label={addLineBreakHint(value)}
       description={caption}
       trailing={null}
       onPress={onPress ?? handleCopy}

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {useRowLineCount} from '../../hooks/useRowLineCount';
 import {useShowsRowAvatar} from '../../hooks/useShowsRowAvatar';
-import RowTitle from '../RowTitle';
+import RowTitle, {getRowTextScale} from '../RowTitle';
 import Touchable from '../Touchable';
 import Typography from '../Typography';
 
@@ -29,6 +29,7 @@ const ResultRow = ({leading, title, query, time, subtitle, onPress}) => {
           variant="secondary"
           color="text-secondary"
           numberOfLines={lineCount}
+          maxFontSizeMultiplier={getRowTextScale(title)}
           className="text-left">
           {subtitle}
         </Typography>

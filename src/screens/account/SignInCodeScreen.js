@@ -5,6 +5,7 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import ListState from '../../components/ListState';
+import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import Typography from '../../components/Typography';
 import {useSession, useStore} from '../../hooks/useRuntime';
@@ -28,6 +29,7 @@ const SignInCodeScreen = () => {
   if (!qrCode) {
     return (
       <ScreenContainer title={TITLE} isGrouped>
+        <OfflineBanner message="Getting a code needs a connection." />
         <ListState
           isLoading={!isExpired}
           error={error}

@@ -1,5 +1,7 @@
 import {useState} from 'react';
+import {View} from 'react-native';
 import Avatar from '../../components/Avatar';
+import Button from '../../components/Button';
 import ConfirmModal from '../../components/ConfirmModal';
 import DialableContactRow from '../../components/contact/DialableContactRow';
 import ProfileHeading from '../../components/contact/ProfileHeading';
@@ -50,6 +52,8 @@ const ContactGroupScreen = ({navigation, route}) => {
         )
       : navigation.navigate('NewText', {numbers});
 
+  const handleEdit = () => navigation.navigate('ContactGroupEditor', {groupId});
+
   const heading = (
     <ProfileHeading
       isOnPlainBackground
@@ -67,7 +71,7 @@ const ContactGroupScreen = ({navigation, route}) => {
           icon: 'create',
           label: 'Edit',
           disabled: isOffline,
-          onPress: () => navigation.navigate('ContactGroupEditor', {groupId}),
+          onPress: handleEdit,
         },
         {
           icon: 'trash',
@@ -88,11 +92,17 @@ const ContactGroupScreen = ({navigation, route}) => {
         renderRow={contact => <DialableContactRow contact={contact} />}
         ListHeaderComponent={heading}
         ListEmptyComponent={
-          <Typography
-            color="text-secondary"
-            className="px-10 py-10 text-center">
-            No one is in this group yet. Choose Edit to add contacts.
-          </Typography>
+          <View className="items-center gap-5 px-6 py-10">
+            <Typography color="text-secondary" className="text-center">
+              No one is in this group yet.
+            </Typography>
+            <Button
+              label="Add contacts"
+              disabled={isOffline}
+              className="max-w-full"
+              onPress={handleEdit}
+            />
+          </View>
         }
       />
       <ConfirmModal

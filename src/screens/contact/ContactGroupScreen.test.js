@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {createCallTestContext} from '../../stores/call/testing/createCallTestContext';
 import {createContactStores} from '../../stores/contact';
 import {renderWithContext} from '../../testing/renderWithContext';
@@ -34,4 +34,26 @@ test('offers to call a member', async () => {
   expect(
     await screen.findByRole('button', {name: 'Call Dana Reed'}),
   ).toBeOnTheScreen();
+});
+
+test('opens the editor from an empty group', async () => {
+  const context = createCallTestContext();
+  Object.assign(context.stores, createContactStores(context));
+  context.stores.contactGroups.setState({
+    groups: [{id: 'group-1', name: 'Dentists', contactIds: []}],
+  });
+  const navigation = {navigate: jest.fn()};
+  renderWithContext(
+    <ContactGroupScreen
+      navigation={navigation}
+      route={{params: {groupId: 'group-1'}}}
+    />,
+    context,
+  );
+
+  fireEvent.press(await screen.findByRole('button', {name: 'Add contacts'}));
+
+  expect(navigation.navigate).toHaveBeenCalledWith('ContactGroupEditor', {
+    groupId: 'group-1',
+  });
 });
