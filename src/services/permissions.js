@@ -8,6 +8,10 @@ import {
   requestNotifications,
   RESULTS,
 } from 'react-native-permissions';
+import {createSerialQueue} from '../utils/createSerialQueue';
+
+// Android keeps one pending permission result, so the first of two open prompts would never resolve.
+const enqueuePrompt = createSerialQueue();
 
 const getPermission = name =>
   Platform.select({
@@ -21,32 +25,38 @@ const getPermission = name =>
     },
   })[name];
 
-const requestStatus = async name =>
-  name === 'notifications'
-    ? (await requestNotifications(['alert', 'badge', 'sound'])).status
-    : request(getPermission(name));
+const checkPermission = async name => {
+  const status =
+    name === 'notifications'
+      ? (await checkNotifications()).status
+      : await check(getPermission(name));
+  return status === RESULTS.GRANTED;
+};
+
+const promptForPermission = async name => {
+  try {
+    const status =
+      name === 'notifications'
+        ? (await requestNotifications(['alert', 'badge', 'sound'])).status
+        : await request(getPermission(name));
+    return status === RESULTS.GRANTED;
+  } catch (error) {
+    // Android cannot prompt without an activity, as when a call is answered from a headset.
+    if (error.code === 'E_INVALID_ACTIVITY') {
+      return false;
+    }
+    throw error;
+  }
+};
 
 /** name is 'camera', 'microphone' or 'notifications'. Both queries resolve to isGranted. */
 export const permissions = {
-  checkPermission: async name => {
-    const status =
-      name === 'notifications'
-        ? (await checkNotifications()).status
-        : await check(getPermission(name));
-    return status === RESULTS.GRANTED;
-  },
+  checkPermission,
 
-  requestPermission: async name => {
-    try {
-      return (await requestStatus(name)) === RESULTS.GRANTED;
-    } catch (error) {
-      // Android cannot prompt without an activity, as when a call is answered from a headset.
-      if (error.code === 'E_INVALID_ACTIVITY') {
-        return false;
-      }
-      throw error;
-    }
-  },
+  /** A granted permission does not wait for another permission's open prompt. */
+  requestPermission: async name =>
+    (await checkPermission(name)) ||
+    enqueuePrompt(() => promptForPermission(name)),
 
   openSettings: () => openSettings('application'),
 };

@@ -1,3 +1,4 @@
+import {createSerialQueue} from '../utils/createSerialQueue';
 import {
   createJsonStorage,
   isChunkKey,
@@ -10,14 +11,8 @@ const OUTBOX_KEY_PREFIX = 'outbox';
 export const createCache = (storage, userId) => {
   const keyPrefix = `user:${userId}:`;
   const jsonStorage = createJsonStorage(storage);
-  let lastOperation = Promise.resolve();
+  const enqueueOperation = createSerialQueue();
   let isClosed = false;
-
-  const enqueueOperation = operation => {
-    // The caller of the previous operation receives its failure.
-    lastOperation = lastOperation.then(operation, operation);
-    return lastOperation;
-  };
 
   const enqueueWrite = operation =>
     isClosed ? Promise.resolve() : enqueueOperation(operation);

@@ -1,18 +1,14 @@
 import {createSound} from 'react-native-nitro-sound';
+import {createSerialQueue} from '../../utils/createSerialQueue';
 
 const PROGRESS_INTERVAL_SEC = 0.1;
 
 export const createAudioPlayer = () => {
   const sound = createSound();
-  let lastCommand = Promise.resolve();
 
   // The library starts a sound on another thread. A pause that overtakes the start fails,
   // and on iOS a stop that overtakes it leaves the sound playing.
-  const enqueueCommand = command => {
-    const result = lastCommand.then(command);
-    lastCommand = Promise.allSettled([result]);
-    return result;
-  };
+  const enqueueCommand = createSerialQueue();
 
   return {
     /** `uri` must be local, because iOS playback sends no HTTP headers. */
