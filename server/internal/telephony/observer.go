@@ -11,6 +11,7 @@ import (
 	"ringwell/internal/call/pbx"
 	"ringwell/internal/media"
 	"ringwell/internal/transcript"
+	"ringwell/internal/voicemail"
 )
 
 // observer implements pbx.Observer. Audio has queues of its own, so that storing it delays no history row.
@@ -42,11 +43,14 @@ func (o *observer) close(ctx context.Context) {
 	o.transcriptTasks.close(ctx)
 }
 
-// recoverVoicemail queues the drafts that a crash left behind. It must run before the first call.
+// recoverVoicemail queues the drafts that a crash left behind, after voicemail.RecoveryDelay. It must run before the
+// first call. If the observer closes earlier, they remain for the next Runtime.
 func (o *observer) recoverVoicemail(ctx context.Context) error {
 	draftIDs, err := o.options.Voicemail.ListDraftIDs(ctx)
 	for _, draftID := range draftIDs {
-		o.voicemailTasks.enqueue(func(ctx context.Context) error { return o.options.Voicemail.RecoverDraft(ctx, draftID) })
+		o.options.Clock.AfterFunc(voicemail.RecoveryDelay, func() {
+			o.voicemailTasks.enqueue(func(ctx context.Context) error { return o.options.Voicemail.RecoverDraft(ctx, draftID) })
+		})
 	}
 	return err
 }

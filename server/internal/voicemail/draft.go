@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -15,6 +16,10 @@ import (
 	"ringwell/internal/media"
 	"ringwell/internal/spool"
 )
+
+// RecoveryDelay is how long a node that takes over the calls waits before RecoverDraft. A node that has lost the
+// telephony lease stores its voicemail itself within that time, and two nodes must not write the same one.
+const RecoveryDelay = 10 * time.Second
 
 // draftRow lists the missed calls that receive the recording with the same id.
 type draftRow struct {
