@@ -18,7 +18,7 @@ export const callErrorMessages = {
   not_organizer: 'Only the organizer can do that.',
   outside_calls_unavailable:
     'Outside calls are not set up for your organization.',
-  target_unavailable: 'That person has Do not disturb on.',
+  target_unavailable: 'That person can’t take this call right now.',
   too_many_calls: 'Too many calls are in progress. End one and try again.',
   unknown_extension: 'Nobody has that extension.',
 };
