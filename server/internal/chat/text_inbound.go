@@ -18,6 +18,8 @@ import (
 	"ringwell/internal/phonenumber"
 )
 
+const incompleteTextNotice = "[Part of this message was too large or unreadable. Ask the sender to send it again.]"
+
 // InboundText is an SMS or MMS from a customer.
 type InboundText struct {
 	// ID makes ReceiveText idempotent: a text with the same ID is stored once.
@@ -27,7 +29,9 @@ type InboundText struct {
 	To          []string
 	Body        string
 	Attachments []InboundAttachment
-	Consent     ConsentChange
+	// IsIncomplete appends a notice of the missing content to Body.
+	IsIncomplete bool
+	Consent      ConsentChange
 }
 
 // InboundAttachment is one media part of an MMS.
@@ -111,6 +115,9 @@ func (s *Service) buildInboundMessages(
 			row.Details.AlbumID = &albumID
 		}
 		rows = append(rows, row)
+	}
+	if text.IsIncomplete {
+		text.Body = strings.TrimSpace(text.Body + "\n" + incompleteTextNotice)
 	}
 	if len(rows) == 0 || !isBlank(text.Body) {
 		// PostgreSQL's text type cannot hold NUL.

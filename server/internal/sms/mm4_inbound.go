@@ -39,6 +39,10 @@ func (s *Service) HandleMM4(ctx context.Context, message mm4.Message, envelopeRe
 
 func (s *Service) receiveMultimedia(ctx context.Context, message mm4.Message, envelopeRecipients []string) error {
 	text := chat.InboundText{ID: deriveTextID(message.From, message.MessageID), From: message.From, Body: message.Text}
+	if message.ContentError != nil {
+		s.Logger.Warn("storing an incomplete MMS", "carrierMessageId", message.MessageID, "error", message.ContentError)
+		text.IsIncomplete = true
+	}
 	for _, recipient := range slices.Concat(envelopeRecipients, message.To) {
 		if number := s.normalizeNumber(recipient); !slices.Contains(text.To, number) {
 			text.To = append(text.To, number)

@@ -43,6 +43,15 @@ func TestCustomersPicture_BecomesAnImageMessage(t *testing.T) {
 	require.Equal(t, content, f.client.Get(t, "/files/"+message.AttachmentKeys[0].String()).Body)
 }
 
+func TestMMSOverTenMiB_ShowsANoticeInItsThread(t *testing.T) {
+	f := startFixture(t)
+	video := mm4.Attachment{Name: "leak.mp4", ContentType: "video/mp4", Content: make([]byte, 8<<20)}
+
+	require.NoError(t, f.carrier.SendText(t.Context(), textcarrier.Text{From: dana, To: []string{f.companyNumber}, Pictures: []mm4.Attachment{video}}))
+
+	require.Equal(t, []string{"[Part of this message was too large or unreadable. Ask the sender to send it again.]"}, f.listCustomerBodies(dana))
+}
+
 func TestRetransmittedMMS_IsStoredOnce(t *testing.T) {
 	f := startFixture(t)
 	request := mm4.Message{Type: mm4.ForwardRequest, MessageID: "m1", From: dana, To: []string{f.companyNumber}, Text: "Hello"}

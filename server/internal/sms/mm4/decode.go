@@ -2,8 +2,10 @@ package mm4
 
 import (
 	"cmp"
+	"errors"
 	"fmt"
 	"io"
+	"net/http"
 	"regexp"
 	"strings"
 
@@ -13,6 +15,7 @@ import (
 )
 
 const (
+	maxMailBytes = 10 << 20
 	maxPartCount = 50
 	// maxTextBytes bounds Message.Text. A text part that does not fit becomes an attachment.
 	maxTextBytes = 64 << 10
@@ -24,10 +27,11 @@ const (
 var addressPattern = regexp.MustCompile(`(?:"[^"]*"|[^,"])+`)
 
 // Decode parses the mail in reader. Several text parts are joined with line breaks.
-// A refused mail is a lost text, so whatever can be read is accepted.
+// A refused mail is a lost text, so only an unusable header is an error. Malformed content, and
+// content past maxMailBytes, is left out and reported in Message.ContentError.
 func Decode(reader io.Reader) (Message, error) {
-	entity, err := message.Read(reader)
-	if err != nil && !message.IsUnknownCharset(err) {
+	entity, err := message.Read(http.MaxBytesReader(nil, io.NopCloser(reader), maxMailBytes))
+	if err != nil && !message.IsUnknownCharset(err) && !message.IsUnknownEncoding(err) {
 		return Message{}, fmt.Errorf("parse mail header: %w", err)
 	}
 	decoded := decodeHeader(entity.Header)
@@ -41,20 +45,31 @@ func Decode(reader io.Reader) (Message, error) {
 	if decoded.Type != ForwardRequest {
 		return decoded, nil
 	}
+	if message.IsUnknownEncoding(err) {
+		decoded.ContentError = err
+	} else {
+		decoded.ContentError = decoded.addParts(entity)
+	}
+	return decoded, nil
+}
+
+// addParts continues after an unreadable part, and returns the errors of all of them.
+func (m *Message) addParts(entity *message.Entity) error {
+	var partErrors error
 	partCount := 0
-	err = entity.Walk(func(_ []int, part *message.Entity, err error) error {
+	walkError := entity.Walk(func(_ []int, part *message.Entity, err error) error {
 		if partCount++; partCount > maxPartCount {
 			return fmt.Errorf("mail has more than %d parts", maxPartCount)
 		}
-		if err != nil && !message.IsUnknownCharset(err) {
-			return err
+		if err == nil || message.IsUnknownCharset(err) {
+			err = m.addPart(part)
 		}
-		return decoded.addPart(part)
+		if err != nil {
+			partErrors = errors.Join(partErrors, fmt.Errorf("read MIME part %d: %w", partCount, err))
+		}
+		return nil
 	})
-	if err != nil {
-		return Message{}, fmt.Errorf("parse MIME part %d: %w", partCount, err)
-	}
-	return decoded, nil
+	return errors.Join(partErrors, walkError)
 }
 
 func decodeHeader(header message.Header) Message {
@@ -87,22 +102,23 @@ func parseMessageType(value string) MessageType {
 	return MessageType(value)
 }
 
+// addPart keeps the readable start of a malformed text, but no fragment of any other content.
 func (m *Message) addPart(part *message.Entity) error {
 	contentType, parameters := getContentType(part.Header)
 	if strings.HasPrefix(contentType, "multipart/") || contentType == layoutContentType {
 		return nil
 	}
 	content, err := io.ReadAll(part.Body)
-	if err != nil {
-		return fmt.Errorf("read content: %w", err)
-	}
 	if len(content) == 0 {
-		return nil
+		return err
 	}
 	if contentType == "text/plain" && len(m.Text)+len(content) <= maxTextBytes {
 		text := strings.ReplaceAll(cleanText(string(content)), "\r\n", "\n")
 		m.Text = strings.Trim(m.Text+"\n"+text, "\n")
-		return nil
+		return err
+	}
+	if err != nil {
+		return err
 	}
 	name := cmp.Or(getDispositionFileName(part.Header), parameters["name"], part.Header.Get("Content-Location"), "attachment")
 	m.Attachments = append(m.Attachments, Attachment{Name: cleanText(name), ContentType: contentType, Content: content})

@@ -73,6 +73,38 @@ func TestDecode_KeepsTextOver64KiBAsAnAttachment(t *testing.T) {
 	require.Equal(t, text, string(decoded.Attachments[0].Content))
 }
 
+func TestDecode_KeepsThePartsAfterAMalformedOne(t *testing.T) {
+	decoded, err := mm4.Decode(strings.NewReader(strings.Replace(carrierMail, "quoted-printable", "x-unknown", 1)))
+
+	require.NoError(t, err)
+	require.Len(t, decoded.Attachments, 1)
+}
+
+func TestDecode_OmitsAPartlyReadAttachment(t *testing.T) {
+	decoded, err := mm4.Decode(strings.NewReader(strings.Replace(carrierMail, "AQID", "AQIDA===", 1)))
+
+	require.NoError(t, err)
+	require.Empty(t, decoded.Attachments)
+}
+
+func TestDecode_ReportsMalformedContent(t *testing.T) {
+	for name, mail := range map[string]string{
+		"invalid base64":        strings.Replace(carrierMail, "AQID", "A===", 1),
+		"unknown part encoding": strings.Replace(carrierMail, "base64", "x-unknown", 1),
+		"unknown mail encoding": strings.Replace(carrierMail, "multipart/related", "image/jpeg\r\nContent-Transfer-Encoding: x-unknown", 1),
+		"wrong boundary":        strings.Replace(carrierMail, "boundary=part", "boundary=other", 1),
+		"no closing boundary":   strings.Replace(carrierMail, "--part--", "", 1),
+		"too many parts":        strings.Replace(carrierMail, "--part--", strings.Repeat("--part\r\n\r\na\r\n", 50)+"--part--", 1),
+	} {
+		t.Run(name, func(t *testing.T) {
+			decoded, err := mm4.Decode(strings.NewReader(mail))
+
+			require.NoError(t, err)
+			require.Error(t, decoded.ContentError)
+		})
+	}
+}
+
 func TestDecode_RefusesMailWithoutMM4Headers(t *testing.T) {
 	_, err := mm4.Decode(strings.NewReader("Subject: Hello\r\n\r\nHello\r\n"))
 

@@ -51,6 +51,8 @@ type Message struct {
 	Date        time.Time
 	Text        string
 	Attachments []Attachment
+	// ContentError is why Decode left content out of Text and Attachments, or nil if it read everything.
+	ContentError error
 }
 
 // Attachment is a picture or another media part.

@@ -17,7 +17,6 @@ import (
 )
 
 const (
-	maxMailBytes      = 10 << 20
 	maxRecipientCount = 50
 	ioTimeout         = 2 * time.Minute
 	handlerTimeout    = 30 * time.Second
@@ -52,7 +51,9 @@ func (s *Server) Serve(ctx context.Context, listener net.Listener) {
 		return &session{server: s, connection: connection}, nil
 	}))
 	server.Domain, server.TLSConfig = s.Domain, s.TLS
-	server.MaxMessageBytes, server.MaxRecipients = maxMailBytes, maxRecipientCount
+	// MaxMessageBytes stays unset: a carrier returns a mail over an advertised size without offering its header.
+	// A binary part, or base64 that is not wrapped, is one long line.
+	server.MaxLineLength, server.MaxRecipients = maxMailBytes, maxRecipientCount
 	server.ReadTimeout, server.WriteTimeout = ioTimeout, ioTimeout
 	server.ErrorLog = slog.NewLogLogger(s.Logger.Handler(), slog.LevelDebug)
 
@@ -120,9 +121,13 @@ func (s *session) Rcpt(address string, _ *smtp.RcptOptions) error {
 }
 
 func (s *session) Data(reader io.Reader) error {
-	// The mail is read first, so that a broken connection is not taken for malformed content.
-	content, err := io.ReadAll(reader)
+	// The mail is read to its end first, so that a broken connection is not taken for malformed content.
+	// The one byte past maxMailBytes shows Decode that content is missing.
+	content, err := io.ReadAll(io.LimitReader(reader, maxMailBytes+1))
 	if err != nil {
+		return err
+	}
+	if _, err := io.Copy(io.Discard, reader); err != nil {
 		return err
 	}
 	switch err := s.handleMail(content); {
