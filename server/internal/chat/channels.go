@@ -30,11 +30,16 @@ func (s *Service) CreateChannel(ctx context.Context, actor auth.Actor, request a
 // ListChannels returns the channels of actor's organization by name.
 func (s *Service) ListChannels(ctx context.Context, actor auth.Actor) (apitypes.ChannelList, error) {
 	list := apitypes.ChannelList{Channels: []apitypes.Channel{}}
-	err := s.db.WithContext(ctx).Raw(`
-		SELECT id, title, description, member_count, state AS membership_state
+	db := s.db.WithContext(ctx)
+	deactivatedIDs, err := listDeactivatedUserIDs(db, actor.OrganizationID)
+	if err != nil {
+		return list, err
+	}
+	err = db.Raw(`
+		SELECT id, title, description, `+memberCountColumn+`, state AS membership_state
 		FROM conversations LEFT JOIN memberships ON conversation_id = id AND user_id = ?
 		WHERE organization_id = ? AND type = 'channel' ORDER BY unique_key`,
-		actor.UserID, actor.OrganizationID).Scan(&list.Channels).Error
+		deactivatedIDs, actor.UserID, actor.OrganizationID).Scan(&list.Channels).Error
 	if err != nil {
 		return list, fmt.Errorf("list channels of organization %s: %w", actor.OrganizationID, err)
 	}

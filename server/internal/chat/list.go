@@ -15,7 +15,7 @@ import (
 const defaultConversationPageSize = 100
 
 const conversationColumns = membershipColumns + `,
-	type, company_number, external_numbers, member_count,
+	type, company_number, external_numbers, ` + memberCountColumn + `,
 	CASE memberships.state WHEN 'removed' THEN title_at_removal ELSE title END AS title,
 	CASE memberships.state WHEN 'removed' THEN description_at_removal ELSE description END AS description,
 	(SELECT id FROM list_visible_messages(memberships) ORDER BY sequence_number DESC LIMIT 1) AS last_message_id,
@@ -48,7 +48,7 @@ func (s *Service) ListConversations(
 	ctx context.Context, actor auth.Actor, params apitypes.ListConversationsParams,
 ) (apitypes.ConversationPage, error) {
 	limit := getOrDefault(params.Limit, defaultConversationPageSize)
-	conversations, err := listConversations(s.db.WithContext(ctx), actor.UserID, limit+1,
+	conversations, err := listConversations(s.db.WithContext(ctx), actor, limit+1,
 		"memberships.conversation_id > ?", getOrDefault(params.AfterID, uuid.Nil))
 	if len(conversations) <= limit {
 		return apitypes.ConversationPage{Conversations: conversations}, err
@@ -58,7 +58,7 @@ func (s *Service) ListConversations(
 
 // GetConversation returns a conversation that actor is or was a member of.
 func (s *Service) GetConversation(ctx context.Context, actor auth.Actor, conversationID uuid.UUID) (apitypes.Conversation, error) {
-	conversations, err := listConversations(s.db.WithContext(ctx), actor.UserID, 1, "memberships.conversation_id = ?", conversationID)
+	conversations, err := listConversations(s.db.WithContext(ctx), actor, 1, "memberships.conversation_id = ?", conversationID)
 	if err != nil {
 		return apitypes.Conversation{}, err
 	}
@@ -68,19 +68,26 @@ func (s *Service) GetConversation(ctx context.Context, actor auth.Actor, convers
 	return conversations[0], nil
 }
 
-func listConversations(db *gorm.DB, userID uuid.UUID, limit int, condition string, conversationID uuid.UUID) ([]apitypes.Conversation, error) {
+func listConversations(db *gorm.DB, actor auth.Actor, limit int, condition string, conversationID uuid.UUID) ([]apitypes.Conversation, error) {
+	deactivatedIDs, err := listDeactivatedUserIDs(db, actor.OrganizationID)
+	if err != nil {
+		return nil, err
+	}
 	var views []conversationView
-	err := queryMemberships(db, userID).Select(conversationColumns).Where(condition, conversationID).
+	err = queryMemberships(db, actor.UserID).Select(conversationColumns, deactivatedIDs).Where(condition, conversationID).
 		Order("memberships.conversation_id").Limit(limit).Find(&views).Error
 	if err != nil {
-		return nil, fmt.Errorf("list conversations of user %s: %w", userID, err)
+		return nil, fmt.Errorf("list conversations of user %s: %w", actor.UserID, err)
 	}
-	lastMessages, err := getLastMessages(db, userID, views)
+	lastMessages, err := getLastMessages(db, actor.UserID, views)
 	if err != nil {
 		return nil, err
 	}
 	conversations := make([]apitypes.Conversation, len(views))
 	for index, view := range views {
+		if view.Type != typeDirect {
+			view.ParticipantIDs = excludeIDs(view.ParticipantIDs, deactivatedIDs...)
+		}
 		conversations[index] = view.toAPI(lastMessages[view.Member.ConversationID])
 	}
 	return conversations, nil

@@ -21,11 +21,11 @@ func (s *Service) ListMembers(ctx context.Context, actor auth.Actor, conversatio
 	if membership.hasLeft() {
 		return nil, ErrNotMember
 	}
-	members, err := loadRoster(db, conversationID)
+	userIDs, err := listCountedMemberIDs(db, conversationID)
 	if err != nil {
 		return nil, err
 	}
-	return append([]uuid.UUID{}, members.UserIDs...), nil
+	return append([]uuid.UUID{}, userIDs...), nil
 }
 
 // JoinConversation joins a channel for the first time, with all its history, or rejoins any conversation from now on.

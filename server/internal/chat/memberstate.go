@@ -35,7 +35,21 @@ func (t *transaction) activateMembers(userIDs []uuid.UUID, historyStart int64) e
 	if err != nil {
 		return fmt.Errorf("activate %d members of conversation %s: %w", len(userIDs), t.conversation.ID, err)
 	}
+	if err := t.checkGroupSize(); err != nil {
+		return err
+	}
 	return t.saveMemberChange(userIDs)
+}
+
+func (t *transaction) checkGroupSize() error {
+	if t.conversation.Type != typeGroup {
+		return nil
+	}
+	userIDs, err := listCountedMemberIDs(t.db, t.conversation.ID)
+	if len(userIDs) > maxGroupMemberCount {
+		return ErrGroupFull
+	}
+	return err
 }
 
 // deactivateMember ends userID's visible range at the current revision, and clears the pin and unread state.
@@ -65,9 +79,6 @@ func (t *transaction) saveMemberChange(changedUserIDs []uuid.UUID) error {
 		return err
 	}
 	t.conversation.MemberCount = len(members.UserIDs)
-	if t.conversation.Type == typeGroup && t.conversation.MemberCount > maxGroupMemberCount {
-		return ErrGroupFull
-	}
 	t.publishConversation(t.conversation.ID, changedUserIDs)
 	if t.conversation.Type != typeChannel {
 		t.publishConversation(t.conversation.ID, excludeIDs(members.UserIDs, changedUserIDs...))
