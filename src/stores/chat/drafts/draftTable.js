@@ -6,6 +6,7 @@ import {createFileStorage} from '../createFileStorage';
 /**
  * @typedef {object} Draft
  * @property {string} text
+ * @property {?string} textId Identifies `text` from its first keystroke to its send.
  * @property {boolean} isComment
  * @property {?object} replyTo A `MessageQuote`.
  * @property {?object} edit `{messageId, text, originalText, isComment}` while a
@@ -15,6 +16,7 @@ import {createFileStorage} from '../createFileStorage';
  */
 export const EMPTY_DRAFT = {
   text: '',
+  textId: null,
   isComment: false,
   replyTo: null,
   edit: null,

@@ -1,6 +1,8 @@
 import {createStore} from 'zustand/vanilla';
+import {createId} from '../../../utils/createId';
 import {createAttachmentActions} from './attachmentActions';
 import {createDraftTable} from './draftTable';
+import {removeQueuedItems} from './removeQueuedItems';
 
 // Far above what can be sent. It bounds the cache write of each keystroke.
 export const MAX_DRAFT_LENGTH = 50000;
@@ -15,12 +17,18 @@ export const createDraftsStore = context => {
   store.setState({
     ...createAttachmentActions(context, store, table),
 
-    hydrate: table.restoreDrafts,
+    hydrate: async () => {
+      await table.restoreDrafts();
+      await removeQueuedItems(context, store, table);
+    },
 
     setText: (id, inputText) => {
       const text = inputText.slice(0, MAX_DRAFT_LENGTH);
-      const {edit} = getDraft(id);
-      updateDraft(id, edit ? {edit: {...edit, text}} : {text});
+      const {edit, textId} = getDraft(id);
+      updateDraft(
+        id,
+        edit ? {edit: {...edit, text}} : {text, textId: textId ?? createId()},
+      );
     },
 
     setCommentMode: (id, isComment) => updateDraft(id, {isComment}),
@@ -49,7 +57,7 @@ export const createDraftsStore = context => {
 
     /** Queues the text, or saves the edit. A failed edit stays open. */
     submitDraft: async (id, mentionedUserIds) => {
-      const {text, isComment, replyTo, edit} = getDraft(id);
+      const {text, textId, isComment, replyTo, edit} = getDraft(id);
       if (edit) {
         await stores.messages.getState().editMessage(edit.messageId, {
           body: edit.text.trim(),
@@ -57,10 +65,13 @@ export const createDraftsStore = context => {
         });
         updateDraft(id, {edit: null});
       } else if (text.trim()) {
-        stores.outbox
-          .getState()
-          .sendText(id, text.trim(), {isComment, replyTo, mentionedUserIds});
-        updateDraft(id, {text: '', replyTo: null});
+        stores.outbox.getState().sendText(id, text.trim(), {
+          isComment,
+          replyTo,
+          mentionedUserIds,
+          draftItemId: textId,
+        });
+        updateDraft(id, {text: '', textId: null, replyTo: null});
       }
     },
   });

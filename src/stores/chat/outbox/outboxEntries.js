@@ -11,6 +11,7 @@ import {createCacheCollection} from '../createCacheCollection';
  * @property {object} content The other fields of `SendMessageRequest`.
  * @property {object} [replyTo] The quote shown until the server sends its own.
  * @property {object} [file] The LocalFile to upload, stored under `clientId`.
+ * @property {string} [draftItemId] The id of the draft's text or file that it took.
  * @property {string} [attachmentKey] The finished upload, reused by a retry.
  * @property {'sending'|'failed'} status
  * @property {{code: string, isRetryable: boolean}} [error]

@@ -1,3 +1,4 @@
+import once from 'lodash/once';
 import {createStore} from 'zustand/vanilla';
 import {createId} from '../../../utils/createId';
 import {createFileStorage} from '../createFileStorage';
@@ -27,6 +28,7 @@ export const createOutboxStore = context => {
   const sender = createOutboxSender(context, store, table);
   const {storeFiles, locateFile, deleteStoredFiles} =
     createFileStorage(context);
+  const readCachedEntries = once(table.readCachedEntries);
 
   const enqueueEntries = async entries => {
     entries.forEach(entry => sender.startTimeout(entry));
@@ -71,7 +73,7 @@ export const createOutboxStore = context => {
 
   store.setState({
     hydrate: async () => {
-      const cachedEntries = await table.readCachedEntries();
+      const cachedEntries = await readCachedEntries();
       const entries = await Promise.all(cachedEntries.map(restoreEntry));
       table.showEntries(entries);
       for (const entry of entries.filter(({status}) => status === 'sending')) {
@@ -80,6 +82,10 @@ export const createOutboxStore = context => {
       }
     },
 
+    /** Resolves to the `draftItemId` of each entry that was cached at launch. */
+    listCachedDraftItemIds: async () =>
+      (await readCachedEntries()).flatMap(entry => entry.draftItemId ?? []),
+
     synchronize: sender.resendAll,
 
     eraseFiles: ({keepOutbox}) =>
@@ -87,10 +93,16 @@ export const createOutboxStore = context => {
 
     /** Queues a text or an internal comment, and returns its client id. */
     sendText: (conversationId, body, options = {}) => {
-      const {isComment = false, replyTo, mentionedUserIds} = options;
+      const {
+        isComment = false,
+        replyTo,
+        mentionedUserIds,
+        draftItemId,
+      } = options;
       const entry = createEntry(conversationId, {
         content: {kind: isComment ? 'comment' : 'text', body, mentionedUserIds},
         replyTo,
+        draftItemId,
       });
       enqueueEntries([entry]);
       return entry.clientId;
@@ -108,6 +120,7 @@ export const createOutboxStore = context => {
           clientId: file.id,
           content: {...content, albumId},
           file,
+          draftItemId: files[index].id,
           replyTo: index === 0 ? replyTo : undefined,
         }),
       );
