@@ -61,6 +61,7 @@ const ContactGroupEditorScreen = ({route}) => {
       <TextField
         className="mx-4 mb-3"
         label="Group name"
+        hint={`Up to ${MAX_GROUP_NAME_LENGTH} characters`}
         value={name}
         error={showsError && isNameBlank && 'Enter a name for the group.'}
         maxLength={MAX_GROUP_NAME_LENGTH}

@@ -9,7 +9,7 @@ export const chatErrorMessages = {
   conversation_not_found: 'This chat is no longer available.',
   download_failed: 'Couldn’t download this file. Check your connection.',
   external_number_invalid: 'One of these numbers can’t receive texts.',
-  file_too_large: 'File too large',
+  file_too_large: 'File too large. The limit is 100 MB.',
   group_full: 'A group can have up to 250 people.',
   image_unreadable:
     'That photo couldn’t be read. Try another, or send it as a file.',
@@ -30,6 +30,6 @@ export const chatErrorMessages = {
   sms_too_long: 'Texts can be up to 1,600 characters long.',
   sms_too_many_recipients: 'Texts can go to up to 9 people.',
   storage_full: 'Your company’s file storage is full.',
-  title_invalid: 'Choose a different name.',
+  title_invalid: 'Use 3 to 50 characters, not counting a leading #.',
   too_many_reactions: 'This message can’t take more reactions.',
 };
