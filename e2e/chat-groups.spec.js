@@ -172,7 +172,7 @@ test('the Members screen finds a member of a large channel', async ({
   const memberRows = page.getByRole('button', {name: /Installer \d/});
 
   await page.getByRole('button', {name: 'Show all'}).click();
-  await page.getByPlaceholder('Name').fill('installer 9');
+  await page.getByPlaceholder('Find a member').fill('installer 9');
 
   await expect(memberRows).toHaveText([/Installer 9/]);
 });

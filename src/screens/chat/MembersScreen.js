@@ -27,7 +27,7 @@ const MembersScreen = ({route}) => {
     <ScreenContainer title="Members">
       <OfflineBanner message="Members will update once you reconnect." />
       <SearchField
-        placeholder="Name"
+        placeholder="Find a member"
         value={query}
         className="mx-4 mb-1"
         onChangeText={setQuery}

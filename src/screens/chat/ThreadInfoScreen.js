@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {View} from 'react-native';
+import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ConversationAvatar from '../../components/chat/ConversationAvatar';
@@ -79,6 +80,14 @@ const ThreadInfoScreen = ({navigation, route}) => {
         className="mb-3"
       />
       <Summary conversation={conversation} />
+      {!isActive && !membership.canRejoin && (
+        <Banner
+          icon="person-remove-outline"
+          title="You’re no longer in this group"
+          message="Ask a member to add you again."
+          className="mb-3"
+        />
+      )}
       <Card>
         <SettingRow
           icon="images-outline"

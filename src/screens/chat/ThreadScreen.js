@@ -5,6 +5,7 @@ import MessageFeed from '../../components/chat/feed/MessageFeed';
 import ThreadCallButtons from '../../components/chat/ThreadCallButtons';
 import ThreadFooter from '../../components/chat/ThreadFooter';
 import ThreadTitle from '../../components/chat/ThreadTitle';
+import UnavailableScreen from '../../components/contact/UnavailableScreen';
 import ListState from '../../components/ListState';
 import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
@@ -28,8 +29,17 @@ const UncachedThread = ({conversationId}) => {
     refreshConversation(conversationId);
   }, [conversationId, refreshConversation]);
 
+  if (error?.code === 'conversation_not_found') {
+    return (
+      <UnavailableScreen
+        title="Chat unavailable"
+        message="It no longer exists, or you don’t have access to it."
+      />
+    );
+  }
   return (
     <ScreenContainer>
+      <OfflineBanner message="This chat will open once you reconnect." />
       <ListState
         isLoading
         error={error}

@@ -184,3 +184,19 @@ test('a tap on the microphone explains that it must be held', async () => {
     expect.objectContaining({text1: 'Hold the button to record, then let go.'}),
   );
 });
+
+test('a conversation that the server does not know offers no Retry', async () => {
+  const {context} = await createTestPhone();
+  context.api.conversations.getConversation.mockRejectedValue({
+    code: 'conversation_not_found',
+  });
+
+  renderWithContext(
+    <ThreadScreen route={{params: {conversationId: 'unknown'}}} />,
+    context,
+  );
+  await act(flushPromises);
+
+  expect(screen.getByText('Chat unavailable')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Retry'})).toBeNull();
+});

@@ -35,7 +35,7 @@ const PagingIndicator = ({conversationId, onRetry}) => {
         <Button
           variant="link"
           textVariant="secondary"
-          label="Load more messages"
+          label="Couldn’t load more · Retry"
           onPress={onRetry}
         />
       ) : (
