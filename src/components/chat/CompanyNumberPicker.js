@@ -8,6 +8,9 @@ import Chip from '../Chip';
 import Pill from '../Pill';
 import Typography from '../Typography';
 
+// A pill cannot wrap, and must fit a label and a number on a 320 pt screen.
+const MAX_FONT_SCALE = 1.4;
+
 /** Chooses the company number that a text is sent from. */
 const CompanyNumberPicker = ({companyNumbers, value, onChange}) => {
   const region = useRegion();
@@ -25,8 +28,11 @@ const CompanyNumberPicker = ({companyNumbers, value, onChange}) => {
   }));
 
   return (
-    <View className="min-h-11 flex-row items-center gap-2 px-4 pb-1">
-      <Typography variant="secondary" color="text-secondary">
+    <View className="min-h-11 flex-row flex-wrap items-center gap-x-2 px-4 pb-1">
+      <Typography
+        variant="secondary"
+        color="text-secondary"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}>
         From
       </Typography>
       {companyNumbers.length > 1 ? (
@@ -35,11 +41,11 @@ const CompanyNumberPicker = ({companyNumbers, value, onChange}) => {
           label={label}
           aria-label={`Send from ${label}`}
           trailingIcon="chevron-down"
-          className="shrink"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onPress={() => setIsOpen(true)}
         />
       ) : (
-        <Pill label={label} />
+        <Pill label={label} maxFontSizeMultiplier={MAX_FONT_SCALE} />
       )}
       <ActionSheet
         isVisible={isOpen}

@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {useAttachmentActions} from '../../hooks/chat/useAttachmentActions';
 import {useStore} from '../../hooks/useRuntime';
+import {useShowsRowAvatar} from '../../hooks/useShowsRowAvatar';
 import {formatFileSize} from '../../utils/chat/describeChat';
 import {joinDetails} from '../../utils/joinDetails';
 import IconTile from '../IconTile';
@@ -20,6 +21,7 @@ const FileAttachment = ({
   const progress = useStore('downloads', state => state.progressByKey[key]);
   const cancelDownload = useStore('downloads', state => state.cancelDownload);
   const {openAttachment} = useAttachmentActions();
+  const showsIcon = useShowsRowAvatar();
   const isDownloading = progress !== undefined;
   const description = isDownloading
     ? `Downloading ${Math.round(progress * 100)}% · Tap to cancel`
@@ -39,7 +41,9 @@ const FileAttachment = ({
       onPress={handlePress}
       onLongPress={onLongPress}
       className={`flex-row items-center gap-2.5 ${className}`}>
-      <IconTile icon={isDownloading ? 'close' : 'document-text'} size={38} />
+      {showsIcon && (
+        <IconTile icon={isDownloading ? 'close' : 'document-text'} size={38} />
+      )}
       <View className="shrink">
         <Typography
           variant="secondary"

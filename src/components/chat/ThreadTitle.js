@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {useConversationSubtitle} from '../../hooks/chat/useConversationSubtitle';
 import {useViewer} from '../../hooks/chat/useViewer';
 import {useStore} from '../../hooks/useRuntime';
+import {useShowsRowAvatar} from '../../hooks/useShowsRowAvatar';
 import {
   describeTyping,
   getConversationTitle,
@@ -17,6 +18,7 @@ const ThreadTitle = ({conversation}) => {
   const viewer = useViewer();
   const title = getConversationTitle(conversation, viewer);
   const subtitle = useConversationSubtitle(conversation);
+  const showsAvatar = useShowsRowAvatar();
   const typingUserIds = useStore(
     'typing',
     state => state.typingUserIdsById[conversation.id],
@@ -29,11 +31,13 @@ const ThreadTitle = ({conversation}) => {
         navigation.navigate('ThreadInfo', {conversationId: conversation.id})
       }
       className="min-h-11 flex-row items-center gap-2.5 py-1 pl-1">
-      <ConversationAvatar
-        conversation={conversation}
-        size={40}
-        hasBadge={conversation.type === 'direct'}
-      />
+      {showsAvatar && (
+        <ConversationAvatar
+          conversation={conversation}
+          size={40}
+          hasBadge={conversation.type === 'direct'}
+        />
+      )}
       <View className="flex-1">
         <Typography
           weight="semibold"

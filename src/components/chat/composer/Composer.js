@@ -106,9 +106,7 @@ const Composer = ({conversation}) => {
             multiline
             aria-label={getInputLabel(rules)}
             placeholder={
-              rules.isComment
-                ? 'Only your team will see this'
-                : getInputLabel(rules)
+              rules.isComment ? 'Team-only comment' : getInputLabel(rules)
             }
             value={text}
             onChangeText={composer.changeText}

@@ -7,6 +7,8 @@ import {
   getSenderName,
 } from '../../../utils/chat/describeChat';
 import {formatClockTime, formatDayLabel} from '../../../utils/formatTime';
+import {getWordFitScale} from '../../../utils/getWordFitScale';
+import {joinDetails} from '../../../utils/joinDetails';
 import PartyAvatar from '../../contact/PartyAvatar';
 import Typography from '../../Typography';
 import {getBubbleLayout} from './bubbleTones';
@@ -16,6 +18,9 @@ import Reactions from './Reactions';
 import {useThreadContext} from './ThreadContext';
 
 const AVATAR_SIZE = 28;
+// lineWidth is that of a sender line beside an avatar on a 320 pt screen.
+const SENDER_LINE_LAYOUT = {fontSize: 12, lineWidth: 205};
+const NO_BREAK_SPACE = '\u00a0';
 
 const UnreadDivider = ({label}) => (
   <View className="flex-row items-center gap-2 px-3 pt-2.5">
@@ -33,6 +38,16 @@ const SystemLine = ({message}) => (
     color="text-secondary"
     className="px-8 pb-1 pt-2.5 text-center">
     {describeSystemEvent(message, useViewer())}
+  </Typography>
+);
+
+const SenderLine = ({name, sentAt}) => (
+  <Typography
+    variant="caption"
+    color="text-secondary"
+    maxFontSizeMultiplier={getWordFitScale(name, SENDER_LINE_LAYOUT)}
+    className="max-w-full px-1.5 pb-1">
+    {joinDetails(name, formatClockTime(sentAt).replace(/ /g, NO_BREAK_SPACE))}
   </Typography>
 );
 
@@ -56,21 +71,10 @@ const MessageContent = ({row}) => {
         hasAvatar ? 'pl-12' : 'pl-3',
       )}>
       {hasSenderLine && row.startsGroup && (
-        <View className="max-w-full flex-row px-1.5 pb-1">
-          <Typography
-            variant="caption"
-            color="text-secondary"
-            numberOfLines={1}
-            className="shrink">
-            {getSenderName(message, viewer)}
-          </Typography>
-          <Typography
-            variant="caption"
-            color="text-secondary"
-            className="shrink-0">
-            {` · ${formatClockTime(message.sentAt)}`}
-          </Typography>
-        </View>
+        <SenderLine
+          name={getSenderName(message, viewer)}
+          sentAt={message.sentAt}
+        />
       )}
       {hasAvatar && row.endsGroup ? (
         <View className="max-w-full">

@@ -4,6 +4,7 @@ import {useConversationPreview} from '../../../hooks/chat/useConversationPreview
 import {useViewer} from '../../../hooks/chat/useViewer';
 import {useRowLineCount} from '../../../hooks/useRowLineCount';
 import {useStores} from '../../../hooks/useRuntime';
+import {useShowsRowAvatar} from '../../../hooks/useShowsRowAvatar';
 import {
   isActiveMember,
   isUnread,
@@ -58,6 +59,7 @@ const RowLayout = memo(({conversation, preview, ...touchableProps}) => {
   const time = formatListTime(conversation.lastMessageAt);
   const hasUnread = isUnread(conversation);
   const lineCount = useRowLineCount();
+  const showsAvatar = useShowsRowAvatar();
 
   const label = [
     title,
@@ -76,7 +78,7 @@ const RowLayout = memo(({conversation, preview, ...touchableProps}) => {
       aria-label={label}
       {...touchableProps}
       className="min-h-[72px] flex-row items-center gap-3 px-4 py-2">
-      <ConversationAvatar conversation={conversation} />
+      {showsAvatar && <ConversationAvatar conversation={conversation} />}
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-2">
           <Typography
