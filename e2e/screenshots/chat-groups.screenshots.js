@@ -95,6 +95,12 @@ test('members of a channel', async ({openPhone}) => {
   await setAirplaneMode(page, true);
   await captureScreen(page, 'members-offline');
   await setAirplaneMode(page, false);
+  await waitUntilOnline(page);
+  await page.getByPlaceholder('Find a member').fill('Tom');
+  await captureScreen(page, 'members-no-results');
+  await pressButton(page, 'Back');
+  await page.getByRole('button', {name: 'Add people'}).click();
+  await captureScreen(page, 'add-members-empty');
   await pressButton(page, 'Back');
   await pressButton(page, 'Edit');
   await captureScreen(page, 'edit-channel');

@@ -68,7 +68,7 @@ test('chats list', async ({openPhone}) => {
   await captureScreen(page, 'chats');
 
   await dragSideways(page, getChatRow(page, 'Quarter close'), 100);
-  await page.screenshot({path: 'screenshots/chats-swipe.light.png'});
+  await captureScreen(page, 'chats-swipe', {isMidGesture: true});
   await page.mouse.up();
   await pressLong(getChatRow(page, '555-0188'));
   await captureScreen(page, 'chats-row-actions');
@@ -78,7 +78,10 @@ test('chats list', async ({openPhone}) => {
   await pressButton(page, 'Left');
   await openChat(page, '555-0188');
   await captureScreen(page, 'thread-left');
+  await pressButton(page, 'Rejoin');
+  await expect(getComposer(page)).toBeVisible();
   await pressButton(page, 'Back');
+  await captureScreen(page, 'chats-left-empty');
   await pressButton(page, 'All');
   await setAirplaneMode(page, true);
   await captureScreen(page, 'chats-offline');
@@ -87,6 +90,8 @@ test('chats list', async ({openPhone}) => {
   await captureScreen(page, 'chats-large-text');
   await openChat(page, 'Dana Reed');
   await captureScreen(page, 'thread-large-text');
+  await page.getByRole('radio', {name: 'Internal comment'}).click();
+  await captureScreen(page, 'thread-comment-large-text');
 });
 
 test('menus and an empty filter', async ({openPhone}) => {
@@ -113,4 +118,7 @@ test('loading and failed list', async ({openPhone}) => {
   await heldRoutes[0].fulfill({status: 502});
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'chats-failed');
+  await setAirplaneMode(page, true);
+  await pressButton(page, 'Retry');
+  await captureScreen(page, 'chats-offline-uncached');
 });

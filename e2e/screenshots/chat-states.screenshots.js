@@ -33,6 +33,8 @@ test('empty filters', async ({openPhone}) => {
   await captureScreen(page, 'chats-sms-empty');
   await pressButton(page, 'Channels');
   await captureScreen(page, 'chats-channels-empty');
+  await startChat(page, 'Text a customer');
+  await captureScreen(page, 'new-text-empty');
 });
 
 test('chat forms offline', async ({openPhone}) => {
@@ -68,6 +70,7 @@ test('removed from a group', async ({openPhone}) => {
   await expect(page.getByText('Ask a member to add you again')).toBeVisible();
   await captureScreen(page, 'thread-removed');
   await openChatInfo(page);
+  await expect(page.getByText('no longer in this group')).toBeVisible();
   await captureScreen(page, 'group-info-removed');
 });
 
@@ -79,8 +82,11 @@ test('no colleagues and no contacts', async ({openPhone}) => {
   await startChat(page, 'Message a colleague');
   await captureScreen(page, 'new-chat-empty');
   await pressButton(page, 'Back');
+  await startChat(page, 'New group');
+  await captureScreen(page, 'new-group-empty');
+  await pressButton(page, 'Back');
   await startChat(page, 'Text a customer');
-  await captureScreen(page, 'new-text-empty');
+  await captureScreen(page, 'new-text-no-number');
 });
 
 test('groups and channels with large text', async ({openPhone}) => {
@@ -100,6 +106,9 @@ test('groups and channels with large text', async ({openPhone}) => {
   await pressButton(page, 'Back');
   await startChat(page, 'New group');
   await captureScreen(page, 'new-group-large-text');
+  await pressButton(page, 'Back');
+  await startChat(page, 'Text a customer');
+  await captureScreen(page, 'new-text-large-text');
   await pressButton(page, 'Back');
   await startChat(page, 'Browse channels');
   await expect(page.getByText('members')).toBeVisible();

@@ -45,7 +45,7 @@ test('channel thread', async ({openPhone}) => {
   await captureScreen(page, 'thread-reply-mention');
   await sendMessage(page, 'Thanks, reading it now');
   await holdRecordButton(page, 3);
-  await page.screenshot({path: 'screenshots/thread-recording.light.png'});
+  await captureScreen(page, 'thread-recording', {isMidGesture: true});
   await page.mouse.up();
   await expect(getButton(page, 'Play recording')).toBeVisible();
   await captureScreen(page, 'thread-channel');
@@ -83,6 +83,9 @@ test('direct thread', async ({openPhone}) => {
   await page.getByRole('button', {name: 'Photos and files'}).click();
   await expect(page.getByText('No photos yet')).toBeVisible();
   await captureScreen(page, 'shared-media-empty');
+  await page.getByRole('tab', {name: 'Files'}).click();
+  await expect(page.getByText('No files yet')).toBeVisible();
+  await captureScreen(page, 'shared-files-empty');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await postMessage(
@@ -152,6 +155,9 @@ test('loading and failed thread', async ({openPhone}) => {
     await postMessage(priya, await createDirectChat(priya, sam), 'Hello');
     await openChat(page, 'Priya Nair');
   });
+  await setAirplaneMode(page, true);
+  await pressButton(page, 'Retry');
+  await captureScreen(page, 'thread-messages-offline');
 });
 
 test('photo that is loading', async ({openPhone}) => {
@@ -175,4 +181,7 @@ test('photo that fails to load', async ({openPhone}) => {
   await pressButton(page, 'Photo 1 of 4');
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'image-viewer-failed');
+  await setAirplaneMode(page, true);
+  await expect(page.getByText('You’re offline.')).toBeVisible();
+  await captureScreen(page, 'image-viewer-offline');
 });

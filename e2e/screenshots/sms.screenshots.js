@@ -29,6 +29,18 @@ const {
 } = require('../support/fixtures');
 const {requestServer} = require('../support/serverApi');
 
+/** Opens a phone whose server reports capabilities, such as {mms: false}. */
+const openPhoneWithCapabilities = (openPhone, user, capabilities) =>
+  openPhone(user, {
+    preparePage: page =>
+      page.route(/\/auth\/(login|renew)$/, async route => {
+        const response = await route.fetch();
+        const json = await response.json();
+        Object.assign(json.user.capabilities, capabilities);
+        await route.fulfill({response, json});
+      }),
+  });
+
 test('group SMS thread', async ({openPhone}) => {
   const team = await createTeam();
   await fillSmsThread(team);
@@ -97,4 +109,33 @@ test('sender that cannot be answered', async ({openPhone}) => {
   const page = await openPhone(sam);
   await openChat(page, 'PARCELCO');
   await captureScreen(page, 'thread-sms-unreachable');
+});
+
+test('texting that is not configured', async ({openPhone}) => {
+  const team = await createTeam();
+  await fillSmsThread(team);
+  const page = await openPhoneWithCapabilities(openPhone, team.sam, {
+    sms: false,
+    mms: false,
+  });
+  await startChat(page, 'Text a customer');
+  await expect(page.getByText('Texting isn’t set up')).toBeVisible();
+  await captureScreen(page, 'new-text-not-configured');
+  await pressButton(page, 'Back');
+  await openChat(page, 'Dana Reed');
+  await expect(page.getByText('Texting isn’t set up')).toBeVisible();
+  await captureScreen(page, 'thread-sms-not-configured');
+});
+
+test('group text without MMS', async ({openPhone}) => {
+  const team = await createTeam();
+  await fillSmsThread(team);
+  const page = await openPhoneWithCapabilities(openPhone, team.sam, {
+    mms: false,
+  });
+  await openChat(page, 'Dana Reed');
+  await expect(page.getByText('each person separately')).toBeVisible();
+  await captureScreen(page, 'thread-sms-no-mms');
+  await pressButton(page, 'Attach');
+  await captureScreen(page, 'thread-sms-no-mms-attach');
 });

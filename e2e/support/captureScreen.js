@@ -42,10 +42,15 @@ const captureStableFrame = async (page, outputPath) => {
   }
 };
 
-/** Writes screenshots/<name>.{light,dark,320}.png, and checks that every control has a name. */
-const captureScreen = async (page, name) => {
+/**
+ * Writes screenshots/<name>.{light,dark,320}.png, and checks that every control has a name.
+ * isMidGesture leaves the pointer where it is.
+ */
+const captureScreen = async (page, name, {isMidGesture = false} = {}) => {
   await expectNamedControls(page, name);
-  await page.mouse.move(0, 0);
+  if (!isMidGesture) {
+    await page.mouse.move(0, 0);
+  }
   for (const {suffix, colorScheme, viewport} of VARIANTS) {
     await page.emulateMedia({colorScheme});
     await page.setViewportSize(viewport);

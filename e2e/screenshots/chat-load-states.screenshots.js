@@ -1,0 +1,194 @@
+const {randomUUID} = require('node:crypto');
+const {captureLoadStates} = require('../support/captureLoadStates');
+const {captureScreen} = require('../support/captureScreen');
+const {
+  getBubble,
+  getButton,
+  openChat,
+  openChatInfo,
+  pressButton,
+  startChat,
+} = require('../support/chatActions');
+const {
+  createChannel,
+  createDirectChat,
+  createGroup,
+  fillConversation,
+} = require('../support/chatApi');
+const {createTeam, markAllRead} = require('../support/chatDemoData');
+const {expect, setAirplaneMode, test} = require('../support/fixtures');
+
+const PICKER_STATES = [
+  {
+    name: 'loading',
+    handleRoute: () => {},
+    getIndicator: page => page.getByRole('progressbar'),
+  },
+  {
+    name: 'failed',
+    handleRoute: route => route.fulfill({status: 502}),
+    getIndicator: page => getButton(page, 'Retry'),
+  },
+];
+
+/** Relaunches the app from a notification of conversationId. */
+const launchFromNotification = async (page, conversationId) => {
+  await page.addInitScript(
+    launchTarget => {
+      window.pushScript = {launchTarget};
+    },
+    {category: 'message', conversationId},
+  );
+  await page.reload();
+  await expect(getButton(page, 'Back')).toBeVisible();
+};
+
+/** Captures <name>-saving and <name>-save-failed, by holding and then failing the request of buttonLabel. */
+const captureSaveStates = async (page, name, urlPattern, buttonLabel) => {
+  let resolveRoute;
+  const heldRoute = new Promise(resolve => (resolveRoute = resolve));
+  await page.route(urlPattern, route => resolveRoute(route), {times: 1});
+  await pressButton(page, buttonLabel);
+  const route = await heldRoute;
+  await captureScreen(page, `${name}-saving`);
+  await route.fulfill({status: 502});
+  await expect(page.getByText('The server isn’t responding')).toBeVisible();
+  await captureScreen(page, `${name}-save-failed`);
+};
+
+const openGroupInfo = async (openPhone, options) => {
+  const {sam, lena} = await createTeam();
+  await createGroup(sam, 'Quarter close', [lena]);
+  const page = await openPhone(sam, options);
+  await openChat(page, 'Quarter close');
+  await openChatInfo(page);
+  return page;
+};
+
+test('uncached thread', async ({openPhone}) => {
+  const page = await openPhone((await createTeam()).sam);
+  const conversationId = randomUUID();
+
+  await captureLoadStates(
+    page,
+    'thread-uncached',
+    new RegExp(`/conversations/${conversationId}$`),
+    () => launchFromNotification(page, conversationId),
+  );
+  await setAirplaneMode(page, true);
+  await pressButton(page, 'Retry');
+  await expect(page.getByText('Can’t reach the server')).toBeVisible();
+  await captureScreen(page, 'thread-uncached-offline');
+  await setAirplaneMode(page, false);
+  await pressButton(page, 'Retry');
+  await expect(page.getByText('Chat unavailable')).toBeVisible();
+  await captureScreen(page, 'thread-unavailable');
+});
+
+test('older messages', async ({openPhone}) => {
+  const {sam, priya} = await createTeam();
+  await fillConversation(await createDirectChat(priya, sam), 120, priya);
+  await markAllRead(sam);
+  const page = await openPhone(sam);
+  await openChat(page, 'Priya Nair');
+  await expect(getBubble(page, 'Message 120')).toBeVisible();
+  const heldRoutes = [];
+  await page.route(/\/messages\?before/, route => heldRoutes.push(route));
+
+  await page.getByTestId('message-list').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -5000);
+    expect(heldRoutes).not.toHaveLength(0);
+    await expect(page.getByRole('progressbar')).toBeVisible({timeout: 500});
+  }).toPass();
+  await captureScreen(page, 'thread-older-loading');
+  await heldRoutes[0].fulfill({status: 502});
+  await expect(page.getByText('Couldn’t load more')).toBeVisible();
+  await captureScreen(page, 'thread-older-failed');
+});
+
+test('uncached channels and members offline', async ({openPhone}) => {
+  const {sam, priya} = await createTeam();
+  await createChannel(sam, {title: 'field-team'}, [priya]);
+  const page = await openPhone(sam);
+  await page.route(/\/members$/, () => {});
+  await openChat(page, 'field-team');
+  await openChatInfo(page);
+  await captureScreen(page, 'channel-info-loading');
+
+  await setAirplaneMode(page, true);
+  await page.getByRole('button', {name: 'Show all'}).click();
+  await captureScreen(page, 'members-offline-uncached');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await startChat(page, 'Browse channels');
+  await captureScreen(page, 'channels-offline-uncached');
+});
+
+for (const {name, handleRoute, getIndicator} of PICKER_STATES) {
+  test(`${name} people pickers`, async ({openPhone}) => {
+    const page = await openGroupInfo(openPhone, {
+      preparePage: newPage =>
+        newPage.route(/\/(contacts|colleagues)(\?|$)/, handleRoute),
+    });
+    const captureAndClose = async screenName => {
+      await expect(getIndicator(page)).toBeVisible();
+      await captureScreen(page, `${screenName}-${name}`);
+      await pressButton(page, 'Back');
+    };
+
+    await page.getByRole('button', {name: 'Add people'}).click();
+    await captureAndClose('add-members');
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Back');
+    await startChat(page, 'Message a colleague');
+    await captureAndClose('new-chat');
+    await startChat(page, 'New group');
+    await captureAndClose('new-group');
+    await startChat(page, 'Text a customer');
+    await captureAndClose('new-text');
+  });
+}
+
+test('saving a new group', async ({openPhone}) => {
+  const page = await openPhone((await createTeam()).sam);
+  await startChat(page, 'New group');
+  await page.getByRole('checkbox', {name: /Priya/}).click();
+  await captureSaveStates(page, 'new-group', /\/group$/, 'Create group');
+});
+
+test('saving a new channel', async ({openPhone}) => {
+  const page = await openPhone((await createTeam()).sam);
+  await startChat(page, 'New channel');
+  await captureScreen(page, 'new-channel-empty');
+  await page.getByRole('textbox', {name: 'Name'}).fill('field-team');
+  await captureSaveStates(page, 'new-channel', /\/channels$/, 'Create channel');
+});
+
+test('saving a group name', async ({openPhone}) => {
+  const page = await openGroupInfo(openPhone);
+  await pressButton(page, 'Edit');
+  await page.getByRole('textbox', {name: /name/i}).fill('Year end');
+  await captureSaveStates(
+    page,
+    'edit-group',
+    /\/conversations\/[^/]+$/,
+    'Save',
+  );
+});
+
+test('saving added members', async ({openPhone}) => {
+  const page = await openGroupInfo(openPhone);
+  await page.getByRole('button', {name: 'Add people'}).click();
+  await page.getByRole('checkbox', {name: /Priya/}).click();
+  await captureSaveStates(page, 'add-members', /\/members$/, 'Add');
+});
+
+test('saving a new text', async ({openPhone}) => {
+  const page = await openPhone((await createTeam()).sam);
+  await startChat(page, 'Text a customer');
+  await page.getByRole('textbox').fill('+14155550199');
+  await page.getByRole('checkbox', {name: /555-0199/}).click();
+  await captureSaveStates(page, 'new-text', /\/sms$/, 'Write message');
+});
