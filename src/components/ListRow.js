@@ -9,6 +9,7 @@ import Typography from './Typography';
 /**
  * A person or call row. The matches of query are marked in title; subtitle takes text or elements.
  * trailing is part of the row's touch target; action is a separate control beside it.
+ * time is level with the title, which leaves the whole width to subtitle.
  */
 const ListRow = ({
   leading,
@@ -16,6 +17,7 @@ const ListRow = ({
   query,
   titleColor = 'text',
   subtitle,
+  time,
   trailing,
   action,
   className,
@@ -27,6 +29,7 @@ const ListRow = ({
     touchableProps.onPress || touchableProps.onLongPress,
   );
   const Container = isInteractive ? Touchable : View;
+  const titleProps = {text: title, query, color: titleColor};
 
   return (
     <View className={clsx('flex-row items-center', className)}>
@@ -39,7 +42,19 @@ const ListRow = ({
         {...touchableProps}>
         {showsAvatar && leading}
         <View className="flex-1">
-          <RowTitle text={title} query={query} color={titleColor} />
+          {time ? (
+            <View className="flex-row items-center gap-2">
+              <RowTitle {...titleProps} className="flex-1" />
+              <Typography
+                variant="caption"
+                color="text-secondary"
+                maxFontSizeMultiplier={1.3}>
+                {time}
+              </Typography>
+            </View>
+          ) : (
+            <RowTitle {...titleProps} />
+          )}
           {Boolean(subtitle) && (
             <Typography
               variant="secondary"

@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import {useWindowDimensions, View} from 'react-native';
+import ClearSearchButton from './ClearSearchButton';
 import Icon from './Icon';
-import IconButton from './IconButton';
 import Input from './Input';
 import Touchable from './Touchable';
 import Typography from './Typography';
@@ -56,13 +56,7 @@ const SearchField = ({
   }
 
   const clearButton = value !== '' && (
-    <IconButton
-      variant="muted"
-      icon="close-circle"
-      size={19}
-      label="Clear search"
-      onPress={() => onChangeText('')}
-    />
+    <ClearSearchButton onPress={() => onChangeText('')} />
   );
 
   return (

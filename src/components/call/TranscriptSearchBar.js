@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import ClearSearchButton from '../ClearSearchButton';
 import IconButton from '../IconButton';
 import SearchField from '../SearchField';
 import Typography from '../Typography';
@@ -39,13 +40,7 @@ const TranscriptSearchBar = ({
           />
         </>
       ) : (
-        <IconButton
-          variant="muted"
-          icon="close-circle"
-          size={19}
-          label="Clear search"
-          onPress={() => onQueryChange('')}
-        />
+        <ClearSearchButton onPress={() => onQueryChange('')} />
       )}
     </View>
   );

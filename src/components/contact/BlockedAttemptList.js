@@ -6,9 +6,9 @@ import {formatClockTime, formatDayLabel} from '../../utils/formatTime';
 import {joinDetails} from '../../utils/joinDetails';
 import EmptyState from '../EmptyState';
 import IconTile from '../IconTile';
+import ListRow from '../ListRow';
 import ListState from '../ListState';
 import PageFooter from './PageFooter';
-import ResultRow from './ResultRow';
 import SectionedList from './SectionedList';
 
 const KINDS = {
@@ -19,7 +19,7 @@ const KINDS = {
 const BlockedAttemptRow = ({attempt: {e164, kind, occurredAt}}) => {
   const {name, isKnown, formattedNumber} = useParty({e164});
   return (
-    <ResultRow
+    <ListRow
       leading={<IconTile icon={KINDS[kind].icon} tone="danger" size={44} />}
       title={name}
       subtitle={joinDetails(KINDS[kind].label, isKnown && formattedNumber)}

@@ -5,8 +5,8 @@ import {formatListTime, formatTimer} from '../../utils/formatTime';
 import {joinDetails} from '../../utils/joinDetails';
 import {createExcerpt, matchesQuery} from '../../utils/searchText';
 import Avatar from '../Avatar';
+import ListRow from '../ListRow';
 import MatchedText from './MatchedText';
-import ResultRow from './ResultRow';
 
 /** Returns the company or number that made a call match, when its title did not. */
 const findMatchingDetail = ({contact, formattedNumber}, title, query) =>
@@ -39,7 +39,7 @@ const CallResultRow = ({match: {call, transcriptMatch}, query, onPress}) => {
   );
 
   return (
-    <ResultRow
+    <ListRow
       leading={<Avatar {...avatar} />}
       title={title}
       query={query}

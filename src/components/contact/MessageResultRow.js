@@ -7,8 +7,8 @@ import {createExcerpt, matchesQuery} from '../../utils/searchText';
 import Avatar from '../Avatar';
 import ConversationAvatar from '../chat/ConversationAvatar';
 import Icon from '../Icon';
+import ListRow from '../ListRow';
 import MatchedText from './MatchedText';
-import ResultRow from './ResultRow';
 
 /** Names the sender, unless the title of a one-to-one conversation already does. */
 const getSenderPrefix = (
@@ -38,7 +38,7 @@ const MessageResultRow = ({message, query, onPress}) => {
   const iconName = isFileMatch ? 'attach' : kind === 'comment' && 'lock-closed';
 
   return (
-    <ResultRow
+    <ListRow
       leading={
         conversation ? (
           <ConversationAvatar
