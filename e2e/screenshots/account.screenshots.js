@@ -246,6 +246,9 @@ test('large text and a long name', async ({openPhone}) => {
   await pressButton(phone, 'Back');
   await openSetting(phone, 'Notifications');
   await captureWithText(phone, 'Show previews', 'notifications-large-text');
+  await pressButton(phone, 'Back');
+  await openSetting(phone, 'Sign in on another phone');
+  await captureWithText(phone, 'Works once', 'sign-in-code-large-text');
 });
 
 test('the word Password fits its field at 200% text size and 320 pt', async ({

@@ -25,4 +25,6 @@ test('block list', async ({openPhone}) => {
   await captureWithText(page, 'Amara Nwosu', 'block-number-offline');
   await pressButton(page, 'Back');
   await captureWithText(page, 'Changing the block list', 'block-list-offline');
+  await page.getByRole('tab', {name: 'Log'}).click();
+  await captureWithText(page, 'Retry', 'block-log-offline');
 });

@@ -1,8 +1,15 @@
 const {openSetting} = require('../support/accountActions');
 const {getSwitch} = require('../support/callActions');
 const {captureScreen} = require('../support/captureScreen');
-const {getButton, pressButton} = require('../support/chatActions');
 const {
+  confirmDialog,
+  getButton,
+  pressButton,
+} = require('../support/chatActions');
+const {
+  DANA_FIELDS,
+  chooseSheetAction,
+  createContact,
   getField,
   getRow,
   openBlockList,
@@ -49,10 +56,14 @@ for (const {name, handleRoute, getIndicator} of LOAD_STATES) {
       preparePage: phonePage => phonePage.route(CONTACT_REQUESTS, handleRoute),
     });
 
-    for (const segment of ['Personal', 'Colleagues', 'Groups']) {
+    for (const segment of ['Personal', 'Shared', 'Colleagues', 'Groups']) {
       await openSegment(page, segment);
       await captureState(page, segment.toLowerCase());
     }
+    await chooseSheetAction(page, 'Add', 'New group');
+    await expect(getField(page, 'Group name')).toBeVisible();
+    await captureState(page, 'group-editor');
+    await pressButton(page, 'Back');
     await openTab(page, 'Calls');
     await pressButton(page, 'New conference');
     await captureState(page, 'picker');
@@ -61,6 +72,22 @@ for (const {name, handleRoute, getIndicator} of LOAD_STATES) {
     await captureState(page, 'block-list');
     await page.getByRole('tab', {name: 'Log'}).click();
     await captureState(page, 'block-log');
+    await pressButton(page, 'Block a number or contact');
+    await expect(getField(page, 'Name or number')).toBeVisible();
+    await captureState(page, 'block-number');
+  });
+
+  test(`${name} colleagues to share with`, async ({openPhone}) => {
+    const {users} = await createOrganization();
+    await createContact(users[0]);
+    const page = await openPhone(users[0], {
+      preparePage: phonePage => phonePage.route('**/colleagues', handleRoute),
+    });
+
+    await openProfile(page, 'Personal', 'Dana Reed');
+    await chooseSheetAction(page, 'Share', 'Chosen colleagues');
+    await expect(getField(page, 'Name or extension')).toBeVisible();
+    await captureState(page, 'sharing');
   });
 
   test(`${name} history and search`, async ({openPhone}) => {
@@ -105,6 +132,8 @@ test('empty states', async ({openPhone}) => {
   await captureWithText(page, 'No one is blocked', 'block-list-empty');
   await page.getByRole('tab', {name: 'Log'}).click();
   await captureWithText(page, 'Nothing blocked yet', 'block-log-empty');
+  await pressButton(page, 'Block a number or contact');
+  await captureWithText(page, 'with its area code', 'block-number-empty');
 });
 
 test('offline and refused edits', async ({openPhone}) => {
@@ -170,6 +199,29 @@ test('large text', async ({openPhone}) => {
   await openSearch(page);
   await getField(page, 'Search').fill('harbor');
   await captureWithText(page, 'Owen Park', 'search-large-text');
+});
+
+test('large text and a long name', async ({openPhone}) => {
+  const {users} = await createOrganization();
+  await createContact(users[0], {
+    ...DANA_FIELDS,
+    firstName: 'Maximiliane',
+    lastName: 'Featherstonehaugh-Ortega',
+  });
+  const page = await openPhone(users[0]);
+  await enlargeText(page);
+
+  await openSegment(page, 'Personal');
+  await captureWithText(page, 'Featherstonehaugh', 'long-name-large-text');
+  await getRow(page, 'Maximiliane').click();
+  await captureWithText(page, 'No calls or', 'profile-long-name-large-text');
+  await pressButton(page, 'More');
+  await captureWithText(page, 'Delete contact', 'profile-actions-large-text');
+  await pressButton(page, 'Delete contact');
+  await captureWithText(page, /^Delete Max/, 'delete-large-text');
+  await confirmDialog(page, 'Cancel');
+  await chooseSheetAction(page, 'Share', 'Chosen colleagues');
+  await captureWithText(page, 'Share with', 'sharing-large-text');
 });
 
 test('battery warning', async ({openPhone}) => {
