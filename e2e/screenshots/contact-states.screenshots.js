@@ -148,6 +148,10 @@ test('offline and refused edits', async ({openPhone}) => {
   await captureWithText(page, 'Waiting to sync', 'profile-offline');
   await pressButton(page, 'Back');
   await captureWithText(page, 'Edits sync', 'offline');
+  await pressButton(page, 'Add');
+  await captureWithText(page, 'Needs a connection', 'add-offline');
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await requestServer('DELETE', `/contacts/${dana.id}`, {
     user: organization.users[1],
   });

@@ -7,19 +7,22 @@ import Typography from './Typography';
 
 const ROW_HEIGHT = 52;
 
+// A disabled row is grey, not faded, because its description gives the reason.
 const ActionRow = ({action, onPress}) => {
   const {label, description, icon, isDestructive, isSelected, disabled} =
     action;
-  const color = isDestructive ? 'danger' : 'text';
+  const enabledColor = isDestructive ? 'danger' : 'text';
+  const color = disabled ? 'text-secondary' : enabledColor;
 
   return (
     <Touchable
       feedback="highlight"
       aria-selected={isSelected}
       disabled={disabled}
+      isDimmed={false}
       onPress={onPress}
       className="min-h-[52px] flex-row items-center gap-4 px-5 py-2">
-      {icon && <Icon name={icon} color={color} />}
+      {icon && <Icon name={icon} color={disabled ? 'control-track' : color} />}
       <View className="flex-1">
         <Typography weight="medium" color={color}>
           {label}
@@ -70,7 +73,7 @@ const ActionSheet = ({isVisible, title, actions, renderHeader, onClose}) => {
               color="text-secondary"
               numberOfLines={2}
               maxFontSizeMultiplier={1.4}
-              className="px-5 pb-2">
+              className="mb-2 px-5">
               {title}
             </Typography>
           )}

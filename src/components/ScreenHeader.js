@@ -52,7 +52,7 @@ const ScreenHeader = ({title, isLarge, content, right}) => {
           weight="semibold"
           maxFontSizeMultiplier={1.4}
           numberOfLines={lineCount}
-          className="shrink px-1 text-center">
+          className="shrink p-1 text-center">
           {title}
         </Typography>
       )}

@@ -18,7 +18,7 @@ const PhoneLabelButton = ({fieldLabel, value, onChange}) => {
     <>
       <Touchable
         aria-label={`Label of ${fieldLabel.toLowerCase()}: ${value}`}
-        className="min-h-11 shrink flex-row items-center gap-0.5 px-1"
+        className="min-h-11 shrink flex-row items-center gap-0.5 px-1 py-2"
         onPress={() => setIsSheetVisible(true)}>
         <Typography
           variant="secondary"
