@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
-import {useStore} from '../../hooks/useRuntime';
+import {useIsOffline, useStore} from '../../hooks/useRuntime';
 import {selectCallMedia} from '../../stores/call/callMediaStore';
 import IconButton from '../IconButton';
 import Pill from '../Pill';
@@ -13,13 +13,18 @@ const QUALITY_PILLS = {
   fair: {label: 'Fair', tone: 'warning'},
   poor: {label: 'Poor', tone: 'danger'},
   lost: {label: 'No signal', tone: 'danger', icon: 'cloud-offline'},
+  offline: {label: 'Offline', tone: 'warning', icon: 'cloud-offline'},
 };
 
 const CallTopBar = ({call}) => {
   const navigation = useNavigation();
+  const isOffline = useIsOffline();
   const quality = useStore('callMedia', state => {
     const media = selectCallMedia(state, call.id);
-    return media.isReconnecting ? 'lost' : media.quality;
+    if (media.isReconnecting) {
+      return 'lost';
+    }
+    return isOffline ? 'offline' : media.quality;
   });
 
   return (

@@ -11,14 +11,14 @@ import OfflineBanner from '../OfflineBanner';
 const MAX_PARTICIPANT_COUNT = 50;
 
 /** Picks the people to join a conference. parties are those already in it. */
-const PeopleSelection = ({parties = [], verb, onSubmit}) => {
+const PeopleSelection = ({parties = [], verb, offlineMessage, onSubmit}) => {
   const [selection, setSelection] = useState([]);
   const isOffline = useIsOffline();
   const submission = useAsyncAction(() => onSubmit(selection));
 
   return (
     <>
-      <OfflineBanner />
+      <OfflineBanner message={offlineMessage} />
       <PeoplePicker
         {...useCallablePeople(parties)}
         selection={selection}

@@ -19,6 +19,7 @@ const CallInviteScreen = ({route}) => {
     <ScreenContainer isCallScreen hasHeader title="Add to call">
       <PeopleSelection
         verb="Add"
+        offlineMessage="You can add people once you reconnect."
         parties={call?.participants.map(({party}) => party)}
         onSubmit={handleSubmit}
       />

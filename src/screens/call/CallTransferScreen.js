@@ -6,6 +6,7 @@ import OfflineBanner from '../../components/OfflineBanner';
 import ScreenContainer from '../../components/ScreenContainer';
 import {useCallablePeople} from '../../hooks/call/useCallablePeople';
 import {useTransferCandidates} from '../../hooks/call/useTransferCandidates';
+import {useOnlineAction} from '../../hooks/useOnlineAction';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {useStore, useStores} from '../../hooks/useRuntime';
 import {describeCall, describeCallParty} from '../../utils/call/callParty';
@@ -13,6 +14,7 @@ import {describeCall, describeCallParty} from '../../utils/call/callParty';
 const TransferSheet = ({call, target, isVisible, onClose}) => {
   const {transferCall, startConsultation} = useStores().calls.getState();
   const resolveParty = usePartyResolver();
+  const requireOnline = useOnlineAction();
   const callerName = describeCall(call, resolveParty).title;
   const targetName = describeCallParty(target, resolveParty).name;
 
@@ -33,7 +35,7 @@ const TransferSheet = ({call, target, isVisible, onClose}) => {
           icon: 'chatbubbles-outline',
           onPress: () => startConsultation(call.id, target),
         },
-      ]}
+      ].map(requireOnline)}
       onClose={onClose}
     />
   );

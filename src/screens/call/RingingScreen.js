@@ -5,6 +5,7 @@ import Avatar from '../../components/Avatar';
 import Button from '../../components/Button';
 import CallerContextCard from '../../components/call/CallerContextCard';
 import CallHeading from '../../components/call/CallHeading';
+import {MAX_CALL_TEXT_SCALE} from '../../components/call/callTextScale';
 import PulsingRings from '../../components/call/PulsingRings';
 import RingingNote from '../../components/call/RingingNote';
 import RoundCallButton from '../../components/call/RoundCallButton';
@@ -12,7 +13,7 @@ import ScreenContainer from '../../components/ScreenContainer';
 import Typography from '../../components/Typography';
 import {useIsCompactHeight} from '../../hooks/call/useIsCompactHeight';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
-import {useStore, useStores} from '../../hooks/useRuntime';
+import {useIsOffline, useStore, useStores} from '../../hooks/useRuntime';
 import {
   selectCurrentCall,
   selectRingingCall,
@@ -22,6 +23,12 @@ import {describeCall, describeCallParty} from '../../utils/call/callParty';
 const RETURN_NOTES = {
   transfer_failed: 'Your transfer wasn’t answered',
   park_timeout: 'Nobody picked up this parked call',
+};
+
+const OFFLINE_NOTE = {
+  icon: 'cloud-offline',
+  tone: 'warning',
+  label: 'You’re offline. Reconnecting…',
 };
 
 const getNote = (call, resolveParty) => {
@@ -56,8 +63,7 @@ const CurrentCallNotice = ({call}) => {
         <Typography
           variant="secondary"
           color="text-secondary"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_CALL_TEXT_SCALE}
           className="text-center">
           Accepting puts {title} on hold
         </Typography>
@@ -66,6 +72,7 @@ const CurrentCallNotice = ({call}) => {
         variant="link"
         textVariant="secondary"
         label="Back to current call"
+        maxFontSizeMultiplier={MAX_CALL_TEXT_SCALE}
         onPress={() => navigation.popTo('InCall')}
       />
     </View>
@@ -78,7 +85,7 @@ const RingingCall = ({call}) => {
   const resolveParty = usePartyResolver();
   const isCompact = useIsCompactHeight();
   const {title, subtitle, avatar, lineText} = describeCall(call, resolveParty);
-  const note = getNote(call, resolveParty);
+  const note = useIsOffline() ? OFFLINE_NOTE : getNote(call, resolveParty);
   const avatarSize = isCompact ? 72 : 120;
 
   return (
