@@ -81,7 +81,7 @@ const TranscriptScreen = ({route}) => {
     reloadTranscript();
   };
 
-  const header = isLoaded && (
+  const header = record && (
     <>
       <CallRecordHeader record={record} />
       {summarySegments.length > 0 && (
@@ -105,6 +105,7 @@ const TranscriptScreen = ({route}) => {
       {isLoaded && (
         <OfflineBanner message="This is the copy saved on your phone." />
       )}
+      {!hasText && header}
       {!isReadingCache && (
         <ListState
           isLoading={!isLoaded}
@@ -118,10 +119,7 @@ const TranscriptScreen = ({route}) => {
               startMs={startMs}
             />
           ) : (
-            <>
-              {header}
-              <EmptyState {...EMPTY_STATES[transcript?.status]} />
-            </>
+            <EmptyState {...EMPTY_STATES[transcript?.status]} />
           )}
         </ListState>
       )}
