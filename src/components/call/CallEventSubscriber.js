@@ -1,6 +1,7 @@
 import {CommonActions} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
+import {useScheme} from '../../hooks/useColors';
 import {useServices, useStore, useStores} from '../../hooks/useRuntime';
 import {
   applyInCallRoute,
@@ -12,6 +13,7 @@ import {
   selectCurrentCall,
   selectRingingCall,
 } from '../../stores/call/callSelectors';
+import ThemeScope from '../../theme/ThemeScope';
 import {getEndNotice} from '../../utils/call/callText';
 import {hideToast, showErrorToast, showToast} from '../../utils/showToast';
 import PermissionModal from '../PermissionModal';
@@ -72,6 +74,7 @@ const CallEventSubscriber = () => {
     state => selectCurrentCall(state)?.id,
   );
   const hasCurrentCall = Boolean(currentCallId);
+  const systemScheme = useScheme();
   const [permissionPrompt, setPermissionPrompt] = useState(null);
 
   useEffect(
@@ -113,12 +116,16 @@ const CallEventSubscriber = () => {
 
   return (
     permissionPrompt && (
-      <PermissionModal
-        {...permissionPrompt}
-        onClose={() =>
-          setPermissionPrompt({...permissionPrompt, isVisible: false})
-        }
-      />
+      <ThemeScope
+        scheme={hasCurrentCall || ringingCallId ? 'dark' : systemScheme}
+        className="absolute">
+        <PermissionModal
+          {...permissionPrompt}
+          onClose={() =>
+            setPermissionPrompt({...permissionPrompt, isVisible: false})
+          }
+        />
+      </ThemeScope>
     )
   );
 };

@@ -72,7 +72,7 @@ const CallHistoryList = ({onOpenKeypad}) => {
           title="Couldn’t update your calls"
           message={getErrorMessage(error)}
           action={{label: 'Retry', onPress: synchronize}}
-          className="mx-4 mt-2"
+          className="mx-4 mt-1"
         />
       )}
       <FlashList

@@ -5,7 +5,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {useStartCall} from '../../hooks/useStartCall';
 import {describeRecord, getCallBackTargets} from '../../utils/call/callParty';
-import {getRecordSummary} from '../../utils/call/callText';
+import {getRecordSummary, getVoicemailSummary} from '../../utils/call/callText';
 import {formatClockTime} from '../../utils/formatTime';
 import Avatar from '../Avatar';
 import Badge from '../Badge';
@@ -14,7 +14,8 @@ import IconButton from '../IconButton';
 import ListRow from '../ListRow';
 import Typography from '../Typography';
 
-// Below this width, in points at the default text size, the time goes under the icon.
+// Below this width, in points at the default text size, the time goes under the icon
+// and the summary of a voicemail is shortened.
 const MIN_INLINE_TIME_WIDTH = 350;
 
 const DIRECTION_NAMES = {in: 'Incoming', out: 'Outgoing', missed: 'Incoming'};
@@ -101,11 +102,13 @@ const CallRecordRow = ({record, onShowActions}) => {
           <View style={styles.directionIcon}>
             <Icon
               name={record.direction === 'out' ? 'arrow-up' : 'arrow-down'}
-              size={14}
+              size={14 * Math.min(fontScale, 2)}
               color="text-secondary"
             />
           </View>{' '}
-          {summary}
+          {isNarrow && record.voicemail
+            ? getVoicemailSummary(record.voicemail)
+            : summary}
         </>
       }
       trailing={!hasAttachment && timeLabel}

@@ -2,6 +2,7 @@ import {useStore} from '../../hooks/useRuntime';
 import {selectCallMedia} from '../../stores/call/callMediaStore';
 import {describeCallState} from '../../utils/call/callText';
 import Typography from '../Typography';
+import {MAX_CALL_TEXT_SCALE} from './callTextScale';
 import CallTimer from './CallTimer';
 
 /** The call's timer after prefix, and below it what the call is doing. */
@@ -19,6 +20,7 @@ const CallStatusLine = ({call, prefix}) => {
         <Typography
           role="timer"
           isTabular
+          maxFontSizeMultiplier={MAX_CALL_TEXT_SCALE}
           {...(prefix
             ? {color: 'text-secondary'}
             : {variant: 'title', weight: 'medium'})}
@@ -33,6 +35,7 @@ const CallStatusLine = ({call, prefix}) => {
           accessibilityLiveRegion="polite"
           weight="medium"
           color={isWaiting ? 'warning' : 'text'}
+          maxFontSizeMultiplier={MAX_CALL_TEXT_SCALE}
           className="mt-1 text-center">
           {status}
         </Typography>

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useRegion} from '../../hooks/useRegion';
 import {useSession, useStore, useStores} from '../../hooks/useRuntime';
 import {getCallerIdNumber} from '../../stores/call/callerIdStore';
@@ -11,9 +11,16 @@ import Icon from '../Icon';
 import Touchable from '../Touchable';
 import Typography from '../Typography';
 
+const MAX_TEXT_SCALE = 1.3;
+// Below this width, in points at the default text size, "Call from" would displace the number.
+const MIN_PREFIX_WIDTH = 290;
+
 /** Chooses the company number that outside calls show. */
 const CallerIdPicker = () => {
   const region = useRegion();
+  const {width, fontScale} = useWindowDimensions();
+  const showsPrefix =
+    width / Math.min(fontScale, MAX_TEXT_SCALE) >= MIN_PREFIX_WIDTH;
   const user = useSession(state => state.user);
   const {selectNumber} = useStores().callerId.getState();
   const selectedE164 = useStore('callerId', state => state.selectedE164);
@@ -28,6 +35,7 @@ const CallerIdPicker = () => {
       <Typography
         variant="caption"
         color="text-secondary"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         className="py-2 text-center">
         Outside calls are not set up. You can dial extensions.
       </Typography>
@@ -48,13 +56,13 @@ const CallerIdPicker = () => {
           <Typography
             variant="label"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
             className="shrink">
-            Call from{'  '}
+            {showsPrefix && 'Call from  '}
             <Typography
               variant="label"
               color="link"
-              maxFontSizeMultiplier={1.3}>
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}>
               {selectedText}
             </Typography>
           </Typography>

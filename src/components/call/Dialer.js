@@ -82,7 +82,7 @@ const Dialer = () => {
           <Banner
             icon="cloud-offline-outline"
             title="No calls until you reconnect"
-            className="mt-1"
+            className={isCompact ? 'mb-1.5' : 'mt-1'}
           />
         )}
         <View className="grow items-center justify-center">

@@ -30,6 +30,7 @@ const DialerHint = ({input, dialed, error, onPaste, onSelectMatch}) => {
         role="alert"
         variant="secondary"
         color="danger"
+        maxFontSizeMultiplier={1.3}
         className="text-center">
         {error ?? 'Emergency number. Opens your phone’s own dialer.'}
       </Typography>

@@ -40,7 +40,7 @@ const EndCallButton = ({call}) => {
           {
             label: 'Leave conference',
             description: colleagues.some(isConnected)
-              ? 'A colleague who is still in it becomes the organizer'
+              ? 'A colleague becomes the organizer'
               : undefined,
             icon: 'exit-outline',
             onPress: () => hangUpCall(call.id),

@@ -3,8 +3,8 @@ import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {useStore, useStores} from '../../hooks/useRuntime';
 import {describeCall} from '../../utils/call/callParty';
 import Button from '../Button';
-import Chip from '../Chip';
-import CallCard from './CallCard';
+import CallCard, {CallCardChip} from './CallCard';
+import {MAX_CALL_TEXT_SCALE} from './callTextScale';
 
 /** A call that waits while currentCall is on screen, with what can be done with the two. */
 const OtherCallCard = ({call, currentCall}) => {
@@ -25,6 +25,7 @@ const OtherCallCard = ({call, currentCall}) => {
       <Button
         label="Complete transfer"
         icon="arrow-redo"
+        maxFontSizeMultiplier={MAX_CALL_TEXT_SCALE}
         isLoading={completion.isPending}
         className="mb-1.5 mt-1 w-full"
         onPress={completion.runAction}
@@ -39,21 +40,21 @@ const OtherCallCard = ({call, currentCall}) => {
       statusColor="warning"
       footer={transferButton}>
       {canSwap && (
-        <Chip
+        <CallCardChip
           label="Swap"
           aria-label={`Swap to ${title}`}
           onPress={() => setHeld(call.id, false)}
         />
       )}
       {canMerge && (
-        <Chip
+        <CallCardChip
           label="Merge"
           aria-label={`Merge with ${title}`}
           onPress={() => mergeCalls(call.id)}
         />
       )}
       {!isHeld && (
-        <Chip
+        <CallCardChip
           label="End"
           tone="danger"
           aria-label={`End call with ${title}`}

@@ -1,8 +1,7 @@
 import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {useStores} from '../../hooks/useRuntime';
 import {describeCall} from '../../utils/call/callParty';
-import Chip from '../Chip';
-import CallCard from './CallCard';
+import CallCard, {CallCardChip} from './CallCard';
 
 /** A second call that keeps ringing while the user is back on the current one. */
 const RingingCallCard = ({call}) => {
@@ -15,13 +14,13 @@ const RingingCallCard = ({call}) => {
       avatar={avatar}
       status="Incoming call"
       statusColor="success">
-      <Chip
+      <CallCardChip
         label="Decline"
         tone="danger"
         aria-label={`Decline call from ${title}`}
         onPress={() => hangUpCall(call.id)}
       />
-      <Chip
+      <CallCardChip
         label="Accept"
         tone="success"
         aria-label={`Accept call from ${title}`}

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import Icon from '../Icon';
 import {TONES} from '../tones';
 import Typography from '../Typography';
+import {MAX_CALL_TEXT_SCALE} from './callTextScale';
 
 /** Looks like a Pill, but wraps: the dialed extension must stay readable at any text size. */
 const RingingNote = ({icon, label, tone = 'neutral', className}) => (
@@ -13,7 +14,11 @@ const RingingNote = ({icon, label, tone = 'neutral', className}) => (
       className,
     )}>
     <Icon name={icon} size={14} color={TONES[tone].color} />
-    <Typography variant="label" color={TONES[tone].color} className="shrink">
+    <Typography
+      variant="label"
+      color={TONES[tone].color}
+      maxFontSizeMultiplier={MAX_CALL_TEXT_SCALE}
+      className="shrink">
       {label}
     </Typography>
   </View>

@@ -16,14 +16,14 @@ const TranscriptRow = ({
   <View
     aria-selected={isMarked}
     className={clsx(
-      'flex-row gap-3 px-4 py-2',
+      'flex-row items-baseline gap-3 px-4 py-2',
       isMarked && 'bg-control-background',
     )}>
     <Typography
       variant="caption"
       color="text-secondary"
       isTabular
-      className="pt-px">
+      maxFontSizeMultiplier={1.3}>
       {formatSegmentTime(segment.startMs)}
     </Typography>
     <View className="flex-1 gap-0.5">

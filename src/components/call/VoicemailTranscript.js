@@ -28,7 +28,12 @@ const VoicemailTranscript = ({callId}) => {
           {text || getNotice(transcript, error)}
         </Typography>
         {error && !transcript && (
-          <Button variant="link" label="Retry" onPress={reload} />
+          <Button
+            variant="link"
+            label="Retry"
+            className="-mb-3 -ml-2"
+            onPress={reload}
+          />
         )}
       </View>
     </>

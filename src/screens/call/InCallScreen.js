@@ -5,6 +5,7 @@ import {useShallow} from 'zustand/react/shallow';
 import Button from '../../components/Button';
 import CallControls from '../../components/call/CallControls';
 import CallStage from '../../components/call/CallStage';
+import {MAX_CALL_TEXT_SCALE} from '../../components/call/callTextScale';
 import CallTopBar from '../../components/call/CallTopBar';
 import EndCallButton from '../../components/call/EndCallButton';
 import OtherCallCard from '../../components/call/OtherCallCard';
@@ -77,6 +78,7 @@ const OngoingCall = ({call}) => {
                 variant="link"
                 label="Hide"
                 aria-label="Hide keypad"
+                maxFontSizeMultiplier={MAX_CALL_TEXT_SCALE}
                 onPress={() => setIsKeypadVisible(false)}
               />
             )}

@@ -89,13 +89,15 @@ const getCallKind = record => {
   return record.direction === 'in' && `Ext. ${record.extension}`;
 };
 
+export const getVoicemailSummary = ({durationSec}) =>
+  `Voicemail ${formatTimer(durationSec)}`;
+
 /** 'Ext. 204 · 4 min 12 s', 'Missed · Voicemail 0:24' or 'No answer' */
 export const getRecordSummary = record => {
   if (record.direction === 'missed') {
     return joinDetails(
       record.endReason === 'declined' ? 'Declined' : 'Missed',
-      record.voicemail &&
-        `Voicemail ${formatTimer(record.voicemail.durationSec)}`,
+      record.voicemail && getVoicemailSummary(record.voicemail),
     );
   }
   if (!record.isAnswered) {
