@@ -35,9 +35,16 @@ test('call settings', async ({openPhone}) => {
   await getButton(sam, 'End call').click();
   await expect(getButton(sam, 'Play greeting')).toBeVisible();
   await captureScreen(sam, 'voicemail-settings-greeting');
+  await getButton(sam, 'Use the standard greeting').click();
+  await captureScreen(sam, 'greeting-delete');
+  await getButton(sam, 'Cancel').click();
   await getButton(sam, 'Back').click();
   await getButton(sam, /^Also ring my mobile/).click();
   await captureScreen(sam, 'mobile');
+  await sam.getByRole('textbox', {name: 'Mobile number'}).fill('55501');
+  await getButton(sam, 'Call me to verify').click();
+  await expect(sam.getByText(/^Enter a full number/)).toBeVisible();
+  await captureScreen(sam, 'mobile-invalid');
   await sam.getByRole('textbox', {name: 'Mobile number'}).fill(MOBILE_NUMBER);
   await getButton(sam, 'Call me to verify').click();
   await expect(sam.getByTestId('verification-code')).toBeVisible();
@@ -55,6 +62,9 @@ test('call settings', async ({openPhone}) => {
   });
   await expect(getSwitch(sam, 'Also ring my mobile')).toBeChecked();
   await captureScreen(sam, 'mobile-verified');
+  await getButton(sam, 'Remove this number').click();
+  await captureScreen(sam, 'mobile-remove');
+  await getButton(sam, 'Cancel').click();
 
   await setAirplaneMode(sam, true);
   await captureScreen(sam, 'mobile-offline');
@@ -64,6 +74,17 @@ test('call settings', async ({openPhone}) => {
   await getButton(sam, 'Back').click();
   await getButton(sam, /^Ringtone/).click();
   await captureScreen(sam, 'ringtone-offline');
+});
+
+test('a ringtone that is not saved', async ({openPhone}) => {
+  const {sam} = await openSam(openPhone);
+  await openTab(sam, 'Settings');
+  await getButton(sam, /^Ringtone/).click();
+
+  await sam.route(/\/me$/, route => route.abort());
+  await sam.getByRole('radio', {name: 'Chime'}).click();
+  await expect(sam.getByRole('alert')).toBeVisible();
+  await captureScreen(sam, 'ringtone-failed');
 });
 
 const SETTING_NAMES = {

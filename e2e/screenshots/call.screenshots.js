@@ -104,8 +104,8 @@ test('a customer’s call', async ({openPhone}) => {
   await getButton(sam, 'Back').click();
   await getButton(sam, 'Park').click();
   await expect(sam.getByRole('heading', {name: 'Dana Reed'})).toBeVisible();
-  await captureScreen(sam, 'in-call-held');
   await expectNoToast(sam);
+  await captureScreen(sam, 'in-call-held');
 
   const priya = await openPhone(organization.users[1]);
   await getButton(sam, 'Transfer').click();
@@ -140,6 +140,8 @@ test('a customer’s call', async ({openPhone}) => {
   await getButton(sam, 'Cancel').click();
   await setAirplaneMode(sam, true);
   await captureScreen(sam, 'calls-offline');
+  await pressLong(getButton(sam, /^\(415\) 555-0188/));
+  await captureScreen(sam, 'calls-actions-offline');
 });
 
 test('a transfer offline', async ({openPhone}) => {
@@ -150,6 +152,8 @@ test('a transfer offline', async ({openPhone}) => {
 
   await setAirplaneMode(sam, true);
   await captureScreen(sam, 'transfer-offline');
+  await getButton(sam, /^Priya Nair/).click();
+  await captureScreen(sam, 'transfer-options-offline');
 });
 
 test('a transfer that nobody answers', async ({openPhone}) => {
@@ -194,8 +198,20 @@ test('a long name at 200% text', async ({openPhone}) => {
   await answerCall(sam);
   await expect(sam.getByRole('status', {name: /^Call quality/})).toBeVisible();
   await captureScreen(sam, 'in-call-large-text');
+  await getButton(sam, 'Keypad').click();
+  await getButton(sam, '2').click();
+  await captureScreen(sam, 'in-call-keypad-large-text');
+  await getButton(sam, 'Hide keypad').click();
+  const waitingCall = await placeCustomerCall(organization, DANA);
+  await expect(getButton(sam, 'Accept')).toBeVisible();
+  await captureScreen(sam, 'ringing-call-waiting-large-text');
+  await getButton(sam, 'Back to current call').click();
+  await captureScreen(sam, 'in-call-waiting-large-text');
+  await waitingCall.sendCommand('hangup');
   await getButton(sam, 'Park').click();
   await openHistory(sam);
   await expectNoToast(sam);
   await captureScreen(sam, 'calls-large-text');
+  await typeNumber(sam, '5551230000');
+  await captureScreen(sam, 'keypad-large-text');
 });

@@ -1,14 +1,30 @@
-const {answerCall, getButton, getSwitch} = require('../support/callActions');
+const {
+  answerCall,
+  countDecodedFrames,
+  dialNumber,
+  getButton,
+  getSwitch,
+} = require('../support/callActions');
 const {withTone} = require('../support/callAudio');
 const {createNorthwind, openSam} = require('../support/callDemoData');
 const {captureScreen} = require('../support/captureScreen');
-const {expect, openTab, setAirplaneMode, test} = require('../support/fixtures');
+const {
+  expect,
+  openTab,
+  refusePermission,
+  setAirplaneMode,
+  test,
+} = require('../support/fixtures');
+const {enlargeText} = require('../support/largeText');
 
 const pickPeople = async (page, names) => {
   for (const name of names) {
     await page.getByRole('checkbox', {name: new RegExp(`^${name}`)}).click();
   }
 };
+
+const waitForVideo = (page, name) =>
+  expect.poll(() => countDecodedFrames(page, name)).toBeGreaterThan(10);
 
 test('conference and video', async ({openPhone}) => {
   const {users} = await createNorthwind();
@@ -33,6 +49,7 @@ test('conference and video', async ({openPhone}) => {
   await expect(sam.getByText('Speaking')).toHaveCount(1);
   await expect(sam.getByRole('status', {name: /^Call quality/})).toBeVisible();
   await captureScreen(sam, 'conference');
+  await captureScreen(marco, 'conference-participant');
   await getButton(sam, 'Remove Marco Silva').click();
   await captureScreen(sam, 'conference-remove');
   await getButton(sam, 'Cancel').click();
@@ -40,10 +57,45 @@ test('conference and video', async ({openPhone}) => {
   for (const page of [sam, priya, marco]) {
     await getSwitch(page, 'Video').click();
   }
-  await expect(sam.getByRole('img', {name: /^Video of/})).toHaveCount(2);
+  await waitForVideo(sam, 'Priya Nair');
+  await waitForVideo(sam, 'Marco Silva');
   await captureScreen(sam, 'conference-video');
+  await getButton(sam, '4 people').click();
+  await captureScreen(sam, 'conference-video-participants');
   await getButton(sam, 'End call').click();
   await captureScreen(sam, 'conference-end');
+});
+
+test('a conference at 200% text', async ({openPhone}) => {
+  const {organization, sam} = await openSam(openPhone);
+  const priya = await openPhone(organization.users[1]);
+  await enlargeText(sam);
+
+  await openTab(sam, 'Calls');
+  await getButton(sam, 'New conference').click();
+  await pickPeople(sam, ['Priya Nair', 'Marco Silva']);
+  await captureScreen(sam, 'new-conference-large-text');
+  await getButton(sam, 'Call 2 people').click();
+  await answerCall(priya);
+  await expect(getButton(sam, 'Remove Priya Nair')).toBeVisible();
+  await captureScreen(sam, 'conference-large-text');
+});
+
+test('video with one colleague', async ({openPhone}) => {
+  const {organization, sam} = await openSam(openPhone);
+  const priya = await openPhone(organization.users[1]);
+  await dialNumber(sam, '203');
+  await answerCall(priya);
+
+  await getSwitch(sam, 'Video').click();
+  await getSwitch(priya, 'Video').click();
+  await waitForVideo(sam, 'Priya Nair');
+  await captureScreen(sam, 'in-call-video');
+  await getSwitch(sam, 'Video').click();
+  await refusePermission(sam, 'camera');
+  await getSwitch(sam, 'Video').click();
+  await expect(getButton(sam, 'Open Settings')).toBeVisible();
+  await captureScreen(sam, 'call-camera-refused');
 });
 
 test('new conference, offline', async ({openPhone}) => {

@@ -10,9 +10,11 @@ const {
   openSam,
   scriptDialogue,
 } = require('../support/callDemoData');
+const {captureLoadStates} = require('../support/captureLoadStates');
 const {captureScreen} = require('../support/captureScreen');
 const {expect, setAirplaneMode, test} = require('../support/fixtures');
 const {enlargeText} = require('../support/largeText');
+const {requestServer} = require('../support/serverApi');
 
 const RECORD_REQUEST = /\/calls\/[\w-]+$/;
 const TRANSCRIPT_REQUEST = /\/transcript$/;
@@ -35,7 +37,12 @@ test('transcripts and voicemail', async ({openPhone}) => {
   await getButton(sam, 'Back').click();
 
   await leaveVoicemail(organization, await openPhone(organization.users[1]));
-  await getButton(sam, /^New voicemail/).click();
+  await expect(getButton(sam, /^New voicemail/)).toBeVisible();
+  await captureScreen(sam, 'calls-voicemail');
+  await captureLoadStates(sam, 'voicemail-transcript', TRANSCRIPT_REQUEST, () =>
+    getButton(sam, /^New voicemail/).click(),
+  );
+  await getButton(sam, 'Retry').click();
   await expect(sam.getByText(/^Hi Sam/)).toBeVisible();
   await captureScreen(sam, 'voicemail');
   await setAirplaneMode(sam, true);
@@ -48,6 +55,13 @@ test('transcripts and voicemail', async ({openPhone}) => {
   await getButton(sam, /^New voicemail/).click();
   await getButton(sam, 'Delete voicemail').click();
   await captureScreen(sam, 'voicemail-delete');
+  await getButton(sam, 'Cancel').click();
+
+  const user = organization.users[0];
+  const {calls} = await requestServer('GET', '/calls', {user});
+  await requestServer('DELETE', `/calls/${calls[0].id}/voicemail`, {user});
+  await expect(sam.getByText('No voicemail')).toBeVisible();
+  await captureScreen(sam, 'voicemail-empty');
 });
 
 test('a transcript at 200% text', async ({openPhone}) => {
@@ -60,6 +74,8 @@ test('a transcript at 200% text', async ({openPhone}) => {
   await expect(getButton(sam, 'Share TXT')).toBeVisible();
   await expectNoToast(sam);
   await captureScreen(sam, 'transcript-large-text');
+  await sam.getByRole('textbox', {name: 'Search this call'}).fill('invoice');
+  await captureScreen(sam, 'transcript-search-large-text');
 });
 
 test('transcript states', async ({openPhone}) => {
