@@ -33,6 +33,7 @@ const {
   test,
   waitUntilOnline,
 } = require('./support/fixtures');
+const {SMALL_VIEWPORT, enlargeText} = require('./support/largeText');
 const {
   createOrganization,
   getServerUrl,
@@ -265,4 +266,20 @@ test('shows and sends nothing of the previous user after an offline sign-out', a
     window.ringwell.services.storage.getAllKeys(),
   );
   expect(storageKeys.filter(key => key.includes(ben.id))).toEqual([]);
+});
+
+test('the word Password fits its field at 200% text size and 320 pt', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone(null, {viewport: SMALL_VIEWPORT});
+  await enlargeText(phone);
+  const field = getField(phone, 'Password');
+
+  // A placeholder has no measurable width, so the same text is entered.
+  await pressButton(phone, 'Show password');
+  await field.fill('Password');
+
+  expect(
+    await field.evaluate(input => input.scrollWidth - input.clientWidth),
+  ).toBe(0);
 });

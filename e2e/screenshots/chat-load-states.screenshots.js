@@ -1,6 +1,7 @@
 const {randomUUID} = require('node:crypto');
 const {captureLoadStates} = require('../support/captureLoadStates');
 const {captureScreen} = require('../support/captureScreen');
+const {captureSubmitStates} = require('../support/captureSubmitStates');
 const {
   getBubble,
   getButton,
@@ -41,19 +42,6 @@ const launchFromNotification = async (page, conversationId) => {
   );
   await page.reload();
   await expect(getButton(page, 'Back')).toBeVisible();
-};
-
-/** Captures <name>-saving and <name>-save-failed, by holding and then failing the request of buttonLabel. */
-const captureSaveStates = async (page, name, urlPattern, buttonLabel) => {
-  let resolveRoute;
-  const heldRoute = new Promise(resolve => (resolveRoute = resolve));
-  await page.route(urlPattern, route => resolveRoute(route), {times: 1});
-  await pressButton(page, buttonLabel);
-  const route = await heldRoute;
-  await captureScreen(page, `${name}-saving`);
-  await route.fulfill({status: 502});
-  await expect(page.getByText('The server isn’t responding')).toBeVisible();
-  await captureScreen(page, `${name}-save-failed`);
 };
 
 const openGroupInfo = async (openPhone, options) => {
@@ -155,7 +143,11 @@ test('saving a new group', async ({openPhone}) => {
   const page = await openPhone((await createTeam()).sam);
   await startChat(page, 'New group');
   await page.getByRole('checkbox', {name: /Priya/}).click();
-  await captureSaveStates(page, 'new-group', /\/group$/, 'Create group');
+  await captureSubmitStates(page, {
+    name: 'new-group-save',
+    urlPattern: /\/group$/,
+    submit: () => pressButton(page, 'Create group'),
+  });
 });
 
 test('saving a new channel', async ({openPhone}) => {
@@ -163,26 +155,33 @@ test('saving a new channel', async ({openPhone}) => {
   await startChat(page, 'New channel');
   await captureScreen(page, 'new-channel-empty');
   await page.getByRole('textbox', {name: 'Name'}).fill('field-team');
-  await captureSaveStates(page, 'new-channel', /\/channels$/, 'Create channel');
+  await captureSubmitStates(page, {
+    name: 'new-channel-save',
+    urlPattern: /\/channels$/,
+    submit: () => pressButton(page, 'Create channel'),
+  });
 });
 
 test('saving a group name', async ({openPhone}) => {
   const page = await openGroupInfo(openPhone);
   await pressButton(page, 'Edit');
   await page.getByRole('textbox', {name: /name/i}).fill('Year end');
-  await captureSaveStates(
-    page,
-    'edit-group',
-    /\/conversations\/[^/]+$/,
-    'Save',
-  );
+  await captureSubmitStates(page, {
+    name: 'edit-group-save',
+    urlPattern: /\/conversations\/[^/]+$/,
+    submit: () => pressButton(page, 'Save'),
+  });
 });
 
 test('saving added members', async ({openPhone}) => {
   const page = await openGroupInfo(openPhone);
   await page.getByRole('button', {name: 'Add people'}).click();
   await page.getByRole('checkbox', {name: /Priya/}).click();
-  await captureSaveStates(page, 'add-members', /\/members$/, 'Add');
+  await captureSubmitStates(page, {
+    name: 'add-members-save',
+    urlPattern: /\/members$/,
+    submit: () => pressButton(page, 'Add'),
+  });
 });
 
 test('saving a new text', async ({openPhone}) => {
@@ -190,5 +189,9 @@ test('saving a new text', async ({openPhone}) => {
   await startChat(page, 'Text a customer');
   await page.getByRole('textbox').fill('+14155550199');
   await page.getByRole('checkbox', {name: /555-0199/}).click();
-  await captureSaveStates(page, 'new-text', /\/sms$/, 'Write message');
+  await captureSubmitStates(page, {
+    name: 'new-text-save',
+    urlPattern: /\/sms$/,
+    submit: () => pressButton(page, 'Write message'),
+  });
 });
