@@ -49,7 +49,7 @@ const PickerEmptyState = ({sources, query}) => {
  * sources lists what can be chosen: 'colleagues' ({userId}); 'contacts', 'groups', 'numbers' and
  * 'shortCodes' ({e164}, the last two as typed); 'wholeContacts' ({contactId}).
  * With onPick a tap picks one party; with selection and onSelectionChange it toggles up to maxCount.
- * header scrolls with the unfiltered list.
+ * header scrolls with the unfiltered list, and stays when that list is empty.
  */
 const PeoplePicker = ({
   sources = ['colleagues'],
@@ -68,6 +68,7 @@ const PeoplePicker = ({
     query: listQuery,
     excludedKeys: [...excludedUserIds, ...excludedNumbers],
   });
+  const listHeader = listQuery === '' ? header : null;
   const isSelected = ({parties}) =>
     differenceBy(parties, selection, getPartyKey).length === 0;
 
@@ -124,7 +125,8 @@ const PeoplePicker = ({
         resetKey={listQuery}
         sections={sections}
         renderRow={renderRow}
-        ListHeaderComponent={listQuery === '' ? header : null}>
+        ListHeaderComponent={listHeader}>
+        {listHeader}
         <PickerEmptyState sources={sources} query={listQuery} />
       </SectionedList>
     </View>
