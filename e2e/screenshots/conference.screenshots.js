@@ -60,7 +60,7 @@ test('conference and video', async ({openPhone}) => {
   await waitForVideo(sam, 'Priya Nair');
   await waitForVideo(sam, 'Marco Silva');
   await captureScreen(sam, 'conference-video');
-  await getButton(sam, '4 people').click();
+  await getButton(sam, /^\d people$/).click();
   await captureScreen(sam, 'conference-video-participants');
   await getButton(sam, 'End call').click();
   await captureScreen(sam, 'conference-end');

@@ -102,7 +102,7 @@ const CallRecordRow = ({record, onShowActions}) => {
           <View style={styles.directionIcon}>
             <Icon
               name={record.direction === 'out' ? 'arrow-up' : 'arrow-down'}
-              size={14 * Math.min(fontScale, 2)}
+              size={14 * Math.min(fontScale, 1.4)}
               color="text-secondary"
             />
           </View>{' '}

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useIsCompactHeight} from '../../hooks/call/useIsCompactHeight';
 import {usePartyResolver} from '../../hooks/usePartyResolver';
 import {useStore} from '../../hooks/useRuntime';
@@ -55,7 +55,9 @@ const CallStage = ({call, hasOtherCall}) => {
   const media = useStore('callMedia', state => selectCallMedia(state, call.id));
   const isSendingVideo = useStore('camera', state => state.callId === call.id);
   const remoteVideos = getRemoteVideos(call, media);
+  const {fontScale} = useWindowDimensions();
   const showsAvatar = !(isCompact && hasOtherCall);
+  const showsSubtitle = showsAvatar || fontScale <= 1;
 
   if (isSendingVideo || remoteVideos.length > 0) {
     return (
@@ -86,7 +88,7 @@ const CallStage = ({call, hasOtherCall}) => {
           <Avatar {...avatar} size={isCompact ? 64 : 112} />
         </View>
       )}
-      <CallHeading title={title} subtitle={subtitle} />
+      <CallHeading title={title} subtitle={showsSubtitle && subtitle} />
       <CallStatusLine call={call} />
     </View>
   );

@@ -121,8 +121,8 @@ const VerifiedNumber = ({settings, isOffline}) => {
       />
       <DeletionRow
         label="Remove this number"
-        title={`Remove ${number}?`}
-        message="Your calls will ring only in Ringwell."
+        title="Remove this number?"
+        message={`${number} will no longer ring with your calls.`}
         confirmLabel="Remove"
         onDelete={deleteMobile}
       />

@@ -86,7 +86,8 @@ const RingingCall = ({call}) => {
   const isCompact = useIsCompactHeight();
   const {title, subtitle, avatar, lineText} = describeCall(call, resolveParty);
   const note = useIsOffline() ? OFFLINE_NOTE : getNote(call, resolveParty);
-  const avatarSize = isCompact ? 72 : 120;
+  const compactAvatarSize = currentCall ? 56 : 72;
+  const avatarSize = isCompact ? compactAvatarSize : 120;
 
   return (
     <>
