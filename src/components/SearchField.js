@@ -1,5 +1,6 @@
 import clsx from 'clsx';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
+import {useFitsOneLine} from '../hooks/useFitsOneLine';
 import ClearSearchButton from './ClearSearchButton';
 import Icon from './Icon';
 import Input from './Input';
@@ -10,16 +11,8 @@ const FRAME_CLASSES =
   'min-h-11 flex-row items-center gap-2 rounded-control bg-control-background pl-3.5';
 // A placeholder cannot wrap.
 const MAX_FONT_SCALE = 1.6;
-// In points: the margins, padding and icon around the text, and an average character at font scale 1.
-const FRAME_WIDTH = 85;
-const CHARACTER_WIDTH = 8.2;
-
-const useVisiblePlaceholder = placeholder => {
-  const {width, fontScale} = useWindowDimensions();
-  const textWidth =
-    placeholder.length * CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
-  return textWidth <= width - FRAME_WIDTH ? placeholder : 'Search';
-};
+// reservedWidth is that of the margins, the padding and the icon.
+const PLACEHOLDER_LAYOUT = {maxFontScale: MAX_FONT_SCALE, reservedWidth: 85};
 
 /**
  * A search input. With onPress it is instead a button that looks like one. placeholder is its
@@ -34,7 +27,9 @@ const SearchField = ({
   className,
   ...inputProps
 }) => {
-  const visiblePlaceholder = useVisiblePlaceholder(placeholder);
+  const visiblePlaceholder = useFitsOneLine(placeholder, PLACEHOLDER_LAYOUT)
+    ? placeholder
+    : 'Search';
   const searchIcon = <Icon name="search" size={19} color="text-secondary" />;
 
   if (onPress) {

@@ -1,19 +1,15 @@
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {useIsCompactHeight} from '../../hooks/call/useIsCompactHeight';
+import {useFitsOneLine} from '../../hooks/useFitsOneLine';
 import Typography from '../Typography';
 import {MAX_CALL_TEXT_SCALE} from './callTextScale';
 
 const MAX_DISPLAY_TITLE_LENGTH = 20;
-// The average advance of body text, in points at the default text size.
-const CHARACTER_WIDTH = 8.5;
-const HORIZONTAL_MARGINS = 32;
+const SUBTITLE_LAYOUT = {maxFontScale: MAX_CALL_TEXT_SCALE, reservedWidth: 32};
 
 /** A subtitle that needs two lines breaks between its details, so that no phone number is split. */
 const Subtitle = ({text}) => {
-  const {width, fontScale} = useWindowDimensions();
-  const textWidth =
-    text.length * CHARACTER_WIDTH * Math.min(fontScale, MAX_CALL_TEXT_SCALE);
-  const fitsOneLine = textWidth <= width - HORIZONTAL_MARGINS;
+  const fitsOneLine = useFitsOneLine(text, SUBTITLE_LAYOUT);
 
   return (
     <Typography
