@@ -7,6 +7,7 @@ import {getPartyKey} from '../../utils/contact/pickerOptions';
 import {showToast} from '../../utils/showToast';
 import EmptyState from '../EmptyState';
 import SearchField from '../SearchField';
+import ColleagueLoadBanner from './ColleagueLoadBanner';
 import NoResultsState from './NoResultsState';
 import PickerRow from './PickerRow';
 import SectionedList from './SectionedList';
@@ -69,6 +70,10 @@ const PeoplePicker = ({
     excludedKeys: [...excludedUserIds, ...excludedNumbers],
   });
   const listHeader = listQuery === '' ? header : null;
+  // An empty, unfiltered list shows the failed load itself.
+  const showsLoadBanner =
+    sources.includes('colleagues') &&
+    (listQuery.trim() !== '' || sections.some(({items}) => items.length > 0));
   const isSelected = ({parties}) =>
     differenceBy(parties, selection, getPartyKey).length === 0;
 
@@ -121,6 +126,7 @@ const PeoplePicker = ({
           onRemove={party => removeParties([party])}
         />
       )}
+      {showsLoadBanner && <ColleagueLoadBanner />}
       <SectionedList
         resetKey={listQuery}
         sections={sections}

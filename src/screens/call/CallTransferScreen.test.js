@@ -2,6 +2,7 @@ import {screen, userEvent} from '@testing-library/react-native';
 import {createStore} from 'zustand/vanilla';
 import {
   createCallTestContext,
+  createNetworkError,
   MEI,
 } from '../../stores/call/testing/createCallTestContext';
 import {renderWithContext} from '../../testing/renderWithContext';
@@ -49,4 +50,17 @@ test('offers a held call when there is nobody else to choose', () => {
   expect(
     screen.getByRole('button', {name: `Connect to ${MEI.name}`}),
   ).toBeOnTheScreen();
+});
+
+test('says that colleagues failed to load above a typed number', async () => {
+  const context = createContextWithCall();
+  context.stores.colleagues.setState({
+    isLoaded: false,
+    error: createNetworkError(),
+  });
+  renderScreen(context);
+
+  await userEvent.paste(screen.getByLabelText('Name or number'), '4155550134');
+
+  expect(screen.getByText('Couldn’t load colleagues')).toBeOnTheScreen();
 });
