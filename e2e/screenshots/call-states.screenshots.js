@@ -12,6 +12,7 @@ const {
   DANA,
   openSam,
 } = require('../support/callDemoData');
+const {LOAD_STATES} = require('../support/captureLoadStates');
 const {captureScreen} = require('../support/captureScreen');
 const {expect, openTab, setAirplaneMode, test} = require('../support/fixtures');
 const {createOrganization} = require('../support/serverApi');
@@ -19,16 +20,7 @@ const {createOrganization} = require('../support/serverApi');
 const COLLEAGUES_REQUEST = /\/colleagues(\?|$)/;
 
 const PICKER_STATES = [
-  {
-    name: 'loading',
-    handleRoute: () => {},
-    getIndicator: page => page.getByRole('progressbar'),
-  },
-  {
-    name: 'failed',
-    handleRoute: route => route.abort(),
-    getIndicator: page => getButton(page, 'Retry'),
-  },
+  ...LOAD_STATES,
   {
     name: 'empty',
     handleRoute: route => route.continue(),
@@ -68,6 +60,19 @@ for (const {name, handleRoute, getIndicator} of PICKER_STATES) {
     await capturePicker('Add', 'conference-add');
   });
 }
+
+test('a picker without colleagues', async ({openPhone}) => {
+  const {users} = await createOrganization();
+  const page = await openPhone(users[0], {
+    preparePage: newPage => failRequests(newPage, COLLEAGUES_REQUEST),
+  });
+
+  await openTab(page, 'Calls');
+  await getButton(page, 'New conference').click();
+  await page.getByRole('textbox').fill('4155550134');
+  await expect(page.getByRole('checkbox', {name: /555-0134/})).toBeVisible();
+  await captureWithAlert(page, 'new-conference-colleagues-failed');
+});
 
 test('a failed history refresh', async ({openPhone}) => {
   const {organization, sam} = await openSam(openPhone);

@@ -1,5 +1,8 @@
 const {randomUUID} = require('node:crypto');
-const {captureLoadStates} = require('../support/captureLoadStates');
+const {
+  LOAD_STATES,
+  captureLoadStates,
+} = require('../support/captureLoadStates');
 const {captureScreen} = require('../support/captureScreen');
 const {captureSubmitStates} = require('../support/captureSubmitStates');
 const {
@@ -18,19 +21,6 @@ const {
 } = require('../support/chatApi');
 const {createTeam, markAllRead} = require('../support/chatDemoData');
 const {expect, setAirplaneMode, test} = require('../support/fixtures');
-
-const PICKER_STATES = [
-  {
-    name: 'loading',
-    handleRoute: () => {},
-    getIndicator: page => page.getByRole('progressbar'),
-  },
-  {
-    name: 'failed',
-    handleRoute: route => route.fulfill({status: 502}),
-    getIndicator: page => getButton(page, 'Retry'),
-  },
-];
 
 /** Relaunches the app from a notification of conversationId. */
 const launchFromNotification = async (page, conversationId) => {
@@ -114,7 +104,7 @@ test('uncached channels and members offline', async ({openPhone}) => {
   await captureScreen(page, 'channels-offline-uncached');
 });
 
-for (const {name, handleRoute, getIndicator} of PICKER_STATES) {
+for (const {name, handleRoute, getIndicator} of LOAD_STATES) {
   test(`${name} people pickers`, async ({openPhone}) => {
     const page = await openGroupInfo(openPhone, {
       preparePage: newPage =>

@@ -1,11 +1,8 @@
 const {openSetting} = require('../support/accountActions');
 const {getSwitch} = require('../support/callActions');
+const {LOAD_STATES} = require('../support/captureLoadStates');
 const {captureScreen} = require('../support/captureScreen');
-const {
-  confirmDialog,
-  getButton,
-  pressButton,
-} = require('../support/chatActions');
+const {confirmDialog, pressButton} = require('../support/chatActions');
 const {
   DANA_FIELDS,
   chooseSheetAction,
@@ -31,19 +28,6 @@ const {createOrganization, requestServer} = require('../support/serverApi');
 
 const CONTACT_REQUESTS =
   /\/(contacts|colleagues|contact-groups|blocks|blocked-attempts|search|history)(\?|$)/;
-
-const LOAD_STATES = [
-  {
-    name: 'loading',
-    handleRoute: () => {},
-    getIndicator: page => page.getByRole('progressbar'),
-  },
-  {
-    name: 'failed',
-    handleRoute: route => route.abort(),
-    getIndicator: page => getButton(page, 'Retry'),
-  },
-];
 
 for (const {name, handleRoute, getIndicator} of LOAD_STATES) {
   const captureState = async (page, screenName) => {

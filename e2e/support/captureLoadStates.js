@@ -2,6 +2,20 @@ const {captureScreen} = require('./captureScreen');
 const {getButton} = require('./chatActions');
 const {expect} = require('./fixtures');
 
+/** For screens whose data loads at sign-in: how to answer its request, and what then shows. */
+const LOAD_STATES = [
+  {
+    name: 'loading',
+    handleRoute: () => {},
+    getIndicator: page => page.getByRole('progressbar'),
+  },
+  {
+    name: 'failed',
+    handleRoute: route => route.abort(),
+    getIndicator: page => getButton(page, 'Retry'),
+  },
+];
+
 /**
  * Captures <name>-loading and <name>-failed of the screen that openScreen() opens, by holding
  * the requests to urlPattern and then failing them. Later requests reach the server.
@@ -21,4 +35,4 @@ const captureLoadStates = async (page, name, urlPattern, openScreen) => {
   await page.unroute(urlPattern);
 };
 
-module.exports = {captureLoadStates};
+module.exports = {LOAD_STATES, captureLoadStates};
