@@ -2,6 +2,8 @@ package organization
 
 import (
 	"context"
+	"errors"
+	"fmt"
 	"strings"
 
 	"github.com/google/uuid"
@@ -26,7 +28,7 @@ func (u UserSummary) GetExtensionNumbers() []string {
 
 // ListUsers returns the users of organizationID by name, deactivated ones included.
 func ListUsers(ctx context.Context, db *gorm.DB, organizationID uuid.UUID) ([]UserSummary, error) {
-	return gorm.G[UserSummary](db).Raw(`
+	rows, err := db.WithContext(ctx).Raw(`
 		SELECT users.id, users.name, email, is_active, departments.name AS department_name,
 			coalesce(owned.extension_list, '') AS extension_list
 		FROM users
@@ -36,5 +38,18 @@ func ListUsers(ctx context.Context, db *gorm.DB, organizationID uuid.UUID) ([]Us
 			FROM extensions WHERE organization_id = ? GROUP BY owner_user_id
 		) AS owned ON owned.owner_user_id = users.id
 		WHERE users.organization_id = ?
-		ORDER BY lower(users.name), email`, organizationID, organizationID).Find(ctx)
+		ORDER BY lower(users.name), email`, organizationID, organizationID).Rows()
+	if err != nil {
+		return nil, fmt.Errorf("list users of organization %s: %w", organizationID, err)
+	}
+	// At 2,000 users, GORM's reflective scan takes longer than the query.
+	var users []UserSummary
+	for rows.Next() {
+		var user UserSummary
+		if err := rows.Scan(&user.ID, &user.Name, &user.Email, &user.IsActive, &user.DepartmentName, &user.ExtensionList); err != nil {
+			return nil, errors.Join(err, rows.Close())
+		}
+		users = append(users, user)
+	}
+	return users, errors.Join(rows.Err(), rows.Close())
 }
