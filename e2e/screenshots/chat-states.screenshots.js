@@ -39,10 +39,9 @@ test('empty filters', async ({openPhone}) => {
 
 test('chat forms offline', async ({openPhone}) => {
   const {page} = await openGroupPhone(openPhone);
-  await setAirplaneMode(page, true);
-  await captureScreen(page, 'thread-offline');
   await openChatInfo(page);
   await page.getByRole('button', {name: 'Add people'}).click();
+  await setAirplaneMode(page, true);
   await captureScreen(page, 'add-members-offline');
   await pressButton(page, 'Back');
   await page.getByRole('button', {name: 'Photos and files'}).click();
@@ -52,6 +51,7 @@ test('chat forms offline', async ({openPhone}) => {
   await captureScreen(page, 'edit-group-offline');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
+  await captureScreen(page, 'thread-offline');
   await pressButton(page, 'Back');
   await startChat(page, 'Message a colleague');
   await captureScreen(page, 'new-chat-offline');

@@ -94,6 +94,7 @@ test('new text, failed delivery and STOP', async ({openPhone}) => {
   await captureScreen(page, 'thread-sms-undelivered');
   await sendCustomerText(number, [companyNumber], 'STOP');
   await expect(getBubble(page, 'STOP')).toBeVisible();
+  await expect(getButton(page, 'Resend')).toBeHidden();
   await captureScreen(page, 'thread-sms-stop');
   await openChatInfo(page);
   await captureScreen(page, 'sms-info-unknown');

@@ -14,10 +14,13 @@ const DeletionRow = ({
 }) => {
   const isOffline = useIsOffline();
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useAsyncAction(async () => {
-    await onDelete();
-    setIsConfirming(false);
-  });
+  const deletion = useAsyncAction(
+    async () => {
+      await onDelete();
+      setIsConfirming(false);
+    },
+    {failureText: 'Couldn’t delete it.'},
+  );
 
   return (
     <>

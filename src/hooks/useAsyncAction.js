@@ -3,9 +3,15 @@ import {showErrorToast} from '../utils/showToast';
 
 /**
  * Wraps an asynchronous action for a control. A call made while one is pending is ignored.
- * A failure is stored in error and passed to onError, which shows a toast by default.
+ * A failure is stored in error and passed to onError, which by default shows a toast with failureText.
  */
-export const useAsyncAction = (action, {onError = showErrorToast} = {}) => {
+export const useAsyncAction = (
+  action,
+  {
+    failureText,
+    onError = failure => showErrorToast(failure, {failureText}),
+  } = {},
+) => {
   const [isPending, setIsPending] = useState(false);
   const [error, setError] = useState(null);
   const isPendingRef = useRef(false);

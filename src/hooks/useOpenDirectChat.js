@@ -7,7 +7,9 @@ export const useOpenDirectChat = () => {
   const navigation = useNavigation();
   const openChat = useStore('conversations', state => state.openDirectChat);
 
-  return useAsyncAction(async userId =>
-    navigation.navigate('Thread', {conversationId: await openChat(userId)}),
+  return useAsyncAction(
+    async userId =>
+      navigation.navigate('Thread', {conversationId: await openChat(userId)}),
+    {failureText: 'Couldn’t open the chat.'},
   ).runAction;
 };

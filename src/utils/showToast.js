@@ -1,6 +1,6 @@
 import {AccessibilityInfo} from 'react-native';
 import Toast from 'react-native-toast-message';
-import {getErrorMessage} from './errorMessages';
+import {describeFailure} from './errorMessages';
 
 const VISIBILITY_MS = 4000;
 const ACTION_VISIBILITY_MS = 8000;
@@ -19,8 +19,9 @@ export const showToast = (message, {tone = 'info', action} = {}) => {
   });
 };
 
-export const showErrorToast = (error, onRetry) =>
-  showToast(getErrorMessage(error), {
+/** failureText names the action, as in 'Couldn’t park the call.' */
+export const showErrorToast = (error, {failureText, onRetry} = {}) =>
+  showToast(describeFailure(error, failureText), {
     tone: 'error',
     action: onRetry && {label: 'Retry', onPress: onRetry},
   });

@@ -8,7 +8,9 @@ const DefaultExtensionRow = () => {
   const {extensions, defaultExtensionId} = useSession(state => state.user);
   const updateUser = useSession(state => state.updateUser);
   const [isChoosing, setIsChoosing] = useState(false);
-  const {runAction: saveChanges} = useAsyncAction(updateUser);
+  const {runAction: saveChanges} = useAsyncAction(updateUser, {
+    failureText: 'Couldn’t change your default extension.',
+  });
 
   return (
     <>

@@ -11,10 +11,13 @@ const DeviceRow = ({session}) => {
   const isOffline = useIsOffline();
   const [isConfirming, setIsConfirming] = useState(false);
   const name = session.deviceName || 'Unnamed device';
-  const {runAction: handleConfirm, isPending} = useAsyncAction(() => {
-    setIsConfirming(false);
-    return revokeSession(session.id);
-  });
+  const {runAction: handleConfirm, isPending} = useAsyncAction(
+    () => {
+      setIsConfirming(false);
+      return revokeSession(session.id);
+    },
+    {failureText: 'Couldn’t sign out that device.'},
+  );
 
   return (
     <>

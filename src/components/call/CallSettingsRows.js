@@ -17,8 +17,9 @@ const CallSettingsRows = () => {
     state => state.settings.ringsMobile,
   );
   const isOffline = useIsOffline();
-  const recentsUpdate = useAsyncAction(showInRecents =>
-    updateUser({showInRecents}),
+  const recentsUpdate = useAsyncAction(
+    showInRecents => updateUser({showInRecents}),
+    {failureText: 'Couldn’t save this setting.'},
   );
 
   return (

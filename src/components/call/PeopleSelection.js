@@ -14,7 +14,9 @@ const MAX_PARTICIPANT_COUNT = 50;
 const PeopleSelection = ({parties = [], verb, offlineMessage, onSubmit}) => {
   const [selection, setSelection] = useState([]);
   const isOffline = useIsOffline();
-  const submission = useAsyncAction(() => onSubmit(selection));
+  const submission = useAsyncAction(() => onSubmit(selection), {
+    failureText: 'Couldn’t call them.',
+  });
 
   return (
     <>

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useStore} from '../../hooks/useRuntime';
 import {MAX_IMAGE_EDGE_PX} from '../../utils/chat/limits';
 import Icon from '../Icon';
+import Typography from '../Typography';
 
 /**
  * Fills its parent with an image. One that failed loads again when the
@@ -42,8 +43,14 @@ const AttachmentImage = ({
     failure.connectionStatus === connectionStatus
   ) {
     return (
-      <View className="absolute inset-0 items-center justify-center">
+      <View className="absolute inset-0 items-center justify-center gap-1">
         <Icon name="image-outline" size={28} color="text-secondary" />
+        <Typography
+          variant="caption"
+          color="text-secondary"
+          maxFontSizeMultiplier={1}>
+          Not loaded
+        </Typography>
       </View>
     );
   }

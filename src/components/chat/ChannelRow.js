@@ -20,12 +20,15 @@ const ChannelRow = ({channel: {id, title, description, memberCount}}) => {
   const isJoined = Boolean(conversation) && isActiveMember(conversation);
   const joinLabel = conversation ? 'Rejoin' : 'Join';
 
-  const {runAction: openChannel, isPending} = useAsyncAction(async () => {
-    if (!isJoined) {
-      await joinConversation(id);
-    }
-    navigation.navigate('Thread', {conversationId: id});
-  });
+  const {runAction: openChannel, isPending} = useAsyncAction(
+    async () => {
+      if (!isJoined) {
+        await joinConversation(id);
+      }
+      navigation.navigate('Thread', {conversationId: id});
+    },
+    {failureText: 'Couldn’t join the channel.'},
+  );
 
   const label = isJoined ? 'Open' : joinLabel;
   return (

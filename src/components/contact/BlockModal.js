@@ -13,12 +13,15 @@ const BlockModal = ({
   onClose,
 }) => {
   const {blockContact, blockNumber} = useStores().blockList.getState();
-  const {runAction, isPending} = useAsyncAction(async () => {
-    await (contactId ? blockContact(contactId) : blockNumber(e164)).finally(
-      onClose,
-    );
-    onBlocked();
-  });
+  const {runAction, isPending} = useAsyncAction(
+    async () => {
+      await (contactId ? blockContact(contactId) : blockNumber(e164)).finally(
+        onClose,
+      );
+      onBlocked();
+    },
+    {failureText: 'Couldn’t block them.'},
+  );
 
   return (
     <ConfirmModal

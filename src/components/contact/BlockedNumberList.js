@@ -16,10 +16,13 @@ const BlockedNumberRow = ({entry: {e164, createdAt}}) => {
   const navigation = useNavigation();
   const {name, isKnown, phoneLabel, formattedNumber} = useParty({e164});
   const unblockNumber = useStore('blockList', state => state.unblockNumber);
-  const {runAction} = useAsyncAction(async () => {
-    await unblockNumber(e164);
-    showToast(`${formattedNumber} is unblocked`, {tone: 'success'});
-  });
+  const {runAction} = useAsyncAction(
+    async () => {
+      await unblockNumber(e164);
+      showToast(`${formattedNumber} is unblocked`, {tone: 'success'});
+    },
+    {failureText: 'Couldn’t unblock the number.'},
+  );
 
   return (
     <ListRow

@@ -8,11 +8,11 @@ import ConfirmModal from '../ConfirmModal';
 
 const describeEffect = ({scope, sharedWithUserIds}) => {
   if (scope === 'shared') {
-    return 'It will be removed for everyone in your organization.';
+    return 'This contact will be removed for everyone in your organization.';
   }
   return sharedWithUserIds.length > 0
-    ? `It will also be removed for the ${formatCount(sharedWithUserIds.length, 'colleague')} you shared it with.`
-    : 'It will be removed from your contacts.';
+    ? `This contact will also be removed for the ${formatCount(sharedWithUserIds.length, 'colleague')} you shared it with.`
+    : 'This contact will be removed from your contacts.';
 };
 
 /** Confirms the deletion of contact, and then leaves its profile. */

@@ -18,6 +18,7 @@ const GroupMembershipSheet = ({isVisible, contactId, onClose}) => {
         tone: 'success',
       });
     },
+    {failureText: 'Couldn’t change the group.'},
   );
 
   const groupActions = groups.map(group => {

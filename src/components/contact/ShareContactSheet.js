@@ -15,11 +15,16 @@ const ShareContactSheet = ({isVisible, contact, isOwner, onClose}) => {
   const {publishContact, shareVCard} = useStores().contacts.getState();
   const organizationName = useSession(state => state.user?.organization.name);
   const [isConfirming, setIsConfirming] = useState(false);
-  const exporting = useAsyncAction(() => shareVCard(contact.id));
-  const publishing = useAsyncAction(async () => {
-    await publishContact(contact.id).finally(() => setIsConfirming(false));
-    showToast('Moved to Shared', {tone: 'success'});
+  const exporting = useAsyncAction(() => shareVCard(contact.id), {
+    failureText: 'Couldn’t share the contact.',
   });
+  const publishing = useAsyncAction(
+    async () => {
+      await publishContact(contact.id).finally(() => setIsConfirming(false));
+      showToast('Moved to Shared', {tone: 'success'});
+    },
+    {failureText: 'Couldn’t share the contact.'},
+  );
 
   const ownerActions = [
     {

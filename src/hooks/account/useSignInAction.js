@@ -18,7 +18,7 @@ export const useSignInAction = action => {
         if (!isTransient(actionError)) {
           throw actionError;
         }
-        showErrorToast(actionError, () => runAction(...args));
+        showErrorToast(actionError, {onRetry: () => runAction(...args)});
       }
     },
     {onError: null},

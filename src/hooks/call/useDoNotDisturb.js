@@ -8,8 +8,9 @@ export const useDoNotDisturb = () => {
     'reachability',
     state => state.settings.doNotDisturb,
   );
-  const {runAction} = useAsyncAction(value =>
-    updateSettings({doNotDisturb: value}),
+  const {runAction} = useAsyncAction(
+    value => updateSettings({doNotDisturb: value}),
+    {failureText: 'Couldn’t change Do not disturb.'},
   );
 
   return {...doNotDisturb, saveDoNotDisturb: runAction};

@@ -32,7 +32,7 @@ export const useChatNameForm = ({isChannel, initialValues, onSave}) => {
     onError: error =>
       NAME_ERROR_CODES.includes(error.code)
         ? setNameError(getErrorMessage(error))
-        : showErrorToast(error),
+        : showErrorToast(error, {failureText: 'Couldn’t save the chat.'}),
   });
 
   const handleChange = newValues => {

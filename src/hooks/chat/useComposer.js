@@ -39,6 +39,7 @@ export const useComposer = conversation => {
       }
       await submitText();
     },
+    {failureText: 'Couldn’t send your message.'},
   );
 
   const changeText = newText => {

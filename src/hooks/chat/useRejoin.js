@@ -3,8 +3,9 @@ import {useStores} from '../useRuntime';
 
 export const useRejoin = conversationId => {
   const {conversations} = useStores();
-  const {runAction, isPending} = useAsyncAction(() =>
-    conversations.getState().joinConversation(conversationId),
+  const {runAction, isPending} = useAsyncAction(
+    () => conversations.getState().joinConversation(conversationId),
+    {failureText: 'Couldn’t rejoin the chat.'},
   );
   return {rejoinConversation: runAction, isPending};
 };

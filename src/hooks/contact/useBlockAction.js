@@ -12,10 +12,13 @@ export const useBlockAction = ({name, numbers, onBlock}) => {
     state =>
       numbers.length > 0 && numbers.every(e164 => state.entriesByNumber[e164]),
   );
-  const {runAction: unblock} = useAsyncAction(async () => {
-    await unblockNumbers(numbers);
-    showToast(`${name} is unblocked`, {tone: 'success'});
-  });
+  const {runAction: unblock} = useAsyncAction(
+    async () => {
+      await unblockNumbers(numbers);
+      showToast(`${name} is unblocked`, {tone: 'success'});
+    },
+    {failureText: 'Couldn’t unblock them.'},
+  );
 
   const action = isBlocked
     ? {icon: 'checkmark-circle-outline', label: 'Unblock', onPress: unblock}

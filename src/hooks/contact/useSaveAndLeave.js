@@ -9,10 +9,13 @@ import {useCloseScreen} from '../useCloseScreen';
 export const useSaveAndLeave = save => {
   const closeScreen = useCloseScreen();
   const [isSaved, setIsSaved] = useState(false);
-  const {runAction, isPending} = useAsyncAction(async () => {
-    await save();
-    setIsSaved(true);
-  });
+  const {runAction, isPending} = useAsyncAction(
+    async () => {
+      await save();
+      setIsSaved(true);
+    },
+    {failureText: 'Couldn’t save your changes.'},
+  );
 
   useEffect(() => {
     if (isSaved) {

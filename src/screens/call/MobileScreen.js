@@ -61,7 +61,9 @@ const VerificationCode = ({
 }) => {
   const {verifyMobile, clearVerification} = useStores().reachability.getState();
   const number = formatPhoneNumber(e164, useRegion());
-  const retry = useAsyncAction(() => verifyMobile(e164));
+  const retry = useAsyncAction(() => verifyMobile(e164), {
+    failureText: 'Couldn’t call your mobile.',
+  });
 
   return (
     <View className="gap-3 rounded-card bg-surface p-4">
@@ -107,7 +109,9 @@ const VerificationCode = ({
 const VerifiedNumber = ({settings, isOffline}) => {
   const {updateSettings, deleteMobile} = useStores().reachability.getState();
   const number = formatPhoneNumber(settings.mobileNumber, useRegion());
-  const update = useAsyncAction(ringsMobile => updateSettings({ringsMobile}));
+  const update = useAsyncAction(ringsMobile => updateSettings({ringsMobile}), {
+    failureText: 'Couldn’t save this setting.',
+  });
 
   return (
     <Card>

@@ -20,7 +20,9 @@ const RingtoneScreen = () => {
   const handleSelect = ringtoneId => {
     playPreview(ringtoneId);
     if (!isOffline) {
-      updateUser({ringtoneId}).catch(showErrorToast);
+      updateUser({ringtoneId}).catch(error =>
+        showErrorToast(error, {failureText: 'Couldn’t change your ringtone.'}),
+      );
     }
   };
 

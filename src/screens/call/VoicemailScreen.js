@@ -26,7 +26,9 @@ const VoicemailDetails = ({record}) => {
   const {title} = describeRecord(record, usePartyResolver());
   const {isHeard, durationSec} = record.voicemail;
   const targets = getCallBackTargets(record);
-  const marking = useAsyncAction(value => setVoicemailHeard(record.id, value));
+  const marking = useAsyncAction(value => setVoicemailHeard(record.id, value), {
+    failureText: 'Couldn’t mark the voicemail.',
+  });
 
   const handleDelete = async () => {
     await deleteVoicemail(record.id);

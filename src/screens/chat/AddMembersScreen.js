@@ -17,13 +17,16 @@ const AddMembersScreen = ({route}) => {
   const isOffline = useIsOffline();
   const [selection, setSelection] = useState([]);
 
-  const {runAction, isPending} = useAsyncAction(async () => {
-    await addMembers(
-      conversation.id,
-      selection.map(({userId}) => userId),
-    );
-    closeScreen();
-  });
+  const {runAction, isPending} = useAsyncAction(
+    async () => {
+      await addMembers(
+        conversation.id,
+        selection.map(({userId}) => userId),
+      );
+      closeScreen();
+    },
+    {failureText: 'Couldn’t add them.'},
+  );
 
   return (
     <ScreenContainer

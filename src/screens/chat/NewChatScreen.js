@@ -14,8 +14,9 @@ const NewChatScreen = () => {
     state => state.openDirectChat,
   );
 
-  const {runAction} = useAsyncAction(async ({userId}) =>
-    replaceWithThread(await openDirectChat(userId)),
+  const {runAction} = useAsyncAction(
+    async ({userId}) => replaceWithThread(await openDirectChat(userId)),
+    {failureText: 'Couldn’t open the chat.'},
   );
 
   return (

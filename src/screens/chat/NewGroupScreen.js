@@ -19,13 +19,16 @@ const NewGroupScreen = () => {
   const [title, setTitle] = useState('');
   const [selection, setSelection] = useState([]);
 
-  const {runAction, isPending} = useAsyncAction(async () => {
-    const conversationId = await createGroup({
-      title: title.trim() || undefined,
-      userIds: selection.map(({userId}) => userId),
-    });
-    replaceWithThread(conversationId);
-  });
+  const {runAction, isPending} = useAsyncAction(
+    async () => {
+      const conversationId = await createGroup({
+        title: title.trim() || undefined,
+        userIds: selection.map(({userId}) => userId),
+      });
+      replaceWithThread(conversationId);
+    },
+    {failureText: 'Couldn’t create the group.'},
+  );
 
   return (
     <ScreenContainer title="New group">

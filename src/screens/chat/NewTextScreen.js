@@ -27,8 +27,10 @@ const RecipientForm = ({companyNumbers, initialNumbers = []}) => {
   );
   const companyNumber = chosenNumber ?? usedNumber ?? companyNumbers[0].e164;
 
-  const {runAction, isPending} = useAsyncAction(async () =>
-    replaceWithThread(await openSmsThread({companyNumber, externalNumbers})),
+  const {runAction, isPending} = useAsyncAction(
+    async () =>
+      replaceWithThread(await openSmsThread({companyNumber, externalNumbers})),
+    {failureText: 'Couldn’t start the text.'},
   );
 
   // With the recipients given and no number to choose, the form has nothing to ask.

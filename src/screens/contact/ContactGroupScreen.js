@@ -29,10 +29,13 @@ const ContactGroupScreen = ({navigation, route}) => {
   const closeScreen = useCloseScreen();
   const isOffline = useIsOffline();
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useAsyncAction(async () => {
-    await deleteGroup(groupId).finally(() => setIsConfirming(false));
-    closeScreen();
-  });
+  const deletion = useAsyncAction(
+    async () => {
+      await deleteGroup(groupId).finally(() => setIsConfirming(false));
+      closeScreen();
+    },
+    {failureText: 'Couldn’t delete the group.'},
+  );
 
   if (!group) {
     return (

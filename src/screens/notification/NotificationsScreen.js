@@ -15,7 +15,9 @@ const PreferenceRow = ({name, ...rowProps}) => {
     'notificationPreferences',
     state => state,
   );
-  const {runAction} = useAsyncAction(isOn => setPreference(name, isOn));
+  const {runAction} = useAsyncAction(isOn => setPreference(name, isOn), {
+    failureText: 'Couldn’t save this setting.',
+  });
 
   return (
     <SwitchRow

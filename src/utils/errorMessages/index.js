@@ -21,6 +21,12 @@ const MESSAGES_BY_CODE = {
   ...contactErrorMessages,
 };
 
+const CONNECTION_ERROR_CODES = [
+  'network_error',
+  'server_unavailable',
+  'unavailable',
+];
+
 const describeRateLimit = retryAfterSec =>
   `Too many attempts. Try again in ${formatCount(Math.ceil(retryAfterSec / 60), 'minute')}.`;
 
@@ -29,3 +35,9 @@ export const getErrorMessage = error =>
   error?.code === 'rate_limited' && error.retryAfterSec
     ? describeRateLimit(error.retryAfterSec)
     : (MESSAGES_BY_CODE[error?.code] ?? FALLBACK_MESSAGE);
+
+/** Like getErrorMessage, but a connection error, whose text names no action, follows failureText. */
+export const describeFailure = (error, failureText) =>
+  failureText && CONNECTION_ERROR_CODES.includes(error?.code)
+    ? `${failureText} ${getErrorMessage(error)}`
+    : getErrorMessage(error);

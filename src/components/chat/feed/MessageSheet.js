@@ -56,7 +56,12 @@ const MessageSheet = ({message, isVisible, onClose}) => {
     if (isQueued) {
       discardEntries(queuedIds);
     } else {
-      stores.messages.getState().deleteMessage(id).catch(showErrorToast);
+      stores.messages
+        .getState()
+        .deleteMessage(id)
+        .catch(error =>
+          showErrorToast(error, {failureText: 'Couldn’t delete the message.'}),
+        );
     }
   };
 

@@ -104,24 +104,33 @@ const UploadStatus = ({messages}) => {
 const DeliveryStatus = ({messages, isOwn, isVisible}) => {
   const {getName} = useViewer();
   const resendText = useStore('messages', state => state.resendText);
-  const {label, isFailure} = summarizeDeliveries(
-    messages.flatMap(({deliveries}) => deliveries),
-    e164 => getName({e164}),
+  const allDeliveries = messages.flatMap(({deliveries}) => deliveries);
+  const {label, isFailure} = summarizeDeliveries(allDeliveries, e164 =>
+    getName({e164}),
   );
-  const {runAction: resendTexts} = useAsyncAction(async () => {
-    for (const message of messages.filter(({deliveries}) =>
-      deliveries.some(isResendable),
-    )) {
-      await resendText(message.id);
-    }
+  const isOptedOut = useStore('conversations', ({conversationsById}) => {
+    const conversation = conversationsById[messages[0].conversationId];
+    return allDeliveries
+      .filter(isResendable)
+      .some(({e164}) => conversation?.optedOutNumbers.includes(e164));
   });
+  const {runAction: resendTexts} = useAsyncAction(
+    async () => {
+      for (const message of messages.filter(({deliveries}) =>
+        deliveries.some(isResendable),
+      )) {
+        await resendText(message.id);
+      }
+    },
+    {failureText: 'Couldn’t resend the text.'},
+  );
 
   if (isFailure) {
     return (
       <StatusLine
         isFailure
         text={label}
-        action={isOwn && {label: 'Resend', onPress: resendTexts}}
+        action={isOwn && !isOptedOut && {label: 'Resend', onPress: resendTexts}}
       />
     );
   }

@@ -18,7 +18,9 @@ const RemoveMemberButton = ({conversationId, userId, name}) => {
 
   const handleConfirm = () => {
     setIsConfirming(false);
-    removeMember(conversationId, userId).catch(showErrorToast);
+    removeMember(conversationId, userId).catch(error =>
+      showErrorToast(error, {failureText: 'Couldn’t remove them.'}),
+    );
   };
 
   return (

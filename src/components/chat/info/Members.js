@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useSortedMembers} from '../../../hooks/chat/useSortedMembers';
+import {useIsOffline} from '../../../hooks/useRuntime';
 import {isActiveMember} from '../../../stores/chat/conversationSelectors';
 import Card from '../../Card';
 import SectionHeader from '../../SectionHeader';
@@ -16,6 +17,7 @@ const Members = ({conversation}) => {
     0,
     MAX_SHOWN_MEMBER_COUNT,
   );
+  const isOffline = useIsOffline();
   const isSms = type === 'sms_group';
 
   return (
@@ -28,6 +30,7 @@ const Members = ({conversation}) => {
           <SettingRow
             icon="person-add-outline"
             label={isSms ? 'Add teammates' : 'Add people'}
+            disabled={isOffline}
             onPress={() => navigation.navigate('AddMembers', {conversationId})}
           />
         )}
