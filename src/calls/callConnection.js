@@ -1,3 +1,5 @@
+import {createSerialQueue} from '../utils/createSerialQueue';
+
 const MICROPHONE_MID = '0';
 const CAMERA_MID = '3';
 
@@ -23,7 +25,7 @@ export const createCallConnection = ({
     bundlePolicy: 'max-bundle',
     iceServers,
   });
-  let lastOperation = Promise.resolve();
+  const enqueueSerially = createSerialQueue();
   let lastAnswer = null;
   let cameraTrack = null;
   let isClosed = false;
@@ -40,15 +42,12 @@ export const createCallConnection = ({
   });
 
   /** Runs operations one at a time. Closing the connection aborts them without an error. */
-  const enqueueOperation = operation => {
-    const result = lastOperation.then(operation).catch(error => {
+  const enqueueOperation = operation =>
+    enqueueSerially(operation).catch(error => {
       if (!isClosed) {
         throw error;
       }
     });
-    lastOperation = Promise.allSettled([result]);
-    return result;
-  };
 
   const sendTrack = async (mid, track) => {
     const transceiver = peerConnection

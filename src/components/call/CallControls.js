@@ -25,9 +25,7 @@ const CallControls = ({call, onKeypadPress}) => {
   const isMuted = useStore('calls', state => isCallMuted(state, call));
   const isSendingVideo = useStore('camera', state => state.callId === call.id);
   const isCompact = useIsCompactHeight();
-  const parking = useAsyncAction(() => parkCall(call.id), {
-    failureText: 'Couldn’t park the call.',
-  });
+  const parking = useAsyncAction(() => parkCall(call.id));
 
   const isHeld = call.state === 'held';
   const isEstablished = call.state === 'active' || isHeld;

@@ -12,9 +12,7 @@ const OtherCallCard = ({call, currentCall}) => {
     useStores().calls.getState();
   const transfer = useStore('calls', state => state.transfer);
   const {title, avatar} = describeCall(call, usePartyResolver());
-  const completion = useAsyncAction(() => completeTransfer(transfer), {
-    failureText: 'Couldn’t complete the transfer.',
-  });
+  const completion = useAsyncAction(() => completeTransfer(transfer));
   const isHeld = call.state === 'held';
   const isTransferring = [call, currentCall].every(({id}) =>
     [transfer?.callId, transfer?.consultationCallId].includes(id),

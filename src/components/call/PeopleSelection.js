@@ -14,9 +14,7 @@ const MAX_PARTICIPANT_COUNT = 50;
 const PeopleSelection = ({parties = [], verb, offlineMessage, onSubmit}) => {
   const [selection, setSelection] = useState([]);
   const isOffline = useIsOffline();
-  const submission = useAsyncAction(() => onSubmit(selection), {
-    failureText: 'Couldn’t call them.',
-  });
+  const submission = useAsyncAction(() => onSubmit(selection));
 
   return (
     <>

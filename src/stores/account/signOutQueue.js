@@ -1,19 +1,19 @@
+import {createSerialQueue} from '../../utils/createSerialQueue';
+
 /**
  * Revokes sessions on the server. Each {serverUrl, token}, where token is a sign-out token, is
  * stored until the server confirms, and is sent again when the network or the app returns.
  */
 export const createSignOutQueue = ({sessionApi, services}) => {
   const {appState, connectivity, errorReporter, tokenStorage} = services;
-  let lastUpdate = Promise.resolve();
+  const enqueueOperation = createSerialQueue();
 
   // Each update reads what the previous one wrote.
-  const updatePending = update => {
-    lastUpdate = lastUpdate
-      .then(tokenStorage.readPendingSignOuts)
-      .then(pending => tokenStorage.writePendingSignOuts(update(pending)))
-      .catch(errorReporter.reportError);
-    return lastUpdate;
-  };
+  const updatePending = update =>
+    enqueueOperation(async () => {
+      const pending = await tokenStorage.readPendingSignOuts();
+      await tokenStorage.writePendingSignOuts(update(pending));
+    }).catch(errorReporter.reportError);
 
   const sendSignOut = async credentials => {
     await sessionApi.signOut(credentials).catch(error => {
@@ -28,8 +28,7 @@ export const createSignOutQueue = ({sessionApi, services}) => {
   };
 
   const retryPending = () =>
-    lastUpdate
-      .then(tokenStorage.readPendingSignOuts)
+    enqueueOperation(tokenStorage.readPendingSignOuts)
       .then(pending => Promise.all(pending.map(sendSignOut)))
       .catch(errorReporter.reportError);
 

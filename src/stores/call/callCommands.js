@@ -1,5 +1,6 @@
 import {CallError} from '../../calls/CallError';
 import {createId} from '../../utils/createId';
+import {createSerialQueue} from '../../utils/createSerialQueue';
 import {classifyNumber} from '../../utils/phoneNumber';
 import {selectCurrentCall} from './callSelectors';
 
@@ -24,8 +25,8 @@ const getApiTarget = ({userId, e164, number}) =>
  */
 export const createCallCommands = ({context, registry, get, set}) => {
   const {api, services, session} = context;
-  let lastDigitsRequest = Promise.resolve();
-  let lastMuteRequest = Promise.resolve();
+  const enqueueDigitsRequest = createSerialQueue();
+  const enqueueMuteRequest = createSerialQueue();
 
   const defineCommand =
     command =>
@@ -165,10 +166,9 @@ export const createCallCommands = ({context, registry, get, set}) => {
       const storeMuted = value =>
         set({isMutedByCallId: {...get().isMutedByCallId, [callId]: value}});
       storeMuted(isMuted);
-      const request = lastMuteRequest.then(() =>
+      const request = enqueueMuteRequest(() =>
         api.calls.updateControls(callId, {isMuted}),
       );
-      lastMuteRequest = Promise.allSettled([request]);
       try {
         registry.applySnapshot(await request);
       } catch (error) {
@@ -186,13 +186,8 @@ export const createCallCommands = ({context, registry, get, set}) => {
       ),
 
     /** Requests go one at a time, so that digits keep their order. */
-    sendDigits: (callId, digits) => {
-      const request = lastDigitsRequest.then(() =>
-        api.calls.sendDigits(callId, digits),
-      );
-      lastDigitsRequest = Promise.allSettled([request]);
-      return request;
-    },
+    sendDigits: (callId, digits) =>
+      enqueueDigitsRequest(() => api.calls.sendDigits(callId, digits)),
 
     transferCall: (callId, target) =>
       api.calls.transferCall(callId, {target: getApiTarget(target)}),
