@@ -19,7 +19,7 @@ export const showToast = (message, {tone = 'info', action} = {}) => {
   });
 };
 
-/** failureText names the action, as in 'Couldn’t park the call.' */
+/** failureText names the action, as in 'Couldn’t create the group.' */
 export const showErrorToast = (error, {failureText, onRetry} = {}) =>
   showToast(describeFailure(error, failureText), {
     tone: 'error',

@@ -26,9 +26,7 @@ const VoicemailSettingsScreen = () => {
   const email = useSession(state => state.user?.email);
   const isOffline = useIsOffline();
   const hasGreeting = settings.greetingDurationSec !== undefined;
-  const recording = useAsyncAction(() => recordGreeting(), {
-    failureText: 'Couldn’t start recording.',
-  });
+  const recording = useAsyncAction(() => recordGreeting());
   const emailUpdate = useAsyncAction(
     emailsMissedCalls => updateSettings({emailsMissedCalls}),
     {failureText: 'Couldn’t save this setting.'},
